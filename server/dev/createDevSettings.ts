@@ -1,0 +1,14 @@
+import { getCountries } from "libphonenumber-js/max";
+import type { Settings } from "../src/context.ts";
+import { DEFAULT_RATE_LIMITS } from "../src/rateLimits.ts";
+
+export function createDevSettings(databaseUrl: string): Settings {
+  return {
+    databaseUrl,
+    secret: "development-secret",
+    smsCountries: getCountries(),
+    rateLimits: DEFAULT_RATE_LIMITS,
+    trustedProxyCount: 0,
+    supportContact: "support@yaqin-usta.example",
+  };
+}

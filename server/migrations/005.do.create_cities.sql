@@ -1,0 +1,11 @@
+CREATE TABLE cities (
+  id VARCHAR(64) PRIMARY KEY,
+  name_uz VARCHAR(100) NOT NULL,
+  name_ru VARCHAR(100) NOT NULL,
+  name_en VARCHAR(100) NOT NULL,
+  lat DOUBLE NOT NULL,
+  lng DOUBLE NOT NULL,
+  service_radius_km SMALLINT UNSIGNED NOT NULL,
+  time_zone VARCHAR(64) NOT NULL,
+  is_enabled BOOLEAN NOT NULL
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

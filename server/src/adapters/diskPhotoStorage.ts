@@ -1,0 +1,25 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import type { PhotoStorage } from "./photoStorage.ts";
+
+/** Stores files in subdirectories named after their first two characters, to keep each small. */
+export function createDiskPhotoStorage(rootDirectory: string): PhotoStorage {
+  const getPath = (fileName: string): string =>
+    path.join(rootDirectory, fileName.slice(0, 2), fileName);
+
+  return {
+    async writeFile(fileName, content) {
+      await fs.mkdir(path.dirname(getPath(fileName)), { recursive: true });
+      await fs.writeFile(getPath(fileName), content, { flush: true });
+    },
+    async readFile(fileName) {
+      try {
+        return await fs.readFile(getPath(fileName));
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
+        throw error;
+      }
+    },
+    deleteFile: (fileName) => fs.rm(getPath(fileName), { force: true }),
+  };
+}

@@ -1,0 +1,42 @@
+import type { Pool } from "mysql2/promise";
+import { describeConnectionFailure } from "../database/errors.ts";
+import { createPool } from "../database/pool.ts";
+
+/** A failure that the operator can fix. It is printed without a stack trace. */
+export class CommandError extends Error {}
+
+interface CommandContext {
+  pool: Pool;
+  databaseUrl: string;
+}
+
+/** Runs an operator command against DATABASE_URL and prints the text that it returns. */
+export async function runCommand(
+  command: (context: CommandContext) => Promise<string>,
+): Promise<void> {
+  try {
+    console.log(await runWithDatabase(command));
+  } catch (error) {
+    console.error(error instanceof CommandError ? error.message : error);
+    process.exitCode = 1;
+  }
+}
+
+async function runWithDatabase(
+  command: (context: CommandContext) => Promise<string>,
+): Promise<string> {
+  const databaseUrl = process.env.DATABASE_URL ?? "";
+  if (!URL.canParse(databaseUrl)) {
+    throw new CommandError("Set DATABASE_URL=mysql://user:password@host:3306/database.");
+  }
+
+  const pool = createPool(databaseUrl);
+  try {
+    await pool.query("SELECT 1").catch((error: unknown) => {
+      throw new CommandError(describeConnectionFailure(databaseUrl, error));
+    });
+    return await command({ pool, databaseUrl });
+  } finally {
+    await pool.end().catch(() => undefined);
+  }
+}

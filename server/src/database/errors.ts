@@ -1,0 +1,32 @@
+const UNAVAILABILITY_CODES = new Set([
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "ENOTFOUND",
+  "EPIPE",
+  "ETIMEDOUT",
+  "PROTOCOL_CONNECTION_LOST",
+  "ER_CON_COUNT_ERROR",
+  "ER_LOCK_DEADLOCK",
+  "ER_LOCK_WAIT_TIMEOUT",
+  "ER_QUERY_INTERRUPTED",
+  "ER_SERVER_SHUTDOWN",
+]);
+
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof Error && "code" in error ? String(error.code) : undefined;
+}
+
+/** Whether the same statement could succeed later. mysql2 marks a lost connection as `fatal`. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const isFatal = error instanceof Error && "fatal" in error && error.fatal === true;
+  return isFatal || UNAVAILABILITY_CODES.has(getErrorCode(error) ?? "");
+}
+
+/** A short explanation of a failed connection, without the password in `databaseUrl`. */
+export function describeConnectionFailure(databaseUrl: string, error: unknown): string {
+  const { host, username } = new URL(databaseUrl);
+  return (
+    `Cannot use MySQL at ${host} as "${username}" (${getErrorCode(error)}). ` +
+    "Start MySQL, or set DATABASE_URL=mysql://user:password@host:3306/database."
+  );
+}

@@ -1,0 +1,34 @@
+import { fileURLToPath } from "node:url";
+import mysql, { type RowDataPacket } from "mysql2/promise";
+import Postgrator from "postgrator";
+import { z } from "zod";
+import { getDatabaseName } from "./pool.ts";
+import { selectRow } from "./queries.ts";
+
+const MIGRATION_PATTERN = fileURLToPath(new URL("../../migrations/*.sql", import.meta.url));
+const LOCK_TIMEOUT_SECONDS = 600;
+
+/**
+ * Applies the pending migrations and returns how many there were. A named lock, which MySQL
+ * releases with the connection, makes concurrent calls safe.
+ */
+export async function applyMigrations(databaseUrl: string): Promise<number> {
+  const connection = await mysql.createConnection({ uri: databaseUrl, multipleStatements: true });
+  try {
+    await selectRow(
+      connection,
+      z.object({ is_locked: z.literal(1, "timed out waiting for the migration lock") }),
+      `SELECT GET_LOCK(LEFT(CONCAT('migrate:', DATABASE()), 64), ${LOCK_TIMEOUT_SECONDS}) AS is_locked`,
+    );
+    const postgrator = new Postgrator({
+      driver: "mysql",
+      database: getDatabaseName(databaseUrl),
+      migrationPattern: MIGRATION_PATTERN.replaceAll("\\", "/"),
+      newline: "LF",
+      execQuery: async (sql) => ({ rows: (await connection.query<RowDataPacket[]>(sql))[0] }),
+    });
+    return (await postgrator.migrate()).length;
+  } finally {
+    await connection.end();
+  }
+}

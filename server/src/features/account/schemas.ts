@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { languageSchema } from "../../domain/language.ts";
+import { createTextSchema, idSchema } from "../../domain/schemas.ts";
+
+export const roleSchema = z.enum(["user", "moderator"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const accountSchema = z
+  .object({
+    id: idSchema,
+    phone: z.string(),
+    display_name: z.string().nullable(),
+    ui_lang: languageSchema,
+    role: roleSchema,
+    notifications_enabled: z.boolean(),
+    has_worker_profile: z.boolean(),
+  })
+  .meta({ id: "Account" });
+export type Account = z.infer<typeof accountSchema>;
+
+export const accountUpdateSchema = z
+  .object({
+    display_name: createTextSchema(2, 40)
+      .regex(/^[^\t\n\r]*$/, "must be one line")
+      .optional(),
+    ui_lang: languageSchema.optional(),
+    notifications_enabled: z.boolean().optional(),
+  })
+  .meta({ id: "AccountUpdate" });
+export type AccountUpdate = z.infer<typeof accountUpdateSchema>;

@@ -1,0 +1,19 @@
+import { z } from "zod";
+import { accountSchema } from "../account/schemas.ts";
+
+export const CODE_LENGTH = 6;
+
+const phoneInputSchema = z.string().max(40).meta({ example: "+998901234567" });
+
+export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
+
+export const codeRequestSchema = z.object({ phone: phoneInputSchema }).meta({ id: "CodeRequest" });
+
+export const codeVerificationSchema = z
+  .object({ phone: phoneInputSchema, code: codeSchema })
+  .meta({ id: "CodeVerification" });
+
+export const signInResultSchema = z
+  .object({ token: z.string(), user: accountSchema })
+  .meta({ id: "SignInResult" });
+export type SignInResult = z.infer<typeof signInResultSchema>;

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { executeStatement, selectOptionalRow, type Database } from "../../database/queries.ts";
+import { languageSchema } from "../../domain/language.ts";
+import { roleSchema } from "../account/schemas.ts";
+
+const sessionRowSchema = z.object({
+  user_id: z.string(),
+  last_used_at: z.date(),
+  role: roleSchema,
+  ui_lang: languageSchema,
+});
+
+export async function insertSession(
+  database: Database,
+  session: { tokenHash: string; userId: string; now: Date },
+): Promise<void> {
+  await executeStatement(
+    database,
+    "INSERT INTO sessions (token_hash, user_id, last_used_at) VALUES (:tokenHash, :userId, :now)",
+    session,
+  );
+}
+
+export function selectSession(
+  database: Database,
+  tokenHash: string,
+): Promise<z.infer<typeof sessionRowSchema> | null> {
+  return selectOptionalRow(
+    database,
+    sessionRowSchema,
+    `SELECT user_id, last_used_at, role, ui_lang
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE token_hash = :tokenHash AND deleted_at IS NULL`,
+    { tokenHash },
+  );
+}
+
+export async function updateSessionLastUse(
+  database: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE sessions SET last_used_at = :now WHERE token_hash = :tokenHash",
+    { tokenHash, now },
+  );
+}
+
+export async function deleteSession(database: Database, tokenHash: string): Promise<void> {
+  await executeStatement(database, "DELETE FROM sessions WHERE token_hash = :tokenHash", {
+    tokenHash,
+  });
+}
+
+export async function deleteIdleSessions(database: Database, cutoff: Date): Promise<void> {
+  await executeStatement(database, "DELETE FROM sessions WHERE last_used_at <= :cutoff", {
+    cutoff,
+  });
+}

@@ -1,0 +1,74 @@
+import { randomBytes } from "node:crypto";
+import type { Context } from "../../context.ts";
+import type { Database } from "../../database/queries.ts";
+import { ApiError } from "../../domain/errors.ts";
+import { computeHash } from "../../domain/hashing.ts";
+import type { Language } from "../../domain/language.ts";
+import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
+import { upsertAccount } from "../account/repository.ts";
+import type { Role } from "../account/schemas.ts";
+import { redeemCode, requireValidPhone } from "./codeService.ts";
+import type { SignInResult } from "./schemas.ts";
+import {
+  deleteSession,
+  insertSession,
+  selectSession,
+  updateSessionLastUse,
+} from "./sessionRepository.ts";
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+const TOKEN_BYTES = 32;
+
+export interface Session {
+  tokenHash: string;
+  userId: string;
+  role: Role;
+  language: Language;
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function createSession(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString("base64url");
+  await insertSession(database, { tokenHash: computeHash(token), userId, now });
+  return token;
+}
+
+export function signIn(
+  context: Context,
+  request: { phone: string; code: string; language: Language },
+): Promise<SignInResult> {
+  const phone = requireValidPhone(request.phone).number;
+  const now = context.clock.now();
+  return redeemCode(context, { phone, code: request.code }, async (transaction) => {
+    const user = await upsertAccount(transaction, { phone, language: request.language, now });
+    return { token: await createSession(transaction, user.id, now), user };
+  });
+}
+
+export async function signOut({ pool, realtime }: Context, session: Session): Promise<void> {
+  await deleteSession(pool, session.tokenHash);
+  realtime.disconnectSession(session.tokenHash);
+}
+
+export async function authenticateToken(
+  { pool, clock }: Context,
+  token: string | undefined,
+): Promise<Session> {
+  if (!token) throw new ApiError("unauthenticated", "session token required");
+
+  const tokenHash = computeHash(token);
+  const stored = await selectSession(pool, tokenHash);
+  if (!stored) throw new ApiError("unauthenticated", "session not found");
+
+  const now = clock.now();
+  const idleMs = now.getTime() - stored.last_used_at.getTime();
+  if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new ApiError("unauthenticated", "session expired");
+  if (idleMs >= LAST_USE_RESOLUTION_MS) await updateSessionLastUse(pool, tokenHash, now);
+
+  return { tokenHash, userId: stored.user_id, role: stored.role, language: stored.ui_lang };
+}

@@ -1,0 +1,84 @@
+import { z } from "zod";
+import {
+  executeStatement,
+  selectOptionalRow,
+  selectRows,
+  type Database,
+} from "../../database/queries.ts";
+import { photoStateSchema, type PhotoPurpose, type PhotoState } from "./schemas.ts";
+
+export interface PhotoOwnership {
+  ownerId: string;
+  purpose: PhotoPurpose;
+}
+
+export async function insertPhoto(
+  database: Database,
+  photo: PhotoOwnership & { id: string; capturedAt: Date | null; now: Date },
+): Promise<void> {
+  await executeStatement(
+    database,
+    `INSERT INTO photos (id, owner_id, purpose, state, captured_at, created_at)
+     VALUES (:id, :ownerId, :purpose, 'uploaded', :capturedAt, :now)`,
+    { ...photo },
+  );
+}
+
+export async function selectPhotoState(database: Database, id: string): Promise<PhotoState | null> {
+  const row = await selectOptionalRow(
+    database,
+    z.object({ state: photoStateSchema }),
+    "SELECT state FROM photos WHERE id = :id",
+    { id },
+  );
+  return row?.state ?? null;
+}
+
+/** Returns whether the photo was an unused upload of this owner and purpose. */
+export async function markPhotoAttached(
+  transaction: Database,
+  id: string,
+  ownership: PhotoOwnership,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    `UPDATE photos SET state = 'attached'
+     WHERE id = :id AND owner_id = :ownerId AND purpose = :purpose AND state = 'uploaded'`,
+    { id, ...ownership },
+  );
+  return rowCount === 1;
+}
+
+/** A discarded photo stays discarded, because its files may be gone already. */
+export async function updatePhotoState(
+  database: Database,
+  id: string,
+  state: PhotoState,
+): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE photos SET state = :state WHERE id = :id AND state <> 'discarded'",
+    { id, state },
+  );
+}
+
+export async function discardUnusedPhotos(database: Database, cutoff: Date): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE photos SET state = 'discarded' WHERE state = 'uploaded' AND created_at <= :cutoff",
+    { cutoff },
+  );
+}
+
+export async function selectDiscardedPhotoIds(database: Database): Promise<string[]> {
+  const rows = await selectRows(
+    database,
+    z.object({ id: z.string() }),
+    "SELECT id FROM photos WHERE state = 'discarded'",
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function deletePhoto(database: Database, id: string): Promise<void> {
+  await executeStatement(database, "DELETE FROM photos WHERE id = :id", { id });
+}

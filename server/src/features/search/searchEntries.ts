@@ -1,0 +1,35 @@
+import { executeStatement, type Database } from "../../database/queries.ts";
+import { lockWorkerProfile } from "../workers/repository.ts";
+import { computeCellKey } from "./cellKeys.ts";
+
+/** Rebuilds a worker's search rows. Call it in every transaction that changes or deletes the profile. */
+export async function syncSearchEntries(transaction: Database, workerId: string): Promise<void> {
+  const profile = await lockWorkerProfile(transaction, workerId);
+  await executeStatement(
+    transaction,
+    "DELETE FROM worker_search_entries WHERE worker_id = :workerId",
+    { workerId },
+  );
+  if (profile?.status !== "active") return;
+
+  const { area_lat: lat, area_lng: lng, area_radius_km, rating_avg, rating_count } = profile;
+  const cellKey = computeCellKey({ lat, lng });
+  await executeStatement(
+    transaction,
+    `INSERT INTO worker_search_entries
+       (trade, cell_key, worker_id, lat, lng, area_radius_km, rating_avg, rating_count)
+     VALUES :rows`,
+    {
+      rows: profile.trades.map((trade) => [
+        trade,
+        cellKey,
+        workerId,
+        lat,
+        lng,
+        area_radius_km,
+        rating_avg,
+        rating_count,
+      ]),
+    },
+  );
+}

@@ -1,0 +1,67 @@
+import type { Context } from "../../context.ts";
+import type { Database } from "../../database/queries.ts";
+import { runInTransaction } from "../../database/transaction.ts";
+import { ApiError } from "../../domain/errors.ts";
+import { lockAccount } from "../account/repository.ts";
+import { getPhotoIdFromUrl, getPhotoUrl } from "../photos/photoFiles.ts";
+import { updatePhotoState } from "../photos/repository.ts";
+import { attachPhoto } from "../photos/service.ts";
+import { syncSearchEntries } from "../search/searchEntries.ts";
+import { lockWorkerProfile, selectWorkerProfile, upsertWorkerProfile } from "./repository.ts";
+import type { OwnWorkerProfile, WorkerProfileInput } from "./schemas.ts";
+
+export async function getOwnWorkerProfile(
+  { pool }: Context,
+  userId: string,
+): Promise<OwnWorkerProfile> {
+  const profile = await selectWorkerProfile(pool, userId);
+  if (!profile) throw new ApiError("not_found", "worker profile not found");
+  return { ...profile, photo_url: profile.photo_id && getPhotoUrl(profile.photo_id) };
+}
+
+export async function saveWorkerProfile(
+  context: Context,
+  userId: string,
+  { photo_url, ...fields }: WorkerProfileInput,
+): Promise<OwnWorkerProfile> {
+  await runInTransaction(context.pool, async (transaction) => {
+    const account = await lockAccount(transaction, userId);
+    if (account.display_name === null) {
+      throw new ApiError(
+        "display_name_required",
+        "set display_name before creating a worker profile",
+      );
+    }
+    const current = await lockWorkerProfile(transaction, userId);
+    const photoId = await replaceProfilePhoto(
+      transaction,
+      userId,
+      current?.photo_id ?? null,
+      photo_url,
+    );
+    await upsertWorkerProfile(transaction, {
+      ...fields,
+      user_id: userId,
+      photo_id: photoId,
+      now: context.clock.now(),
+    });
+    await syncSearchEntries(transaction, userId);
+  });
+  return getOwnWorkerProfile(context, userId);
+}
+
+async function replaceProfilePhoto(
+  transaction: Database,
+  ownerId: string,
+  currentPhotoId: string | null,
+  photoUrl: string | null | undefined,
+): Promise<string | null> {
+  if (photoUrl === undefined) return currentPhotoId;
+  if (currentPhotoId && photoUrl && getPhotoIdFromUrl(photoUrl) === currentPhotoId)
+    return currentPhotoId;
+
+  if (currentPhotoId) await updatePhotoState(transaction, currentPhotoId, "discarded");
+  return photoUrl === null
+    ? null
+    : attachPhoto(transaction, photoUrl, { ownerId, purpose: "profile" });
+}

@@ -1,0 +1,79 @@
+import { z } from "zod";
+import {
+  idSchema,
+  optionalCoordinatesQuerySchema,
+  toOptionalCoordinates,
+} from "../../domain/schemas.ts";
+import { defineRoute } from "../../http/defineRoute.ts";
+import { photoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
+import { storePhoto } from "../photos/service.ts";
+import { getOwnWorkerProfile, saveWorkerProfile } from "./ownProfileService.ts";
+import {
+  ownWorkerProfileSchema,
+  workerDetailsSchema,
+  workerProfileInputSchema,
+} from "./schemas.ts";
+import { getWorkerDetails } from "./workerDetailsService.ts";
+
+export const workerRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/workers/:id",
+    operationId: "getWorker",
+    summary: "A worker's public profile",
+    tags: ["Workers"],
+    access: "user",
+    rateLimit: "searches",
+    params: z.object({ id: idSchema }),
+    query: optionalCoordinatesQuerySchema,
+    response: workerDetailsSchema,
+    handle: ({ params, query, session, language }, context) =>
+      getWorkerDetails(context, {
+        workerId: params.id,
+        viewerId: session.userId,
+        centre: toOptionalCoordinates(query),
+        language,
+      }),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/account/worker-profile",
+    operationId: "getOwnWorkerProfile",
+    summary: "The signed-in user's worker profile",
+    tags: ["OwnWorkerProfile"],
+    access: "user",
+    response: ownWorkerProfileSchema,
+    handle: ({ session }, context) => getOwnWorkerProfile(context, session.userId),
+  }),
+  defineRoute({
+    method: "put",
+    path: "/account/worker-profile",
+    operationId: "saveWorkerProfile",
+    summary: "Creates or replaces the signed-in user's worker profile",
+    tags: ["OwnWorkerProfile", "Account", "Workers"],
+    access: "user",
+    rateLimit: "profileUpdates",
+    body: workerProfileInputSchema,
+    response: ownWorkerProfileSchema,
+    handle: ({ session, body }, context) => saveWorkerProfile(context, session.userId, body),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/account/worker-profile/photo",
+    operationId: "uploadProfilePhoto",
+    summary: "Stores a photo for use as the profile's photo_url",
+    tags: [],
+    access: "user",
+    rateLimit: "uploads",
+    body: photoUploadSchema,
+    isPhotoUpload: true,
+    response: uploadedPhotoSchema,
+    status: 201,
+    handle: ({ session, body }, context) =>
+      storePhoto(context, body.photo, {
+        ownerId: session.userId,
+        purpose: "profile",
+        capturedAt: null,
+      }),
+  }),
+];

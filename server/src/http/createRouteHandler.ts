@@ -1,0 +1,77 @@
+import type { Request, RequestHandler, Response } from "express";
+import type { z } from "zod";
+import type { Context } from "../context.ts";
+import { ApiError } from "../domain/errors.ts";
+import { languageSchema, type Language } from "../domain/language.ts";
+import { authenticateToken, type Session } from "../features/auth/sessionService.ts";
+import { getSuccessStatus, type FileResponse, type Route } from "./defineRoute.ts";
+import { readJsonBody, readPhotoBody } from "./readBody.ts";
+
+/** Authorizes before reading the body, so anonymous callers cannot make the server buffer one. */
+export function createRouteHandler(route: Route, context: Context): RequestHandler {
+  const readBody = route.isPhotoUpload ? readPhotoBody : readJsonBody;
+
+  return async (request, response) => {
+    const session = await authorizeRequest(route, context, request);
+    const result = await route.handle(
+      {
+        params: route.params ? parseParams(route.params, request.params) : {},
+        query: route.query ? parseInput(route.query, request.query) : {},
+        body: route.body && parseInput(route.body, await readBody(request, response)),
+        session,
+        language: getLanguage(request, session),
+        clientAddress: request.ip ?? "",
+      },
+      context,
+    );
+    sendResult(route, response, result);
+  };
+}
+
+async function authorizeRequest(
+  route: Route,
+  context: Context,
+  request: Request,
+): Promise<Session | null> {
+  if (route.access === "public") return null;
+
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const session = await authenticateToken(context, token);
+  if (route.access === "moderator" && session.role !== "moderator") {
+    throw new ApiError("forbidden", "moderator role required");
+  }
+  if (route.rateLimit) await context.rateLimiter.consumePoint(route.rateLimit, session.userId);
+  return session;
+}
+
+function parseParams<Params>(schema: z.ZodType<Params>, params: unknown): Params {
+  const result = schema.safeParse(params);
+  if (!result.success) throw new ApiError("not_found", "resource not found");
+  return result.data;
+}
+
+function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const problems = result.error.issues
+    .slice(0, 5)
+    .map((issue) => `${issue.path.join(".") || "request"}: ${issue.message}`);
+  throw new ApiError("invalid_value", problems.join("; "));
+}
+
+function getLanguage(request: Request, session: Session | null): Language {
+  const fallback = session?.language ?? "uz";
+  return (request.acceptsLanguages(fallback, ...languageSchema.options) || fallback) as Language;
+}
+
+function sendResult(route: Route, response: Response, result: unknown): void {
+  response.status(getSuccessStatus(route));
+  if (route.response === "empty") {
+    response.end();
+  } else if (route.response === "file") {
+    const file = result as FileResponse;
+    response.type(file.contentType).set("Cache-Control", file.cacheControl).send(file.content);
+  } else {
+    response.set("Cache-Control", "no-store").json(route.response.parse(result));
+  }
+}

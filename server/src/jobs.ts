@@ -1,0 +1,39 @@
+import type { Context } from "./context.ts";
+
+/** Periodic work. Every instance runs every job, so `run` must be safe to run concurrently. */
+export interface Job {
+  name: string;
+  intervalMs: number;
+  run(context: Context): Promise<void>;
+}
+
+/** Runs each job now and again `intervalMs` after it ends. The result stops them and waits. */
+export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
+  const timers = new Map<Job, NodeJS.Timeout>();
+  const executions = new Map<Job, Promise<void>>();
+  let isStopped = false;
+
+  async function executeJob(job: Job): Promise<void> {
+    try {
+      await job.run(context);
+    } catch (error) {
+      context.logger.error({ err: error, job: job.name }, "job failed");
+    }
+    if (!isStopped)
+      timers.set(
+        job,
+        setTimeout(() => startJob(job), job.intervalMs),
+      );
+  }
+
+  function startJob(job: Job): void {
+    executions.set(job, executeJob(job));
+  }
+
+  jobs.forEach(startJob);
+  return async () => {
+    isStopped = true;
+    timers.forEach((timer) => clearTimeout(timer));
+    await Promise.all(executions.values());
+  };
+}

@@ -1,0 +1,76 @@
+import type { Pool } from "mysql2/promise";
+import {
+  RateLimiterMemory,
+  RateLimiterMySQL,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from "rate-limiter-flexible";
+import { ApiError } from "./domain/errors.ts";
+import { DAY_MS, HOUR_MS, SECOND_MS } from "./domain/time.ts";
+
+export interface RateLimit {
+  points: number;
+  windowMs: number;
+  /** Counts in each process instead of MySQL, which saves a write on frequent reads. */
+  isPerProcess?: boolean;
+}
+
+export const DEFAULT_RATE_LIMITS = {
+  codesPerPhone: { points: 5, windowMs: HOUR_MS },
+  codesPerAddress: { points: 120, windowMs: HOUR_MS },
+  smsBudget: { points: 5000, windowMs: DAY_MS },
+  searches: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
+  uploads: { points: 60, windowMs: HOUR_MS },
+  orders: { points: 100, windowMs: DAY_MS },
+  reports: { points: 100, windowMs: DAY_MS },
+  profileUpdates: { points: 120, windowMs: HOUR_MS },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
+export type RateLimits = Record<RateLimitName, RateLimit>;
+
+/** Both methods take a connection from the pool, so call them outside transactions. */
+export interface RateLimiter {
+  /** Throws `rate_limited` when `key` has no points left. */
+  consumePoint(name: RateLimitName, key: string): Promise<void>;
+  refundPoint(name: RateLimitName, key: string): Promise<void>;
+}
+
+export function createRateLimiter(
+  pool: Pool,
+  databaseName: string,
+  limits: RateLimits,
+): RateLimiter {
+  function createCounter(name: string, limit: RateLimit): RateLimiterAbstract {
+    const options = { keyPrefix: name, points: limit.points, duration: limit.windowMs / SECOND_MS };
+    if (limit.isPerProcess) return new RateLimiterMemory(options);
+    return new RateLimiterMySQL({
+      ...options,
+      storeClient: pool.pool,
+      storeType: "pool",
+      dbName: databaseName,
+      tableName: "rate_limits",
+      tableCreated: true,
+    });
+  }
+
+  const counters = Object.fromEntries(
+    Object.entries(limits).map(([name, limit]) => [name, createCounter(name, limit)]),
+  ) as Record<RateLimitName, RateLimiterAbstract>;
+
+  return {
+    async consumePoint(name, key) {
+      try {
+        await counters[name].consume(key);
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        throw new ApiError("rate_limited", `rate limit "${name}" exceeded`, {
+          retryAfterSeconds: Math.max(1, Math.ceil(rejection.msBeforeNext / SECOND_MS)),
+        });
+      }
+    },
+    async refundPoint(name, key) {
+      await counters[name].reward(key);
+    },
+  };
+}

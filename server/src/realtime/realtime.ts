@@ -1,0 +1,36 @@
+import type { Server } from "socket.io";
+
+export type OrderEvent =
+  `order:${"requested" | "accepted" | "declined" | "completed" | "cancelled" | "reviewed"}`;
+
+/** Call these after the transaction has committed. */
+export interface Realtime {
+  publishOrderEvent(
+    event: OrderEvent,
+    order: { id: string; client_id: string; worker_id: string },
+  ): void;
+  disconnectSession(tokenHash: string): void;
+  disconnectUser(userId: string): void;
+}
+
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(tokenHash: string): string {
+  return `session:${tokenHash}`;
+}
+
+export function createRealtime(io: Server): Realtime {
+  return {
+    publishOrderEvent(event, { id, client_id, worker_id }) {
+      io.to([getUserRoom(client_id), getUserRoom(worker_id)]).emit(event, {
+        order_id: id,
+        client_id,
+        worker_id,
+      });
+    },
+    disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
+    disconnectUser: (userId) => io.in(getUserRoom(userId)).disconnectSockets(true),
+  };
+}

@@ -1,0 +1,1 @@
+export { requireDatabaseServer as setup } from "../dev/localDatabase.ts";

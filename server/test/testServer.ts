@@ -1,0 +1,44 @@
+import supertest from "supertest";
+import { afterEach, beforeEach } from "vitest";
+import { createDevSettings } from "../dev/createDevSettings.ts";
+import { createFakeSmsGateway } from "../dev/fakeSmsGateway.ts";
+import type { Dependencies } from "../src/context.ts";
+import { createServer } from "../src/createServer.ts";
+import { loadBundledData } from "../src/loadBundledData.ts";
+import { createLogger } from "../src/logger.ts";
+import { createFakeClock, createMemoryPhotoStorage } from "./fakes.ts";
+import { clearTables, setUpTestDatabase } from "./testDatabase.ts";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function startTestServer(databaseUrl: string, overrides: Partial<Dependencies> = {}) {
+  const logLines: string[] = [];
+  const fakes = {
+    clock: createFakeClock(),
+    smsGateway: createFakeSmsGateway(),
+    photoStorage: createMemoryPhotoStorage(),
+  };
+  const server = createServer({
+    ...fakes,
+    settings: { ...createDevSettings(databaseUrl), smsCountries: ["UZ"] },
+    logger: createLogger("info", { write: (line) => logLines.push(line) }),
+    translator: null,
+    ...overrides,
+  });
+  const url = await server.listen(0, "127.0.0.1");
+  const { context, close } = server;
+  return { ...fakes, url, context, pool: context.pool, api: supertest(url), logLines, close };
+}
+
+/** Starts a server before each test, on a database that holds only the bundled data. */
+export function setUpTestServer(createOverrides?: () => Partial<Dependencies>): TestServer {
+  const databaseUrl = setUpTestDatabase();
+  const server = {} as TestServer;
+  beforeEach(async () => {
+    Object.assign(server, await startTestServer(databaseUrl, createOverrides?.()));
+    await clearTables(server.pool);
+    await loadBundledData(server.pool);
+  });
+  afterEach(() => server.close());
+  return server;
+}
