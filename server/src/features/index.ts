@@ -3,11 +3,23 @@ import type { Job } from "../jobs.ts";
 import { accountRoutes } from "./account/routes.ts";
 import { purgeExpiredCredentialsJob } from "./auth/jobs.ts";
 import { authRoutes } from "./auth/routes.ts";
+import { deletionRoutes } from "./deletion/routes.ts";
+import { geocodingRoutes } from "./geocoding/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
+import { hideRoutes } from "./hides/routes.ts";
+import { moderationRoutes } from "./moderation/routes.ts";
+import { orderRoutes } from "./orders/routes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { placeRoutes } from "./places/routes.ts";
+import { reminderJobs } from "./reminders/jobs.ts";
+import { reportRoutes } from "./reports/routes.ts";
+import { reviewRoutes } from "./reviews/routes.ts";
+import { savedWorkerRoutes } from "./savedWorkers/routes.ts";
 import { searchRoutes } from "./search/routes.ts";
+import { shopRoutes } from "./shops/routes.ts";
+import { supportRoutes } from "./support/routes.ts";
+import { translationJobs } from "./translations/jobs.ts";
 import { workerRoutes } from "./workers/routes.ts";
 
 export const routes: Route[] = [
@@ -18,6 +30,21 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...searchRoutes,
   ...workerRoutes,
+  ...orderRoutes,
+  ...reviewRoutes,
+  ...hideRoutes,
+  ...reportRoutes,
+  ...moderationRoutes,
+  ...deletionRoutes,
+  ...supportRoutes,
+  ...shopRoutes,
+  ...geocodingRoutes,
+  ...savedWorkerRoutes,
 ];
 
-export const jobs: Job[] = [purgeExpiredCredentialsJob, purgePhotosJob];
+export const jobs: Job[] = [
+  purgeExpiredCredentialsJob,
+  purgePhotosJob,
+  ...reminderJobs,
+  ...translationJobs,
+];
