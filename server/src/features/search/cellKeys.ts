@@ -18,6 +18,14 @@ function getColumn(lng: number): number {
   return Math.floor((lng + 180) * COLUMNS_PER_DEGREE);
 }
 
+/** Divides a cell key into the key of its density cell, which is 0.01° by 0.01°. */
+export const KEYS_PER_DENSITY_CELL = COLUMNS_PER_DEGREE / BANDS_PER_DEGREE;
+export const DENSITY_CELLS_PER_BAND = KEYS_PER_BAND / KEYS_PER_DENSITY_CELL;
+
+export function computeDensityCellAreaKm2(lat: number): number {
+  return (toRadians(1 / BANDS_PER_DEGREE) * EARTH_RADIUS_KM) ** 2 * Math.cos(toRadians(lat));
+}
+
 export function computeCellKey({ lat, lng }: Coordinates): number {
   return getBand(lat) * KEYS_PER_BAND + getColumn(lng);
 }

@@ -1,46 +1,93 @@
 import { z } from "zod";
-import { selectRows, type Database } from "../../database/queries.ts";
-import { DISTANCE_TENTHS_SQL } from "../../domain/distance.ts";
+import { selectRow, selectRows, type Database } from "../../database/queries.ts";
+import { DISTANCE_TENTHS_SQL, type Coordinates } from "../../domain/distance.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import {
-  toWorkerCard,
-  WORKER_CARD_COLUMNS_SQL,
-  workerCardRowSchema,
-  type WorkerCard,
-} from "../workers/workerCard.ts";
-import { computeKeyRanges, formatKeyRangesSql } from "./cellKeys.ts";
-import type { SearchQuery } from "./schemas.ts";
+import type { Trade } from "../../domain/trade.ts";
+import { WORKER_CARD_COLUMNS_SQL, workerCardRowSchema } from "../workers/workerCard.ts";
+import { computeKeyRanges, formatKeyRangesSql, KEYS_PER_DENSITY_CELL } from "./cellKeys.ts";
+import { MAX_WORKER_COUNT } from "./schemas.ts";
+
+export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
+  trade: Trade;
+  viewerId: string;
+  /** Keeps only the workers whose hours include this minute of the week. Null keeps all. */
+  minuteOfWeek: number | null;
+};
 
 const searchRowSchema = workerCardRowSchema.extend({ distance_tenths: z.int() });
+const countRowSchema = z.object({ count: z.int() });
+const cellRowSchema = countRowSchema.extend({ cell: z.int() });
 
-/** The rows of `query.page` among the workers within `radiusTenths`. Only those rows are joined. */
-export async function selectNearestWorkers(
+const IS_WORKING_SQL = `(
+  SELECT TRUE FROM worker_search_intervals AS intervals
+  WHERE intervals.worker_id = entries.worker_id
+    AND start_minute <= :minuteOfWeek AND end_minute > :minuteOfWeek
+  LIMIT 1)`;
+
+/** The visibility rules: every worker whom the viewer can find within `radiusTenths`. */
+function formatVisibleWorkersSql(filter: SearchFilter, radiusTenths: number): string {
+  return `SELECT worker_id, area_radius_km, rating_avg, rating_count,
+      ${DISTANCE_TENTHS_SQL} AS distance_tenths
+    FROM worker_search_entries AS entries FORCE INDEX (PRIMARY)
+    WHERE trade = :trade
+      AND (${formatKeyRangesSql(computeKeyRanges(filter, radiusTenths / 10))})
+      AND worker_id NOT IN (
+        SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'worker'
+      )
+      ${filter.minuteOfWeek === null ? "" : `AND ${IS_WORKING_SQL}`}
+    HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
+}
+
+/** The rows of `page` among the workers within `radiusTenths`. Only those rows are joined. */
+export function selectNearestWorkers(
   database: Database,
-  query: SearchQuery,
-  viewerId: string,
+  filter: SearchFilter,
   radiusTenths: number,
-): Promise<WorkerCard[]> {
-  const rows = await selectRows(
+  page: number,
+): Promise<z.infer<typeof searchRowSchema>[]> {
+  return selectRows(
     database,
     searchRowSchema,
     `SELECT ${WORKER_CARD_COLUMNS_SQL}, nearest.distance_tenths
      FROM (
-       SELECT worker_id, area_radius_km, rating_avg, rating_count,
-         ${DISTANCE_TENTHS_SQL} AS distance_tenths
-       FROM worker_search_entries FORCE INDEX (PRIMARY)
-       WHERE trade = :trade
-         AND (${formatKeyRangesSql(computeKeyRanges(query, radiusTenths / 10))})
-         AND worker_id NOT IN (
-           SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'worker'
-         )
-       HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)
+       ${formatVisibleWorkersSql(filter, radiusTenths)}
        ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, worker_id
        LIMIT :limit OFFSET :offset
      ) AS nearest
      STRAIGHT_JOIN worker_profiles ON worker_profiles.user_id = nearest.worker_id
      STRAIGHT_JOIN users ON users.id = nearest.worker_id
      ORDER BY distance_tenths, nearest.rating_avg DESC, nearest.rating_count DESC, worker_id`,
-    { ...query, ...getPageBounds(query.page), viewerId, radiusTenths },
+    { ...filter, ...getPageBounds(page), radiusTenths },
   );
-  return rows.map((row) => toWorkerCard(row, row.distance_tenths / 10));
+}
+
+/** Stops reading at MAX_WORKER_COUNT. */
+export async function selectWorkerCount(
+  database: Database,
+  filter: SearchFilter,
+  radiusTenths: number,
+): Promise<number> {
+  const { count } = await selectRow(
+    database,
+    countRowSchema,
+    `SELECT COUNT(*) AS count
+     FROM (${formatVisibleWorkersSql(filter, radiusTenths)} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
+    { ...filter, radiusTenths },
+  );
+  return count;
+}
+
+/** The number of workers in each density cell that has any. Reads every entry of `trade`. */
+export async function selectCellCounts(
+  database: Database,
+  trade: Trade,
+): Promise<Map<number, number>> {
+  const rows = await selectRows(
+    database,
+    cellRowSchema,
+    `SELECT cell_key DIV ${KEYS_PER_DENSITY_CELL} AS cell, COUNT(*) AS count
+     FROM worker_search_entries WHERE trade = :trade GROUP BY cell`,
+    { trade },
+  );
+  return new Map(rows.map(({ cell, count }) => [cell, count]));
 }

@@ -1,4 +1,5 @@
 import { executeStatement, type Database } from "../../database/queries.ts";
+import { toWeekIntervals } from "../hours/weekIntervals.ts";
 import { lockWorkerProfile } from "../workers/repository.ts";
 import { computeCellKey } from "./cellKeys.ts";
 
@@ -10,7 +11,12 @@ export async function syncSearchEntries(transaction: Database, workerId: string)
     "DELETE FROM worker_search_entries WHERE worker_id = :workerId",
     { workerId },
   );
-  if (profile?.status !== "active") return;
+  await executeStatement(
+    transaction,
+    "DELETE FROM worker_search_intervals WHERE worker_id = :workerId",
+    { workerId },
+  );
+  if (profile?.status !== "active" || !profile.is_taking_orders) return;
 
   const { area_lat: lat, area_lng: lng, area_radius_km, rating_avg, rating_count } = profile;
   const cellKey = computeCellKey({ lat, lng });
@@ -31,5 +37,13 @@ export async function syncSearchEntries(transaction: Database, workerId: string)
         rating_count,
       ]),
     },
+  );
+
+  const intervals = profile.working_hours ? toWeekIntervals(profile.working_hours) : [];
+  if (intervals.length === 0) return;
+  await executeStatement(
+    transaction,
+    "INSERT INTO worker_search_intervals (worker_id, start_minute, end_minute) VALUES :rows",
+    { rows: intervals.map((interval) => [workerId, ...interval]) },
   );
 }

@@ -1,12 +1,49 @@
 import type { Context } from "../../context.ts";
-import { buildPage, PAGE_SIZE, type Page } from "../../domain/paging.ts";
+import { buildPage, getPageBounds, type Page } from "../../domain/paging.ts";
+import { tradeSchema } from "../../domain/trade.ts";
+import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
-import type { WorkerCard } from "../workers/workerCard.ts";
-import { selectNearestWorkers } from "./repository.ts";
-import { MAX_SEARCH_PAGE, type SearchQuery } from "./schemas.ts";
+import type { LocalTime } from "../workers/availability.ts";
+import { toWorkerCard, type WorkerCard } from "../workers/workerCard.ts";
+import { estimateProbeRadiusKm, getCellCounts } from "./probeRadius.ts";
+import { selectNearestWorkers, selectWorkerCount, type SearchFilter } from "./repository.ts";
+import {
+  MAX_SEARCH_PAGE,
+  MAX_WORKER_COUNT,
+  SEARCH_RADII_KM,
+  type SearchAreaQuery,
+  type SearchFilterQuery,
+  type SearchQuery,
+  type TradeCount,
+  type WiderRadius,
+} from "./schemas.ts";
 
-const FIRST_PROBE_TENTHS = 10;
-const PROBE_GROWTH_FACTOR = 3;
+const PROBE_GROWTH_FACTOR = 2;
+
+async function resolveFilter(
+  context: Context,
+  { lat, lng, trade, available_now }: SearchFilterQuery,
+  viewerId: string,
+): Promise<{ filter: SearchFilter; localTime: LocalTime }> {
+  const { time_zone: timeZone } = await requireServingCity(context, { lat, lng });
+  const now = context.clock.now();
+  const minuteOfWeek = available_now ? getMinuteOfWeek(now, timeZone) : null;
+  return { filter: { lat, lng, trade, viewerId, minuteOfWeek }, localTime: { now, timeZone } };
+}
+
+/** Growing radii in tenths of a km: the first probably holds `rowCount` workers, the last is `radiusKm`. */
+async function listProbes(
+  context: Context,
+  filter: SearchFilter,
+  rowCount: number,
+  radiusKm: number,
+): Promise<number[]> {
+  const cellCounts = await getCellCounts(context, filter.trade);
+  const probes: number[] = [];
+  let probeKm = estimateProbeRadiusKm(cellCounts, filter, rowCount, radiusKm);
+  for (; probeKm < radiusKm; probeKm *= PROBE_GROWTH_FACTOR) probes.push(Math.ceil(probeKm * 10));
+  return [...probes, radiusKm * 10];
+}
 
 /**
  * Searches a small probe circle first. Results are ordered by distance, so a page that is full
@@ -17,15 +54,56 @@ export async function searchWorkers(
   query: SearchQuery,
   viewerId: string,
 ): Promise<Page<WorkerCard>> {
-  await requireServingCity(context, query);
+  const { filter, localTime } = await resolveFilter(context, query, viewerId);
+  const { limit, offset } = getPageBounds(query.page);
 
-  const radiusTenths = query.radius * 10;
-  let probeTenths = FIRST_PROBE_TENTHS;
-  for (;;) {
-    const workers = await selectNearestWorkers(context.pool, query, viewerId, probeTenths);
-    if (workers.length > PAGE_SIZE || probeTenths === radiusTenths) {
-      return buildPage(workers, query.page, MAX_SEARCH_PAGE);
-    }
-    probeTenths = Math.min(radiusTenths, probeTenths * PROBE_GROWTH_FACTOR);
+  let rows: Awaited<ReturnType<typeof selectNearestWorkers>> = [];
+  for (const probeTenths of await listProbes(context, filter, offset + limit, query.radius)) {
+    rows = await selectNearestWorkers(context.pool, filter, probeTenths, query.page);
+    if (rows.length === limit) break;
   }
+  const cards = rows.map((row) => toWorkerCard(row, row.distance_tenths / 10, localTime));
+  return buildPage(cards, query.page, MAX_SEARCH_PAGE);
+}
+
+/** A probe that reaches MAX_WORKER_COUNT settles the count for the whole radius. */
+async function countVisibleWorkers(
+  context: Context,
+  query: SearchFilterQuery,
+  viewerId: string,
+): Promise<number> {
+  const { filter } = await resolveFilter(context, query, viewerId);
+  let count = 0;
+  for (const probeTenths of await listProbes(context, filter, MAX_WORKER_COUNT, query.radius)) {
+    count = await selectWorkerCount(context.pool, filter, probeTenths);
+    if (count === MAX_WORKER_COUNT) break;
+  }
+  return count;
+}
+
+export async function countWorkers(
+  context: Context,
+  query: SearchAreaQuery,
+  viewerId: string,
+): Promise<TradeCount[]> {
+  await requireServingCity(context, query);
+  return Promise.all(
+    tradeSchema.options.map(async (trade) => ({
+      trade,
+      count: await countVisibleWorkers(context, { ...query, trade }, viewerId),
+    })),
+  );
+}
+
+export async function findWiderRadius(
+  context: Context,
+  query: SearchFilterQuery,
+  viewerId: string,
+): Promise<WiderRadius> {
+  await requireServingCity(context, query);
+  for (const radius of SEARCH_RADII_KM.filter((radius) => radius > query.radius)) {
+    const count = await countVisibleWorkers(context, { ...query, radius }, viewerId);
+    if (count > 0) return { radius, count };
+  }
+  return { radius: null, count: 0 };
 }

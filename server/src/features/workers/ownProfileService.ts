@@ -7,7 +7,12 @@ import { getPhotoIdFromUrl, getPhotoUrl } from "../photos/photoFiles.ts";
 import { updatePhotoState } from "../photos/repository.ts";
 import { attachPhoto } from "../photos/service.ts";
 import { syncSearchEntries } from "../search/searchEntries.ts";
-import { lockWorkerProfile, selectWorkerProfile, upsertWorkerProfile } from "./repository.ts";
+import {
+  lockWorkerProfile,
+  selectWorkerProfile,
+  updateTakingOrders,
+  upsertWorkerProfile,
+} from "./repository.ts";
 import type { OwnWorkerProfile, WorkerProfileInput } from "./schemas.ts";
 
 export async function getOwnWorkerProfile(
@@ -22,7 +27,7 @@ export async function getOwnWorkerProfile(
 export async function saveWorkerProfile(
   context: Context,
   userId: string,
-  { photo_url, ...fields }: WorkerProfileInput,
+  { photo_url, working_hours, price_from, ...fields }: WorkerProfileInput,
 ): Promise<OwnWorkerProfile> {
   await runInTransaction(context.pool, async (transaction) => {
     const account = await lockAccount(transaction, userId);
@@ -43,11 +48,33 @@ export async function saveWorkerProfile(
       ...fields,
       user_id: userId,
       photo_id: photoId,
+      working_hours: resolveOptionalField(working_hours, current?.working_hours),
+      price_from: resolveOptionalField(price_from, current?.price_from),
       now: context.clock.now(),
     });
     await syncSearchEntries(transaction, userId);
   });
   return getOwnWorkerProfile(context, userId);
+}
+
+export async function updateWorkerAvailability(
+  context: Context,
+  userId: string,
+  isTakingOrders: boolean,
+): Promise<OwnWorkerProfile> {
+  await runInTransaction(context.pool, async (transaction) => {
+    await updateTakingOrders(transaction, userId, isTakingOrders);
+    await syncSearchEntries(transaction, userId);
+  });
+  return getOwnWorkerProfile(context, userId);
+}
+
+/** An omitted `input` keeps the stored value, and null clears it. */
+function resolveOptionalField<Value>(
+  input: Value | null | undefined,
+  stored: Value | null = null,
+): Value | null {
+  return input === undefined ? stored : input;
 }
 
 async function replaceProfilePhoto(

@@ -1,29 +1,34 @@
 import { z } from "zod";
 import {
   booleanColumn,
+  createJsonColumn,
   executeStatement,
   selectOptionalRow,
   selectRow,
   type Database,
 } from "../../database/queries.ts";
 import { ownWorkerProfileSchema, type WorkerProfileInput } from "./schemas.ts";
-import { WORKER_CARD_COLUMNS_SQL, workerCardRowSchema } from "./workerCard.ts";
+import {
+  locatedCardRowSchema,
+  WORKER_CARD_COLUMNS_SQL,
+  workerCardRowSchema,
+} from "./workerCard.ts";
+
+export const workingHoursColumn = createJsonColumn(ownWorkerProfileSchema.shape.working_hours);
 
 const profileRowSchema = ownWorkerProfileSchema.omit({ photo_url: true }).extend({
   trades: workerCardRowSchema.shape.trades,
+  working_hours: workingHoursColumn,
   show_phone: booleanColumn,
+  is_taking_orders: booleanColumn,
   photo_id: z.string().nullable(),
 });
 export type WorkerProfileRow = z.infer<typeof profileRowSchema>;
 
-const detailsRowSchema = workerCardRowSchema.extend({
-  ...profileRowSchema.pick({
-    description: true,
-    description_lang: true,
-    area_lat: true,
-    area_lng: true,
-  }).shape,
+const detailsRowSchema = locatedCardRowSchema.extend({
+  ...profileRowSchema.pick({ description: true, description_lang: true }).shape,
   shared_phone: z.string().nullable(),
+  is_saved: booleanColumn,
 });
 
 const jobCountsSchema = z.object({ accepted_job_count: z.int(), completed_job_count: z.int() });
@@ -49,7 +54,7 @@ export function lockWorkerProfile(
 
 export async function upsertWorkerProfile(
   transaction: Database,
-  profile: Omit<WorkerProfileInput, "photo_url"> & {
+  profile: Required<Omit<WorkerProfileInput, "photo_url">> & {
     user_id: string;
     photo_id: string | null;
     now: Date;
@@ -58,13 +63,30 @@ export async function upsertWorkerProfile(
   await executeStatement(
     transaction,
     `INSERT INTO worker_profiles (user_id, trades, description, description_lang, photo_id,
-       area_lat, area_lng, area_radius_km, show_phone, created_at)
+       area_lat, area_lng, area_radius_km, show_phone, working_hours, price_from, created_at)
      VALUES (:user_id, :trades, :description, :description_lang, :photo_id,
-       :area_lat, :area_lng, :area_radius_km, :show_phone, :now)
+       :area_lat, :area_lng, :area_radius_km, :show_phone, :working_hours, :price_from, :now)
      ON DUPLICATE KEY UPDATE trades = :trades, description = :description,
        description_lang = :description_lang, photo_id = :photo_id, area_lat = :area_lat,
-       area_lng = :area_lng, area_radius_km = :area_radius_km, show_phone = :show_phone`,
-    { ...profile, trades: JSON.stringify(profile.trades) },
+       area_lng = :area_lng, area_radius_km = :area_radius_km, show_phone = :show_phone,
+       working_hours = :working_hours, price_from = :price_from`,
+    {
+      ...profile,
+      trades: JSON.stringify(profile.trades),
+      working_hours: profile.working_hours && JSON.stringify(profile.working_hours),
+    },
+  );
+}
+
+export async function updateTakingOrders(
+  transaction: Database,
+  userId: string,
+  isTakingOrders: boolean,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE worker_profiles SET is_taking_orders = :isTakingOrders WHERE user_id = :userId",
+    { userId, isTakingOrders },
   );
 }
 
@@ -80,7 +102,10 @@ export function selectActiveWorker(
        IF(EXISTS (
          SELECT 1 FROM orders WHERE client_id = :viewerId AND worker_id = :workerId
            AND state IN ('accepted', 'completed', 'reviewed')
-       ), users.phone, NULL) AS shared_phone
+       ), users.phone, NULL) AS shared_phone,
+       EXISTS (
+         SELECT 1 FROM saved_workers WHERE user_id = :viewerId AND worker_id = :workerId
+       ) AS is_saved
      FROM worker_profiles JOIN users ON users.id = worker_profiles.user_id
      WHERE user_id = :workerId AND status = 'active'`,
     ids,

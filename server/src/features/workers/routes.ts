@@ -7,9 +7,14 @@ import {
 import { defineRoute } from "../../http/defineRoute.ts";
 import { photoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
 import { storePhoto } from "../photos/service.ts";
-import { getOwnWorkerProfile, saveWorkerProfile } from "./ownProfileService.ts";
+import {
+  getOwnWorkerProfile,
+  saveWorkerProfile,
+  updateWorkerAvailability,
+} from "./ownProfileService.ts";
 import {
   ownWorkerProfileSchema,
+  workerAvailabilityInputSchema,
   workerDetailsSchema,
   workerProfileInputSchema,
 } from "./schemas.ts";
@@ -21,7 +26,7 @@ export const workerRoutes = [
     path: "/workers/:id",
     operationId: "getWorker",
     summary: "A worker's public profile",
-    tags: ["Workers"],
+    tags: ["Workers", "SavedWorkers"],
     access: "user",
     rateLimit: "searches",
     params: z.object({ id: idSchema }),
@@ -56,6 +61,19 @@ export const workerRoutes = [
     body: workerProfileInputSchema,
     response: ownWorkerProfileSchema,
     handle: ({ session, body }, context) => saveWorkerProfile(context, session.userId, body),
+  }),
+  defineRoute({
+    method: "patch",
+    path: "/account/worker-profile",
+    operationId: "updateWorkerAvailability",
+    summary: "Takes the signed-in worker out of search, or puts them back",
+    tags: ["OwnWorkerProfile", "Workers"],
+    access: "user",
+    rateLimit: "profileUpdates",
+    body: workerAvailabilityInputSchema,
+    response: ownWorkerProfileSchema,
+    handle: ({ session, body }, context) =>
+      updateWorkerAvailability(context, session.userId, body.is_taking_orders),
   }),
   defineRoute({
     method: "post",

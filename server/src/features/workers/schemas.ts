@@ -2,8 +2,12 @@ import { z } from "zod";
 import { languageSchema } from "../../domain/language.ts";
 import { createTextSchema, latitudeSchema, longitudeSchema } from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
+import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
 import { workerCardSchema } from "./workerCard.ts";
+
+const MIN_PRICE = 1000;
+const MAX_PRICE = 10_000_000;
 
 export const workerDetailsSchema = workerCardSchema
   .extend({
@@ -15,6 +19,9 @@ export const workerDetailsSchema = workerCardSchema
     accepted_job_count: z
       .int()
       .meta({ description: "Without unfinished jobs accepted in the last 7 days" }),
+    working_hours: weeklyHoursSchema.nullable(),
+    is_taking_orders: z.boolean(),
+    is_saved: z.boolean(),
   })
   .meta({ id: "WorkerDetails" });
 export type WorkerDetails = z.infer<typeof workerDetailsSchema>;
@@ -36,9 +43,24 @@ export const workerProfileInputSchema = z
       .nullable()
       .optional()
       .meta({ description: "Omit to keep the current photo; null removes it" }),
+    working_hours: weeklyHoursSchema
+      .nullable()
+      .optional()
+      .meta({ description: "Omit to keep the current hours; null removes them" }),
+    price_from: z
+      .int()
+      .min(MIN_PRICE)
+      .max(MAX_PRICE)
+      .nullable()
+      .optional()
+      .meta({ description: "In soʻm. Omit to keep the current price; null removes it" }),
   })
   .meta({ id: "WorkerProfileInput" });
 export type WorkerProfileInput = z.infer<typeof workerProfileInputSchema>;
+
+export const workerAvailabilityInputSchema = z
+  .object({ is_taking_orders: z.boolean() })
+  .meta({ id: "WorkerAvailabilityInput" });
 
 /** The only response with a worker's coordinates. */
 export const ownWorkerProfileSchema = z
@@ -52,6 +74,9 @@ export const ownWorkerProfileSchema = z
     area_radius_km: z.int(),
     show_phone: z.boolean(),
     photo_url: z.string().nullable(),
+    working_hours: weeklyHoursSchema.nullable(),
+    price_from: z.int().nullable(),
+    is_taking_orders: z.boolean(),
     status: z.enum(["active", "suspended"]),
     rating_avg: z.number().nullable(),
     rating_count: z.int(),

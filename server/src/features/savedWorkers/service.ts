@@ -1,0 +1,42 @@
+import type { Context } from "../../context.ts";
+import { runInTransaction } from "../../database/transaction.ts";
+import type { Coordinates } from "../../domain/distance.ts";
+import { ApiError } from "../../domain/errors.ts";
+import { buildPage, type Page } from "../../domain/paging.ts";
+import { lockAccount } from "../account/repository.ts";
+import { selectEnabledCities } from "../places/repository.ts";
+import { lockWorkerProfile } from "../workers/repository.ts";
+import { toLocatedWorkerCard } from "../workers/workerCard.ts";
+import { insertSavedWorker, selectSavedWorkers } from "./repository.ts";
+import type { SavedWorker } from "./schemas.ts";
+
+export async function listSavedWorkers(
+  { pool, clock }: Context,
+  { userId, centre, page }: { userId: string; centre: Coordinates | null; page: number },
+): Promise<Page<SavedWorker>> {
+  const [rows, cities] = await Promise.all([
+    selectSavedWorkers(pool, userId, page),
+    selectEnabledCities(pool),
+  ]);
+  const now = clock.now();
+  const workers = rows.map((row) => ({
+    ...toLocatedWorkerCard(row, { centre, cities, now }),
+    is_taking_orders: row.is_taking_orders,
+  }));
+  return buildPage(workers, page);
+}
+
+/** The two locks order the insert against the deletion of either account. */
+export async function saveWorker(
+  { pool, clock }: Context,
+  userId: string,
+  workerId: string,
+): Promise<void> {
+  if (workerId === userId) throw new ApiError("own_profile", "id must not be the caller's own");
+  await runInTransaction(pool, async (transaction) => {
+    await lockAccount(transaction, userId);
+    const profile = await lockWorkerProfile(transaction, workerId);
+    if (profile?.status !== "active") throw new ApiError("not_found", "worker not found");
+    await insertSavedWorker(transaction, { userId, workerId, now: clock.now() });
+  });
+}
