@@ -11,6 +11,7 @@ CREATE TABLE reviews (
   status ENUM('visible', 'removed') NOT NULL DEFAULT 'visible',
   created_at DATETIME(3) NOT NULL,
   INDEX reviews_by_worker (worker_id, status, created_at),
+  INDEX reviews_by_stars (worker_id, status, stars),
   FOREIGN KEY (order_id) REFERENCES orders (id),
   FOREIGN KEY (author_id) REFERENCES users (id),
   FOREIGN KEY (worker_id) REFERENCES users (id)

@@ -1,0 +1,29 @@
+import { z } from "zod";
+import { selectRows, type Database } from "../../database/queries.ts";
+import { selectAccount } from "../account/repository.ts";
+import type { Account } from "../account/schemas.ts";
+
+/**
+ * Locks the rows of `userIds` in id order. Deletion and suspension take the same lock, so a
+ * transaction that holds it sees either all of their effects or none.
+ *
+ * The lock order is: sign-in code, users, worker profiles, every other row.
+ */
+export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
+  await selectRows(
+    transaction,
+    z.object({ id: z.string() }),
+    "SELECT id FROM users FORCE INDEX (PRIMARY) WHERE id IN (:userIds) ORDER BY id FOR UPDATE",
+    { userIds },
+  );
+}
+
+/** `lockAccount` for a write that also involves `otherUserIds`. */
+export async function lockAccountWithUsers(
+  transaction: Database,
+  callerId: string,
+  otherUserIds: string[],
+): Promise<Account> {
+  await lockUsers(transaction, [callerId, ...otherUserIds]);
+  return selectAccount(transaction, callerId);
+}

@@ -1,0 +1,133 @@
+import type { Context } from "../../context.ts";
+import type { Database } from "../../database/queries.ts";
+import { runInTransaction } from "../../database/transaction.ts";
+import { ApiError } from "../../domain/errors.ts";
+import { buildPage, type Page } from "../../domain/paging.ts";
+import { MINUTE_MS } from "../../domain/time.ts";
+import { lockAccount } from "../account/repository.ts";
+import { storeAccountPhoto } from "../deletion/storeAccountPhoto.ts";
+import { updateOrderStates } from "../orders/repository.ts";
+import type { Order } from "../orders/schemas.ts";
+import { lockOrder } from "../orders/service.ts";
+import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
+import { attachPhoto } from "../photos/service.ts";
+import { selectWorkerProfile } from "../workers/repository.ts";
+import { syncWorkerRating } from "./ratingService.ts";
+import {
+  insertReply,
+  insertReview,
+  selectOrderReview,
+  selectReview,
+  selectWorkerReviews,
+} from "./repository.ts";
+import { toReview, type ReviewRow } from "./reviewRow.ts";
+import type { Review, ReviewInput } from "./schemas.ts";
+
+const MAX_CAPTURE_AGE_MS = 10 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
+
+export function storeReviewPhoto(
+  context: Context,
+  ownerId: string,
+  { photo, capturedAt }: { photo: Buffer; capturedAt: Date },
+): Promise<{ photo_url: string }> {
+  const ageMs = context.clock.now().getTime() - capturedAt.getTime();
+  if (ageMs > MAX_CAPTURE_AGE_MS) {
+    throw new ApiError("photo_stale", "captured_at is more than 10 minutes ago");
+  }
+  if (ageMs < -MAX_CLOCK_SKEW_MS) {
+    throw new ApiError("photo_from_future", "captured_at is more than 2 minutes ahead");
+  }
+  return storeAccountPhoto(context, photo, { ownerId, purpose: "review", capturedAt });
+}
+
+async function getVisibleReview(database: Database, reviewId: string): Promise<ReviewRow> {
+  const review = await selectReview(database, reviewId);
+  if (review?.status !== "visible") throw new ApiError("not_found", "review not found");
+  return review;
+}
+
+/** The same review posted again returns the stored one, so a retry succeeds. */
+export async function createReview(
+  { pool, clock, realtime }: Context,
+  authorId: string,
+  input: ReviewInput,
+): Promise<Review> {
+  const now = clock.now();
+  const { order, review } = await runInTransaction(pool, async (transaction) => {
+    const request = { orderId: input.order_id, userId: authorId, now };
+    const order = await lockOrder(transaction, request, "client");
+    if (order.state === "reviewed") {
+      return { order, review: await getRepeatedReview(transaction, input) };
+    }
+    requireReviewable(order);
+
+    const workerId = order.worker_id;
+    const photoId = await attachPhoto(transaction, input.photo_url, {
+      ownerId: authorId,
+      purpose: "review",
+    });
+    const id = await insertReview(transaction, { ...input, authorId, workerId, photoId, now });
+    await updateOrderStates(transaction, [order.id], "reviewed", now);
+    await syncWorkerRating(transaction, workerId);
+    return { order, review: await getVisibleReview(transaction, id) };
+  });
+  if (order.state === "completed") realtime.publishOrderEvent("order:reviewed", order);
+  return toReview(review, authorId);
+}
+
+function requireReviewable(order: Order): void {
+  if (order.state !== "completed") throw new ApiError("order_not_completed", "order not completed");
+  if (order.review_deadline === null) {
+    throw new ApiError(
+      "review_window_closed",
+      "completed_at is more than 30 days ago, or the worker's account was deleted",
+    );
+  }
+}
+
+async function getRepeatedReview(transaction: Database, input: ReviewInput): Promise<ReviewRow> {
+  const review = await selectOrderReview(transaction, input.order_id);
+  const isRepeat =
+    review?.photo_id === getPhotoIdFromUrl(input.photo_url) &&
+    review.stars === input.stars &&
+    review.comment === input.comment;
+  if (!isRepeat) throw new ApiError("order_already_reviewed", "order already has a review");
+  return review;
+}
+
+/** Only a suspended worker themselves can list their reviews. */
+export async function listWorkerReviews(
+  { pool }: Context,
+  request: { workerId: string; viewerId: string; page: number },
+): Promise<Page<Review>> {
+  const profile = await selectWorkerProfile(pool, request.workerId);
+  if (!profile || (profile.status !== "active" && request.workerId !== request.viewerId)) {
+    throw new ApiError("not_found", "worker not found");
+  }
+  const rows = await selectWorkerReviews(pool, request);
+  return buildPage(
+    rows.map((row) => toReview(row, request.viewerId)),
+    request.page,
+  );
+}
+
+/** The same text posted again returns the stored reply, so a retry succeeds. */
+export function replyToReview(
+  { pool, clock }: Context,
+  { reviewId, userId, text }: { reviewId: string; userId: string; text: string },
+): Promise<Review> {
+  return runInTransaction(pool, async (transaction) => {
+    await lockAccount(transaction, userId);
+    const review = await getVisibleReview(transaction, reviewId);
+    if (review.worker_id !== userId || !review.is_worker_active) {
+      throw new ApiError("forbidden", "only the reviewed worker can reply, unless suspended");
+    }
+    if (review.reply_status === null) {
+      await insertReply(transaction, { reviewId, text, now: clock.now() });
+    } else if (review.reply_status === "removed" || review.reply_text !== text) {
+      throw new ApiError("reply_already_exists", "review already has a reply");
+    }
+    return toReview(await getVisibleReview(transaction, reviewId), userId);
+  });
+}
