@@ -1,0 +1,175 @@
+import { computeDistanceKm, type Coordinates } from "../../src/domain/distance.ts";
+import { tradeSchema, type Trade } from "../../src/domain/trade.ts";
+import type { Place } from "../../src/features/places/schemas.ts";
+import { createDescription, DEMO_WORKER_SENTENCES } from "./descriptionSentences.ts";
+import { DEMO_LOGINS } from "./logins.ts";
+import { createClientName, createWorkerName, type Locale } from "./names.ts";
+import { movePoint, Random } from "./random.ts";
+
+export interface DemoUser {
+  id: string;
+  phone: string;
+  display_name: string;
+  locale: Locale;
+}
+
+export interface DemoWorker extends DemoUser {
+  trades: Trade[];
+  description: string;
+  area: Coordinates;
+  radiusKm: number;
+  isPhoneShown: boolean;
+  hasPortrait: boolean;
+  reviewCount: number;
+}
+
+export interface DemoPeople {
+  client: DemoUser;
+  worker: DemoWorker;
+  moderator: DemoUser;
+  otherClients: DemoUser[];
+  otherWorkers: DemoWorker[];
+}
+
+const CLIENT_COUNT = 180;
+const FIRST_WORKER_NUMBER = 1001;
+const FIRST_CLIENT_NUMBER = 3001;
+
+const WORKERS_PER_DISTRICT: Record<Trade, number> = {
+  plumber: 4,
+  electrician: 4,
+  welder: 2,
+  air_conditioning: 3,
+  carpenter: 2,
+  painter: 2,
+  appliance: 3,
+  general_laborer: 2,
+  day_laborer: 2,
+};
+
+const RELATED_TRADES: Record<Trade, Trade[]> = {
+  plumber: ["welder", "appliance"],
+  electrician: ["air_conditioning", "appliance"],
+  welder: ["general_laborer"],
+  air_conditioning: ["electrician", "appliance"],
+  carpenter: ["painter"],
+  painter: ["general_laborer", "carpenter"],
+  appliance: ["electrician", "air_conditioning"],
+  general_laborer: ["day_laborer", "painter"],
+  day_laborer: ["general_laborer"],
+};
+
+export function createDemoPhone(number: number): string {
+  return `+99890000${String(number).padStart(4, "0")}`;
+}
+
+export function findPlace(places: Place[], placeId: string): Place {
+  const place = places.find(({ id }) => id === placeId);
+  if (!place) throw new Error(`The demo data needs the place "${placeId}"`);
+  return place;
+}
+
+export function createPeople(places: Place[]): DemoPeople {
+  const random = new Random("people");
+  const piskent = findPlace(places, "piskent");
+  return {
+    client: { ...DEMO_LOGINS.client, id: random.createUuid(), locale: "uz" },
+    moderator: { ...DEMO_LOGINS.moderator, id: random.createUuid(), locale: "uz" },
+    worker: {
+      ...DEMO_LOGINS.worker,
+      id: random.createUuid(),
+      locale: "ru",
+      trades: ["plumber", "welder"],
+      description: DEMO_WORKER_SENTENCES.map(({ ru }) => ru).join(" "),
+      area: movePoint(findPlace(places, "chilonzor"), 0.4, 60),
+      radiusKm: 25,
+      isPhoneShown: true,
+      hasPortrait: true,
+      reviewCount: 38,
+    },
+    otherClients: Array.from({ length: CLIENT_COUNT }, (_, index) => {
+      const locale = pickLocale(random, 0.12);
+      return {
+        id: random.createUuid(),
+        phone: createDemoPhone(FIRST_CLIENT_NUMBER + index),
+        display_name: createClientName(random, locale),
+        locale,
+      };
+    }),
+    otherWorkers: [
+      createPiskentPlumber(random, "Anvar Sobirov", 11, movePoint(piskent, 3, 0)),
+      createPiskentPlumber(random, "Rustam Aliyev", 12, movePoint(piskent, 12, 0)),
+      ...createLocalWorkers(random, places, piskent),
+    ],
+  };
+}
+
+function pickLocale(random: Random, englishShare: number): Locale {
+  if (random.getBoolean(englishShare)) return "en";
+  if (random.getBoolean(0.33)) return "ru";
+  return random.getBoolean(0.2) ? "uzCyrillic" : "uz";
+}
+
+function createPiskentPlumber(
+  random: Random,
+  displayName: string,
+  phoneNumber: number,
+  area: Coordinates,
+): DemoWorker {
+  return {
+    id: random.createUuid(),
+    phone: createDemoPhone(phoneNumber),
+    display_name: displayName,
+    locale: "uz",
+    trades: ["plumber"],
+    description: createDescription(random, ["plumber"], "uz"),
+    area,
+    radiusKm: 25,
+    isPhoneShown: true,
+    hasPortrait: true,
+    reviewCount: random.getInteger(4, 9),
+  };
+}
+
+/** No plumber among them serves Piskent, which is reserved for the two at known distances. */
+function createLocalWorkers(random: Random, places: Place[], piskent: Place): DemoWorker[] {
+  const assignments = places.flatMap((place) =>
+    tradeSchema.options
+      .filter((trade) => place !== piskent || trade !== "plumber")
+      .flatMap((trade) =>
+        Array.from({ length: place.kind === "town" ? 1 : WORKERS_PER_DISTRICT[trade] }, () => ({
+          place,
+          trade,
+        })),
+      ),
+  );
+  const usedNames = new Set<string>();
+
+  return assignments.map(({ place, trade }, index) => {
+    const locale = pickLocale(random, 0.04);
+    let displayName = createWorkerName(random, locale);
+    while (usedNames.has(displayName)) displayName = createWorkerName(random, locale);
+    usedNames.add(displayName);
+
+    const trades = random.getBoolean(0.35)
+      ? [trade, random.pickItem(RELATED_TRADES[trade])]
+      : [trade];
+    const area = random.getPointNear(place, 0.7, 3);
+    const radiiKm = [10, 15, 20, 25, 25, 25, 30, 40, 50].filter(
+      (radiusKm) => trade !== "plumber" || radiusKm < computeDistanceKm(area, piskent),
+    );
+    return {
+      id: random.createUuid(),
+      phone: createDemoPhone(FIRST_WORKER_NUMBER + index),
+      display_name: displayName,
+      locale,
+      trades,
+      description: createDescription(random, trades, locale),
+      area,
+      radiusKm: random.pickItem(radiiKm),
+      isPhoneShown: random.getBoolean(0.88),
+      hasPortrait: random.getBoolean(0.55),
+      reviewCount: random.pickItem([0, 0, 1, 2, 3, 3, 3, 4, 4, 4, 5, 5, 6, 7, 8, 9, 12, 17]),
+    };
+  });
+}

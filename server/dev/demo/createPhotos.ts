@@ -1,0 +1,69 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import { getPhotoFileName, getThumbnailFileName } from "../../src/features/photos/photoFiles.ts";
+import type { Illustration } from "../illustrations/loadIllustrations.ts";
+import type { DemoOrder } from "./createOrders.ts";
+import type { DemoWorker } from "./createPeople.ts";
+import { JOBS } from "./jobTexts.ts";
+import { getCyclicItem, Random } from "./random.ts";
+
+export interface DemoPhotos {
+  illustrationsByPhotoId: Map<string, Illustration>;
+  portraitIdsByWorkerId: Map<string, string>;
+}
+
+export function createPhotos(
+  illustrations: Illustration[],
+  workers: DemoWorker[],
+  orders: DemoOrder[],
+): DemoPhotos {
+  const random = new Random("photos");
+  const photos: DemoPhotos = {
+    illustrationsByPhotoId: new Map(),
+    portraitIdsByWorkerId: new Map(),
+  };
+
+  const portraits = illustrations.filter(({ subject }) => subject === "portrait");
+  for (const [index, worker] of workers.filter(({ hasPortrait }) => hasPortrait).entries()) {
+    const photoId = random.createPhotoId();
+    photos.portraitIdsByWorkerId.set(worker.id, photoId);
+    photos.illustrationsByPhotoId.set(photoId, getCyclicItem(portraits, index));
+  }
+
+  for (const { review, trade, jobIndex } of orders) {
+    if (!review) continue;
+    const variants = illustrations.filter(
+      ({ subject, sceneIndex }) =>
+        subject === trade && sceneIndex === jobIndex % JOBS[trade].length,
+    );
+    photos.illustrationsByPhotoId.set(review.photoId, random.pickItem(variants));
+  }
+  return photos;
+}
+
+/**
+ * Replaces the contents of `photoDirectory`, in the layout of `createDiskPhotoStorage`. Thousands of
+ * photos share about a hundred illustrations, so each repeat is a hard link to the first file.
+ */
+export async function writePhotoFiles(photoDirectory: string, photos: DemoPhotos): Promise<void> {
+  const files = [...photos.illustrationsByPhotoId].flatMap(([photoId, { photo, thumbnail }]) => [
+    { filePath: getFilePath(photoDirectory, getPhotoFileName(photoId)), content: photo },
+    { filePath: getFilePath(photoDirectory, getThumbnailFileName(photoId)), content: thumbnail },
+  ]);
+  const originalPaths = new Map(files.map(({ content, filePath }) => [content, filePath]));
+  const directories = new Set(files.map(({ filePath }) => path.dirname(filePath)));
+
+  await fs.rm(photoDirectory, { recursive: true, force: true });
+  await Promise.all([...directories].map((directory) => fs.mkdir(directory, { recursive: true })));
+  for (const [content, filePath] of originalPaths) await fs.writeFile(filePath, content);
+  await Promise.all(
+    files.map(async ({ content, filePath }) => {
+      const originalPath = originalPaths.get(content) ?? filePath;
+      if (originalPath !== filePath) await fs.link(originalPath, filePath);
+    }),
+  );
+}
+
+function getFilePath(photoDirectory: string, fileName: string): string {
+  return path.join(photoDirectory, fileName.slice(0, 2), fileName);
+}

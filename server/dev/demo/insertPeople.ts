@@ -1,0 +1,56 @@
+import type { Database } from "../../src/database/queries.ts";
+import { addMilliseconds, DAY_MS } from "../../src/domain/time.ts";
+import type { DemoPeople } from "./createPeople.ts";
+import type { DemoPhotos } from "./createPhotos.ts";
+import { insertRows } from "./insertRows.ts";
+import { getLanguage } from "./names.ts";
+
+export async function insertPeople(
+  transaction: Database,
+  people: DemoPeople,
+  photos: DemoPhotos,
+  now: Date,
+): Promise<void> {
+  const createdAt = addMilliseconds(now, -365 * DAY_MS);
+  const workers = [people.worker, ...people.otherWorkers];
+
+  await insertRows(
+    transaction,
+    "users",
+    [people.client, people.moderator, ...people.otherClients, ...workers].map((user) => ({
+      id: user.id,
+      phone: user.phone,
+      display_name: user.display_name,
+      ui_lang: getLanguage(user.locale),
+      role: user === people.moderator ? "moderator" : "user",
+      created_at: createdAt,
+    })),
+  );
+  await insertRows(
+    transaction,
+    "photos",
+    [...photos.portraitIdsByWorkerId].map(([workerId, photoId]) => ({
+      id: photoId,
+      owner_id: workerId,
+      purpose: "profile",
+      state: "attached",
+      created_at: createdAt,
+    })),
+  );
+  await insertRows(
+    transaction,
+    "worker_profiles",
+    workers.map((worker) => ({
+      user_id: worker.id,
+      trades: JSON.stringify(worker.trades),
+      description: worker.description,
+      description_lang: getLanguage(worker.locale),
+      photo_id: photos.portraitIdsByWorkerId.get(worker.id) ?? null,
+      area_lat: worker.area.lat,
+      area_lng: worker.area.lng,
+      area_radius_km: worker.radiusKm,
+      show_phone: worker.isPhoneShown,
+      created_at: createdAt,
+    })),
+  );
+}

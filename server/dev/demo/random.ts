@@ -1,0 +1,72 @@
+import { createHash } from "node:crypto";
+import { EARTH_RADIUS_KM, toRadians, type Coordinates } from "../../src/domain/distance.ts";
+
+/** A deterministic source of values: the same seed gives the same sequence. */
+export class Random {
+  private drawCount = 0;
+
+  constructor(private readonly seed: string) {}
+
+  private getBytes(): Buffer {
+    this.drawCount += 1;
+    return createHash("sha256").update(`${this.seed}:${this.drawCount}`).digest();
+  }
+
+  /** From `minimum` up to, but not including, `maximum`. */
+  getNumber(minimum = 0, maximum = 1): number {
+    return minimum + (this.getBytes().readUInt32BE() / 2 ** 32) * (maximum - minimum);
+  }
+
+  /** Both bounds are included. */
+  getInteger(minimum: number, maximum: number): number {
+    return Math.floor(this.getNumber(minimum, maximum + 1));
+  }
+
+  getBoolean(probability: number): boolean {
+    return this.getNumber() < probability;
+  }
+
+  pickItem<Item>(items: readonly Item[]): Item {
+    return getCyclicItem(items, this.getInteger(0, items.length - 1));
+  }
+
+  shuffleItems<Item>(items: readonly Item[]): Item[] {
+    return items
+      .map((item) => ({ item, sortKey: this.getNumber() }))
+      .sort((left, right) => left.sortKey - right.sortKey)
+      .map(({ item }) => item);
+  }
+
+  createPhotoId(): string {
+    return this.getBytes().toString("hex", 0, 16);
+  }
+
+  createUuid(): string {
+    return this.createPhotoId().replace(/^(.{8})(.{4}).(.{3}).(.{3})/, "$1-$2-4$3-8$4-");
+  }
+
+  getPointNear(origin: Coordinates, minimumKm: number, maximumKm: number): Coordinates {
+    return movePoint(origin, this.getNumber(minimumKm, maximumKm), this.getNumber(0, 360));
+  }
+}
+
+/** An `index` past the end wraps around. */
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new Error("items must not be empty");
+  return item;
+}
+
+/** A planar approximation, accurate to a few metres within a city. */
+export function movePoint(
+  origin: Coordinates,
+  distanceKm: number,
+  bearingDegrees: number,
+): Coordinates {
+  const degrees = distanceKm / toRadians(EARTH_RADIUS_KM);
+  const bearing = toRadians(bearingDegrees);
+  return {
+    lat: origin.lat + degrees * Math.cos(bearing),
+    lng: origin.lng + (degrees * Math.sin(bearing)) / Math.cos(toRadians(origin.lat)),
+  };
+}
