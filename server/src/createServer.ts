@@ -3,8 +3,10 @@ import http from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import { Server as SocketServer } from "socket.io";
+import type { SocketAdapter } from "./adapters/redisSocketAdapter.ts";
 import type { Context, Dependencies } from "./context.ts";
-import { createPool, getDatabaseName } from "./database/pool.ts";
+import { createServerPool, getDatabaseName } from "./database/pool.ts";
+import { SECOND_MS } from "./domain/time.ts";
 import { routes } from "./features/index.ts";
 import { createApp } from "./http/createApp.ts";
 import { createRateLimiter } from "./rateLimits.ts";
@@ -13,6 +15,9 @@ import { createRealtime } from "./realtime/realtime.ts";
 
 // Clients send nothing over the socket but the handshake.
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
+// Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+const DRAIN_INTERVAL_MS = 50;
 
 export interface Server {
   context: Context;
@@ -25,15 +30,20 @@ export interface Server {
 interface ServerOptions {
   /** Runs before the routes. */
   middleware?: RequestHandler[];
+  /** Carries socket events between instances. */
+  socketAdapter?: SocketAdapter;
+  /** How long a request waits for an unresponsive database before it is answered with 503. */
+  databaseTimeoutMs?: number;
 }
 
 export function createServer(
   dependencies: Dependencies,
-  { middleware = [] }: ServerOptions = {},
+  { middleware = [], socketAdapter, databaseTimeoutMs = 10 * SECOND_MS }: ServerOptions = {},
 ): Server {
   const { databaseUrl, rateLimits } = dependencies.settings;
-  const pool = createPool(databaseUrl);
+  const pool = createServerPool(databaseUrl, databaseTimeoutMs);
   const io = new SocketServer({ serveClient: false, maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES });
+  if (socketAdapter) io.adapter(socketAdapter);
   const context: Context = {
     ...dependencies,
     pool,
@@ -41,6 +51,7 @@ export function createServer(
     realtime: createRealtime(io),
   };
   const httpServer = http.createServer(createApp(context, routes, middleware));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   authenticateSockets(io, context);
   io.attach(httpServer);
 
@@ -51,8 +62,13 @@ export function createServer(
       return `http://${host}:${(httpServer.address() as AddressInfo).port}`;
     },
     async close() {
+      // Node closes only the connections that are idle now, not those that become idle later.
+      const timer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
       await io.close();
-      await pool.end();
+      clearInterval(timer);
+      await pool.end().catch((error: unknown) => {
+        context.logger.warn({ err: error }, "database connections did not close cleanly");
+      });
     },
   };
 }

@@ -3,7 +3,7 @@ import mysql, { type RowDataPacket } from "mysql2/promise";
 import Postgrator from "postgrator";
 import { z } from "zod";
 import { getDatabaseName } from "./pool.ts";
-import { selectRow } from "./queries.ts";
+import { selectRow, type Database } from "./queries.ts";
 
 const MIGRATION_PATTERN = fileURLToPath(new URL("../../migrations/*.sql", import.meta.url));
 const LOCK_TIMEOUT_SECONDS = 600;
@@ -20,15 +20,26 @@ export async function applyMigrations(databaseUrl: string): Promise<number> {
       z.object({ is_locked: z.literal(1, "timed out waiting for the migration lock") }),
       `SELECT GET_LOCK(LEFT(CONCAT('migrate:', DATABASE()), 64), ${LOCK_TIMEOUT_SECONDS}) AS is_locked`,
     );
-    const postgrator = new Postgrator({
-      driver: "mysql",
-      database: getDatabaseName(databaseUrl),
-      migrationPattern: MIGRATION_PATTERN.replaceAll("\\", "/"),
-      newline: "LF",
-      execQuery: async (sql) => ({ rows: (await connection.query<RowDataPacket[]>(sql))[0] }),
-    });
-    return (await postgrator.migrate()).length;
+    return (await createMigrator(connection, databaseUrl).migrate()).length;
   } finally {
     await connection.end();
   }
+}
+
+export async function hasPendingMigrations(
+  database: Database,
+  databaseUrl: string,
+): Promise<boolean> {
+  const migrator = createMigrator(database, databaseUrl);
+  return (await migrator.getDatabaseVersion()) < (await migrator.getMaxVersion());
+}
+
+function createMigrator(database: Database, databaseUrl: string): Postgrator {
+  return new Postgrator({
+    driver: "mysql",
+    database: getDatabaseName(databaseUrl),
+    migrationPattern: MIGRATION_PATTERN.replaceAll("\\", "/"),
+    newline: "LF",
+    execQuery: async (sql) => ({ rows: (await database.query<RowDataPacket[]>(sql))[0] }),
+  });
 }

@@ -1,6 +1,8 @@
-import mysql, { type Pool } from "mysql2/promise";
+import mysql, { type Pool, type PoolOptions } from "mysql2/promise";
+import { createSocketFactory } from "./createSocketFactory.ts";
 
 const CONNECTION_LIMIT = 20;
+const QUEUE_LIMIT = 5000;
 
 // Client-side escaping relies on backslash escapes, so the server's own sql_mode is never used.
 const SESSION_SETTINGS = [
@@ -8,7 +10,37 @@ const SESSION_SETTINGS = [
   "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED",
 ];
 
+// wait_timeout makes MySQL release the locks of an instance that vanished during a transaction.
+const SERVER_SESSION_SETTINGS = ["SET SESSION innodb_lock_wait_timeout = 8, wait_timeout = 60"];
+
+/** A pool without timeouts, for operator commands. */
 export function createPool(databaseUrl: string): Pool {
+  return createConfiguredPool(databaseUrl, {}, SESSION_SETTINGS);
+}
+
+/** A pool whose running and waiting queries fail once MySQL has been silent for `timeoutMs`. */
+export function createServerPool(databaseUrl: string, timeoutMs: number): Pool {
+  const options: PoolOptions = {
+    stream: createSocketFactory(timeoutMs),
+    connectTimeout: 0,
+    queueLimit: QUEUE_LIMIT,
+    // Idle connections close before their sockets time out. mysql2 applies idleTimeout only when
+    // maxIdle is below connectionLimit.
+    idleTimeout: timeoutMs / 2,
+    maxIdle: CONNECTION_LIMIT - 1,
+    gracefulEnd: true,
+  };
+  return createConfiguredPool(databaseUrl, options, [
+    ...SESSION_SETTINGS,
+    ...SERVER_SESSION_SETTINGS,
+  ]);
+}
+
+function createConfiguredPool(
+  databaseUrl: string,
+  options: PoolOptions,
+  sessionSettings: string[],
+): Pool {
   const pool = mysql.createPool({
     uri: databaseUrl,
     connectionLimit: CONNECTION_LIMIT,
@@ -18,9 +50,13 @@ export function createPool(databaseUrl: string): Pool {
     stringifyObjects: true,
     decimalNumbers: true,
     jsonStrings: true,
+    ...options,
   });
   pool.pool.on("connection", (connection) => {
-    for (const statement of SESSION_SETTINGS) {
+    // Queries report their own errors. The pool handles only a connection's first error event, and
+    // a second one, such as from the rate limiter's rollback, would end the process.
+    connection.on("error", () => undefined);
+    for (const statement of sessionSettings) {
       connection.query(statement, (error) => {
         if (error) connection.destroy();
       });

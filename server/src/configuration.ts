@@ -1,0 +1,158 @@
+import path from "node:path";
+import { isSupportedCountry } from "libphonenumber-js/max";
+import type { Level } from "pino";
+import { z } from "zod";
+import type { ChatCompletionsOptions } from "./adapters/chatCompletionsTranslator.ts";
+import type { KannelOptions } from "./adapters/kannelSmsGateway.ts";
+import type { S3Options } from "./adapters/s3PhotoStorage.ts";
+import type { Settings } from "./context.ts";
+import { DEFAULT_RATE_LIMITS } from "./rateLimits.ts";
+
+const MIN_SECRET_LENGTH = 32;
+
+/** A start-up failure that the operator can fix. It is printed without a stack trace. */
+export class ConfigurationError extends Error {}
+
+export interface Configuration {
+  host: string;
+  port: number;
+  logLevel: Level;
+  settings: Settings;
+  kannel: KannelOptions;
+  photos: { directory: string } | S3Options;
+  translator: ChatCompletionsOptions | null;
+  redisUrl: string | null;
+}
+
+function createIntegerSchema(min: number, max: number): z.ZodType<number, string> {
+  const message = `must be an integer from ${min} to ${max}`;
+  return z
+    .string()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .refine((value) => value >= min && value <= max, message);
+}
+
+function createUrlSchema(pattern: RegExp, example: string): z.ZodString {
+  return z
+    .string()
+    .refine((url) => pattern.test(url) && URL.canParse(url), `must have the form ${example}`);
+}
+
+// fetch refuses an address with credentials, and quotes it in the error.
+const httpUrlSchema = createUrlSchema(/^https?:\/\/[^@?#]+$/, "http(s)://host:port/path");
+
+const requiredVariablesSchema = z.object({
+  DATABASE_URL: createUrlSchema(
+    /^mysql:\/\/[^/]+\/[^/?]/,
+    "mysql://user:password@host:3306/database",
+  ),
+  SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  KANNEL_URL: httpUrlSchema,
+  KANNEL_USERNAME: z.string(),
+  KANNEL_PASSWORD: z.string(),
+  SMS_SENDER: z.string(),
+});
+
+const optionalVariablesSchema = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: createIntegerSchema(0, 65_535).default(4000),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
+  SUPPORT_CONTACT: z.string().optional(),
+  SMS_COUNTRIES: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      (codes) => codes.every((code) => isSupportedCountry(code)),
+      "must list country codes, such as UZ,KZ",
+    )
+    .default(["UZ"]),
+  SMS_DAILY_BUDGET: createIntegerSchema(1, 1e9).default(DEFAULT_RATE_LIMITS.smsBudget.points),
+  REDIS_URL: createUrlSchema(/^rediss?:\/\//, "redis://host:6379").optional(),
+});
+
+const diskSchema = z
+  .object({ PHOTO_DIRECTORY: z.string("is required unless S3_BUCKET_URL is set") })
+  .transform((variables) => ({ directory: path.resolve(variables.PHOTO_DIRECTORY) }));
+
+const s3Schema = z
+  .object({
+    S3_BUCKET_URL: httpUrlSchema,
+    S3_REGION: z.string().default("us-east-1"),
+    S3_ACCESS_KEY_ID: z.string(),
+    S3_SECRET_ACCESS_KEY: z.string(),
+  })
+  .transform((variables) => ({
+    bucketUrl: variables.S3_BUCKET_URL,
+    region: variables.S3_REGION,
+    accessKeyId: variables.S3_ACCESS_KEY_ID,
+    secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
+  }));
+
+const translatorSchema = z
+  .object({
+    TRANSLATOR_URL: httpUrlSchema,
+    TRANSLATOR_MODEL: z.string(),
+    TRANSLATOR_API_KEY: z.string().optional(),
+  })
+  .transform((variables) => ({
+    baseUrl: variables.TRANSLATOR_URL,
+    model: variables.TRANSLATOR_MODEL,
+    apiKey: variables.TRANSLATOR_API_KEY,
+  }));
+
+/** Throws a `ConfigurationError` that names every invalid variable and quotes no value. */
+export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const variables = Object.fromEntries(
+    Object.entries(environment)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value),
+  );
+  const schema = z.object({
+    required: requiredVariablesSchema,
+    optional: optionalVariablesSchema,
+    photos: variables.S3_BUCKET_URL ? s3Schema : diskSchema,
+    translator:
+      variables.TRANSLATOR_URL || variables.TRANSLATOR_MODEL
+        ? translatorSchema
+        : z.transform(() => null),
+  });
+  const result = schema.safeParse(
+    { required: variables, optional: variables, photos: variables, translator: variables },
+    { error: (issue) => (issue.input === undefined ? "is required" : undefined) },
+  );
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      (issue) => `  ${String(issue.path[1])}: ${issue.message}`,
+    );
+    throw new ConfigurationError(["Invalid configuration:", ...problems].join("\n"));
+  }
+
+  const { required, optional, photos, translator } = result.data;
+  return {
+    host: optional.HOST,
+    port: optional.PORT,
+    logLevel: optional.LOG_LEVEL,
+    settings: {
+      databaseUrl: required.DATABASE_URL,
+      secret: required.SECRET,
+      smsCountries: optional.SMS_COUNTRIES,
+      rateLimits: {
+        ...DEFAULT_RATE_LIMITS,
+        smsBudget: { ...DEFAULT_RATE_LIMITS.smsBudget, points: optional.SMS_DAILY_BUDGET },
+      },
+      trustedProxyCount: optional.TRUSTED_PROXY_COUNT,
+      supportContact: optional.SUPPORT_CONTACT ?? null,
+    },
+    kannel: {
+      url: required.KANNEL_URL,
+      username: required.KANNEL_USERNAME,
+      password: required.KANNEL_PASSWORD,
+      sender: required.SMS_SENDER,
+    },
+    photos,
+    translator,
+    redisUrl: optional.REDIS_URL ?? null,
+  };
+}

@@ -1,0 +1,7 @@
+import { defineConfig } from "vitest/config";
+import defaultConfig from "./vitest.config.ts";
+
+/** These tests start redis-server, weed (SeaweedFS) and mysqld, which must be on PATH. */
+export default defineConfig({
+  test: { ...defaultConfig.test, include: ["test/cluster/**/*.test.ts"], exclude: [] },
+});
