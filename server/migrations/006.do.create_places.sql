@@ -7,5 +7,6 @@ CREATE TABLE places (
   name_en VARCHAR(100) NOT NULL,
   lat DOUBLE NOT NULL,
   lng DOUBLE NOT NULL,
+  osm_id VARCHAR(32) NULL,
   FOREIGN KEY (city_id) REFERENCES cities (id)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

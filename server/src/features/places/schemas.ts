@@ -20,8 +20,31 @@ export const placeSchema = namedPointSchema
   .meta({ id: "Place" });
 export type Place = z.infer<typeof placeSchema>;
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const cityFilePlaceSchema = placeSchema.omit({ city_id: true }).extend({
+  osm_id: z
+    .string()
+    .regex(/^(node|way|relation)\/\d{1,20}$/, "must look like relation/2441810")
+    .optional(),
+});
+
 export const cityFileSchema = citySchema.extend({
+  time_zone: z.string().refine(isTimeZone, "must be an IANA time zone, such as Asia/Samarkand"),
   is_enabled: z.boolean().default(true),
-  places: z.array(placeSchema.omit({ city_id: true })).min(1),
+  places: z
+    .array(cityFilePlaceSchema)
+    .min(1)
+    .refine(
+      (places) => new Set(places.map((place) => place.id)).size === places.length,
+      "each id must be unique",
+    ),
 });
 export type CityFile = z.infer<typeof cityFileSchema>;

@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import { createJsonColumn, selectRows, type Database } from "../../database/queries.ts";
+import { upsertRows } from "../../database/upsertRows.ts";
+import { computeHash } from "../../domain/hashing.ts";
+import { weeklyHoursSchema } from "../hours/schemas.ts";
+import { toWeekIntervals } from "../hours/weekIntervals.ts";
+import { computeCellKey } from "../search/cellKeys.ts";
+import { shopRecordSchema, streetNamesSchema, type ShopInput } from "./schemas.ts";
+
+const HOURS_KEY_LENGTH = 24;
+
+export const storedShopSchema = shopRecordSchema.extend({
+  id: z.string(),
+  alt_names: createJsonColumn(z.array(z.string())),
+  near_street: createJsonColumn(streetNamesSchema.nullable()),
+  hours: createJsonColumn(weeklyHoursSchema.nullable()),
+});
+export type StoredShop = z.infer<typeof storedShopSchema>;
+
+export function selectAllShops(database: Database): Promise<StoredShop[]> {
+  return selectRows(database, storedShopSchema, "SELECT * FROM shops");
+}
+
+/** Adds shops, or replaces those with the same `id` or `place_ref`. It never changes `status`. */
+export async function upsertShops(
+  database: Database,
+  shops: ShopInput[],
+  fetchedAt: Date,
+): Promise<void> {
+  const hoursByKey = new Map<string, NonNullable<ShopInput["hours"]>>();
+  const rows = shops.map(({ id = randomUUID(), ...input }) => {
+    const shop = shopRecordSchema.parse(input);
+    const hours = shop.hours && JSON.stringify(shop.hours);
+    const hoursKey = hours && computeHash(hours).slice(0, HOURS_KEY_LENGTH);
+    if (hoursKey && shop.hours) hoursByKey.set(hoursKey, shop.hours);
+    return {
+      ...shop,
+      id,
+      alt_names: JSON.stringify(shop.alt_names),
+      near_street: shop.near_street && JSON.stringify(shop.near_street),
+      cell_key: computeCellKey(shop),
+      hours,
+      hours_key: hoursKey,
+      fetched_at: fetchedAt,
+    };
+  });
+  const intervalRows = [...hoursByKey].flatMap(([hours_key, hours]) =>
+    toWeekIntervals(hours).map(([start_minute, end_minute]) => ({
+      hours_key,
+      start_minute,
+      end_minute,
+    })),
+  );
+
+  await upsertRows(database, "opening_intervals", intervalRows);
+  await upsertRows(database, "shops", rows);
+}

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { selectOptionalRow, selectRows, type Database } from "../../database/queries.ts";
+import { DISTANCE_TENTHS_SQL } from "../../domain/distance.ts";
+import type { Language } from "../../domain/language.ts";
+import { getPageBounds } from "../../domain/paging.ts";
+import { computeKeyRanges, formatKeyRangesSql } from "../search/cellKeys.ts";
+import { storedShopSchema } from "./recordRepository.ts";
+import type { ShopListQuery } from "./schemas.ts";
+
+const shopRowSchema = storedShopSchema.extend({ district: z.string(), time_zone: z.string() });
+export type ShopRow = z.infer<typeof shopRowSchema>;
+
+export interface ShopSearch extends ShopListQuery {
+  cityId: string;
+  viewerId: string;
+  minuteOfWeek: number;
+  language: Language;
+}
+
+const SHOP_JOINS_SQL = `JOIN cities ON cities.id = shops.city_id
+  LEFT JOIN places ON places.id = shops.district_id`;
+
+const IS_OPEN_SQL = `hours_key IN (
+  SELECT hours_key FROM opening_intervals
+  WHERE start_minute <= :minuteOfWeek AND :minuteOfWeek < end_minute
+)`;
+
+function formatColumnsSql(language: Language): string {
+  return `shops.*, cities.time_zone,
+    COALESCE(places.name_${language}, cities.name_${language}) AS district`;
+}
+
+/**
+ * The rows of `search.page` among the shops within `radiusKm`, or in the whole city when it is
+ * null. The inner query reads only a covering index.
+ */
+export function selectNearestShops(
+  database: Database,
+  { type, open_now: isOpenNow, ...search }: ShopSearch,
+  radiusKm: number | null,
+): Promise<ShopRow[]> {
+  const conditions = [
+    "city_id = :cityId AND status = 'visible'",
+    type && "type = :type",
+    radiusKm && `(${formatKeyRangesSql(computeKeyRanges(search, radiusKm))})`,
+    isOpenNow && IS_OPEN_SQL,
+    "id NOT IN (SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'shop')",
+  ];
+  return selectRows(
+    database,
+    shopRowSchema,
+    `SELECT ${formatColumnsSql(search.language)}
+     FROM (
+       SELECT id, ${DISTANCE_TENTHS_SQL} AS distance_tenths
+       FROM shops FORCE INDEX (${type ? "shops_by_type_and_cell" : "shops_by_cell"})
+       WHERE ${conditions.filter(Boolean).join(" AND ")}
+       ${radiusKm ? "HAVING distance_tenths <= :radiusKm * 10" : ""}
+       ORDER BY distance_tenths, id
+       LIMIT :limit OFFSET :offset
+     ) AS nearest
+     STRAIGHT_JOIN shops ON shops.id = nearest.id
+     ${SHOP_JOINS_SQL}
+     ORDER BY nearest.distance_tenths, shops.id`,
+    { ...search, ...getPageBounds(search.page), type: type ?? null, radiusKm },
+  );
+}
+
+export function selectVisibleShop(
+  database: Database,
+  shopId: string,
+  language: Language,
+): Promise<ShopRow | null> {
+  return selectOptionalRow(
+    database,
+    shopRowSchema,
+    `SELECT ${formatColumnsSql(language)} FROM shops ${SHOP_JOINS_SQL}
+     WHERE shops.id = :shopId AND shops.status = 'visible' AND cities.is_enabled`,
+    { shopId },
+  );
+}

@@ -1,0 +1,68 @@
+import { z } from "zod";
+import { pageQuerySchema } from "../../domain/paging.ts";
+import {
+  coordinatesQuerySchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  queryBooleanSchema,
+} from "../../domain/schemas.ts";
+import { openStatusSchema, weekdaySchema, weeklyHoursSchema } from "../hours/schemas.ts";
+
+export const shopTypeSchema = z
+  .enum(["plumbing", "electrical", "metal", "electronics", "building_materials", "paint", "tools"])
+  .meta({ id: "ShopType" });
+export type ShopType = z.infer<typeof shopTypeSchema>;
+
+export const shopListQuerySchema = coordinatesQuerySchema.extend({
+  type: shopTypeSchema.optional(),
+  open_now: queryBooleanSchema.optional(),
+  ...pageQuerySchema.shape,
+});
+export type ShopListQuery = z.infer<typeof shopListQuerySchema>;
+
+export const shopSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    type: shopTypeSchema,
+    address: z.string().nullable(),
+    /** With `near_street`, it stands in for an unknown `address`. The city, if no district is known. */
+    district: z.string().nullable(),
+    near_street: z.string().nullable(),
+    phone: z.string().nullable(),
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    hours: weeklyHoursSchema.nullable(),
+    open_status: openStatusSchema.nullable(),
+    today: weekdaySchema,
+    distance_km: z.number().nullable(),
+  })
+  .meta({ id: "Shop" });
+export type Shop = z.infer<typeof shopSchema>;
+
+const streetNameSchema = createTextSchema(1, 300);
+export const streetNamesSchema = z.object({
+  uz: streetNameSchema,
+  ru: streetNameSchema,
+  en: streetNameSchema,
+});
+
+/** A shop as a data source describes it. */
+export const shopRecordSchema = z.object({
+  place_ref: createTextSchema(1, 191),
+  city_id: z.string(),
+  name: createTextSchema(1, 200),
+  alt_names: z.array(z.string()).default([]),
+  type: shopTypeSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  address: createTextSchema(1, 300).nullable().default(null),
+  district_id: z.string().nullable().default(null),
+  near_street: streetNamesSchema.nullable().default(null),
+  phone: z.e164().nullable().default(null),
+  hours: weeklyHoursSchema.nullable().default(null),
+});
+export type ShopRecord = z.output<typeof shopRecordSchema>;
+export type ShopInput = z.input<typeof shopRecordSchema> & { id?: string };

@@ -1,0 +1,55 @@
+import type { Context } from "../../context.ts";
+import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
+import { ApiError } from "../../domain/errors.ts";
+import type { Language } from "../../domain/language.ts";
+import { buildPage, PAGE_SIZE, type Page } from "../../domain/paging.ts";
+import { getOpenStatus } from "../hours/openStatus.ts";
+import { getMinuteOfWeek, getWeekday } from "../hours/weekIntervals.ts";
+import { requireServingCity } from "../places/service.ts";
+import { selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
+import type { Shop, ShopListQuery } from "./schemas.ts";
+
+/** A page that is full inside a probe circle is the right page. Null is the whole city. */
+const PROBE_RADII_KM = [0.5, 2, 6, 15, 30, null];
+
+function toShop(row: ShopRow, centre: Coordinates | null, language: Language, now: Date): Shop {
+  return {
+    ...row,
+    district: row.address ? null : row.district,
+    near_street: row.address ? null : (row.near_street?.[language] ?? null),
+    open_status: row.hours && getOpenStatus(row.hours, now, row.time_zone),
+    today: getWeekday(now, row.time_zone),
+    distance_km: centre && computeDistanceKm(centre, row),
+  };
+}
+
+export async function listShops(
+  context: Context,
+  query: ShopListQuery,
+  viewerId: string,
+  language: Language,
+): Promise<Page<Shop>> {
+  const city = await requireServingCity(context, query);
+  const now = context.clock.now();
+  const minuteOfWeek = getMinuteOfWeek(now, city.time_zone);
+  const search = { ...query, cityId: city.id, viewerId, minuteOfWeek, language };
+
+  let rows: ShopRow[] = [];
+  for (const radiusKm of PROBE_RADII_KM) {
+    rows = await selectNearestShops(context.pool, search, radiusKm);
+    if (rows.length > PAGE_SIZE) break;
+  }
+  const shops = rows.map((row) => toShop(row, query, language, now));
+  return buildPage(shops, query.page);
+}
+
+export async function getShop(
+  { pool, clock }: Context,
+  shopId: string,
+  centre: Coordinates | null,
+  language: Language,
+): Promise<Shop> {
+  const row = await selectVisibleShop(pool, shopId, language);
+  if (!row) throw new ApiError("not_found", "shop not found");
+  return toShop(row, centre, language, clock.now());
+}
