@@ -1,9 +1,25 @@
-import { selectRows, type Database } from "../../database/queries.ts";
+import { z } from "zod";
+import { booleanColumn, selectRows, type Database } from "../../database/queries.ts";
 import { upsertRows } from "../../database/upsertRows.ts";
-import { citySchema, placeSchema, type City, type CityFile, type Place } from "./schemas.ts";
+import { citySchema, placeSchema, type CityFile, type Place } from "./schemas.ts";
 
-export function selectEnabledCities(database: Database): Promise<City[]> {
-  return selectRows(database, citySchema, "SELECT * FROM cities WHERE is_enabled ORDER BY id");
+const cityRowSchema = citySchema.extend({ is_enabled: booleanColumn, address_version: z.int() });
+export type CityRow = z.infer<typeof cityRowSchema>;
+
+const placeRowSchema = placeSchema.extend({ osm_id: z.string().nullable() });
+export type PlaceRow = z.infer<typeof placeRowSchema>;
+
+export function selectEnabledCities(database: Database): Promise<CityRow[]> {
+  return selectRows(database, cityRowSchema, "SELECT * FROM cities WHERE is_enabled ORDER BY id");
+}
+
+/** Returns every city. The row locks make concurrent imports run one after another. */
+export function lockCities(transaction: Database): Promise<CityRow[]> {
+  return selectRows(transaction, cityRowSchema, "SELECT * FROM cities ORDER BY id FOR UPDATE");
+}
+
+export function selectAllPlaces(database: Database): Promise<PlaceRow[]> {
+  return selectRows(database, placeRowSchema, "SELECT * FROM places");
 }
 
 export function selectEnabledPlaces(database: Database): Promise<Place[]> {

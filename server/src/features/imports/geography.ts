@@ -1,0 +1,81 @@
+import type { Database } from "../../database/queries.ts";
+import type { Coordinates } from "../../domain/distance.ts";
+import { PointGrid } from "../../domain/pointGrid.ts";
+import { selectAllAddresses, type StoredAddress } from "../geocoding/repository.ts";
+import { lockCities, selectAllPlaces, type CityRow, type PlaceRow } from "../places/repository.ts";
+import { findServingCity } from "../places/service.ts";
+import { parseCoordinates } from "./parseCells.ts";
+import { RowError } from "./report.ts";
+import type { Cells } from "./sourceRows.ts";
+
+const DISTRICT_RADIUS_METRES = 300;
+const STREET_RADIUS_METRES = 150;
+
+/** What the database already knows about where things are. */
+export interface Geography {
+  cities: CityRow[];
+  places: PlaceRow[];
+  addresses: StoredAddress[];
+  addressGrid: PointGrid<StoredAddress>;
+}
+
+export interface RowPosition extends Coordinates {
+  city_id: string;
+  district_id: string | null;
+}
+
+export async function lockGeography(transaction: Database): Promise<Geography> {
+  const cities = await lockCities(transaction);
+  const places = await selectAllPlaces(transaction);
+  const addresses = await selectAllAddresses(transaction);
+  const addressGrid = new PointGrid<StoredAddress>();
+  for (const address of addresses) {
+    if (address.district_id) addressGrid.addPoint("district", address);
+    if (address.kind === "street") addressGrid.addPoint("street", address);
+  }
+  return { cities, places, addresses, addressGrid };
+}
+
+/** A disabled city owns the points that no enabled city serves, so it can be filled before launch. */
+export function findOwningCityId(cities: CityRow[], point: Coordinates): string | undefined {
+  const enabledCities = cities.filter((city) => city.is_enabled);
+  return (findServingCity(enabledCities, point) ?? findServingCity(cities, point))?.id;
+}
+
+/** `district_id` holds a place's id or its osm_id. */
+export function parsePosition(
+  cells: Cells,
+  { cities, places }: Geography,
+  addWarning: (reason: string) => void,
+): RowPosition {
+  const point = parseCoordinates(cells);
+  const cityId = findOwningCityId(cities, point);
+  if (!cityId) {
+    const isSwapped = findOwningCityId(cities, { lat: point.lng, lng: point.lat });
+    throw new RowError(
+      isSwapped
+        ? "lat and lng are swapped"
+        : "outside every city's service area; run import:city first",
+    );
+  }
+
+  const reference = cells.district_id?.toLowerCase().replace(/^osm:/, "");
+  const district = places.find(
+    (place) => place.id.toLowerCase() === reference || place.osm_id === reference,
+  );
+  if (reference && !district) {
+    addWarning(`district_id ${JSON.stringify(cells.district_id)} is not a listed place`);
+  }
+  return { ...point, city_id: cityId, district_id: district?.id ?? null };
+}
+
+export function inferDistrictId({ addressGrid }: Geography, point: Coordinates): string | null {
+  return addressGrid.findNearest(["district"], point, DISTRICT_RADIUS_METRES)?.district_id ?? null;
+}
+
+export function findNearStreet(
+  { addressGrid }: Geography,
+  point: Coordinates,
+): StoredAddress | undefined {
+  return addressGrid.findNearest(["street"], point, STREET_RADIUS_METRES);
+}

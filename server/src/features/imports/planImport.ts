@@ -1,0 +1,146 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import type { Coordinates } from "../../domain/distance.ts";
+import { estimateDistanceMetres, PointGrid } from "../../domain/pointGrid.ts";
+import { createReport, RowError, type ImportReport } from "./report.ts";
+import type { Cells, SourceRow } from "./sourceRows.ts";
+
+/** Marks the records that ship with the server. Their names are corrected, so imports keep them. */
+export const BUNDLED_REF_PREFIX = "bundled:";
+
+interface ImportRecord extends Coordinates {
+  place_ref: string;
+  name: string;
+}
+
+type Stored<Value> = Value & { id: string };
+
+export interface Importer<Value extends ImportRecord> {
+  /** Records are the same when they share a name key and lie within this distance. */
+  matchRadiusMetres: number;
+  listNameKeys(record: Value): string[];
+  parseRow(cells: Cells, addWarning: (reason: string) => void): Value;
+  /** The record to store. `stored` is undefined for a new one. */
+  mergeRecord(stored: Value | undefined, incoming: Value, cells: Cells): Value;
+}
+
+interface ParsedRow<Value> {
+  label: string;
+  cells: Cells;
+  record: Value;
+}
+
+export interface ImportPlan<Value> {
+  report: ImportReport;
+  additions: Stored<Value>[];
+  updates: Stored<Value>[];
+}
+
+export function isBundled(record: ImportRecord): boolean {
+  return record.place_ref.startsWith(BUNDLED_REF_PREFIX);
+}
+
+/** Returns the usable rows by place_ref, and adds the others to `report`. */
+function parseRows<Value extends ImportRecord>(
+  rows: SourceRow[],
+  importer: Importer<Value>,
+  report: ImportReport,
+): Map<string, ParsedRow<Value>> {
+  const rowsByRef = new Map<string, ParsedRow<Value>>();
+  for (const { label, readCells } of rows) {
+    try {
+      const warnings: string[] = [];
+      const cells = readCells();
+      const record = importer.parseRow(cells, (reason) => warnings.push(reason));
+      const earlierRow = rowsByRef.get(record.place_ref);
+      if (earlierRow) throw new RowError(`duplicate of ${earlierRow.label}`);
+      rowsByRef.set(record.place_ref, { label, cells, record });
+      report.warnings.push(...warnings.map((reason) => ({ label, reason })));
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      report.skipped.push({ label, reason: error.message });
+    }
+  }
+  return rowsByRef;
+}
+
+/**
+ * Returns a function that finds the stored record with the same name nearby. A record that a row
+ * of the file names by place_ref, or has matched already, is taken, unless it is a bundled one.
+ */
+function createNameMatcher<Value extends ImportRecord>(
+  storedRecords: Stored<Value>[],
+  fileRefs: ReadonlyMap<string, unknown>,
+  importer: Importer<Value>,
+): (record: Value) => Stored<Value> | undefined {
+  const grid = new PointGrid<Stored<Value>>();
+  const candidates = storedRecords.filter((stored) => !fileRefs.has(stored.place_ref));
+  for (const stored of candidates) {
+    for (const key of importer.listNameKeys(stored)) grid.addPoint(key, stored);
+  }
+
+  const takenIds = new Set<string>();
+  return (record) => {
+    const match = grid.findNearest(
+      importer.listNameKeys(record),
+      record,
+      importer.matchRadiusMetres,
+      (stored) => !takenIds.has(stored.id),
+    );
+    if (match && !isBundled(match)) takenIds.add(match.id);
+    return match;
+  };
+}
+
+/** Two files can use one id for different things. Overwriting would lose the first of them. */
+function isRefConflict<Value extends ImportRecord>(
+  stored: Value,
+  record: Value,
+  importer: Importer<Value>,
+): boolean {
+  if (estimateDistanceMetres(stored, record) <= importer.matchRadiusMetres) return false;
+  const storedKeys = importer.listNameKeys(stored);
+  return !importer.listNameKeys(record).some((key) => storedKeys.includes(key));
+}
+
+/** Decides what `rows` add to and change in `storedRecords`, without touching the database. */
+export function planImport<Value extends ImportRecord>(
+  rows: SourceRow[],
+  storedRecords: Stored<Value>[],
+  importer: Importer<Value>,
+): ImportPlan<Value> {
+  const report = createReport();
+  const rowsByRef = parseRows(rows, importer, report);
+  const storedByRef = new Map(storedRecords.map((stored) => [stored.place_ref, stored]));
+  const findByName = createNameMatcher(storedRecords, rowsByRef, importer);
+  const additions: Stored<Value>[] = [];
+  const merges = new Map<Stored<Value>, { merged: Stored<Value>; labels: string[] }>();
+
+  for (const { label, cells, record } of rowsByRef.values()) {
+    const stored = storedByRef.get(record.place_ref) ?? findByName(record);
+    if (!stored) {
+      additions.push({ ...importer.mergeRecord(undefined, record, cells), id: randomUUID() });
+      report.added.push(label);
+    } else if (isRefConflict(stored, record, importer)) {
+      const reason = `its id belongs to ${JSON.stringify(stored.name)}, which is elsewhere`;
+      report.skipped.push({ label, reason });
+    } else {
+      const { merged, labels } = merges.get(stored) ?? { merged: stored, labels: [] };
+      merges.set(stored, {
+        merged: { ...importer.mergeRecord(merged, record, cells), id: stored.id },
+        labels: [...labels, label],
+      });
+    }
+  }
+
+  const updates: Stored<Value>[] = [];
+  for (const [stored, { merged, labels }] of merges) {
+    if (isDeepStrictEqual(stored, merged)) {
+      report.unchangedCount += labels.length;
+    } else {
+      updates.push(merged);
+      report.updated.push(...labels);
+    }
+  }
+  return { report, additions, updates };
+}

@@ -1,0 +1,89 @@
+import { CsvError, parse, type Options } from "csv-parse/sync";
+import { ImportError, RowError } from "./report.ts";
+import { cleanCells, toSnakeCase, type SourceRow } from "./sourceRows.ts";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const MAX_HEADER_LINE = 20;
+const COLUMN_ALIASES = new Map([
+  ["latitude", "lat"],
+  ["longitude", "lng"],
+  ["lon", "lng"],
+]);
+
+interface Header {
+  delimiter: string;
+  lineIndex: number;
+  columns: string[];
+}
+
+function parseRecords(text: string, options: Options): string[][] {
+  return parse(text, { relax_column_count: true, trim: true, ...options });
+}
+
+/** The header is the line that names the most required columns. It also decides the delimiter. */
+function findHeader(lines: string[], requiredColumns: string[]): Header {
+  const candidates = lines.slice(0, MAX_HEADER_LINE).flatMap((line, lineIndex) =>
+    DELIMITERS.map((delimiter) => {
+      const [cells = []] = parseRecords(line, { delimiter, skip_records_with_error: true });
+      const columns = cells.map(toSnakeCase).map((column) => COLUMN_ALIASES.get(column) ?? column);
+      const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
+      return { delimiter, lineIndex, columns, missingColumns };
+    }),
+  );
+  const header = candidates.reduce((best, candidate) =>
+    candidate.missingColumns.length < best.missingColumns.length ? candidate : best,
+  );
+
+  if (header.missingColumns.length > 0) {
+    throw new ImportError(
+      `The first ${MAX_HEADER_LINE} rows hold no header with the columns ` +
+        `${requiredColumns.join(", ")}. Missing: ${header.missingColumns.join(", ")}.`,
+    );
+  }
+  return header;
+}
+
+function toSourceRow(values: string[], rowNumber: number, columns: string[]): SourceRow {
+  return {
+    label: `row ${rowNumber}`,
+    readCells() {
+      if (values.slice(columns.length).some(Boolean)) {
+        throw new RowError(
+          "more cells than the header has; quote values that contain the delimiter",
+        );
+      }
+      const entries = columns.map((column, index): [string, string] => [
+        column,
+        values[index] ?? "",
+      ]);
+      return cleanCells(entries);
+    },
+  };
+}
+
+/** Rows are numbered as in a spreadsheet. Only `knownColumns` must not repeat in the header. */
+export function readCsvRows(
+  text: string,
+  requiredColumns: string[],
+  knownColumns: string[],
+): SourceRow[] {
+  const lines = text.split(/\r\n|\r|\n/);
+  const { delimiter, lineIndex, columns } = findHeader(lines, requiredColumns);
+  const repeatedColumn = knownColumns.find(
+    (column) => columns.indexOf(column) !== columns.lastIndexOf(column),
+  );
+  if (repeatedColumn) throw new ImportError(`The header has two ${repeatedColumn} columns.`);
+
+  // Blanking the title and header keeps the parser's record and line numbers those of the file.
+  const body = lines.fill("", 0, lineIndex + 1).join("\n");
+  try {
+    return parseRecords(body, { delimiter }).flatMap((values, index) =>
+      values.some(Boolean) ? [toSourceRow(values, index + 1, columns)] : [],
+    );
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new ImportError(
+      `The file is not valid CSV. ${error.message}. Quote the whole cell and double each quote in it.`,
+    );
+  }
+}

@@ -1,0 +1,59 @@
+import type { Pool } from "mysql2/promise";
+import type { Database } from "../../database/queries.ts";
+import { runInTransaction } from "../../database/transaction.ts";
+import { upsertAddresses } from "../geocoding/repository.ts";
+import type { AddressRecord } from "../geocoding/schemas.ts";
+import { selectAllShops, upsertShops } from "../shops/recordRepository.ts";
+import type { ShopRecord } from "../shops/schemas.ts";
+import { createAddressImporter } from "./addressImporter.ts";
+import { lockGeography, type Geography } from "./geography.ts";
+import { convertAddressTags, convertShopTags } from "./osmTags.ts";
+import { planImport, type ImportPlan } from "./planImport.ts";
+import { readCsvRows } from "./readCsvRows.ts";
+import { readOverpassRows } from "./readOverpassRows.ts";
+import type { ImportReport } from "./report.ts";
+import { createShopImporter } from "./shopImporter.ts";
+
+const COMMON_COLUMNS = ["id", "name", "alt_names", "lat", "lng", "district_id"];
+const SHOP_COLUMNS = [...COMMON_COLUMNS, "type", "address", "phone", "opening_hours"];
+const ADDRESS_COLUMNS = [...COMMON_COLUMNS, "kind", "name_uz", "name_ru", "name_en", "osm_id"];
+
+function isJson(text: string): boolean {
+  return text.trimStart().startsWith("{");
+}
+
+export async function planShopImport(
+  transaction: Database,
+  geography: Geography,
+  text: string,
+): Promise<ImportPlan<ShopRecord>> {
+  const rows = isJson(text)
+    ? readOverpassRows(text, convertShopTags)
+    : readCsvRows(text, ["name", "type", "lat", "lng"], SHOP_COLUMNS);
+  return planImport(rows, await selectAllShops(transaction), createShopImporter(geography));
+}
+
+export function planAddressImport(geography: Geography, text: string): ImportPlan<AddressRecord> {
+  const rows = isJson(text)
+    ? readOverpassRows(text, convertAddressTags)
+    : readCsvRows(text, ["kind", "lat", "lng"], ADDRESS_COLUMNS);
+  return planImport(rows, geography.addresses, createAddressImporter(geography));
+}
+
+/** Imports a CSV file or an Overpass export in one transaction. */
+export function importShops(pool: Pool, text: string, now: Date): Promise<ImportReport> {
+  return runInTransaction(pool, async (transaction) => {
+    const plan = await planShopImport(transaction, await lockGeography(transaction), text);
+    await upsertShops(transaction, [...plan.updates, ...plan.additions], now);
+    return plan.report;
+  });
+}
+
+/** Imports a CSV file or an Overpass export in one transaction. */
+export function importAddresses(pool: Pool, text: string): Promise<ImportReport> {
+  return runInTransaction(pool, async (transaction) => {
+    const plan = planAddressImport(await lockGeography(transaction), text);
+    await upsertAddresses(transaction, [...plan.updates, ...plan.additions]);
+    return plan.report;
+  });
+}

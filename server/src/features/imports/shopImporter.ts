@@ -1,0 +1,99 @@
+import { computeHash } from "../../domain/hashing.ts";
+import { computeNameKey, getLocalName } from "../geocoding/names.ts";
+import { parseName } from "../geocoding/parseName.ts";
+import type { LocationNames } from "../geocoding/schemas.ts";
+import { shopRecordSchema, shopTypeSchema, type ShopRecord } from "../shops/schemas.ts";
+import { findNearStreet, inferDistrictId, parsePosition, type Geography } from "./geography.ts";
+import {
+  parseEnumCell,
+  parseNameList,
+  parsePhoneList,
+  requireCell,
+  validateRecord,
+} from "./parseCells.ts";
+import { parseOpeningHours } from "./parseOpeningHours.ts";
+import { isBundled, type Importer } from "./planImport.ts";
+import type { Cells } from "./sourceRows.ts";
+
+/** An empty cell keeps the stored value, and a dash erases it. */
+const ERASE_MARKER = /^\p{Pd}$/u;
+
+function toStreetNames(street: Omit<LocationNames, "alt_names">): ShopRecord["near_street"] {
+  return {
+    uz: getLocalName(street, "uz"),
+    ru: getLocalName(street, "ru"),
+    en: getLocalName(street, "en"),
+  };
+}
+
+function parseNearStreet(cells: Cells): ShopRecord["near_street"] {
+  const name_uz = cells.nearest_street_uz ?? null;
+  const name_ru = cells.nearest_street_ru ?? null;
+  const name_en = cells.nearest_street_en ?? null;
+  const name = cells.nearest_street ?? name_uz ?? name_ru ?? name_en;
+  return name ? toStreetNames({ name, name_uz, name_ru, name_en }) : null;
+}
+
+function parseShopRow(
+  cells: Cells,
+  geography: Geography,
+  addWarning: (reason: string) => void,
+): ShopRecord {
+  function parseDetail<Value>(column: string, parse: (text: string) => Value | null): Value | null {
+    const text = cells[column];
+    if (!text || ERASE_MARKER.test(text)) return null;
+    const value = parse(text);
+    if (!value) addWarning(`${column} ${JSON.stringify(text)} is unreadable and is not listed`);
+    return value;
+  }
+
+  const name = requireCell(cells, "name");
+  const type = parseEnumCell(cells, "type", shopTypeSchema.options);
+  const position = parsePosition(cells, geography, addWarning);
+  const id = cells.id ?? computeHash([name, position.lat, position.lng].join("|"));
+  return validateRecord(shopRecordSchema, {
+    ...position,
+    place_ref: id.includes(":") ? id : `${position.city_id}:${id}`,
+    name,
+    alt_names: parseNameList(cells.alt_names),
+    type,
+    address: parseDetail("address", (text) => text),
+    near_street: parseNearStreet(cells),
+    phone: parseDetail("phone", parsePhoneList),
+    hours: parseDetail("opening_hours", parseOpeningHours),
+  });
+}
+
+function mergeShop(
+  stored: ShopRecord,
+  incoming: ShopRecord,
+  cells: Cells,
+  geography: Geography,
+): ShopRecord {
+  const isCorrected = isBundled(stored) && stored.place_ref !== incoming.place_ref;
+  const [preferred, other] = isCorrected ? [stored, incoming] : [incoming, stored];
+  const shop = {
+    ...preferred,
+    alt_names: [...new Set([...stored.alt_names, ...incoming.alt_names])],
+    district_id: preferred.district_id ?? other.district_id,
+    near_street: preferred.near_street ?? other.near_street,
+    address: (cells.address ? incoming : stored).address,
+    phone: (cells.phone ? incoming : stored).phone,
+    hours: (cells.opening_hours ? incoming : stored).hours,
+  };
+
+  if (!cells.district_id) shop.district_id ??= inferDistrictId(geography, shop);
+  const street = shop.near_street ? undefined : findNearStreet(geography, shop);
+  return street ? { ...shop, near_street: toStreetNames(street) } : shop;
+}
+
+export function createShopImporter(geography: Geography): Importer<ShopRecord> {
+  return {
+    matchRadiusMetres: 100,
+    listNameKeys: (shop) =>
+      [shop.name, ...shop.alt_names].map((name) => computeNameKey(parseName(name)) || name),
+    parseRow: (cells, addWarning) => parseShopRow(cells, geography, addWarning),
+    mergeRecord: (stored, incoming, cells) =>
+      mergeShop(stored ?? incoming, incoming, cells, geography),
+  };
+}

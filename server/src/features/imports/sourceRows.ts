@@ -1,0 +1,51 @@
+import type { z } from "zod";
+import { ImportError } from "./report.ts";
+
+/** Non-empty values by column name. */
+export type Cells = Partial<Record<string, string>>;
+
+/** A CSV row or an Overpass element. `readCells` throws a RowError when it is unusable. */
+export interface SourceRow {
+  label: string;
+  readCells(): Cells;
+}
+
+export function cleanCells(entries: [column: string, value: string | undefined][]): Cells {
+  const cells: Cells = {};
+  for (const [column, value] of entries) {
+    const text = value
+      ?.normalize("NFC")
+      .replace(/[\u200B\uFEFF]/g, "")
+      .replace(/\s+/g, " ")
+      .trim();
+    if (text) cells[column] = text;
+  }
+  return cells;
+}
+
+/** "Building materials" becomes "building_materials". */
+export function toSnakeCase(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, "_");
+}
+
+export function formatIssues(error: z.ZodError): string {
+  return error.issues
+    .slice(0, 5)
+    .map((issue) => `${issue.path.join(".") || "file"}: ${issue.message}`)
+    .join("; ");
+}
+
+export function parseJsonFile<Content>(text: string, schema: z.ZodType<Content>): Content {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch (error) {
+    throw new ImportError(`The file is not valid JSON: ${(error as SyntaxError).message}.`);
+  }
+  const result = schema.safeParse(json);
+  if (!result.success) throw new ImportError(`Invalid content: ${formatIssues(result.error)}.`);
+  return result.data;
+}
