@@ -38,7 +38,7 @@ export function toReply({ reply_text: text, reply_created_at }: ReviewRow): Revi
   return text && reply_created_at ? { text, created_at: reply_created_at } : null;
 }
 
-export function toReview(row: ReviewRow, viewerId: string): Review {
+export function toReview(row: ReviewRow, viewerId: string | null): Review {
   return {
     id: row.id,
     worker_id: row.worker_id,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { createUser, TASHKENT, type TestUser } from "../../../test/factories.ts";
+import { createUser } from "../../../test/factories.ts";
+import { searchPlumbers } from "../../../test/moderationFactories.ts";
 import {
   buildReview,
   createOrder,
@@ -31,11 +32,6 @@ async function createReviews(starValues: number[]) {
     server.clock.advanceBy(MINUTE_MS);
   }
   return { ...parties, newestFirst: reviews };
-}
-
-async function fetchSearchCard(viewer: TestUser) {
-  const query = { ...TASHKENT, trade: "plumber", radius: 10 };
-  return (await viewer.api.get("/workers").query(query).expect(200)).body.items[0];
 }
 
 describe("creating a review", () => {
@@ -117,7 +113,7 @@ describe("rating", () => {
       requests.push(client.api.post("/reviews").send(review).expect(201));
     }
     await Promise.all(requests);
-    expect(await fetchSearchCard(worker)).toMatchObject({ rating_avg: 4, rating_count: 20 });
+    expect((await searchPlumbers(worker))[0]).toMatchObject({ rating_avg: 4, rating_count: 20 });
   });
 
   it("has a count for every star value", async () => {
@@ -143,7 +139,7 @@ describe("showing reviews", () => {
 
   it("puts the latest three thumbnails on the search card", async () => {
     const { client, newestFirst } = await createReviews([5, 5, 5, 5]);
-    expect((await fetchSearchCard(client)).job_photo_urls).toEqual(
+    expect((await searchPlumbers(client))[0].job_photo_urls).toEqual(
       newestFirst.slice(0, 3).map((review) => review.thumbnail_url),
     );
   });

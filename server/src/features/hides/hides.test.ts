@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { expect, it } from "vitest";
+import { createUser } from "../../../test/factories.ts";
+import { searchPlumbers, toTarget } from "../../../test/moderationFactories.ts";
+import {
+  createParties,
+  createReview,
+  fetchReviews,
+  getFailure,
+  getIds,
+} from "../../../test/orderFactories.ts";
+import { createShop } from "../../../test/shopFactories.ts";
+import { setUpTestServer } from "../../../test/testServer.ts";
+import { MINUTE_MS } from "../../domain/time.ts";
+
+const server = setUpTestServer();
+
+async function createHiddenWorker() {
+  const parties = await createParties(server);
+  await parties.client.api.post("/hides").send(toTarget("worker", parties.worker)).expect(201);
+  return parties;
+}
+
+it("removes a worker from the hiding user's results only", async () => {
+  const { client, worker } = await createHiddenWorker();
+  expect(await searchPlumbers(client)).toEqual([]);
+  expect(getIds(await searchPlumbers(await createUser(server)))).toEqual([worker.id]);
+});
+
+it("restores a worker on unhide", async () => {
+  const { client, worker } = await createHiddenWorker();
+  await client.api.delete(`/hides/worker/${worker.id}`).expect(204);
+  expect(getIds(await searchPlumbers(client))).toEqual([worker.id]);
+});
+
+it("lists hides by name, newest first", async () => {
+  const { client } = await createHiddenWorker();
+  server.clock.advanceBy(MINUTE_MS);
+  await client.api.post("/hides").send(toTarget("shop", await createShop(server)));
+  expect((await client.api.get("/hides")).body.items).toMatchObject([
+    { target_type: "shop", display_name: "Rang Olami", shop_type: "paint" },
+    { target_type: "worker", display_name: "Bahodir Karimov", shop_type: null },
+  ]);
+});
+
+it("keeps one hide on a retry", async () => {
+  const { client, worker } = await createHiddenWorker();
+  await client.api.post("/hides").send(toTarget("worker", worker)).expect(201);
+  expect((await client.api.get("/hides")).body.items).toHaveLength(1);
+});
+
+it("filters every review of a hidden author", async () => {
+  const { client: author, worker } = await createParties(server);
+  const viewer = await createUser(server);
+  await createReview(server, { client: author, worker });
+  await createReview(server, { client: author, worker });
+  const otherReview = await createReview(server, { client: viewer, worker });
+  await viewer.api.post("/hides").send(toTarget("review_author", author)).expect(201);
+  expect(getIds(await fetchReviews(viewer, worker))).toEqual([otherReview.id]);
+});
+
+it.each(["worker", "shop", "review_author"])("refuses an unknown %s", async (type) => {
+  const { api } = await createUser(server);
+  const response = await api.post("/hides").send(toTarget(type, { id: randomUUID() }));
+  expect(getFailure(response)).toEqual([404, "not_found"]);
+});
+
+it("refuses the caller's own profile", async () => {
+  const { worker } = await createParties(server);
+  const response = await worker.api.post("/hides").send(toTarget("worker", worker));
+  expect(getFailure(response)).toEqual([422, "own_profile"]);
+});

@@ -1,0 +1,70 @@
+import { z } from "zod";
+import { booleanColumn, selectRow, selectRows, type Database } from "../../database/queries.ts";
+import { getPageBounds } from "../../domain/paging.ts";
+import { reportSchema, type Report } from "../reports/schemas.ts";
+import { queueItemSchema, reasonCountSchema } from "./schemas.ts";
+
+const PRIORITY_REPORT_COUNT = 3;
+const MAX_REPORTS_PER_TARGET = 20;
+
+const queueRowSchema = queueItemSchema
+  .pick({ target_type: true, target_id: true, report_count: true, last_reported_at: true })
+  .extend({ is_priority: booleanColumn });
+
+const reasonRowSchema = reasonCountSchema.extend({ target_id: z.string() });
+
+/** Targets with open reports: priority first, then the longest waiting. */
+export function selectReportedTargets(
+  database: Database,
+  page: number,
+): Promise<z.infer<typeof queueRowSchema>[]> {
+  return selectRows(
+    database,
+    queueRowSchema,
+    `SELECT target_type, target_id, COUNT(*) AS report_count, MAX(created_at) AS last_reported_at,
+       COUNT(*) >= :priorityCount AS is_priority
+     FROM reports WHERE state = 'open' GROUP BY target_type, target_id
+     ORDER BY is_priority DESC, MIN(created_at), target_id LIMIT :limit OFFSET :offset`,
+    { priorityCount: PRIORITY_REPORT_COUNT, ...getPageBounds(page) },
+  );
+}
+
+export async function countReportedTargets(database: Database): Promise<number> {
+  const row = await selectRow(
+    database,
+    z.object({ target_count: z.int() }),
+    `SELECT COUNT(DISTINCT target_type, target_id) AS target_count
+     FROM reports WHERE state = 'open'`,
+  );
+  return row.target_count;
+}
+
+export function selectReasonCounts(
+  database: Database,
+  targetIds: string[],
+): Promise<z.infer<typeof reasonRowSchema>[]> {
+  return selectRows(
+    database,
+    reasonRowSchema,
+    `SELECT target_id, reason, COUNT(*) AS count FROM reports
+     WHERE target_id IN (:targetIds) AND open_flag = TRUE
+     GROUP BY target_id, reason ORDER BY count DESC, reason`,
+    { targetIds },
+  );
+}
+
+export function selectLatestOpenReports(
+  database: Database,
+  targetIds: string[],
+): Promise<Report[]> {
+  return selectRows(
+    database,
+    reportSchema,
+    `SELECT * FROM (
+       SELECT reports.*,
+         ROW_NUMBER() OVER (PARTITION BY target_id ORDER BY created_at DESC, id) AS report_number
+       FROM reports WHERE target_id IN (:targetIds) AND open_flag = TRUE
+     ) AS numbered WHERE report_number <= :maxCount ORDER BY report_number`,
+    { targetIds, maxCount: MAX_REPORTS_PER_TARGET },
+  );
+}
