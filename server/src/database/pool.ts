@@ -5,8 +5,9 @@ const CONNECTION_LIMIT = 20;
 const QUEUE_LIMIT = 5000;
 
 // Client-side escaping relies on backslash escapes, so the server's own sql_mode is never used.
+// ONLY_FULL_GROUP_BY is left out because MariaDB applies it to HAVING in ungrouped queries too.
 const SESSION_SETTINGS = [
-  "SET SESSION sql_mode = 'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY', time_zone = '+00:00'",
+  "SET SESSION sql_mode = 'STRICT_ALL_TABLES', time_zone = '+00:00'",
   "SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED",
 ];
 
