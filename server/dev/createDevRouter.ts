@@ -1,15 +1,12 @@
 import { Router } from "express";
-import { z } from "zod";
 import { ApiError } from "../src/domain/errors.ts";
 import { parsePhone } from "../src/domain/phone.ts";
-import { tradeSchema } from "../src/domain/trade.ts";
 import { DEMO_LOGINS } from "./demo/logins.ts";
 import type { FakeCamera } from "./fakeCamera.ts";
 import type { FakeSmsGateway } from "./fakeSmsGateway.ts";
+import { subjectSchema } from "./illustrations/loadIllustrations.ts";
 
 const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.[\d.]+)$/;
-
-const subjectSchema = z.enum([...tradeSchema.options, "portrait"]).optional();
 
 /** The `/dev` routes, for loopback callers only. */
 export function createDevRouter(smsGateway: FakeSmsGateway, camera: FakeCamera): Router {
@@ -30,7 +27,7 @@ export function createDevRouter(smsGateway: FakeSmsGateway, camera: FakeCamera):
       response.json({ items: smsGateway.listMessages(parsePhone(input)?.number ?? input) });
     })
     .get("/dev/camera", (request, response) => {
-      const subject = subjectSchema.safeParse(request.query.trade || undefined);
+      const subject = subjectSchema.optional().safeParse(request.query.trade || undefined);
       if (!subject.success) {
         throw new ApiError("invalid_value", 'trade must be a trade or "portrait"');
       }

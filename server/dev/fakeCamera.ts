@@ -1,5 +1,4 @@
-import type { Subject } from "./illustrations/catalog.ts";
-import type { Illustration } from "./illustrations/loadIllustrations.ts";
+import type { Illustration, Subject } from "./illustrations/loadIllustrations.ts";
 
 export interface FakeCamera {
   /** Returns the subject's next JPEG. Without `subject`, finished work of any trade. */

@@ -1,60 +1,41 @@
-import { execFile } from "node:child_process";
-import { createHash } from "node:crypto";
-import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { promisify } from "node:util";
-import { encodePhoto, type EncodedPhoto } from "../../src/features/photos/encodePhoto.ts";
-import { drawCatalog, type Drawing } from "./catalog.ts";
+import { z } from "zod";
+import { tradeSchema } from "../../src/domain/trade.ts";
+import type { EncodedPhoto } from "../../src/features/photos/encodePhoto.ts";
 
-export type Illustration = Omit<Drawing, "svg"> & EncodedPhoto;
+export const RENDERED_DIRECTORY = fileURLToPath(new URL("rendered", import.meta.url));
 
-const CACHE_ROOT = fileURLToPath(new URL("../../storage/.illustrations", import.meta.url));
-const RENDER_SCRIPT = fileURLToPath(new URL("renderCatalog.ts", import.meta.url));
+export const subjectSchema = z.enum([...tradeSchema.options, "portrait"]);
+export type Subject = z.infer<typeof subjectSchema>;
 
-/** Encodes each drawing like an upload. The files are cached until a drawing changes. */
+export interface Illustration extends EncodedPhoto {
+  subject: Subject;
+  sceneIndex: number;
+  variantIndex: number;
+}
+
+/** Reads the output of renderCatalog.ts, ordered so that neighbours show different scenes. */
 export async function loadIllustrations(): Promise<Illustration[]> {
-  const drawings = drawCatalog();
-  const cacheKey = createHash("sha256").update(JSON.stringify(drawings)).digest("hex");
-  const directory = path.join(CACHE_ROOT, cacheKey.slice(0, 16));
-  if (!existsSync(directory)) await fillCache(directory, drawings.length);
-
-  return Promise.all(
-    drawings.map(async ({ subject, sceneIndex }, index) => ({
-      subject,
-      sceneIndex,
-      photo: await fs.readFile(path.join(directory, `${index}.jpg`)),
-      thumbnail: await fs.readFile(path.join(directory, `${index}.webp`)),
-    })),
+  const fileNames = await fs.readdir(RENDERED_DIRECTORY);
+  const names = fileNames
+    .filter((name) => name.endsWith(".jpg"))
+    .map((name) => path.parse(name).name)
+    .sort();
+  const illustrations = await Promise.all(names.map(readIllustration));
+  return illustrations.sort(
+    (left, right) => left.variantIndex - right.variantIndex || left.sceneIndex - right.sceneIndex,
   );
 }
 
-/** `directory` appears by a rename, so an interrupted or concurrent run never reads a part of it. */
-async function fillCache(directory: string, drawingCount: number): Promise<void> {
-  await fs.mkdir(CACHE_ROOT, { recursive: true });
-  const stagingDirectory = await fs.mkdtemp(`${directory}-`);
-  try {
-    // encodePhoto blocks the SVG loader in this process, so another process rasterizes.
-    await promisify(execFile)(
-      process.execPath,
-      ["--import", "tsx", RENDER_SCRIPT, stagingDirectory],
-      {
-        cwd: path.dirname(RENDER_SCRIPT),
-      },
-    );
-    await Promise.all(
-      Array.from({ length: drawingCount }, async (_, index) => {
-        const basePath = path.join(stagingDirectory, String(index));
-        const { photo, thumbnail } = await encodePhoto(await fs.readFile(`${basePath}.jpg`));
-        await fs.writeFile(`${basePath}.jpg`, photo);
-        await fs.writeFile(`${basePath}.webp`, thumbnail);
-      }),
-    );
-    await fs.rename(stagingDirectory, directory).catch((error: unknown) => {
-      if (!existsSync(directory)) throw error;
-    });
-  } finally {
-    await fs.rm(stagingDirectory, { recursive: true, force: true });
-  }
+async function readIllustration(name: string): Promise<Illustration> {
+  const [subject, sceneIndex, variantIndex] = name.split("-");
+  return {
+    subject: subjectSchema.parse(subject),
+    sceneIndex: Number(sceneIndex),
+    variantIndex: Number(variantIndex),
+    photo: await fs.readFile(path.join(RENDERED_DIRECTORY, `${name}.jpg`)),
+    thumbnail: await fs.readFile(path.join(RENDERED_DIRECTORY, `${name}.webp`)),
+  };
 }

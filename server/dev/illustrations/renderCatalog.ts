@@ -1,15 +1,24 @@
-// Usage: tsx renderCatalog.ts <output_directory>. Writes each drawing as <index>.jpg.
+// Rewrites rendered/, which is committed because rasterizing is too slow for each start.
+import fs from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 import { drawCatalog } from "./catalog.ts";
+import { RENDERED_DIRECTORY } from "./loadIllustrations.ts";
 
-const outputDirectory = process.argv[2];
-if (!outputDirectory) throw new Error("output_directory is required");
-
-await Promise.all(
-  drawCatalog().map(({ svg }, index) =>
-    sharp(Buffer.from(svg))
-      .jpeg({ quality: 95, chromaSubsampling: "4:4:4" })
-      .toFile(path.join(outputDirectory, `${index}.jpg`)),
-  ),
+const renderings = await Promise.all(
+  drawCatalog().map(async ({ name, svg }) => ({
+    name,
+    photo: await sharp(Buffer.from(svg)).jpeg({ quality: 72, mozjpeg: true }).toBuffer(),
+  })),
 );
+
+// Imported after rasterizing, because this module blocks the SVG loader for the whole process.
+const { encodePhoto } = await import("../../src/features/photos/encodePhoto.ts");
+
+await fs.rm(RENDERED_DIRECTORY, { recursive: true, force: true });
+await fs.mkdir(RENDERED_DIRECTORY);
+for (const { name, photo } of renderings) {
+  const { thumbnail } = await encodePhoto(photo);
+  await fs.writeFile(path.join(RENDERED_DIRECTORY, `${name}.jpg`), photo);
+  await fs.writeFile(path.join(RENDERED_DIRECTORY, `${name}.webp`), thumbnail);
+}
