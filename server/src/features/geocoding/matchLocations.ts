@@ -120,7 +120,11 @@ function computeTypesCost({ types, words }: ParsedName, name: IndexedName): numb
   let cost = 0;
   for (const type of types) {
     const isAboutArea = AREA_TYPES.includes(type) && words.length > name.words.length;
-    if (!name.types.includes(type) && !isAboutArea) cost += COSTS.missingType;
+    if (!name.types.includes(type)) cost += isAboutArea ? COSTS.areaWord : COSTS.missingType;
+  }
+  // "Airport" asks for the airport, not for Airport Street.
+  if (words.length === 0 && !types.some((type) => type === name.location.kind)) {
+    cost += COSTS.missingType;
   }
   for (const type of name.types) {
     if (SIDE_STREET_TYPES.includes(type) && !types.includes(type)) {

@@ -76,6 +76,7 @@ export function parseName(text: string): ParsedName {
   const tokens = normalizeSpelling(text)
     .replace(HOUSE_NUMBER, " ")
     .replace(ORDINAL_SUFFIX, " ")
+    .replace(/\bg\. ?(?=[a-z])/g, " ")
     .replace(/\br-n\b/g, "rn")
     .match(TOKEN);
 

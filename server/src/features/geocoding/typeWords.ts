@@ -25,4 +25,5 @@ export type LocationType = keyof typeof TYPE_WORDS;
 /** Side streets, which repeat the name of their main street. */
 export const SIDE_STREET_TYPES: readonly LocationType[] = ["passage", "dead_end", "lane"];
 
-export const FILLER_WORDS = "no им имени возле около рядом напротив yonida yaqinida near the of";
+export const FILLER_WORDS =
+  "no дом квартира uy xonadon им имени возле около рядом напротив yonida yaqinida near the of";

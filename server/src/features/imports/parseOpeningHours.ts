@@ -23,14 +23,24 @@ const keywordsBySynonym = new Map(
   ),
 );
 
-// The library also accepts seasons, sunrise, open ends and guesses such as "9-6". None of those
-// is a fixed week, so only weekdays and complete time ranges reach it.
-const WEEKLY_SYNTAX = /^(Mo|Tu|We|Th|Fr|Sa|Su|off|24\/7|\d?\d:\d\d-\d?\d:\d\d|[-,; ])+$/;
+// The library also accepts seasons, sunrise and open ends, and guesses at "9-6" or at a missing
+// separator. None of those is a known fixed week, so only this subset of its syntax reaches it.
+const DAY = "(Mo|Tu|We|Th|Fr|Sa|Su)";
+const DAYS = `${DAY}([-,]${DAY})*`;
+const TIME_RANGE = "\\d?\\d:\\d\\d-\\d?\\d:\\d\\d";
+const TIMES = `(24/7|${TIME_RANGE}(,${TIME_RANGE})*)`;
+const DAY_RULE = `${DAYS} ?(${TIMES}|off)`;
+const BREAK_RULE = `(${DAYS} )?${TIME_RANGE} off`;
+const WEEKLY_SYNTAX = new RegExp(
+  `^(${TIMES}|${DAY_RULE}|24/7 off)([;,]${DAY_RULE}|;${BREAK_RULE})*$`,
+);
 
 function normalizeSyntax(text: string): string {
   return text
     .replace(/;\s*PH (off|closed)\b/gi, "")
     .replace(/\s*[\p{Pd}−]\s*/gu, "-")
+    .replace(/\s*([;,])\s*/g, "$1")
+    .replace(/[;,.]$/, "")
     .replace(/(?<=\d)\.(?=\d\d)/g, ":")
     .replace(
       /(\p{L}+)[.:]?/gu,
@@ -68,8 +78,6 @@ function joinOvernightRanges(days: TimeRange[][]): void {
 function evaluateWeek(text: string): WeeklyHours | null {
   const syntax = normalizeSyntax(text);
   if (!WEEKLY_SYNTAX.test(syntax)) return null;
-  // A rule of weekdays alone would mean 24 hours, but is more likely a missing time.
-  if (syntax.split(";").some((rule) => rule.trim() && !/(\d|off)[\s,]*$/.test(rule))) return null;
 
   try {
     const schedule = new OpeningHours(syntax);
