@@ -1,0 +1,118 @@
+import { expect, it, vi } from "vitest";
+import { createS3PhotoStorage } from "../../src/adapters/s3PhotoStorage.ts";
+import { DEFAULT_RATE_LIMITS } from "../../src/rateLimits.ts";
+import { buildWorkerProfile } from "../factories.ts";
+import {
+  createEnvironment,
+  signIn,
+  spawnServer,
+  startServerProcess,
+  WAIT_OPTIONS,
+} from "../faults/serverProcess.ts";
+import { createOrder, postOrder, uploadReviewPhoto } from "../orderFactories.ts";
+import { setUpTestServer } from "../testServer.ts";
+import { connectSocket } from "../testSocket.ts";
+import { startRedis, startS3 } from "./services.ts";
+
+const fixtureServer = setUpTestServer();
+
+/** Two processes with separate photo directories. The client uses the first, the worker the second. */
+async function startCluster(overrides = {}) {
+  const redis = await startRedis();
+  async function startInstance(phone: string) {
+    const environment = await createEnvironment(fixtureServer.context.settings.databaseUrl);
+    const variables = { ...environment.variables, REDIS_URL: redis.url, ...overrides };
+    const instance = await startServerProcess(variables);
+    return [instance, await signIn(instance, environment, phone)] as const;
+  }
+  const [[first, client], [second, worker]] = await Promise.all([
+    startInstance("+998935550101"),
+    startInstance("+998935550102"),
+  ]);
+  await worker.api.put("/account/worker-profile").send(buildWorkerProfile()).expect(200);
+  const workerSocket = await connectSocket({ ...fixtureServer, url: second.url }, worker.token);
+  const waitForEvent = (name: string) =>
+    vi.waitFor(() => expect(workerSocket.getEventNames()).toContain(name), WAIT_OPTIONS);
+  return { redis, first, second, client, worker, workerSocket, waitForEvent };
+}
+
+it("delivers an order event to a socket on the other instance", async () => {
+  const cluster = await startCluster();
+  const orderId = await createOrder(cluster);
+  await cluster.waitForEvent("order:requested");
+  expect(cluster.workerSocket.events).toMatchObject([{ payload: { order_id: orderId } }]);
+});
+
+it("serves a photo that was uploaded to the other instance", async () => {
+  const { client, second } = await startCluster((await startS3()).variables);
+  const { body } = await uploadReviewPhoto(client, new Date());
+  const response = await second.api.get(body.photo_url).expect(200);
+  expect(response.body.subarray(0, 2).toString("hex")).toBe("ffd8");
+});
+
+it("reads a photo deleted from S3 as missing", async () => {
+  const { variables } = await startS3();
+  const storage = createS3PhotoStorage({
+    bucketUrl: variables.S3_BUCKET_URL,
+    region: "us-east-1",
+    accessKeyId: variables.S3_ACCESS_KEY_ID,
+    secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
+  });
+  await storage.writeFile("a.jpg", Buffer.from("content"));
+  await storage.deleteFile("a.jpg");
+  await storage.deleteFile("a.jpg");
+  expect(await storage.readFile("a.jpg")).toBeNull();
+});
+
+it("counts code requests across instances", async () => {
+  const { first, second } = await startCluster();
+  const responses = await Promise.all(
+    Array.from({ length: 20 }, (_, index) =>
+      (index % 2 ? first : second).api.post("/auth/otp/request").send({ phone: "+998935550103" }),
+    ),
+  );
+  const acceptedResponses = responses.filter((response) => response.ok);
+  expect(acceptedResponses).toHaveLength(DEFAULT_RATE_LIMITS.codesPerPhone.points);
+});
+
+it("ends the session and its socket after a sign-out on the other instance", async () => {
+  const { first, worker, workerSocket } = await startCluster();
+  await first.api.post("/auth/sign-out").auth(worker.token, { type: "bearer" }).expect(204);
+  await worker.api.get("/account").expect(401);
+  await vi.waitUntil(() => workerSocket.socket.disconnected, WAIT_OPTIONS);
+});
+
+it("takes orders and notifies local sockets while Redis is down", async () => {
+  const cluster = await startCluster();
+  await cluster.redis.stop("SIGKILL");
+  await createOrder(cluster, "accepted");
+  await cluster.waitForEvent("order:accepted");
+});
+
+it("delivers events again after Redis restarts", async () => {
+  const cluster = await startCluster();
+  await cluster.redis.stop("SIGKILL");
+  await cluster.redis.start();
+
+  await vi.waitFor(
+    async () => {
+      await postOrder(cluster, { note: String(Date.now()) });
+      expect(cluster.workerSocket.getEventNames()).toContain("order:requested");
+    },
+    { ...WAIT_OPTIONS, interval: 500 },
+  );
+});
+
+it("shuts down with connected sockets", async () => {
+  const { second } = await startCluster();
+  expect(await second.stop("SIGTERM")).toBe(0);
+});
+
+it("refuses to start while Redis is down", async () => {
+  const redis = await startRedis();
+  await redis.stop("SIGKILL");
+  const { variables } = await createEnvironment(fixtureServer.context.settings.databaseUrl);
+  const server = spawnServer({ ...variables, REDIS_URL: redis.url });
+  expect(await server.exitCode).toBe(1);
+  expect(server.getOutput()).toContain("Cannot connect to REDIS_URL");
+});
