@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import net from "node:net";
+import { setTimeout as delay } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import cors from "cors";
 import { createDiskPhotoStorage } from "../src/adapters/diskPhotoStorage.ts";
@@ -27,6 +28,7 @@ import { createDatabase, dropDatabase, requireDatabaseServer } from "./localData
 export const PORT = Number(process.env.PORT || 4000);
 const HOST = process.env.DEV_HOST || LOOPBACK_HOST;
 const NEEDS_FORWARDER = ![LOOPBACK_HOST, "localhost", "0.0.0.0", "::"].includes(HOST);
+const SHUTDOWN_TIMEOUT_MS = 1000;
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -61,10 +63,12 @@ export async function runDevServer(options: DevServerOptions): Promise<void> {
     await shutdownSignal;
     forwarder?.close();
     await stopJobs();
-    await server.close();
+    // A connection that a browser opened in advance and never used would hold the server open.
+    await Promise.race([server.close(), delay(SHUTDOWN_TIMEOUT_MS)]);
   } finally {
     if (isTemporary) await deleteData(databaseUrl);
   }
+  process.exit(0);
 }
 
 function createDevServer(

@@ -1,12 +1,11 @@
 import { computeDistanceKm } from "../../src/domain/distance.ts";
 import type { Trade } from "../../src/domain/trade.ts";
+import type { OrderState } from "../../src/features/orders/schemas.ts";
 import type { DemoPeople, DemoUser, DemoWorker } from "./createPeople.ts";
 import { JOBS } from "./jobTexts.ts";
 import { getLanguage } from "./names.ts";
 import { getCyclicItem, Random } from "./random.ts";
 import { createComment, createReply } from "./reviewTexts.ts";
-
-type OrderState = "requested" | "accepted" | "declined" | "completed" | "reviewed" | "cancelled";
 
 interface OrderPlan {
   client: DemoUser;
@@ -70,7 +69,7 @@ export function createOrders(people: DemoPeople): DemoOrder[] {
   });
 }
 
-/** A worker of `trade` who lives in the demo worker's district and has a public number and reviews. */
+/** The worker of `trade` nearest to the demo worker, among those with a public number and reviews. */
 export function findNeighbour({ worker, otherWorkers }: DemoPeople, trade: Trade): DemoWorker {
   const getDistanceKm = ({ area }: DemoWorker): number => computeDistanceKm(area, worker.area);
   const candidates = otherWorkers.filter(

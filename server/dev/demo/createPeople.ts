@@ -1,10 +1,12 @@
 import { computeDistanceKm, type Coordinates } from "../../src/domain/distance.ts";
 import { tradeSchema, type Trade } from "../../src/domain/trade.ts";
+import type { WeeklyHours } from "../../src/features/hours/schemas.ts";
 import type { Place } from "../../src/features/places/schemas.ts";
 import { createDescription, DEMO_WORKER_SENTENCES } from "./descriptionSentences.ts";
 import { DEMO_LOGINS } from "./logins.ts";
 import { createClientName, createWorkerName, type Locale } from "./names.ts";
 import { movePoint, Random } from "./random.ts";
+import { ALWAYS_OPEN, WORKER_SCHEDULES } from "./schedules.ts";
 
 export interface DemoUser {
   id: string;
@@ -21,6 +23,9 @@ export interface DemoWorker extends DemoUser {
   isPhoneShown: boolean;
   hasPortrait: boolean;
   reviewCount: number;
+  hours: WeeklyHours | null;
+  /** The call-out price in soʻm. */
+  price: number | null;
 }
 
 export interface DemoPeople {
@@ -47,6 +52,21 @@ const WORKERS_PER_DISTRICT: Record<Trade, number> = {
   day_laborer: 2,
 };
 
+// Coprime with the number of workers in a district, so every trade has workers at night.
+const ALWAYS_OPEN_INTERVAL = 5;
+
+const TYPICAL_PRICES: Record<Trade, number> = {
+  plumber: 60_000,
+  electrician: 60_000,
+  welder: 100_000,
+  air_conditioning: 120_000,
+  carpenter: 80_000,
+  painter: 100_000,
+  appliance: 70_000,
+  general_laborer: 150_000,
+  day_laborer: 120_000,
+};
+
 const RELATED_TRADES: Record<Trade, Trade[]> = {
   plumber: ["welder", "appliance"],
   electrician: ["air_conditioning", "appliance"],
@@ -63,7 +83,7 @@ export function createDemoPhone(number: number): string {
   return `+99890000${String(number).padStart(4, "0")}`;
 }
 
-export function findPlace(places: Place[], placeId: string): Place {
+function findPlace(places: Place[], placeId: string): Place {
   const place = places.find(({ id }) => id === placeId);
   if (!place) throw new Error(`The demo data needs the place "${placeId}"`);
   return place;
@@ -86,6 +106,8 @@ export function createPeople(places: Place[]): DemoPeople {
       isPhoneShown: true,
       hasPortrait: true,
       reviewCount: 38,
+      hours: ALWAYS_OPEN,
+      price: 50_000,
     },
     otherClients: Array.from({ length: CLIENT_COUNT }, (_, index) => {
       const locale = pickLocale(random, 0.12);
@@ -128,6 +150,8 @@ function createPiskentPlumber(
     isPhoneShown: true,
     hasPortrait: true,
     reviewCount: random.getInteger(4, 9),
+    hours: ALWAYS_OPEN,
+    price: 40_000,
   };
 }
 
@@ -170,6 +194,10 @@ function createLocalWorkers(random: Random, places: Place[], piskent: Place): De
       isPhoneShown: random.getBoolean(0.88),
       hasPortrait: random.getBoolean(0.55),
       reviewCount: random.pickItem([0, 0, 1, 2, 3, 3, 3, 4, 4, 4, 5, 5, 6, 7, 8, 9, 12, 17]),
+      hours: index % ALWAYS_OPEN_INTERVAL === 0 ? ALWAYS_OPEN : random.pickItem(WORKER_SCHEDULES),
+      price: random.getBoolean(0.7)
+        ? TYPICAL_PRICES[trade] + random.getInteger(-2, 4) * 10_000
+        : null,
     };
   });
 }

@@ -1,7 +1,7 @@
 import type { Database } from "../../src/database/queries.ts";
+import { upsertRows } from "../../src/database/upsertRows.ts";
 import { addMilliseconds, HOUR_MS } from "../../src/domain/time.ts";
 import type { DemoOrder } from "./createOrders.ts";
-import { insertRows } from "./insertRows.ts";
 
 /** The hours from the creation of an order to each later event. */
 const EVENT_DELAY_HOURS = {
@@ -24,7 +24,7 @@ export async function insertOrders(
     addMilliseconds(now, (EVENT_DELAY_HOURS[event] - order.ageHours) * HOUR_MS);
   const reviews = orders.flatMap((order) => (order.review ? [{ ...order.review, order }] : []));
 
-  await insertRows(
+  await upsertRows(
     transaction,
     "orders",
     orders.map((order) => {
@@ -40,11 +40,13 @@ export async function insertOrders(
         created_at: getEventTime(order, "requested"),
         updated_at: getEventTime(order, order.state),
         accepted_at: isAccepted ? getEventTime(order, "accepted") : null,
+        // An unseen request would cause a reminder SMS.
+        seen_at: getEventTime(order, "requested"),
         completed_at: isCompleted ? getEventTime(order, "completed") : null,
       };
     }),
   );
-  await insertRows(
+  await upsertRows(
     transaction,
     "photos",
     reviews.map(({ photoId, order }) => ({
@@ -56,7 +58,7 @@ export async function insertOrders(
       created_at: getEventTime(order, "photographed"),
     })),
   );
-  await insertRows(
+  await upsertRows(
     transaction,
     "reviews",
     reviews.map(({ id, stars, comment, photoId, order }) => ({
@@ -71,7 +73,7 @@ export async function insertOrders(
       created_at: getEventTime(order, "reviewed"),
     })),
   );
-  await insertRows(
+  await upsertRows(
     transaction,
     "review_replies",
     reviews

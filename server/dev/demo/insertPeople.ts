@@ -1,8 +1,8 @@
 import type { Database } from "../../src/database/queries.ts";
+import { upsertRows } from "../../src/database/upsertRows.ts";
 import { addMilliseconds, DAY_MS } from "../../src/domain/time.ts";
 import type { DemoPeople } from "./createPeople.ts";
 import type { DemoPhotos } from "./createPhotos.ts";
-import { insertRows } from "./insertRows.ts";
 import { getLanguage } from "./names.ts";
 
 export async function insertPeople(
@@ -14,7 +14,7 @@ export async function insertPeople(
   const createdAt = addMilliseconds(now, -365 * DAY_MS);
   const workers = [people.worker, ...people.otherWorkers];
 
-  await insertRows(
+  await upsertRows(
     transaction,
     "users",
     [people.client, people.moderator, ...people.otherClients, ...workers].map((user) => ({
@@ -26,7 +26,7 @@ export async function insertPeople(
       created_at: createdAt,
     })),
   );
-  await insertRows(
+  await upsertRows(
     transaction,
     "photos",
     [...photos.portraitIdsByWorkerId].map(([workerId, photoId]) => ({
@@ -37,7 +37,7 @@ export async function insertPeople(
       created_at: createdAt,
     })),
   );
-  await insertRows(
+  await upsertRows(
     transaction,
     "worker_profiles",
     workers.map((worker) => ({
@@ -50,6 +50,8 @@ export async function insertPeople(
       area_lng: worker.area.lng,
       area_radius_km: worker.radiusKm,
       show_phone: worker.isPhoneShown,
+      working_hours: worker.hours && JSON.stringify(worker.hours),
+      price_from: worker.price,
       created_at: createdAt,
     })),
   );

@@ -1,15 +1,21 @@
 import { z } from "zod";
 import type { Context } from "../../src/context.ts";
-import { executeStatement, selectOptionalRow } from "../../src/database/queries.ts";
+import { selectOptionalRow } from "../../src/database/queries.ts";
 import { runInTransaction } from "../../src/database/transaction.ts";
 import { selectEnabledPlaces } from "../../src/features/places/repository.ts";
-import { syncSearchEntries } from "../../src/features/search/searchEntries.ts";
+import { syncWorkerRating } from "../../src/features/reviews/ratingService.ts";
+import { insertSavedWorker } from "../../src/features/savedWorkers/repository.ts";
+import { selectAllShops, upsertShops } from "../../src/features/shops/recordRepository.ts";
 import type { Illustration } from "../illustrations/loadIllustrations.ts";
-import { createOrders } from "./createOrders.ts";
+import { createOrders, findNeighbour } from "./createOrders.ts";
 import { createPeople } from "./createPeople.ts";
 import { createPhotos, writePhotoFiles } from "./createPhotos.ts";
+import { createShops } from "./createShops.ts";
 import { insertOrders } from "./insertOrders.ts";
 import { insertPeople } from "./insertPeople.ts";
+import { insertReports } from "./insertReports.ts";
+
+const SAVED_TRADES = ["electrician", "appliance", "carpenter"] as const;
 
 /**
  * Does nothing when the database has a user. The files precede the rows, which are one
@@ -28,20 +34,18 @@ export async function seedDemoData(
   const workers = [people.worker, ...people.otherWorkers];
   const orders = createOrders(people);
   const photos = createPhotos(illustrations, workers, orders);
+  const shops = createShops(places, await selectAllShops(pool));
 
   await writePhotoFiles(photoDirectory, photos);
   await runInTransaction(pool, async (transaction) => {
     await insertPeople(transaction, people, photos, now);
     await insertOrders(transaction, orders, now);
-    await executeStatement(transaction, "SET SESSION group_concat_max_len = 65536");
-    await executeStatement(
-      transaction,
-      `UPDATE worker_profiles JOIN (
-      SELECT worker_id, ROUND(AVG(stars), 1) AS average, COUNT(*) AS total,
-        CONCAT('[', SUBSTRING_INDEX(GROUP_CONCAT(CONCAT('"', photo_id, '"') ORDER BY created_at DESC), ',', 3), ']') AS photo_ids
-      FROM reviews GROUP BY worker_id) AS ratings ON worker_id = user_id
-      SET rating_avg = average, rating_count = total, job_photo_ids = photo_ids`,
-    );
-    for (const worker of workers) await syncSearchEntries(transaction, worker.id);
+    await upsertShops(transaction, shops, now);
+    await insertReports(transaction, { people, orders, shops }, now);
+    for (const trade of SAVED_TRADES) {
+      const workerId = findNeighbour(people, trade).id;
+      await insertSavedWorker(transaction, { userId: people.client.id, workerId, now });
+    }
+    for (const worker of workers) await syncWorkerRating(transaction, worker.id);
   });
 }
