@@ -2,6 +2,7 @@ import type { RowDataPacket } from "mysql2/promise";
 import supertest from "supertest";
 import { beforeEach, expect, it } from "vitest";
 import type { TestUser } from "../factories.ts";
+import { requestCode } from "../moderationFactories.ts";
 import {
   buildReview,
   createOrder,
@@ -76,8 +77,7 @@ it("stores one hide", async () => {
 
 it("answers a repeated account deletion with 401, which signs the app out", async () => {
   const { phone } = parties.worker;
-  await server.api.post("/auth/otp/request").send({ phone });
-  const [code] = server.smsGateway.listMessages(phone)[0]!.text.match(/\d{6}/)!;
+  const code = await requestCode(server, phone);
   const response = await sendWithRetry(parties.worker, "delete", "/account", { code });
   expect([response.status, await countRows("worker_profiles")]).toEqual([401, 0]);
 });

@@ -2,6 +2,7 @@ import { expect, it, vi } from "vitest";
 import { DAY_MS } from "../../src/domain/time.ts";
 import { purgePhotos } from "../../src/features/photos/service.ts";
 import { createUser, type TestUser } from "../factories.ts";
+import { requestCode } from "../moderationFactories.ts";
 import { createParties, createReview, getFailure, uploadReviewPhoto } from "../orderFactories.ts";
 import { setUpTestServer } from "../testServer.ts";
 
@@ -50,8 +51,7 @@ it("deletes an account while the store fails, and its photos afterwards", async 
   const parties = await createParties(server);
   const { client } = parties;
   await createReview(server, parties);
-  await server.api.post("/auth/otp/request").send({ phone: client.phone });
-  const [code] = server.smsGateway.listMessages(client.phone)[0]!.text.match(/\d{6}/)!;
+  const code = await requestCode(server, client.phone);
   const deleteFile = vi.spyOn(server.photoStorage, "deleteFile");
   deleteFile.mockRejectedValue(createSystemError("EIO"));
 

@@ -1,0 +1,130 @@
+import { buildWorkerProfile, createImage, TASHKENT, type TestUser } from "../factories.ts";
+import {
+  createModerator,
+  createReport,
+  postDecision,
+  requestCode,
+  toTarget,
+} from "../moderationFactories.ts";
+import {
+  buildReview,
+  createOrder,
+  createParties,
+  createReview,
+  uploadReviewPhoto,
+  type Parties,
+} from "../orderFactories.ts";
+import { buildDailyHours, createShop } from "../shopFactories.ts";
+import type { TestServer } from "../testServer.ts";
+import type { Operation } from "./operations.ts";
+
+export interface ApiRequest {
+  token: string;
+  input: {
+    language: unknown;
+    path: Record<string, unknown>;
+    query: Record<string, unknown>;
+    body: Record<string, unknown>;
+  };
+}
+
+/** Field values by name, and the caller when it is not the client. */
+type Overrides = { caller?: TestUser } & Record<string, unknown>;
+type CreateOverrides = (server: TestServer, parties: Parties) => Promise<Overrides>;
+
+const PHOTO = new Blob([await createImage(64, 48).toBuffer()]);
+
+function getDefaultValues(server: TestServer, { client, worker }: Parties): Overrides {
+  return {
+    ...TASHKENT,
+    ...buildWorkerProfile({ working_hours: buildDailyHours("09:00-18:00"), price_from: 50_000 }),
+    ...toTarget("worker", worker),
+    id: worker.id,
+    worker_id: worker.id,
+    phone: client.phone,
+    display_name: "Madina",
+    is_taking_orders: true,
+    trade: "plumber",
+    participant_role: "client",
+    reason: "spam",
+    query: "Chilonzor",
+    photo: PHOTO,
+    captured_at: server.clock.now().toISOString(),
+  };
+}
+
+const callAsWorker: CreateOverrides = async (_server, { worker }) => ({ caller: worker });
+
+const addSignInCode: CreateOverrides = async (server, { client }) => ({
+  code: await requestCode(server, client.phone),
+});
+
+const addReport: CreateOverrides = async (server, { worker }) => {
+  await createReport(server, toTarget("worker", worker));
+  return { caller: await createModerator(server), action: "suspend_profile" };
+};
+
+const addDecision: CreateOverrides = async (server, { worker }) => {
+  const [caller, target] = [await createModerator(server), toTarget("worker", worker)];
+  await createReport(server, target);
+  return { caller, id: (await postDecision(caller, target, "suspend_profile")).body.id };
+};
+
+function addOrder(role: keyof Parties, state: "requested" | "accepted"): CreateOverrides {
+  return async (_server, parties) => ({
+    caller: parties[role],
+    id: await createOrder(parties, state),
+  });
+}
+
+const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
+  verifyCode: addSignInCode,
+  deleteAccount: addSignInCode,
+  getPhoto: async (server, { client }) => {
+    const { body } = await uploadReviewPhoto(client, server.clock.now());
+    return { file_name: body.photo_url.split("/").at(-1) };
+  },
+  getOwnWorkerProfile: callAsWorker,
+  updateWorkerAvailability: callAsWorker,
+  listOrders: addOrder("client", "requested"),
+  getOrder: addOrder("client", "requested"),
+  cancelOrder: addOrder("client", "requested"),
+  acceptOrder: addOrder("worker", "requested"),
+  declineOrder: addOrder("worker", "requested"),
+  completeOrder: addOrder("worker", "accepted"),
+  createReview: async (server, parties) =>
+    buildReview(server, parties.client, await createOrder(parties, "completed")),
+  replyToReview: async (server, parties) => ({
+    caller: parties.worker,
+    id: (await createReview(server, parties)).id,
+    text: "Thank you",
+  }),
+  listModerationQueue: addReport,
+  createDecision: addReport,
+  listDecisions: addDecision,
+  undoDecision: addDecision,
+  getShop: async (server) => ({ id: (await createShop(server)).id }),
+};
+
+/** Creates the records that `operation` needs, and returns a request that succeeds on them. */
+export async function createValidRequest(
+  server: TestServer,
+  operation: Operation,
+): Promise<ApiRequest> {
+  const parties = await createParties(server);
+  const { caller = parties.client, ...values } = {
+    ...getDefaultValues(server, parties),
+    ...(await OVERRIDES_BY_OPERATION[operation.operationId]?.(server, parties)),
+  };
+  const pickValues = (names: string[]) =>
+    Object.fromEntries(names.map((name) => [name, (values as Overrides)[name]]));
+  return {
+    token: caller.token,
+    input: {
+      language: "ru",
+      path: pickValues(operation.pathNames),
+      query: pickValues(operation.queryNames),
+      body: pickValues(operation.bodyNames),
+    },
+  };
+}
