@@ -46,3 +46,12 @@ export async function selectReviewedWorkerIds(
   );
   return rows.map((row) => row.worker_id);
 }
+
+export async function lockWorkerProfiles(transaction: Database, userIds: string[]): Promise<void> {
+  await selectRows(
+    transaction,
+    z.unknown(),
+    "SELECT user_id FROM worker_profiles WHERE user_id IN (:userIds) ORDER BY user_id FOR UPDATE",
+    { userIds },
+  );
+}

@@ -8,10 +8,9 @@ import { selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
 import { purgePhotos } from "../photos/service.ts";
-import { syncWorkerRating } from "../reviews/ratingService.ts";
+import { syncJobPhotos } from "../reviews/repository.ts";
 import { syncSearchEntries } from "../search/searchEntries.ts";
-import { lockWorkerProfile } from "../workers/repository.ts";
-import { eraseUserData, selectReviewedWorkerIds } from "./repository.ts";
+import { eraseUserData, lockWorkerProfiles, selectReviewedWorkerIds } from "./repository.ts";
 import { lockAccountWithUsers } from "./userLocks.ts";
 
 const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
@@ -34,10 +33,10 @@ async function eraseAccount(
   userId: string,
 ): Promise<OrderReference[]> {
   await lockAccountWithUsers(transaction, userId, await selectAffectedUserIds(transaction, userId));
-  await lockWorkerProfile(transaction, userId);
+  const reviewedWorkerIds = await selectReviewedWorkerIds(transaction, userId);
+  await lockWorkerProfiles(transaction, [userId, ...reviewedWorkerIds]);
 
   const now = clock.now();
-  const reviewedWorkerIds = await selectReviewedWorkerIds(transaction, userId);
   const cancelledOrders = [
     ...(await cancelOpenOrders(transaction, "client", userId, now)),
     ...(await cancelOpenOrders(transaction, "worker", userId, now)),
@@ -46,7 +45,7 @@ async function eraseAccount(
   const rateLimitKeys = Object.keys(settings.rateLimits).map((name) => `${name}:${userId}`);
   await eraseUserData(transaction, { userId, rateLimitKeys, now });
   await syncSearchEntries(transaction, userId);
-  for (const workerId of reviewedWorkerIds) await syncWorkerRating(transaction, workerId);
+  for (const workerId of reviewedWorkerIds) await syncJobPhotos(transaction, workerId);
   return cancelledOrders;
 }
 

@@ -1,7 +1,7 @@
 import type { Database } from "../../database/queries.ts";
 import { syncSearchEntries } from "../search/searchEntries.ts";
 import { lockWorkerProfile } from "../workers/repository.ts";
-import { selectJobPhotoIds, selectStarCounts, updateProfileRating } from "./repository.ts";
+import { selectStarCounts, syncJobPhotos, updateProfileRating } from "./repository.ts";
 import type { Rating } from "./schemas.ts";
 
 const STAR_VALUES = [5, 4, 3, 2, 1];
@@ -23,8 +23,7 @@ export async function computeRating(database: Database, workerId: string): Promi
 /** Rebuilds the rating, job photos and search rows. Call it wherever a worker's reviews change. */
 export async function syncWorkerRating(transaction: Database, workerId: string): Promise<void> {
   await lockWorkerProfile(transaction, workerId);
-  const rating = await computeRating(transaction, workerId);
-  const jobPhotoIds = await selectJobPhotoIds(transaction, workerId);
-  await updateProfileRating(transaction, workerId, rating, jobPhotoIds);
+  await updateProfileRating(transaction, workerId, await computeRating(transaction, workerId));
+  await syncJobPhotos(transaction, workerId);
   await syncSearchEntries(transaction, workerId);
 }

@@ -41,13 +41,16 @@ export function selectWorkerReviews(
     database,
     reviewRowSchema,
     `${SELECT_REVIEW_SQL}
-     WHERE reviews.worker_id = :workerId AND reviews.status = 'visible'
-       AND NOT EXISTS (
-         SELECT 1 FROM hides
-         WHERE user_id = :viewerId AND target_type = 'review_author'
-           AND target_id = reviews.author_id
-       )
-     ORDER BY reviews.created_at DESC, reviews.id DESC LIMIT :limit OFFSET :offset`,
+     JOIN (
+       SELECT id FROM reviews FORCE INDEX (reviews_by_worker)
+       WHERE worker_id = :workerId AND status = 'visible'
+         AND NOT EXISTS (
+           SELECT 1 FROM hides
+           WHERE user_id = :viewerId AND target_type = 'review_author' AND target_id = author_id
+         )
+       ORDER BY created_at DESC, id DESC LIMIT :limit OFFSET :offset
+     ) AS page ON page.id = reviews.id
+     ORDER BY reviews.created_at DESC, reviews.id DESC`,
     { ...request, ...getPageBounds(request.page) },
   );
 }
@@ -90,29 +93,32 @@ export function selectStarCounts(database: Database, workerId: string): Promise<
   );
 }
 
-export async function selectJobPhotoIds(database: Database, workerId: string): Promise<string[]> {
+/** Copies the photo ids of the latest visible reviews to the worker's profile. */
+export async function syncJobPhotos(transaction: Database, workerId: string): Promise<void> {
   const rows = await selectRows(
-    database,
+    transaction,
     z.object({ photo_id: z.string() }),
     `SELECT photo_id FROM reviews FORCE INDEX (reviews_by_worker)
      WHERE worker_id = :workerId AND status = 'visible' AND photo_id IS NOT NULL
      ORDER BY created_at DESC, id DESC LIMIT :limit`,
     { workerId, limit: JOB_PHOTO_COUNT },
   );
-  return rows.map((row) => row.photo_id);
+  await executeStatement(
+    transaction,
+    "UPDATE worker_profiles SET job_photo_ids = :photoIds WHERE user_id = :workerId",
+    { workerId, photoIds: JSON.stringify(rows.map((row) => row.photo_id)) },
+  );
 }
 
 export async function updateProfileRating(
   transaction: Database,
   workerId: string,
   { average, count }: Rating,
-  jobPhotoIds: string[],
 ): Promise<void> {
   await executeStatement(
     transaction,
-    `UPDATE worker_profiles
-     SET rating_avg = :average, rating_count = :count, job_photo_ids = :jobPhotoIds
+    `UPDATE worker_profiles SET rating_avg = :average, rating_count = :count
      WHERE user_id = :workerId`,
-    { workerId, average, count, jobPhotoIds: JSON.stringify(jobPhotoIds) },
+    { workerId, average, count },
   );
 }
