@@ -1,4 +1,4 @@
 import { importAddresses } from "../features/imports/service.ts";
 import { runImportCommand } from "./importFile.ts";
 
-await runImportCommand("addresses", importAddresses);
+await runImportCommand("Addresses", importAddresses);

@@ -1,4 +1,4 @@
 import { importCity } from "../features/imports/importCity.ts";
 import { runImportCommand } from "./importFile.ts";
 
-await runImportCommand("city and place records", importCity);
+await runImportCommand("Cities and places", importCity);

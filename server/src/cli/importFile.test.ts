@@ -24,7 +24,7 @@ it("imports a file relative to the directory where npm was run and prints a repo
       status: 0,
       stdout:
         "Added: row 2\nSkipped row 3: name is empty\n" +
-        "Imported 1 shops: 1 added, 0 updated, 0 unchanged. 1 skipped.\n",
+        "Shops imported: 1 (1 added, 0 updated, 0 unchanged). Skipped: 1.\n",
     },
   );
 });

@@ -6,7 +6,7 @@ export const TYPE_WORDS = {
   dead_end: "berk тупик туп dead end",
   lane: "tor переулок пер lane",
   neighborhood:
-    "mavzesi mavze dahasi daha kvartali mahallasi mahalla mfy massivi квартал кв массив махалля махалла мфй микрорайон мкр quarter block massif microdistrict neighborhood",
+    "mavzesi mavze dahasi daha kvartali mahallasi mahalla mfy massivi квартал кв массив жилмассив махалля махалла мфй микрорайон мкр quarter block massif microdistrict neighborhood",
   district: "tumani tuman район рн district",
   city: "shahri город gor",
   metro_station: "metrosi метро subway",

@@ -12,7 +12,7 @@ export function requireCell(cells: Cells, column: string): string {
 
 function parseDegrees(cells: Cells, column: string, limit: number): number {
   const text = requireCell(cells, column);
-  const decimal = text.replace(",", ".").replace("−", "-").replace(/ ?°$/, "");
+  const decimal = text.normalize("NFKC").replace(",", ".").replace("−", "-").replace(/ ?°$/, "");
   if (!/^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(decimal) || Math.abs(Number(decimal)) > limit) {
     throw new RowError(`${column} ${JSON.stringify(text)} is not decimal degrees`);
   }

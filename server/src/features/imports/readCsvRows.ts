@@ -75,7 +75,9 @@ export function readCsvRows(
   if (repeatedColumn) throw new ImportError(`The header has two ${repeatedColumn} columns.`);
 
   // Blanking the title and header keeps the parser's record and line numbers those of the file.
-  const body = lines.fill("", 0, lineIndex + 1).join("\n");
+  // The blank rows have the header's width, because the parser is slow on rows of another width.
+  const blankRow = delimiter.repeat(columns.length - 1);
+  const body = lines.fill(blankRow, 0, lineIndex + 1).join("\n");
   try {
     return parseRecords(body, { delimiter }).flatMap((values, index) =>
       values.some(Boolean) ? [toSourceRow(values, index + 1, columns)] : [],

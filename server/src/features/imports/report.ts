@@ -51,8 +51,8 @@ export function formatReport(report: ImportReport, pluralNoun: string): string {
     ...formatChanges("Updated", updated),
     ...formatNotes("Skipped", skipped),
     ...formatNotes("Warning for", warnings),
-    `Imported ${added.length + updated.length + unchangedCount} ${pluralNoun}: ` +
-      `${added.length} added, ${updated.length} updated, ${unchangedCount} unchanged. ` +
-      `${skipped.length} skipped.`,
+    `${pluralNoun} imported: ${added.length + updated.length + unchangedCount} ` +
+      `(${added.length} added, ${updated.length} updated, ${unchangedCount} unchanged). ` +
+      `Skipped: ${skipped.length}.`,
   ].join("\n");
 }

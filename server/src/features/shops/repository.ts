@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { selectOptionalRow, selectRows, type Database } from "../../database/queries.ts";
+import { selectOptionalRow, selectRow, selectRows, type Database } from "../../database/queries.ts";
 import { DISTANCE_TENTHS_SQL } from "../../domain/distance.ts";
 import type { Language } from "../../domain/language.ts";
 import { getPageBounds } from "../../domain/paging.ts";
@@ -20,8 +20,9 @@ export interface ShopSearch extends ShopListQuery {
 const SHOP_JOINS_SQL = `JOIN cities ON cities.id = shops.city_id
   LEFT JOIN places ON places.id = shops.district_id`;
 
+// The hint evaluates the subquery once. Without it MySQL runs it for every candidate shop.
 const IS_OPEN_SQL = `hours_key IN (
-  SELECT hours_key FROM opening_intervals
+  SELECT /*+ SUBQUERY(MATERIALIZATION) */ hours_key FROM opening_intervals
   WHERE start_minute <= :minuteOfWeek AND :minuteOfWeek < end_minute
 )`;
 
@@ -30,20 +31,40 @@ function formatColumnsSql(language: Language): string {
     COALESCE(places.name_${language}, cities.name_${language}) AS district`;
 }
 
+/** The visible shops of the city that pass the filters, read from a covering index. */
+function formatCandidatesSql({ type, open_now: isOpenNow }: ShopSearch): string {
+  return `shops FORCE INDEX (${type ? "shops_by_type_and_cell" : "shops_by_cell"})
+    WHERE city_id = :cityId AND status = 'visible'
+      ${type ? "AND type = :type" : ""} ${isOpenNow ? `AND ${IS_OPEN_SQL}` : ""}`;
+}
+
+/** Stops counting at `maxCount`. */
+export async function countShops(
+  database: Database,
+  search: ShopSearch,
+  maxCount: number,
+): Promise<number> {
+  const row = await selectRow(
+    database,
+    z.object({ shop_count: z.int() }),
+    `SELECT COUNT(*) AS shop_count
+     FROM (SELECT 1 FROM ${formatCandidatesSql(search)} LIMIT :maxCount) AS candidates`,
+    { ...search, maxCount },
+  );
+  return row.shop_count;
+}
+
 /**
  * The rows of `search.page` among the shops within `radiusKm`, or in the whole city when it is
- * null. The inner query reads only a covering index.
+ * null. Only those rows are joined.
  */
 export function selectNearestShops(
   database: Database,
-  { type, open_now: isOpenNow, ...search }: ShopSearch,
+  search: ShopSearch,
   radiusKm: number | null,
 ): Promise<ShopRow[]> {
   const conditions = [
-    "city_id = :cityId AND status = 'visible'",
-    type && "type = :type",
     radiusKm && `(${formatKeyRangesSql(computeKeyRanges(search, radiusKm))})`,
-    isOpenNow && IS_OPEN_SQL,
     "id NOT IN (SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'shop')",
   ];
   return selectRows(
@@ -52,8 +73,7 @@ export function selectNearestShops(
     `SELECT ${formatColumnsSql(search.language)}
      FROM (
        SELECT id, ${DISTANCE_TENTHS_SQL} AS distance_tenths
-       FROM shops FORCE INDEX (${type ? "shops_by_type_and_cell" : "shops_by_cell"})
-       WHERE ${conditions.filter(Boolean).join(" AND ")}
+       FROM ${formatCandidatesSql(search)} AND ${conditions.filter(Boolean).join(" AND ")}
        ${radiusKm ? "HAVING distance_tenths <= :radiusKm * 10" : ""}
        ORDER BY distance_tenths, id
        LIMIT :limit OFFSET :offset
@@ -61,7 +81,7 @@ export function selectNearestShops(
      STRAIGHT_JOIN shops ON shops.id = nearest.id
      ${SHOP_JOINS_SQL}
      ORDER BY nearest.distance_tenths, shops.id`,
-    { ...search, ...getPageBounds(search.page), type: type ?? null, radiusKm },
+    { ...search, ...getPageBounds(search.page), radiusKm },
   );
 }
 

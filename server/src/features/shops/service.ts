@@ -6,11 +6,13 @@ import { buildPage, PAGE_SIZE, type Page } from "../../domain/paging.ts";
 import { getOpenStatus } from "../hours/openStatus.ts";
 import { getMinuteOfWeek, getWeekday } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
-import { selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
+import { countShops, selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
 import type { Shop, ShopListQuery } from "./schemas.ts";
 
 /** A page that is full inside a probe circle is the right page. Null is the whole city. */
-const PROBE_RADII_KM = [0.5, 2, 6, 15, 30, null];
+const PROBE_RADII_KM = [0.5, 2, 5, 12, 20, 30, 45, null];
+/** Below this count, sorting every shop is faster than probing. */
+const MIN_PROBED_SHOP_COUNT = 500;
 
 function toShop(row: ShopRow, centre: Coordinates | null, language: Language, now: Date): Shop {
   return {
@@ -34,8 +36,11 @@ export async function listShops(
   const minuteOfWeek = getMinuteOfWeek(now, city.time_zone);
   const search = { ...query, cityId: city.id, viewerId, minuteOfWeek, language };
 
+  const shopCount = await countShops(context.pool, search, MIN_PROBED_SHOP_COUNT);
+  if (shopCount === 0) return buildPage([], query.page);
+
   let rows: ShopRow[] = [];
-  for (const radiusKm of PROBE_RADII_KM) {
+  for (const radiusKm of shopCount < MIN_PROBED_SHOP_COUNT ? [null] : PROBE_RADII_KM) {
     rows = await selectNearestShops(context.pool, search, radiusKm);
     if (rows.length > PAGE_SIZE) break;
   }

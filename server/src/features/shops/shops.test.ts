@@ -45,11 +45,13 @@ describe("GET /shops", () => {
   it("pages like a full sort, at every density", async () => {
     const offset = fc.integer({ min: -700, max: 700 }).map((value) => (value / 1000) ** 3);
     const shops = fc
-      .sample(fc.tuple(offset, offset), { seed: 4, numRuns: 150 })
+      .sample(fc.tuple(offset, offset), { seed: 4, numRuns: 510 })
       .map(([north, east]) => buildShop({ lat: TASHKENT.lat + north, lng: TASHKENT.lng + east }));
     await upsertShops(server.pool, shops, server.clock.now());
 
-    const pages = await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map((page) => listShops({ page })));
+    const pages = await Promise.all(
+      Array.from({ length: 26 }, (_, index) => listShops({ page: index + 1 })),
+    );
 
     const expected = shops.sort(
       (first, second) =>
