@@ -1,5 +1,5 @@
 import type { Request, RequestHandler, Response } from "express";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Context } from "../context.ts";
 import { ApiError } from "../domain/errors.ts";
 import { languageSchema, type Language } from "../domain/language.ts";
@@ -8,7 +8,8 @@ import { getSuccessStatus, type FileResponse, type Route } from "./defineRoute.t
 import { readJsonBody, readPhotoBody } from "./readBody.ts";
 
 /** Authorizes before reading the body, so anonymous callers cannot make the server buffer one. */
-export function createRouteHandler(route: Route, context: Context): RequestHandler {
+export function createRouteHandler(definition: Route, context: Context): RequestHandler {
+  const route = compileSchemas(definition);
   const readBody = route.isPhotoUpload ? readPhotoBody : readJsonBody;
 
   return async (request, response) => {
@@ -25,6 +26,16 @@ export function createRouteHandler(route: Route, context: Context): RequestHandl
       context,
     );
     sendResult(route, response, result);
+  };
+}
+
+/** A compiled schema gives the same result several times faster. */
+function compileSchemas(route: Route): Route {
+  const { query, response } = route;
+  return {
+    ...route,
+    query: query && z.compile(query),
+    response: typeof response === "string" ? response : z.compile(response),
   };
 }
 

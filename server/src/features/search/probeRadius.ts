@@ -16,6 +16,7 @@ const CELL_COUNTS_TTL_MS = 10 * MINUTE_MS;
 const MIN_PROBE_KM = 0.4;
 /** A probe that is too small costs a second query, so it aims at more rows than needed. */
 const ROW_COUNT_MARGIN = 1.6;
+const ROW_COUNT_GROWTH_FACTOR = 3;
 
 // Expired counts are returned at once and refreshed in the background. They affect only speed.
 const getCellCountsCache = defineServerState(
@@ -46,7 +47,7 @@ function sumRing(cellCounts: Map<number, number>, centreCell: number, ring: numb
 }
 
 /** The radius, at most `maxRadiusKm`, of a circle that probably holds `rowCount` workers. */
-export function estimateProbeRadiusKm(
+function estimateProbeRadiusKm(
   cellCounts: Map<number, number>,
   centre: Coordinates,
   rowCount: number,
@@ -54,15 +55,36 @@ export function estimateProbeRadiusKm(
 ): number {
   const centreCell = Math.floor(computeCellKey(centre) / KEYS_PER_DENSITY_CELL);
   const cellAreaKm2 = computeDensityCellAreaKm2(centre.lat);
-  const targetCount = rowCount * ROW_COUNT_MARGIN;
 
   let count = 0;
   for (let ring = 0; ring <= maxRadiusKm; ring += 1) {
     count += sumRing(cellCounts, centreCell, ring);
-    if (count < targetCount) continue;
+    if (count < rowCount) continue;
     const density = count / ((2 * ring + 1) ** 2 * cellAreaKm2);
-    const radiusKm = Math.sqrt(targetCount / (Math.PI * density));
+    const radiusKm = Math.sqrt(rowCount / (Math.PI * density));
     return Math.min(maxRadiusKm, Math.max(MIN_PROBE_KM, radiusKm));
   }
   return maxRadiusKm;
+}
+
+/**
+ * Growing radii in tenths of a km. The first probably holds `rowCount` workers, and the last is
+ * `maxRadiusKm`. They grow by expected rows, so a probe from outside a city never takes in all of it.
+ */
+export function* generateProbes(
+  cellCounts: Map<number, number>,
+  centre: Coordinates,
+  rowCount: number,
+  maxRadiusKm: number,
+): Generator<number> {
+  let previousTenths = 0;
+  let targetCount = rowCount * ROW_COUNT_MARGIN;
+  while (previousTenths < maxRadiusKm * 10) {
+    const tenths = Math.ceil(10 * estimateProbeRadiusKm(cellCounts, centre, targetCount, maxRadiusKm));
+    if (tenths > previousTenths) {
+      yield tenths;
+      previousTenths = tenths;
+    }
+    targetCount *= ROW_COUNT_GROWTH_FACTOR;
+  }
 }

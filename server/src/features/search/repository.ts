@@ -14,7 +14,9 @@ export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
   minuteOfWeek: number | null;
 };
 
-const searchRowSchema = workerCardRowSchema.extend({ distance_tenths: z.int() });
+const searchRowSchema = z.compile(workerCardRowSchema.extend({ distance_tenths: z.int() }));
+export type SearchRow = z.infer<typeof searchRowSchema>;
+
 const countRowSchema = z.object({ count: z.int() });
 const cellRowSchema = countRowSchema.extend({ cell: z.int() });
 
@@ -44,7 +46,7 @@ export function selectNearestWorkers(
   filter: SearchFilter,
   radiusTenths: number,
   page: number,
-): Promise<z.infer<typeof searchRowSchema>[]> {
+): Promise<SearchRow[]> {
   return selectRows(
     database,
     searchRowSchema,

@@ -5,8 +5,8 @@ import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
 import type { LocalTime } from "../workers/availability.ts";
 import { toWorkerCard, type WorkerCard } from "../workers/workerCard.ts";
-import { estimateProbeRadiusKm, getCellCounts } from "./probeRadius.ts";
-import { selectNearestWorkers, selectWorkerCount, type SearchFilter } from "./repository.ts";
+import { generateProbes, getCellCounts } from "./probeRadius.ts";
+import { selectNearestWorkers, selectWorkerCount, type SearchFilter, type SearchRow } from "./repository.ts";
 import {
   MAX_SEARCH_PAGE,
   MAX_WORKER_COUNT,
@@ -18,7 +18,8 @@ import {
   type WiderRadius,
 } from "./schemas.ts";
 
-const PROBE_GROWTH_FACTOR = 2;
+/** A guess that only sizes the first probe of a search with `available_now`. */
+const AVAILABLE_WORKER_SHARE = 0.3;
 
 async function resolveFilter(
   context: Context,
@@ -31,18 +32,9 @@ async function resolveFilter(
   return { filter: { lat, lng, trade, viewerId, minuteOfWeek }, localTime: { now, timeZone } };
 }
 
-/** Growing radii in tenths of a km: the first probably holds `rowCount` workers, the last is `radiusKm`. */
-async function listProbes(
-  context: Context,
-  filter: SearchFilter,
-  rowCount: number,
-  radiusKm: number,
-): Promise<number[]> {
-  const cellCounts = await getCellCounts(context, filter.trade);
-  const probes: number[] = [];
-  let probeKm = estimateProbeRadiusKm(cellCounts, filter, rowCount, radiusKm);
-  for (; probeKm < radiusKm; probeKm *= PROBE_GROWTH_FACTOR) probes.push(Math.ceil(probeKm * 10));
-  return [...probes, radiusKm * 10];
+async function planProbes(context: Context, query: SearchFilterQuery, resultCount: number): Promise<Iterable<number>> {
+  const rowCount = query.available_now ? resultCount / AVAILABLE_WORKER_SHARE : resultCount;
+  return generateProbes(await getCellCounts(context, query.trade), query, rowCount, query.radius);
 }
 
 /**
@@ -57,8 +49,8 @@ export async function searchWorkers(
   const { filter, localTime } = await resolveFilter(context, query, viewerId);
   const { limit, offset } = getPageBounds(query.page);
 
-  let rows: Awaited<ReturnType<typeof selectNearestWorkers>> = [];
-  for (const probeTenths of await listProbes(context, filter, offset + limit, query.radius)) {
+  let rows: SearchRow[] = [];
+  for (const probeTenths of await planProbes(context, query, offset + limit)) {
     rows = await selectNearestWorkers(context.pool, filter, probeTenths, query.page);
     if (rows.length === limit) break;
   }
@@ -74,7 +66,7 @@ async function countVisibleWorkers(
 ): Promise<number> {
   const { filter } = await resolveFilter(context, query, viewerId);
   let count = 0;
-  for (const probeTenths of await listProbes(context, filter, MAX_WORKER_COUNT, query.radius)) {
+  for (const probeTenths of await planProbes(context, query, MAX_WORKER_COUNT)) {
     count = await selectWorkerCount(context.pool, filter, probeTenths);
     if (count === MAX_WORKER_COUNT) break;
   }
