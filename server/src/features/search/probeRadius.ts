@@ -80,7 +80,9 @@ export function* generateProbes(
   let previousTenths = 0;
   let targetCount = rowCount * ROW_COUNT_MARGIN;
   while (previousTenths < maxRadiusKm * 10) {
-    const tenths = Math.ceil(10 * estimateProbeRadiusKm(cellCounts, centre, targetCount, maxRadiusKm));
+    const tenths = Math.ceil(
+      10 * estimateProbeRadiusKm(cellCounts, centre, targetCount, maxRadiusKm),
+    );
     if (tenths > previousTenths) {
       yield tenths;
       previousTenths = tenths;

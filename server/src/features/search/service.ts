@@ -6,7 +6,12 @@ import { requireServingCity } from "../places/service.ts";
 import type { LocalTime } from "../workers/availability.ts";
 import { toWorkerCard, type WorkerCard } from "../workers/workerCard.ts";
 import { generateProbes, getCellCounts } from "./probeRadius.ts";
-import { selectNearestWorkers, selectWorkerCount, type SearchFilter, type SearchRow } from "./repository.ts";
+import {
+  selectNearestWorkers,
+  selectWorkerCount,
+  type SearchFilter,
+  type SearchRow,
+} from "./repository.ts";
 import {
   MAX_SEARCH_PAGE,
   MAX_WORKER_COUNT,
@@ -32,7 +37,11 @@ async function resolveFilter(
   return { filter: { lat, lng, trade, viewerId, minuteOfWeek }, localTime: { now, timeZone } };
 }
 
-async function planProbes(context: Context, query: SearchFilterQuery, resultCount: number): Promise<Iterable<number>> {
+async function planProbes(
+  context: Context,
+  query: SearchFilterQuery,
+  resultCount: number,
+): Promise<Iterable<number>> {
   const rowCount = query.available_now ? resultCount / AVAILABLE_WORKER_SHARE : resultCount;
   return generateProbes(await getCellCounts(context, query.trade), query, rowCount, query.radius);
 }
