@@ -20,23 +20,23 @@ export type SearchRow = z.infer<typeof searchRowSchema>;
 const countRowSchema = z.object({ count: z.int() });
 const cellRowSchema = countRowSchema.extend({ cell: z.int() });
 
-const IS_WORKING_SQL = `(
-  SELECT TRUE FROM worker_search_intervals AS intervals
-  WHERE intervals.worker_id = entries.worker_id
-    AND start_minute <= :minuteOfWeek AND end_minute > :minuteOfWeek
-  LIMIT 1)`;
+// A worker's intervals do not overlap, so the join repeats no row. Unlike a subquery, it runs after
+// the sort and stops at the LIMIT.
+const WORKING_HOURS_JOIN_SQL = `STRAIGHT_JOIN worker_search_intervals AS intervals
+  ON intervals.worker_id = entries.worker_id
+    AND start_minute <= :minuteOfWeek AND end_minute > :minuteOfWeek`;
 
 /** The visibility rules: every worker whom the viewer can find within `radiusTenths`. */
 function formatVisibleWorkersSql(filter: SearchFilter, radiusTenths: number): string {
-  return `SELECT worker_id, area_radius_km, rating_avg, rating_count,
+  return `SELECT entries.worker_id, area_radius_km, rating_avg, rating_count,
       ${DISTANCE_TENTHS_SQL} AS distance_tenths
     FROM worker_search_entries AS entries FORCE INDEX (PRIMARY)
+    ${filter.minuteOfWeek === null ? "" : WORKING_HOURS_JOIN_SQL}
     WHERE trade = :trade
       AND (${formatKeyRangesSql(computeKeyRanges(filter, radiusTenths / 10))})
-      AND worker_id NOT IN (
+      AND entries.worker_id NOT IN (
         SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'worker'
       )
-      ${filter.minuteOfWeek === null ? "" : `AND ${IS_WORKING_SQL}`}
     HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
 }
 
@@ -53,7 +53,7 @@ export function selectNearestWorkers(
     `SELECT ${WORKER_CARD_COLUMNS_SQL}, nearest.distance_tenths
      FROM (
        ${formatVisibleWorkersSql(filter, radiusTenths)}
-       ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, worker_id
+       ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, entries.worker_id
        LIMIT :limit OFFSET :offset
      ) AS nearest
      STRAIGHT_JOIN worker_profiles ON worker_profiles.user_id = nearest.worker_id

@@ -2,7 +2,6 @@ import type { Context } from "../../context.ts";
 import { buildPage, getPageBounds, type Page } from "../../domain/paging.ts";
 import { tradeSchema } from "../../domain/trade.ts";
 import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
-import { requireServingCity } from "../places/service.ts";
 import type { LocalTime } from "../workers/availability.ts";
 import { toWorkerCard, type WorkerCard } from "../workers/workerCard.ts";
 import { generateProbes, getCellCounts } from "./probeRadius.ts";
@@ -22,16 +21,19 @@ import {
   type TradeCount,
   type WiderRadius,
 } from "./schemas.ts";
+import { requireCachedCity } from "./servingCity.ts";
 
-/** A guess that only sizes the first probe of a search with `available_now`. */
-const AVAILABLE_WORKER_SHARE = 0.3;
+/** The share expected at night. It only sizes the first probe of a search with `available_now`. */
+const AVAILABLE_WORKER_SHARE = 0.1;
+/** A count stops reading at its cap, so a large probe costs less than a second query. */
+const COUNT_PROBE_SIZE = 2 * MAX_WORKER_COUNT;
 
 async function resolveFilter(
   context: Context,
   { lat, lng, trade, available_now }: SearchFilterQuery,
   viewerId: string,
 ): Promise<{ filter: SearchFilter; localTime: LocalTime }> {
-  const { time_zone: timeZone } = await requireServingCity(context, { lat, lng });
+  const { time_zone: timeZone } = await requireCachedCity(context, { lat, lng });
   const now = context.clock.now();
   const minuteOfWeek = available_now ? getMinuteOfWeek(now, timeZone) : null;
   return { filter: { lat, lng, trade, viewerId, minuteOfWeek }, localTime: { now, timeZone } };
@@ -75,7 +77,7 @@ async function countVisibleWorkers(
 ): Promise<number> {
   const { filter } = await resolveFilter(context, query, viewerId);
   let count = 0;
-  for (const probeTenths of await planProbes(context, query, MAX_WORKER_COUNT)) {
+  for (const probeTenths of await planProbes(context, query, COUNT_PROBE_SIZE)) {
     count = await selectWorkerCount(context.pool, filter, probeTenths);
     if (count === MAX_WORKER_COUNT) break;
   }
@@ -87,7 +89,6 @@ export async function countWorkers(
   query: SearchAreaQuery,
   viewerId: string,
 ): Promise<TradeCount[]> {
-  await requireServingCity(context, query);
   return Promise.all(
     tradeSchema.options.map(async (trade) => ({
       trade,
@@ -101,7 +102,7 @@ export async function findWiderRadius(
   query: SearchFilterQuery,
   viewerId: string,
 ): Promise<WiderRadius> {
-  await requireServingCity(context, query);
+  await requireCachedCity(context, query);
   for (const radius of SEARCH_RADII_KM.filter((radius) => radius > query.radius)) {
     const count = await countVisibleWorkers(context, { ...query, radius }, viewerId);
     if (count > 0) return { radius, count };
