@@ -20,27 +20,23 @@ function parseRecords(text: string, options: Options): string[][] {
   return parse(text, { relax_column_count: true, trim: true, ...options });
 }
 
-/** The header is the line that names the most required columns. It also decides the delimiter. */
+/** The header is the first line that names every required column. It also decides the delimiter. */
 function findHeader(lines: string[], requiredColumns: string[]): Header {
-  const candidates = lines.slice(0, MAX_HEADER_LINE).flatMap((line, lineIndex) =>
-    DELIMITERS.map((delimiter) => {
+  let fewestMissingColumns = requiredColumns;
+  for (const [lineIndex, line] of lines.slice(0, MAX_HEADER_LINE).entries()) {
+    for (const delimiter of DELIMITERS) {
       const [cells = []] = parseRecords(line, { delimiter, skip_records_with_error: true });
       const columns = cells.map(toSnakeCase).map((column) => COLUMN_ALIASES.get(column) ?? column);
       const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
-      return { delimiter, lineIndex, columns, missingColumns };
-    }),
-  );
-  const header = candidates.reduce((best, candidate) =>
-    candidate.missingColumns.length < best.missingColumns.length ? candidate : best,
-  );
-
-  if (header.missingColumns.length > 0) {
-    throw new ImportError(
-      `The first ${MAX_HEADER_LINE} rows hold no header with the columns ` +
-        `${requiredColumns.join(", ")}. Missing: ${header.missingColumns.join(", ")}.`,
-    );
+      if (missingColumns.length === 0) return { delimiter, lineIndex, columns };
+      if (missingColumns.length < fewestMissingColumns.length)
+        fewestMissingColumns = missingColumns;
+    }
   }
-  return header;
+  throw new ImportError(
+    `The first ${MAX_HEADER_LINE} rows hold no header with the columns ` +
+      `${requiredColumns.join(", ")}. Missing: ${fewestMissingColumns.join(", ")}.`,
+  );
 }
 
 function toSourceRow(values: string[], rowNumber: number, columns: string[]): SourceRow {
