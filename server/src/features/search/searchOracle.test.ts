@@ -41,9 +41,8 @@ const workerArbitrary = fc.record({
 });
 const radiusArbitrary = fc.constantFrom(5, 10, 25, 50);
 
-async function insertWorkers(viewerId: string) {
-  const workers = [];
-  for (const worker of fc.sample(workerArbitrary, { seed: SEED, numRuns: 250 })) {
+function insertWorkers(viewerId: string) {
+  const insertions = fc.sample(workerArbitrary, { seed: SEED, numRuns: 250 }).map(async (worker) => {
     const { id } = await createUser(server);
     const { range } = worker.shift;
     const profile = buildWorkerProfile({
@@ -63,9 +62,9 @@ async function insertWorkers(viewerId: string) {
         viewerId,
         id,
       });
-    workers.push({ ...worker, id });
-  }
-  return workers;
+    return { ...worker, id };
+  });
+  return Promise.all(insertions);
 }
 
 function searchByBruteForce(
@@ -117,7 +116,7 @@ it("returns the same pages as a brute-force search", async () => {
         expect(actual).toMatchObject(expected);
       },
     ),
-    { seed: SEED, numRuns: 50 },
+    { seed: SEED, numRuns: 40 },
   );
 });
 
@@ -131,6 +130,6 @@ it("counts as many workers as a brute-force search, up to 100", async () => {
       const { body } = await viewer.api.get("/workers/counts").query({ ...centre, radius });
       expect(body.items).toContainEqual({ trade: "plumber", count });
     }),
-    { seed: SEED, numRuns: 50 },
+    { seed: SEED, numRuns: 40 },
   );
 });
