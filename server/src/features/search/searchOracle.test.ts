@@ -42,28 +42,30 @@ const workerArbitrary = fc.record({
 const radiusArbitrary = fc.constantFrom(5, 10, 25, 50);
 
 function insertWorkers(viewerId: string) {
-  const insertions = fc.sample(workerArbitrary, { seed: SEED, numRuns: 250 }).map(async (worker) => {
-    const { id } = await createUser(server);
-    const { range } = worker.shift;
-    const profile = buildWorkerProfile({
-      area_lat: worker.point.lat,
-      area_lng: worker.point.lng,
-      area_radius_km: worker.serviceRadius,
-      working_hours: range && buildWeeklyHours(() => [range]),
-    });
-    await saveWorkerProfile(server.context, id, workerProfileInputSchema.parse(profile));
-    await server.pool.query(
-      "UPDATE worker_profiles SET rating_avg = :average, rating_count = :count WHERE user_id = :id",
-      { ...worker.rating, id },
-    );
-    await syncSearchEntries(server.pool, id);
-    if (worker.isHidden)
-      await server.pool.query("INSERT INTO hides VALUES (:viewerId, 'worker', :id, NOW())", {
-        viewerId,
-        id,
+  const insertions = fc
+    .sample(workerArbitrary, { seed: SEED, numRuns: 250 })
+    .map(async (worker) => {
+      const { id } = await createUser(server);
+      const { range } = worker.shift;
+      const profile = buildWorkerProfile({
+        area_lat: worker.point.lat,
+        area_lng: worker.point.lng,
+        area_radius_km: worker.serviceRadius,
+        working_hours: range && buildWeeklyHours(() => [range]),
       });
-    return { ...worker, id };
-  });
+      await saveWorkerProfile(server.context, id, workerProfileInputSchema.parse(profile));
+      await server.pool.query(
+        "UPDATE worker_profiles SET rating_avg = :average, rating_count = :count WHERE user_id = :id",
+        { ...worker.rating, id },
+      );
+      await syncSearchEntries(server.pool, id);
+      if (worker.isHidden)
+        await server.pool.query("INSERT INTO hides VALUES (:viewerId, 'worker', :id, NOW())", {
+          viewerId,
+          id,
+        });
+      return { ...worker, id };
+    });
   return Promise.all(insertions);
 }
 
