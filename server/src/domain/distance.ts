@@ -22,8 +22,10 @@ export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
 /**
  * `computeDistanceKm` as an SQL expression, in integer tenths of a kilometre, from the parameters
  * `:lat` and `:lng` to the columns `lat` and `lng`. It uses FLOOR(x + 0.5) because ROUND on a
- * double rounds half to even.
+ * double rounds half to even. MySQL reads a plain literal as DECIMAL and would convert it for each
+ * row, so the constants are cast or have an exponent.
  */
-export const DISTANCE_TENTHS_SQL = `FLOOR(0.5 + 20 * ${EARTH_RADIUS_KM} * ASIN(LEAST(1, SQRT(
-  POW(SIN(RADIANS(lat - :lat) / 2), 2) +
-  COS(RADIANS(:lat)) * COS(RADIANS(lat)) * POW(SIN(RADIANS(lng - :lng) / 2), 2)))))`;
+export const DISTANCE_TENTHS_SQL = `FLOOR(5e-1 + ${20 * EARTH_RADIUS_KM}e0 * ASIN(LEAST(1, SQRT(
+  POW(SIN(RADIANS(lat - CAST(:lat AS DOUBLE)) / 2), 2) +
+  COS(RADIANS(CAST(:lat AS DOUBLE))) * COS(RADIANS(lat)) *
+    POW(SIN(RADIANS(lng - CAST(:lng AS DOUBLE)) / 2), 2)))))`;
