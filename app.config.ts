@@ -1,0 +1,115 @@
+import type { ExpoConfig } from "expo/config";
+import {
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+  type ConfigPlugin,
+} from "expo/config-plugins";
+import englishPermissionTexts from "./assets/locales/en.json";
+import packageJson from "./package.json";
+
+const BRAND_COLOR = "#08708F";
+const APPLICATION_ID = "uz.yaqinusta.app";
+const API_URL = process.env.API_URL;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+
+const BLOCKED_ANDROID_PERMISSIONS = [
+  "ACCESS_BACKGROUND_LOCATION",
+  "READ_EXTERNAL_STORAGE",
+  "READ_MEDIA_AUDIO",
+  "READ_MEDIA_IMAGES",
+  "READ_MEDIA_VIDEO",
+  "READ_MEDIA_VISUAL_USER_SELECTED",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+];
+
+/** Refuses to generate a native project that would crash on the phone. */
+const withRequiredSettings: ConfigPlugin<{
+  platform: "android" | "ios";
+  settings: Record<string, string | undefined>;
+}> = (config, { platform, settings }) =>
+  withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      const missingNames = Object.keys(settings).filter((name) => !settings[name]);
+      if (missingNames.length > 0)
+        throw new Error(`Set ${missingNames.join(" and ")} to build for ${platform}.`);
+      return modConfig;
+    },
+  ]);
+
+/** The camera needs WRITE_EXTERNAL_STORAGE up to Android 9 only. */
+const withCappedStoragePermission: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const permission = modConfig.modResults.manifest["uses-permission"]?.find(({ $ }) =>
+      $["android:name"].endsWith(".WRITE_EXTERNAL_STORAGE"),
+    );
+    if (permission)
+      Object.assign(permission.$, {
+        "android:maxSdkVersion": "28",
+        "tools:replace": "android:maxSdkVersion",
+      });
+    return modConfig;
+  });
+
+const config: ExpoConfig = {
+  name: "Yaqin Usta",
+  slug: "yaqin-usta",
+  scheme: "yaqinusta",
+  version: packageJson.version,
+  platforms: ["android", "ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: {
+    uz: "./assets/locales/uz.json",
+    ru: "./assets/locales/ru.json",
+    en: "./assets/locales/en.json",
+  },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      { image: "./assets/logo.png", imageWidth: 112, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: englishPermissionTexts.ios.NSCameraUsageDescription,
+        photosPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: englishPermissionTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: BRAND_COLOR }],
+    ["expo-localization", { supportedLocales: ["uz", "ru", "en"] }],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+  extra: { apiUrl: API_URL?.replace(/\/+$/, "") },
+};
+
+export default withPlugins(config, [
+  withCappedStoragePermission,
+  [withRequiredSettings, { platform: "android", settings: { API_URL, GOOGLE_MAPS_API_KEY } }],
+  [withRequiredSettings, { platform: "ios", settings: { API_URL } }],
+]);

@@ -1,0 +1,84 @@
+import type { Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+import type { Language } from "../../src/api/generated/endpoints";
+import { createI18n } from "../../src/i18n/createI18n";
+import { createUser, type TestUser } from "../support/api";
+import { expect, getButton, launchApp, test, type LaunchOptions } from "../support/app";
+
+const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "uz,ru,en").split(",") as Language[];
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const ANIMATION_MS = 450;
+const RAW_KEY =
+  /\b(common|errors|auth|workers|orders|reviews|shops|settings|moderation)\.[a-zA-Z]+|{{/;
+
+interface Scene {
+  page: Page;
+  language: Language;
+  t: TFunction;
+  /** Opens the app, as a new client unless `options` has a `user`. Resolves to that client. */
+  launch(options?: LaunchOptions): Promise<TestUser>;
+  /** Presses the first button whose name starts with `name`. */
+  press(name: string): Promise<void>;
+  /** Saves the screen in both themes and at both sizes, under screenshots/. */
+  capture(name: string): Promise<void>;
+}
+
+/** A walk through the app that captures screens, run once in each language. */
+export function defineScene(title: string, runScene: (scene: Scene) => Promise<void>) {
+  for (const language of LANGUAGES) {
+    test(`${title} (${language})`, async ({ page }) => {
+      test.slow();
+      await runScene({
+        page,
+        language,
+        t: createI18n(language).t,
+        async launch(options) {
+          const user = await createUser("Madina", language);
+          await launchApp(page, { user, language, ...options });
+          return user;
+        },
+        press: (name) =>
+          getButton(page, new RegExp(`^${name.replace(/[.*+?()[\]\\/]/g, "\\$&")}`))
+            .first()
+            .click(),
+        capture: (name) => captureVariants(page, `${language}/${name}`),
+      });
+    });
+  }
+}
+
+async function captureVariants(page: Page, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_MS);
+    for (const colorScheme of ["dark", "light"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_MS / 3);
+      await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
+    }
+  }
+  expect(await page.locator("body").innerText()).not.toMatch(RAW_KEY);
+}
+
+/** Leaves matching requests unanswered, which shows loading states. */
+export function stallRequests(page: Page, url: RegExp) {
+  return page.route(url, () => undefined);
+}
+
+export function failRequests(page: Page, url: RegExp, code = "database_unavailable", status = 503) {
+  return page.route(url, (route) =>
+    route.fulfill({
+      status,
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { error: { code, message: code } },
+    }),
+  );
+}
+
+export async function scrollBy(page: Page, distance: number) {
+  await page.mouse.move(10, 330);
+  await page.mouse.wheel(0, distance);
+}

@@ -1,0 +1,51 @@
+import { LANGUAGE_NAMES } from "../../src/i18n/languages";
+import { createPhone, readLastCode } from "../support/api";
+import { getText } from "../support/app";
+import { defineScene, scrollBy } from "./defineScene";
+
+defineScene("onboarding", async ({ page, language, t, launch, press, capture }) => {
+  await launch({ user: undefined, language: null });
+  await page.getByRole("radio", { name: LANGUAGE_NAMES[language] }).click();
+  await capture("language");
+  await press(t("common.continue"));
+  await capture("phone");
+  await press(t("auth.phone.submit"));
+  await capture("phone-invalid");
+
+  const phone = createPhone();
+  await page.getByLabel(t("auth.phone.label")).fill(phone);
+  await press(t("auth.phone.submit"));
+  await getText(page, t("auth.code.title")).waitFor();
+  const code = await readLastCode(phone);
+  await page.keyboard.insertText(code === "000000" ? "000001" : "000000");
+  await page.getByRole("alert").waitFor();
+  await page.keyboard.type(code.slice(0, 3), { delay: 50 });
+  await capture("code-wrong");
+  await page.keyboard.type(code.slice(3), { delay: 50 });
+  await page.getByRole("textbox", { name: t("auth.profile.name") }).fill("Bahodir Karimov");
+  await page.getByRole("switch").click();
+  await capture("profile-setup");
+
+  await press(t("common.continue"));
+  await getText(page, t("workerSetup.trades.label")).waitFor();
+  await capture("worker-setup");
+  await press(t("workerSetup.publish"));
+  await capture("worker-setup-invalid");
+  await press(t("photos.take"));
+  await page.getByRole("checkbox", { name: t("trades.name.plumber") }).click();
+  await page
+    .getByLabel(t("workerSetup.description.label"))
+    .fill("Устраняю течи, меняю трубы и смесители. Опыт 12 лет.");
+  await press(t("workerSetup.area.choose"));
+  await capture("work-area");
+  await press(t("workerSetup.area.confirm"));
+  await capture("worker-setup-area");
+  await page.getByRole("radio", { name: t("workerSetup.hours.modes.schedule") }).click();
+  await scrollBy(page, 2000);
+  await capture("worker-setup-hours");
+  await page.getByLabel(`${t("workerSetup.hours.from")}: 09:00`).click();
+  await capture("select");
+  await page.getByLabel("08:00").click();
+  await press(t("common.back"));
+  await capture("discard-sheet");
+});

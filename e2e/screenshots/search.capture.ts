@@ -1,0 +1,93 @@
+import { createWorker, PLACES } from "../support/api";
+import { getButton, getText } from "../support/app";
+import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+
+const SEARCH_URL = /\/workers\?/;
+
+defineScene("search", async ({ page, t, launch, press, capture }) => {
+  await launch();
+  await getButton(page, new RegExp(`^${t("trades.name.plumber")}.*\\d`)).waitFor();
+  await capture("home");
+  await press(t("trades.name.plumber"));
+  await getText(page, "Bahodir Karimov").waitFor();
+  await capture("results");
+  await getText(page, "Bahodir Karimov").click();
+  await getText(page, t("workers.priceNote")).waitFor();
+  await capture("worker-profile");
+  await press(t("workers.saved.add"));
+  await scrollBy(page, 520);
+  await capture("worker-profile-reviews");
+  await press(t("common.back"));
+  await page.context().setOffline(true);
+  await capture("results-offline");
+  await page.context().setOffline(false);
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("workers.saved.title"));
+  await capture("saved-workers");
+});
+
+defineScene("search states", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { position: PLACES.piskent } });
+  await page.getByRole("radio").first().click();
+  await stallRequests(page, SEARCH_URL);
+  await press(t("trades.name.electrician"));
+  await capture("results-loading");
+  await press(t("common.back"));
+  await failRequests(page, SEARCH_URL);
+  await press(t("trades.name.painter"));
+  await capture("results-error");
+  await page.unroute(SEARCH_URL);
+  await press(t("common.back"));
+  await page.route(SEARCH_URL, (route) =>
+    route.fulfill({
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { items: [], next_page: null },
+    }),
+  );
+  await press(t("trades.name.plumber"));
+  await capture("results-empty");
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("workers.saved.title"));
+  await capture("saved-workers-empty");
+});
+
+defineScene("location", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { location: "denies" } });
+  await getText(page, t("location.rationale")).waitFor();
+  await capture("home-permission");
+  await press(t("location.useMine"));
+  await capture("home-permission-denied");
+  await press(t("trades.name.plumber"));
+  await capture("results-no-location");
+  await press(t("location.choose"));
+  await capture("location-picker");
+  await page.getByRole("searchbox").fill("qqqq");
+  await capture("location-picker-empty");
+});
+
+defineScene("unsupported location", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { position: PLACES.samarkand } });
+  await getText(page, t("location.unsupported.title")).waitFor();
+  await capture("home-unsupported");
+  await press(t("trades.name.plumber"));
+  await capture("results-unsupported");
+});
+
+defineScene("long content", async ({ page, t, launch, press, capture }) => {
+  const name = "Abdurahmon Muhammadyusufxoʻjayev oʻgʻli";
+  const worker = await createWorker({
+    trades: ["air_conditioning", "general_laborer", "appliance", "day_laborer", "welder"],
+    description: "Кондиционер ўрнатаман, тозалайман ва таъмирлайман. ".repeat(8),
+    description_lang: "uz",
+    show_phone: false,
+    price_from: 10_000_000,
+  });
+  await worker.request("PATCH", "/account", { display_name: name });
+  await launch({ device: { position: PLACES.gazalkent } });
+  await press(t("trades.name.air_conditioning"));
+  await getText(page, name).first().waitFor();
+  await capture("results-long");
+  await press(name);
+  await getText(page, t("workers.priceNote")).waitFor();
+  await capture("worker-profile-long");
+});

@@ -1,0 +1,4 @@
+/** The API listens on E2E_PORT, and the preview on the next port. */
+export const API_PORT = Number(process.env.E2E_PORT || 4100);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;

@@ -1,0 +1,81 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as base, expect, type Page } from "@playwright/test";
+import type { PreviewDevice } from "../../dev/preview/previewDevice";
+import type { Language } from "../../src/api/generated/endpoints";
+import { PLACES } from "./api";
+
+// The browser reports failed requests itself, and tests cause some on purpose. The rest are
+// notices from libraries about their web versions.
+const IGNORED_CONSOLE_MESSAGES =
+  /Failed to load resource|WebSocket connection to|props\.pointerEvents is deprecated|nativeID nativeid/;
+
+/** Fails a test whose pages logged a warning or an error. */
+export const test = base.extend<{ consoleProblems: string[] }>({
+  consoleProblems: [
+    async ({ context }, runTest) => {
+      const problems: string[] = [];
+      context.on("weberror", (error) => problems.push(String(error.error().stack)));
+      context.on("console", (message) => {
+        const isProblem = ["warning", "error"].includes(message.type());
+        if (isProblem && !IGNORED_CONSOLE_MESSAGES.test(message.text()))
+          problems.push(message.text());
+      });
+      await runTest(problems);
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
+
+export interface LaunchOptions {
+  /** Starts signed in. */
+  user?: { token: string };
+  /** Null starts at the language picker. */
+  language?: Language | null;
+  device?: Partial<PreviewDevice>;
+}
+
+/** Opens the app on a simulated phone in Chilonzor, with location granted. */
+export async function launchApp(page: Page, { user, language = "en", device }: LaunchOptions = {}) {
+  const storage = {
+    "preview:device": JSON.stringify({
+      location: "granted",
+      position: PLACES.chilonzor,
+      ...device,
+    }),
+    ...(language && { "state:preferences": JSON.stringify({ language, appearance: "system" }) }),
+    ...(user && { "preview:token": user.token }),
+  };
+  await page.addInitScript((entries) => {
+    if (localStorage.length === 0)
+      Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value));
+  }, storage);
+  await page.goto("/");
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+/** Text on the screen in front. Earlier screens stay in the document, hidden. */
+export function getText(page: Page, text: string | RegExp) {
+  return page
+    .getByText(text)
+    .and(page.locator(":not([aria-hidden=true] *)"))
+    .filter({ visible: true });
+}
+
+/** What the app has asked of the simulated phone, such as "Dialer: tel:+998…". */
+export function listDeviceEvents(page: Page) {
+  return page.evaluate(() => (window as { previewEvents?: string[] }).previewEvents ?? []);
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const problems = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
+  expect(problems).toEqual([]);
+}

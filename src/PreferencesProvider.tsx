@@ -1,0 +1,36 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+import { useColorScheme } from "react-native";
+import { TamaguiProvider } from "tamagui";
+import { useDevice } from "./device/DeviceContext";
+import { createI18n } from "./i18n/createI18n";
+import { selectDefaultLanguage } from "./i18n/languages";
+import { useAppSelector } from "./store/hooks";
+import { tamaguiConfig } from "./theme/tamaguiConfig";
+import { ThemeNameContext } from "./theme/useColors";
+
+/** Applies the chosen language and appearance. */
+export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
+  const device = useDevice();
+  const { language, appearance } = useAppSelector((state) => state.preferences);
+  const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
+  const themeName = appearance === "system" ? systemTheme : appearance;
+  const [i18n] = useState(() => createI18n(language ?? selectDefaultLanguage(device.languages)));
+
+  useEffect(() => {
+    if (language && language !== i18n.language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  // Sheets render in Tamagui's portal, which sees only the contexts above TamaguiProvider.
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeNameContext value={themeName}>
+        <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+          <StatusBar style={themeName === "dark" ? "light" : "dark"} />
+          {children}
+        </TamaguiProvider>
+      </ThemeNameContext>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+} from "@reduxjs/toolkit/query/react";
+import { parseErrorBody, type ApiFailure } from "./failures";
+import { getRequestHeaders, type RequestContext } from "./requestContext";
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const UNUSED_DATA_LIFETIME_SECONDS = 24 * 60 * 60;
+
+/** React Native's `fetch` does not pass on the reason for an abort, so the signal shows a timeout. */
+function toApiFailure(error: FetchBaseQueryError, request: Request | undefined): ApiFailure {
+  if (request?.signal.aborted) return { code: "timeout" };
+  if (error.status === "FETCH_ERROR") return { code: "network" };
+  return parseErrorBody(error.data);
+}
+
+const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = async (request, queryApi) => {
+  const context = queryApi.extra as RequestContext;
+  const token = context.getToken();
+  const sendRequest = fetchBaseQuery({
+    baseUrl: context.device.apiUrl,
+    headers: getRequestHeaders(token, context.getLanguage()),
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+
+  const { data, error, meta } = await sendRequest(request, queryApi, {});
+  context.serverClock.recordDateHeader(meta?.response?.headers.get("Date"));
+  if (!error) return { data };
+  if (error.status === 401 && token) context.onUnauthenticated(token);
+  return { error: toApiFailure(error, meta?.request) };
+};
+
+/** Cached data shows at once and is refreshed behind it. */
+export const baseApi = createApi({
+  baseQuery,
+  keepUnusedDataFor: UNUSED_DATA_LIFETIME_SECONDS,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

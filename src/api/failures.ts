@@ -1,0 +1,36 @@
+import { ENUMS } from "./generated/constraints";
+
+type ServerErrorCode = (typeof ENUMS.ErrorCode)[number];
+
+export type FailureCode = ServerErrorCode | "network" | "timeout";
+
+export interface ApiFailure {
+  code: FailureCode;
+  attemptsLeft?: number;
+  retryAfterSeconds?: number;
+}
+
+interface ErrorBody {
+  error?: { code?: string; attempts_left?: number; retry_after_seconds?: number };
+}
+
+/** An unknown code, or a proxy's own error page, counts as `internal_error`. */
+export function parseErrorBody(body: unknown): ApiFailure {
+  const error = (body as ErrorBody | null)?.error;
+  return {
+    code: ENUMS.ErrorCode.find((code) => code === error?.code) ?? "internal_error",
+    attemptsLeft: error?.attempts_left,
+    retryAfterSeconds: error?.retry_after_seconds,
+  };
+}
+
+/** Narrows the `error` of a query or mutation, which can also be a serialized exception. */
+export function toFailure(error: unknown): ApiFailure {
+  const { code } = (error ?? {}) as { code?: string };
+  const isKnown = [...ENUMS.ErrorCode, "network", "timeout"].includes(code ?? "");
+  return isKnown ? (error as ApiFailure) : { code: "internal_error" };
+}
+
+export function hasFailureCode(error: unknown, ...codes: FailureCode[]): boolean {
+  return error != null && codes.includes(toFailure(error).code);
+}

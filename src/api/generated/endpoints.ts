@@ -1,0 +1,1300 @@
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+  "Account",
+  "Workers",
+  "SavedWorkers",
+  "OwnWorkerProfile",
+  "Orders",
+  "Reviews",
+  "Hides",
+  "Shops",
+  "Reports",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/otp/request`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/otp/verify`,
+          method: "POST",
+          body: queryArg.codeVerification,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/account` }),
+        providesTags: ["Account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "PATCH",
+          body: queryArg.accountUpdate,
+        }),
+        invalidatesTags: ["Account", "Workers"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "DELETE",
+          body: queryArg.accountDeletion,
+        }),
+        invalidatesTags: [],
+      }),
+      listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
+        query: () => ({ url: `/places` }),
+        providesTags: [],
+      }),
+      listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
+        query: () => ({ url: `/cities` }),
+        providesTags: [],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: [],
+      }),
+      searchWorkers: build.query<SearchWorkersApiResponse, SearchWorkersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/workers`,
+            params: {
+              lat: queryArg.lat,
+              lng: queryArg.lng,
+              radius: queryArg.radius,
+              trade: queryArg.trade,
+              available_now: queryArg.availableNow,
+              page: queryArg.page,
+            },
+          }),
+          providesTags: ["Workers"],
+        },
+      ),
+      countWorkers: build.query<CountWorkersApiResponse, CountWorkersApiArg>({
+        query: (queryArg) => ({
+          url: `/workers/counts`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            radius: queryArg.radius,
+          },
+        }),
+        providesTags: ["Workers"],
+      }),
+      findWiderRadius: build.query<
+        FindWiderRadiusApiResponse,
+        FindWiderRadiusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workers/wider-radius`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            radius: queryArg.radius,
+            trade: queryArg.trade,
+            available_now: queryArg.availableNow,
+          },
+        }),
+        providesTags: ["Workers"],
+      }),
+      getWorker: build.query<GetWorkerApiResponse, GetWorkerApiArg>({
+        query: (queryArg) => ({
+          url: `/workers/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ["Workers", "SavedWorkers"],
+      }),
+      getOwnWorkerProfile: build.query<
+        GetOwnWorkerProfileApiResponse,
+        GetOwnWorkerProfileApiArg
+      >({
+        query: () => ({ url: `/account/worker-profile` }),
+        providesTags: ["OwnWorkerProfile"],
+      }),
+      saveWorkerProfile: build.mutation<
+        SaveWorkerProfileApiResponse,
+        SaveWorkerProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/worker-profile`,
+          method: "PUT",
+          body: queryArg.workerProfileInput,
+        }),
+        invalidatesTags: ["OwnWorkerProfile", "Account", "Workers"],
+      }),
+      updateWorkerAvailability: build.mutation<
+        UpdateWorkerAvailabilityApiResponse,
+        UpdateWorkerAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/worker-profile`,
+          method: "PATCH",
+          body: queryArg.workerAvailabilityInput,
+        }),
+        invalidatesTags: ["OwnWorkerProfile", "Workers"],
+      }),
+      uploadProfilePhoto: build.mutation<
+        UploadProfilePhotoApiResponse,
+        UploadProfilePhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/worker-profile/photo`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: "POST",
+          body: queryArg.orderInput,
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            page: queryArg.page,
+            participant_role: queryArg.participantRole,
+            state: queryArg.state,
+            group: queryArg.group,
+          },
+        }),
+        providesTags: ["Orders"],
+      }),
+      getOrderSummary: build.query<
+        GetOrderSummaryApiResponse,
+        GetOrderSummaryApiArg
+      >({
+        query: () => ({ url: `/orders/summary` }),
+        providesTags: ["Orders"],
+      }),
+      markOrdersSeen: build.mutation<
+        MarkOrdersSeenApiResponse,
+        MarkOrdersSeenApiArg
+      >({
+        query: () => ({ url: `/orders/seen`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Orders"],
+      }),
+      acceptOrder: build.mutation<AcceptOrderApiResponse, AcceptOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      declineOrder: build.mutation<DeclineOrderApiResponse, DeclineOrderApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Orders"],
+        },
+      ),
+      completeOrder: build.mutation<
+        CompleteOrderApiResponse,
+        CompleteOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders", "Workers"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      uploadReviewPhoto: build.mutation<
+        UploadReviewPhotoApiResponse,
+        UploadReviewPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/photo`,
+          method: "POST",
+          body: queryArg.reviewPhotoUpload,
+        }),
+        invalidatesTags: [],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews`,
+            method: "POST",
+            body: queryArg.reviewInput,
+          }),
+          invalidatesTags: ["Orders", "Reviews", "Workers", "SavedWorkers"],
+        },
+      ),
+      replyToReview: build.mutation<
+        ReplyToReviewApiResponse,
+        ReplyToReviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
+          method: "POST",
+          body: queryArg.reviewReplyInput,
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      listWorkerReviews: build.query<
+        ListWorkerReviewsApiResponse,
+        ListWorkerReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workers/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["Reviews"],
+      }),
+      getOwnRating: build.query<GetOwnRatingApiResponse, GetOwnRatingApiArg>({
+        query: () => ({ url: `/account/rating` }),
+        providesTags: ["Reviews"],
+      }),
+      listHides: build.query<ListHidesApiResponse, ListHidesApiArg>({
+        query: (queryArg) => ({
+          url: `/hides`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["Hides"],
+      }),
+      createHide: build.mutation<CreateHideApiResponse, CreateHideApiArg>({
+        query: (queryArg) => ({
+          url: `/hides`,
+          method: "POST",
+          body: queryArg.hideInput,
+        }),
+        invalidatesTags: [
+          "Hides",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
+      }),
+      deleteHide: build.mutation<DeleteHideApiResponse, DeleteHideApiArg>({
+        query: (queryArg) => ({
+          url: `/hides/${encodeURIComponent(String(queryArg.targetType))}/${encodeURIComponent(String(queryArg.targetId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: [
+          "Hides",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
+      listModerationQueue: build.query<
+        ListModerationQueueApiResponse,
+        ListModerationQueueApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/reports`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/decisions`,
+            params: {
+              page: queryArg.page,
+            },
+          }),
+          providesTags: ["Reports"],
+        },
+      ),
+      createDecision: build.mutation<
+        CreateDecisionApiResponse,
+        CreateDecisionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/decisions`,
+          method: "POST",
+          body: queryArg.moderationDecisionInput,
+        }),
+        invalidatesTags: [
+          "Reports",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
+      }),
+      undoDecision: build.mutation<UndoDecisionApiResponse, UndoDecisionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/decisions/${encodeURIComponent(String(queryArg.id))}/undo`,
+            method: "POST",
+          }),
+          invalidatesTags: [
+            "Reports",
+            "Workers",
+            "SavedWorkers",
+            "Shops",
+            "Reviews",
+          ],
+        },
+      ),
+      getSupport: build.query<GetSupportApiResponse, GetSupportApiArg>({
+        query: () => ({ url: `/support` }),
+        providesTags: [],
+      }),
+      listShops: build.query<ListShopsApiResponse, ListShopsApiArg>({
+        query: (queryArg) => ({
+          url: `/shops`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            type: queryArg["type"],
+            open_now: queryArg.openNow,
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["Shops"],
+      }),
+      getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+        query: (queryArg) => ({
+          url: `/shops/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ["Shops"],
+      }),
+      geocodeAddress: build.query<
+        GeocodeAddressApiResponse,
+        GeocodeAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/geocode`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: [],
+      }),
+      listSavedWorkers: build.query<
+        ListSavedWorkersApiResponse,
+        ListSavedWorkersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-workers`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["SavedWorkers", "Workers"],
+      }),
+      saveWorker: build.mutation<SaveWorkerApiResponse, SaveWorkerApiArg>({
+        query: (queryArg) => ({
+          url: `/saved-workers/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["SavedWorkers"],
+      }),
+      unsaveWorker: build.mutation<UnsaveWorkerApiResponse, UnsaveWorkerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/saved-workers/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["SavedWorkers"],
+        },
+      ),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ SignInResult;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetAccountApiResponse = /** status 200 Success */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Success */ Account;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletion: AccountDeletion;
+};
+export type ListPlacesApiResponse = /** status 200 Success */ {
+  items: Place[];
+  next_page: number | null;
+};
+export type ListPlacesApiArg = void;
+export type ListCitiesApiResponse = /** status 200 Success */ {
+  items: City[];
+  next_page: number | null;
+};
+export type ListCitiesApiArg = void;
+export type GetPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPhotoApiArg = {
+  fileName: string;
+};
+export type SearchWorkersApiResponse = /** status 200 Success */ {
+  items: WorkerCard[];
+  next_page: number | null;
+};
+export type SearchWorkersApiArg = {
+  lat: number;
+  lng: number;
+  radius?: 5 | 10 | 25 | 50;
+  trade: Trade;
+  availableNow?: boolean;
+  page?: number;
+};
+export type CountWorkersApiResponse = /** status 200 Success */ {
+  items: TradeCount[];
+};
+export type CountWorkersApiArg = {
+  lat: number;
+  lng: number;
+  radius?: 5 | 10 | 25 | 50;
+};
+export type FindWiderRadiusApiResponse = /** status 200 Success */ WiderRadius;
+export type FindWiderRadiusApiArg = {
+  lat: number;
+  lng: number;
+  radius?: 5 | 10 | 25 | 50;
+  trade: Trade;
+  availableNow?: boolean;
+};
+export type GetWorkerApiResponse = /** status 200 Success */ WorkerDetails;
+export type GetWorkerApiArg = {
+  id: string;
+  lat?: number;
+  lng?: number;
+};
+export type GetOwnWorkerProfileApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
+export type GetOwnWorkerProfileApiArg = void;
+export type SaveWorkerProfileApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
+export type SaveWorkerProfileApiArg = {
+  workerProfileInput: WorkerProfileInput;
+};
+export type UpdateWorkerAvailabilityApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
+export type UpdateWorkerAvailabilityApiArg = {
+  workerAvailabilityInput: WorkerAvailabilityInput;
+};
+export type UploadProfilePhotoApiResponse =
+  /** status 201 Success */ UploadedPhoto;
+export type UploadProfilePhotoApiArg = {
+  body: {
+    photo: Blob;
+  };
+};
+export type CreateOrderApiResponse = /** status 201 Success */ Order;
+export type CreateOrderApiArg = {
+  orderInput: OrderInput;
+};
+export type ListOrdersApiResponse = /** status 200 Success */ OrderPage;
+export type ListOrdersApiArg = {
+  page?: number;
+  participantRole: ParticipantRole;
+  state?: OrderState;
+  group?: OrderGroup;
+};
+export type GetOrderSummaryApiResponse = /** status 200 Success */ OrderSummary;
+export type GetOrderSummaryApiArg = void;
+export type MarkOrdersSeenApiResponse = unknown;
+export type MarkOrdersSeenApiArg = void;
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type AcceptOrderApiResponse = /** status 200 Success */ Order;
+export type AcceptOrderApiArg = {
+  id: string;
+};
+export type DeclineOrderApiResponse = /** status 200 Success */ Order;
+export type DeclineOrderApiArg = {
+  id: string;
+};
+export type CompleteOrderApiResponse = /** status 200 Success */ Order;
+export type CompleteOrderApiArg = {
+  id: string;
+};
+export type CancelOrderApiResponse = /** status 200 Success */ Order;
+export type CancelOrderApiArg = {
+  id: string;
+};
+export type UploadReviewPhotoApiResponse =
+  /** status 201 Success */ UploadedPhoto;
+export type UploadReviewPhotoApiArg = {
+  reviewPhotoUpload: ReviewPhotoUpload;
+};
+export type CreateReviewApiResponse = /** status 201 Success */ Review;
+export type CreateReviewApiArg = {
+  reviewInput: ReviewInput;
+};
+export type ReplyToReviewApiResponse = /** status 201 Success */ Review;
+export type ReplyToReviewApiArg = {
+  id: string;
+  reviewReplyInput: ReviewReplyInput;
+};
+export type ListWorkerReviewsApiResponse = /** status 200 Success */ ReviewPage;
+export type ListWorkerReviewsApiArg = {
+  id: string;
+  page?: number;
+};
+export type GetOwnRatingApiResponse = /** status 200 Success */ Rating;
+export type GetOwnRatingApiArg = void;
+export type ListHidesApiResponse = /** status 200 Success */ HidePage;
+export type ListHidesApiArg = {
+  page?: number;
+};
+export type CreateHideApiResponse = /** status 201 Success */ Hide;
+export type CreateHideApiArg = {
+  hideInput: HideInput;
+};
+export type DeleteHideApiResponse = unknown;
+export type DeleteHideApiArg = {
+  targetType: HideTargetType;
+  targetId: string;
+};
+export type CreateReportApiResponse = /** status 201 Success */ Report;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
+};
+export type ListModerationQueueApiResponse =
+  /** status 200 Success */ ModerationQueuePage;
+export type ListModerationQueueApiArg = {
+  page?: number;
+};
+export type ListDecisionsApiResponse =
+  /** status 200 Success */ ModerationDecisionPage;
+export type ListDecisionsApiArg = {
+  page?: number;
+};
+export type CreateDecisionApiResponse =
+  /** status 201 Success */ ModerationDecision;
+export type CreateDecisionApiArg = {
+  moderationDecisionInput: ModerationDecisionInput;
+};
+export type UndoDecisionApiResponse =
+  /** status 200 Success */ ModerationDecision;
+export type UndoDecisionApiArg = {
+  id: string;
+};
+export type GetSupportApiResponse = /** status 200 Success */ Support;
+export type GetSupportApiArg = void;
+export type ListShopsApiResponse = /** status 200 Success */ {
+  items: Shop[];
+  next_page: number | null;
+};
+export type ListShopsApiArg = {
+  lat: number;
+  lng: number;
+  type?: ShopType;
+  openNow?: boolean;
+  page?: number;
+};
+export type GetShopApiResponse = /** status 200 Success */ Shop;
+export type GetShopApiArg = {
+  id: string;
+  lat?: number;
+  lng?: number;
+};
+export type GeocodeAddressApiResponse = /** status 200 Success */ {
+  items: GeocodeResult[];
+  next_page: number | null;
+};
+export type GeocodeAddressApiArg = {
+  lat?: number;
+  lng?: number;
+  query: string;
+};
+export type ListSavedWorkersApiResponse = /** status 200 Success */ {
+  items: SavedWorker[];
+  next_page: number | null;
+};
+export type ListSavedWorkersApiArg = {
+  lat?: number;
+  lng?: number;
+  page?: number;
+};
+export type SaveWorkerApiResponse = unknown;
+export type SaveWorkerApiArg = {
+  id: string;
+};
+export type UnsaveWorkerApiResponse = unknown;
+export type UnsaveWorkerApiArg = {
+  id: string;
+};
+export type ErrorCode =
+  | "malformed_request"
+  | "unauthenticated"
+  | "forbidden"
+  | "own_content"
+  | "not_found"
+  | "display_name_required"
+  | "order_state_conflict"
+  | "order_not_completed"
+  | "order_already_reviewed"
+  | "review_window_closed"
+  | "reply_already_exists"
+  | "decision_conflict"
+  | "payload_too_large"
+  | "photo_too_large"
+  | "invalid_value"
+  | "invalid_phone"
+  | "country_not_supported"
+  | "wrong_code"
+  | "code_expired"
+  | "code_attempts_exhausted"
+  | "outside_service_area"
+  | "own_profile"
+  | "trade_not_offered"
+  | "photo_not_an_image"
+  | "photo_corrupted"
+  | "photo_dimensions_exceeded"
+  | "photo_not_available"
+  | "photo_stale"
+  | "photo_from_future"
+  | "rate_limited"
+  | "internal_error"
+  | "database_unavailable"
+  | "photo_storage_unavailable"
+  | "sms_unavailable";
+export type ErrorResponse = {
+  error: {
+    code: ErrorCode;
+    message: string;
+    attempts_left?: number;
+    retry_after_seconds?: number;
+  };
+};
+export type CodeRequest = {
+  phone: string;
+};
+export type Language = "uz" | "ru" | "en";
+export type Account = {
+  id: string;
+  phone: string;
+  display_name: string | null;
+  ui_lang: Language;
+  role: "user" | "moderator";
+  notifications_enabled: boolean;
+  has_worker_profile: boolean;
+};
+export type SignInResult = {
+  token: string;
+  user: Account;
+};
+export type CodeVerification = {
+  phone: string;
+  code: string;
+};
+export type AccountUpdate = {
+  display_name?: string;
+  ui_lang?: Language;
+  notifications_enabled?: boolean;
+};
+export type AccountDeletion = {
+  code: string;
+};
+export type Place = {
+  id: string;
+  name_uz: string;
+  name_ru: string;
+  name_en: string;
+  lat: number;
+  lng: number;
+  city_id: string;
+  kind: "city" | "district" | "town";
+};
+export type City = {
+  id: string;
+  name_uz: string;
+  name_ru: string;
+  name_en: string;
+  lat: number;
+  lng: number;
+  service_radius_km: number;
+  time_zone: string;
+};
+export type Trade =
+  | "plumber"
+  | "electrician"
+  | "welder"
+  | "air_conditioning"
+  | "carpenter"
+  | "painter"
+  | "appliance"
+  | "general_laborer"
+  | "day_laborer";
+export type WorkerCard = {
+  id: string;
+  display_name: string;
+  photo_url: string | null;
+  trades: Trade[];
+  rating_avg: number | null;
+  rating_count: number;
+  /** Null when the request has no centre */
+  distance_km: number | null;
+  /** Null when the worker keeps it private */
+  phone: string | null;
+  /** Thumbnails of the latest three reviews */
+  job_photo_urls: string[];
+  /** The call-out price, in soʻm */
+  price_from: number | null;
+  /** False without working hours */
+  is_available_now: boolean;
+  /** Null when the worker is unavailable, or available at all hours */
+  available_until: string | null;
+};
+export type TradeCount = {
+  trade: Trade;
+  /** Counting stops at 100 */
+  count: number;
+};
+export type WiderRadius = {
+  /** Null when no wider radius has workers */
+  radius: (5 | 10 | 25 | 50) | null;
+  /** Counting stops at 100 */
+  count: number;
+};
+export type TimeRangeOutput = {
+  opens_at: string;
+  closes_at: string;
+};
+export type WeeklyHoursOutput = {
+  monday: TimeRangeOutput[];
+  tuesday: TimeRangeOutput[];
+  wednesday: TimeRangeOutput[];
+  thursday: TimeRangeOutput[];
+  friday: TimeRangeOutput[];
+  saturday: TimeRangeOutput[];
+  sunday: TimeRangeOutput[];
+};
+export type WorkerDetails = {
+  id: string;
+  display_name: string;
+  photo_url: string | null;
+  trades: Trade[];
+  rating_avg: number | null;
+  rating_count: number;
+  /** Null when the request has no centre */
+  distance_km: number | null;
+  /** Null when the worker keeps it private */
+  phone: string | null;
+  /** Thumbnails of the latest three reviews */
+  job_photo_urls: string[];
+  /** The call-out price, in soʻm */
+  price_from: number | null;
+  /** False without working hours */
+  is_available_now: boolean;
+  /** Null when the worker is unavailable, or available at all hours */
+  available_until: string | null;
+  description: string;
+  original_description: string;
+  description_lang: Language;
+  translation_unavailable: boolean;
+  completed_job_count: number;
+  /** Without unfinished jobs accepted in the last 7 days */
+  accepted_job_count: number;
+  working_hours: WeeklyHoursOutput | null;
+  is_taking_orders: boolean;
+  is_saved: boolean;
+};
+export type OwnWorkerProfile = {
+  user_id: string;
+  trades: Trade[];
+  description: string;
+  description_lang: Language;
+  area_lat: number;
+  area_lng: number;
+  area_radius_km: number;
+  show_phone: boolean;
+  photo_url: string | null;
+  working_hours: WeeklyHoursOutput | null;
+  price_from: number | null;
+  is_taking_orders: boolean;
+  status: "active" | "suspended";
+  rating_avg: number | null;
+  rating_count: number;
+};
+export type TimeRange = {
+  opens_at: string;
+  closes_at: string;
+};
+export type WeeklyHours = {
+  monday: TimeRange[];
+  tuesday: TimeRange[];
+  wednesday: TimeRange[];
+  thursday: TimeRange[];
+  friday: TimeRange[];
+  saturday: TimeRange[];
+  sunday: TimeRange[];
+};
+export type WorkerProfileInput = {
+  trades: Trade[];
+  description: string;
+  description_lang: Language;
+  area_lat: number;
+  area_lng: number;
+  area_radius_km?: number;
+  show_phone?: boolean;
+  /** Omit to keep the current photo; null removes it */
+  photo_url?: string | null;
+  /** Omit to keep the current hours; null removes them */
+  working_hours?: WeeklyHours | null;
+  /** In soʻm. Omit to keep the current price; null removes it */
+  price_from?: number | null;
+};
+export type WorkerAvailabilityInput = {
+  is_taking_orders: boolean;
+};
+export type UploadedPhoto = {
+  photo_url: string;
+};
+export type OrderState =
+  | "requested"
+  | "accepted"
+  | "declined"
+  | "completed"
+  | "reviewed"
+  | "cancelled";
+export type OrderParticipant = {
+  id: string;
+  display_name: string;
+  /** Null unless this order shares it now */
+  phone: string | null;
+  photo_url: string | null;
+};
+export type Order = {
+  id: string;
+  state: OrderState;
+  trade: Trade;
+  note: string;
+  client_id: string;
+  worker_id: string;
+  created_at: string;
+  updated_at: string;
+  accepted_at: string | null;
+  completed_at: string | null;
+  /** Null unless the order can be reviewed now */
+  review_deadline: string | null;
+  /** Accepted over 7 days ago and not completed */
+  is_overdue: boolean;
+  /** Null when deleted */
+  client: OrderParticipant | null;
+  /** Null when deleted */
+  worker: OrderParticipant | null;
+};
+export type OrderInput = {
+  worker_id: string;
+  trade: Trade;
+  note?: string;
+};
+export type OrderPage = {
+  items: Order[];
+  next_page: number | null;
+};
+export type ParticipantRole = "client" | "worker";
+export type OrderGroup = "active" | "history";
+export type OrderSummary = {
+  client_active_count: number;
+  reviewable_count: number;
+  worker_requested_count: number;
+  worker_overdue_count: number;
+};
+export type ReviewPhotoUpload = {
+  photo: Blob;
+  captured_at: string;
+};
+export type UserName = {
+  id: string;
+  display_name: string;
+};
+export type ReviewReply = {
+  text: string;
+  created_at: string;
+};
+export type Review = {
+  id: string;
+  worker_id: string;
+  trade: Trade;
+  stars: number;
+  comment: string;
+  /** Null when the author is deleted */
+  photo_url: string | null;
+  thumbnail_url: string | null;
+  created_at: string;
+  /** Null when deleted */
+  author: UserName | null;
+  reply: ReviewReply | null;
+  /** Whether the caller can still post the one reply */
+  can_reply: boolean;
+};
+export type ReviewInput = {
+  order_id: string;
+  stars: number;
+  comment?: string;
+  photo_url: string;
+};
+export type ReviewReplyInput = {
+  text: string;
+};
+export type ReviewPage = {
+  items: Review[];
+  next_page: number | null;
+};
+export type StarCount = {
+  stars: number;
+  count: number;
+};
+export type Rating = {
+  average: number | null;
+  count: number;
+  /** From 5 stars down to 1 */
+  distribution: StarCount[];
+};
+export type HideTargetType = "worker" | "shop" | "review_author";
+export type ShopType =
+  | "plumbing"
+  | "electrical"
+  | "metal"
+  | "electronics"
+  | "building_materials"
+  | "paint"
+  | "tools";
+export type Hide = {
+  target_type: HideTargetType;
+  target_id: string;
+  display_name: string;
+  photo_url: string | null;
+  shop_type: ShopType | null;
+  created_at: string;
+};
+export type HidePage = {
+  items: Hide[];
+  next_page: number | null;
+};
+export type HideInput = {
+  target_type: HideTargetType;
+  target_id: string;
+};
+export type ReportTargetType = "worker" | "shop" | "review";
+export type ReportReason = "fake" | "abusive" | "wrong_info" | "spam" | "other";
+export type ReportState = "open" | "dismissed" | "actioned";
+export type Report = {
+  target_type: ReportTargetType;
+  target_id: string;
+  id: string;
+  reason: ReportReason;
+  text: string | null;
+  state: ReportState;
+  created_at: string;
+};
+export type ReportInput = {
+  target_type: ReportTargetType;
+  target_id: string;
+  reason: ReportReason;
+  text?: string | null;
+};
+export type ReasonCount = {
+  reason: ReportReason;
+  count: number;
+};
+export type WorkerPreview = {
+  type: "worker";
+  id: string;
+  /** False once suspended, hidden or removed */
+  is_visible: boolean;
+  display_name: string;
+  photo_url: string | null;
+  trades: Trade[];
+  description: string;
+  rating_avg: number | null;
+  rating_count: number;
+};
+export type ShopPreview = {
+  type: "shop";
+  id: string;
+  /** False once suspended, hidden or removed */
+  is_visible: boolean;
+  name: string;
+  shop_type: ShopType;
+  address: string | null;
+};
+export type ReviewPreview = {
+  id: string;
+  trade: Trade;
+  stars: number;
+  comment: string;
+  /** Null when the author is deleted */
+  photo_url: string | null;
+  thumbnail_url: string | null;
+  created_at: string;
+  /** Null when deleted */
+  author: UserName | null;
+  reply: ReviewReply | null;
+  type: "review";
+  /** False once suspended, hidden or removed */
+  is_visible: boolean;
+  worker: UserName;
+  is_reply_removed: boolean;
+};
+export type TargetPreview = WorkerPreview | ShopPreview | ReviewPreview;
+export type ModerationAction =
+  | "dismiss"
+  | "remove_review"
+  | "remove_reply"
+  | "suspend_profile"
+  | "hide_shop";
+export type ModerationQueueItem = {
+  target_type: ReportTargetType;
+  target_id: string;
+  is_priority: boolean;
+  report_count: number;
+  last_reported_at: string;
+  /** Most frequent first */
+  reason_counts: ReasonCount[];
+  /** The latest 20, newest first */
+  reports: Report[];
+  /** Null when the target no longer exists */
+  preview: TargetPreview | null;
+  /** What the caller may decide; empty for their own content */
+  actions: ModerationAction[];
+};
+export type ModerationQueuePage = {
+  items: ModerationQueueItem[];
+  next_page: number | null;
+  /** The number of items on all pages */
+  open_count: number;
+};
+export type ModerationDecision = {
+  target_type: ReportTargetType;
+  target_id: string;
+  id: string;
+  action: ModerationAction;
+  /** Null when deleted */
+  moderator: UserName | null;
+  created_at: string;
+  undone_at: string | null;
+  can_undo: boolean;
+  /** Null when the target no longer exists */
+  preview: TargetPreview | null;
+};
+export type ModerationDecisionPage = {
+  items: ModerationDecision[];
+  next_page: number | null;
+};
+export type ModerationDecisionInput = {
+  target_type: ReportTargetType;
+  target_id: string;
+  action: ModerationAction;
+};
+export type Support = {
+  /** A phone number, email address or link */
+  contact: string | null;
+};
+export type OpenStatus = {
+  state: "open" | "closes_soon" | "closed";
+  valid_until: string | null;
+};
+export type Weekday =
+  | "monday"
+  | "tuesday"
+  | "wednesday"
+  | "thursday"
+  | "friday"
+  | "saturday"
+  | "sunday";
+export type Shop = {
+  id: string;
+  name: string;
+  type: ShopType;
+  address: string | null;
+  district: string | null;
+  near_street: string | null;
+  phone: string | null;
+  lat: number;
+  lng: number;
+  hours: WeeklyHoursOutput | null;
+  open_status: OpenStatus | null;
+  today: Weekday;
+  distance_km: number | null;
+};
+export type LocationKind =
+  | "city"
+  | "district"
+  | "town"
+  | "street"
+  | "neighborhood"
+  | "metro_station"
+  | "bazaar"
+  | "bus_stop"
+  | "railway_station"
+  | "airport"
+  | "school"
+  | "college"
+  | "university"
+  | "clinic"
+  | "hospital"
+  | "hotel"
+  | "place_of_worship"
+  | "museum"
+  | "theater"
+  | "cinema"
+  | "park"
+  | "shopping_mall"
+  | "landmark";
+export type GeocodeResult = {
+  label: string;
+  name: string;
+  district: string | null;
+  kind: LocationKind;
+  lat: number;
+  lng: number;
+};
+export type SavedWorker = {
+  id: string;
+  display_name: string;
+  photo_url: string | null;
+  trades: Trade[];
+  rating_avg: number | null;
+  rating_count: number;
+  /** Null when the request has no centre */
+  distance_km: number | null;
+  /** Null when the worker keeps it private */
+  phone: string | null;
+  /** Thumbnails of the latest three reviews */
+  job_photo_urls: string[];
+  /** The call-out price, in soʻm */
+  price_from: number | null;
+  /** False without working hours */
+  is_available_now: boolean;
+  /** Null when the worker is unavailable, or available at all hours */
+  available_until: string | null;
+  is_taking_orders: boolean;
+};
+export const {
+  useGetHealthQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+  useDeleteAccountMutation,
+  useListPlacesQuery,
+  useListCitiesQuery,
+  useGetPhotoQuery,
+  useSearchWorkersQuery,
+  useCountWorkersQuery,
+  useFindWiderRadiusQuery,
+  useGetWorkerQuery,
+  useGetOwnWorkerProfileQuery,
+  useSaveWorkerProfileMutation,
+  useUpdateWorkerAvailabilityMutation,
+  useUploadProfilePhotoMutation,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useGetOrderSummaryQuery,
+  useMarkOrdersSeenMutation,
+  useGetOrderQuery,
+  useAcceptOrderMutation,
+  useDeclineOrderMutation,
+  useCompleteOrderMutation,
+  useCancelOrderMutation,
+  useUploadReviewPhotoMutation,
+  useCreateReviewMutation,
+  useReplyToReviewMutation,
+  useListWorkerReviewsQuery,
+  useGetOwnRatingQuery,
+  useListHidesQuery,
+  useCreateHideMutation,
+  useDeleteHideMutation,
+  useCreateReportMutation,
+  useListModerationQueueQuery,
+  useListDecisionsQuery,
+  useCreateDecisionMutation,
+  useUndoDecisionMutation,
+  useGetSupportQuery,
+  useListShopsQuery,
+  useGetShopQuery,
+  useGeocodeAddressQuery,
+  useListSavedWorkersQuery,
+  useSaveWorkerMutation,
+  useUnsaveWorkerMutation,
+} = injectedRtkApi;

@@ -1,0 +1,52 @@
+import { parseErrorBody, type ApiFailure } from "./failures";
+import type { UploadedPhoto } from "./generated/endpoints";
+import { getRequestHeaders, type RequestContext } from "./requestContext";
+
+/** A slow upload may take any time; one that stops making progress fails. */
+const STALL_TIMEOUT_MS = 30_000;
+
+export interface PhotoUpload {
+  path: "/account/worker-profile/photo" | "/reviews/photo";
+  fileUri: string;
+  fields?: Record<string, string>;
+  onProgress(fraction: number): void;
+}
+
+export type PhotoUploadResult =
+  { photoUrl: string; failure?: never } | { photoUrl?: never; failure: ApiFailure };
+
+/** Bypasses RTK Query, because `fetch` reports no upload progress. */
+export async function sendPhoto(
+  context: RequestContext,
+  { path, fileUri, fields = {}, onProgress }: PhotoUpload,
+): Promise<PhotoUploadResult> {
+  const token = context.getToken();
+  const controller = new AbortController();
+  const startStallTimer = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  let stallTimer = startStallTimer();
+
+  try {
+    const response = await context.device.uploadPhoto({
+      url: context.device.apiUrl + path,
+      fileUri,
+      fields,
+      headers: getRequestHeaders(token, context.getLanguage()),
+      signal: controller.signal,
+      onProgress(fraction) {
+        clearTimeout(stallTimer);
+        stallTimer = startStallTimer();
+        onProgress(fraction);
+      },
+    });
+    if (response.status === 401 && token) context.onUnauthenticated(token);
+
+    const body: unknown = JSON.parse(response.body);
+    return response.status < 300
+      ? { photoUrl: (body as UploadedPhoto).photo_url }
+      : { failure: parseErrorBody(body) };
+  } catch {
+    return { failure: { code: controller.signal.aborted ? "timeout" : "network" } };
+  } finally {
+    clearTimeout(stallTimer);
+  }
+}

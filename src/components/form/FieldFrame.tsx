@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { XStack, YStack } from "tamagui";
+import { Text } from "../ui/Text";
+import { useAnnouncement } from "../ui/useAnnouncement";
+
+interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+  counter?: string;
+  children: ReactNode;
+}
+
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  counter,
+  children,
+}: FieldFrameProps): ReactElement {
+  useAnnouncement(error);
+  const note = error ?? hint;
+
+  return (
+    <YStack gap={6}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {(note !== undefined || counter !== undefined) && (
+        <XStack gap={12}>
+          <Text
+            variant="caption"
+            flex={1}
+            role={error ? "alert" : undefined}
+            color={error ? "$danger" : "$textSecondary"}
+          >
+            {note}
+          </Text>
+          {counter && <Text variant="caption">{counter}</Text>}
+        </XStack>
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,103 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactElement } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { Keyboard, StyleSheet } from "react-native";
+import { Dropdown } from "react-native-element-dropdown";
+import { XStack } from "tamagui";
+import { FONT_FAMILIES } from "../../theme/fonts";
+import { CARD_RADIUS, FIELD_HEIGHT, FIELD_RADIUS, FLOATING_SHADOW } from "../../theme/metrics";
+import { useColors } from "../../theme/useColors";
+import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { FieldFrame } from "./FieldFrame";
+
+interface SelectOption {
+  value: string;
+  label: string;
+  icon?: LucideIcon;
+}
+
+interface SelectFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  placeholder?: string;
+  options: SelectOption[];
+}
+
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  placeholder = "",
+  options,
+}: SelectFieldProps<Values, Output>): ReactElement {
+  const colors = useColors();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const selected = options.find((option) => option.value === value);
+
+  return (
+    <FieldFrame label={label} error={error?.message}>
+      <Dropdown
+        // A list anchored to the field would be misplaced when the keyboard moves the sheet.
+        mode="modal"
+        data={options}
+        value={value}
+        labelField="label"
+        valueField="value"
+        placeholder={placeholder}
+        accessibilityLabel={`${label}: ${selected?.label ?? placeholder}`}
+        onChange={(option: SelectOption) => onChange(option.value)}
+        onFocus={Keyboard.dismiss}
+        autoScroll={false}
+        fontFamily={FONT_FAMILIES.body}
+        backgroundColor={colors.scrim}
+        activeColor={colors.accentSoft}
+        style={[
+          styles.field,
+          { backgroundColor: colors.input, borderColor: error ? colors.danger : colors.input },
+        ]}
+        containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.border }]}
+        selectedTextStyle={[styles.text, { color: colors.textPrimary }]}
+        placeholderStyle={[styles.text, { color: colors.textSecondary }]}
+        renderLeftIcon={() =>
+          selected?.icon ? (
+            <XStack marginRight={8}>
+              <Icon icon={selected.icon} size={18} color="accent" />
+            </XStack>
+          ) : null
+        }
+        renderRightIcon={() => <Icon icon={ChevronDown} size={18} />}
+        renderItem={(option: SelectOption, isSelected) => (
+          <XStack minHeight={FIELD_HEIGHT} alignItems="center" gap={10} paddingHorizontal={16}>
+            {option.icon && <Icon icon={option.icon} size={18} color="accent" />}
+            <Text flex={1}>{option.label}</Text>
+            {isSelected && <Icon icon={Check} size={18} color="accent" />}
+          </XStack>
+        )}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: FIELD_HEIGHT,
+    justifyContent: "center",
+    paddingHorizontal: 14,
+    borderRadius: FIELD_RADIUS,
+    borderWidth: 1.5,
+  },
+  list: {
+    borderRadius: CARD_RADIUS,
+    borderWidth: 1,
+    overflow: "hidden",
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { fontSize: 15 },
+});

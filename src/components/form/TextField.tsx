@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from "react";
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from "react-hook-form";
+import { StyleSheet, type TextInputProps } from "react-native";
+import { FIELD_HEIGHT, FIELD_RADIUS } from "../../theme/metrics";
+import { useColors } from "../../theme/useColors";
+import { countCharacters } from "../../utils/text";
+import { Input } from "../ui/Input";
+import { FieldFrame } from "./FieldFrame";
+
+interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextInputProps,
+  "maxLength"
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  hint?: string;
+  /** Shows a counter. Longer text gets an error rather than being cut off. */
+  characterLimit?: number;
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  characterLimit,
+  style,
+  onChangeText,
+  ...input
+}: TextFieldProps<Values, Output>): ReactElement {
+  const colors = useColors();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorderColor = isFocused ? colors.accent : colors.input;
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error?.message}
+      counter={characterLimit ? `${countCharacters(value)} / ${characterLimit}` : undefined}
+    >
+      <Input
+        {...input}
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur();
+        }}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          {
+            backgroundColor: colors.input,
+            borderColor: error ? colors.danger : restingBorderColor,
+          },
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: FIELD_HEIGHT,
+    paddingHorizontal: 14,
+    borderRadius: FIELD_RADIUS,
+    borderWidth: 1.5,
+  },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 200,
+    paddingTop: 14,
+    paddingBottom: 14,
+    lineHeight: 21,
+    textAlignVertical: "top",
+  },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import { useLocationRequest } from "../../features/location/useLocationRequest";
+import { useSearchCentre } from "../../features/location/useSearchCentre";
+import { GAP } from "../../theme/metrics";
+import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { Heading, Text } from "../ui/Text";
+
+/** Asks for a search centre while there is none, or while it is outside the service area. */
+export function LocationBanner({
+  isOutsideServiceArea,
+}: {
+  isOutsideServiceArea: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const centre = useSearchCentre();
+  const { isLocating, explanation, actionLabel, requestLocation } = useLocationRequest();
+  if (centre && !isOutsideServiceArea) return null;
+
+  return (
+    <Card>
+      <XStack gap={GAP}>
+        <IconTile icon={centre ? MapPinOff : LocateFixed} tone={centre ? "warning" : "accent"} />
+        <YStack flex={1} gap={2}>
+          <Heading>{t(centre ? "location.unsupported.title" : "location.prompt")}</Heading>
+          <Text variant="caption">{centre ? t("location.unsupported.message") : explanation}</Text>
+        </YStack>
+      </XStack>
+      <ButtonRow>
+        {!centre && (
+          <Button
+            label={actionLabel}
+            size="small"
+            isFlexible
+            isLoading={isLocating}
+            onPress={requestLocation}
+          />
+        )}
+        <Button
+          label={t("location.choose")}
+          variant={centre ? "primary" : "outline"}
+          size="small"
+          isFlexible
+          onPress={() => navigation.navigate("LocationPicker")}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

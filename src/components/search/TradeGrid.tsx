@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { XStack } from "tamagui";
+import type { Trade } from "../../api/generated/endpoints";
+import { formatWorkerCount } from "../../features/search/useTradeCounts";
+import { TRADE_STYLES, TRADES } from "../../features/trades/trades";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+/** The narrowest screen, at normal text size, on which the longest name fits in a third of a row. */
+const MIN_THREE_COLUMN_WIDTH = 355;
+
+interface TradeGridProps {
+  getCount(trade: Trade): number | undefined;
+  onSelect(trade: Trade): void;
+}
+
+export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? "30%" : "45%";
+
+  return (
+    <XStack flexWrap="wrap" gap={10}>
+      {TRADES.map((trade) => {
+        const count = getCount(trade);
+        return (
+          <Touchable key={trade} onPress={() => onSelect(trade)} style={{ flexGrow: 1, flexBasis }}>
+            <Card
+              flexGrow={1}
+              alignItems="center"
+              gap={2}
+              paddingHorizontal={2}
+              paddingTop={12}
+              paddingBottom={10}
+            >
+              <IconTile {...TRADE_STYLES[trade]} size={56} />
+              <Text
+                variant="label"
+                fontSize={13.5}
+                letterSpacing={-0.2}
+                textAlign="center"
+                marginTop={6}
+              >
+                {t(`trades.name.${trade}`)}
+              </Text>
+              <Text variant="caption" fontSize={12} textAlign="center" minHeight={18}>
+                {count !== undefined &&
+                  t("search.nearbyCount", { value: formatWorkerCount(count) })}
+              </Text>
+            </Card>
+          </Touchable>
+        );
+      })}
+    </XStack>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LANGUAGE_OPTIONS, useLanguage } from "../../i18n/languages";
+import { useAppDispatch } from "../../store/hooks";
+import { languageSelected } from "../../store/preferencesSlice";
+import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
+import { OptionList } from "../ui/OptionList";
+
+export function LanguageSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t("settings.language")}>
+      <OptionList
+        label={t("settings.language")}
+        options={LANGUAGE_OPTIONS}
+        value={useLanguage()}
+        onChange={(language) => {
+          dispatch(languageSelected(language));
+          onClose();
+        }}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactElement } from "react";
+import { YStack } from "tamagui";
+import { getInitials } from "../../utils/text";
+import { Icon } from "./Icon";
+import { Photo } from "./Photo";
+import { Text } from "./Text";
+
+interface AvatarProps {
+  name: string | null;
+  photoUrl?: string | null;
+  size?: number;
+}
+
+export function Avatar({ name, photoUrl, size = 56 }: AvatarProps): ReactElement {
+  if (photoUrl)
+    return <Photo url={photoUrl} style={{ width: size, height: size, borderRadius: size / 2 }} />;
+
+  return (
+    <YStack
+      aria-hidden
+      width={size}
+      height={size}
+      borderRadius={size / 2}
+      alignItems="center"
+      justifyContent="center"
+      backgroundColor="$accentSoft"
+    >
+      {name ? (
+        <Text
+          variant="title"
+          fontSize={size * 0.36}
+          lineHeight={size * 0.5}
+          color="$accent"
+          maxFontSizeMultiplier={1}
+        >
+          {getInitials(name)}
+        </Text>
+      ) : (
+        <Icon icon={UserRound} size={size / 2} color="accent" />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,70 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import { describeFailure } from "../../features/errors/describeFailure";
+import { TONES, type Tone } from "../../theme/colors";
+import { FIELD_RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({
+  message,
+  tone = "danger",
+  icon = CircleAlert,
+  action,
+}: BannerProps): ReactElement {
+  const { foreground, background } = TONES[tone];
+  const isAlert = tone === "danger" || tone === "warning";
+  useAnnouncement(isAlert ? message : undefined);
+
+  return (
+    <XStack
+      role={isAlert ? "alert" : undefined}
+      gap={10}
+      paddingHorizontal={14}
+      paddingVertical={10}
+      borderRadius={FIELD_RADIUS}
+      backgroundColor={`$${background}`}
+    >
+      <Icon icon={icon} size={18} color={foreground} />
+      <YStack flex={1} alignItems="flex-start">
+        <Text variant="caption" color={`$${foreground}`}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            style={{
+              minHeight: TOUCH_TARGET,
+              minWidth: TOUCH_TARGET,
+              justifyContent: "center",
+              marginTop: -6,
+              marginBottom: -10,
+            }}
+          >
+            <Text variant="label" color={`$${foreground}`} textDecorationLine="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </YStack>
+    </XStack>
+  );
+}
+
+/** Explains the `error` of a request, and renders nothing without one. */
+export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
+  const { t } = useTranslation();
+  return error ? <Banner message={describeFailure(t, error)} /> : null;
+}

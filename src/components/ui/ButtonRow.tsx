@@ -1,0 +1,4 @@
+import { styled, XStack } from "tamagui";
+
+/** Flexible buttons side by side. They stack when their labels do not fit on one row. */
+export const ButtonRow = styled(XStack, { gap: 8, flexWrap: "wrap" });

@@ -1,0 +1,12 @@
+import { styled, YStack } from "tamagui";
+import { CARD_RADIUS } from "../../theme/metrics";
+
+export const Card = styled(YStack, {
+  backgroundColor: "$card",
+  borderColor: "$border",
+  borderWidth: 1,
+  borderRadius: CARD_RADIUS,
+  paddingHorizontal: 16,
+  paddingVertical: 14,
+  gap: 10,
+});

@@ -1,0 +1,102 @@
+import type { LucideIcon } from "lucide-react-native";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { YStack } from "tamagui";
+import { hasFailureCode } from "../../api/failures";
+import { describeFailure } from "../../features/errors/describeFailure";
+import { BRAND_GRADIENT, TILE_GRADIENTS, type Gradient } from "../../theme/colors";
+import { Button } from "./Button";
+import { IconTile } from "./IconTile";
+import { Heading, Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  gradient?: Gradient;
+  title: string;
+  message: string;
+  /** For a section of a screen rather than all of it. */
+  isCompact?: boolean;
+  /** The next actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  gradient = BRAND_GRADIENT,
+  title,
+  message,
+  isCompact,
+  children,
+}: EmptyStateProps): ReactElement {
+  const isSmall = useWindowDimensions().height < SHORT_SCREEN_HEIGHT || isCompact;
+  const size = isSmall ? 112 : 208;
+
+  return (
+    <YStack alignItems="center" gap={8} paddingTop={isSmall ? 8 : 48} paddingBottom={12}>
+      <YStack
+        width={size}
+        height={size}
+        marginBottom={isSmall ? 4 : 14}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius={size / 2}
+        borderWidth={1}
+        borderStyle="dashed"
+        borderColor="$accent"
+      >
+        <YStack
+          width={size * 0.7}
+          height={size * 0.7}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius={size}
+          backgroundColor="$accentSoft"
+        >
+          <IconTile icon={icon} gradient={gradient} size={isSmall ? 46 : 76} />
+        </YStack>
+      </YStack>
+      <Heading variant={isSmall ? "subtitle" : "title"} textAlign="center">
+        {title}
+      </Heading>
+      <Text color="$textSecondary" textAlign="center">
+        {message}
+      </Text>
+      {children && (
+        <YStack minWidth={228} maxWidth="100%" gap={6} marginTop={10}>
+          {children}
+        </YStack>
+      )}
+    </YStack>
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry(): void;
+  isCompact?: boolean;
+}
+
+export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = hasFailureCode(error, "network");
+  const message = describeFailure(t, error);
+  useAnnouncement(message);
+
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : CloudOff}
+      gradient={TILE_GRADIENTS.slate}
+      title={t(isOffline ? "common.offlineTitle" : "common.errorTitle")}
+      message={message}
+      isCompact={isCompact}
+    >
+      <Button label={t("common.retry")} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { YStack } from "tamagui";
+import { GAP, GUTTER } from "../../theme/metrics";
+import { BrandSurface } from "./BrandSurface";
+import { ScreenFooter } from "./Screen";
+import { useBottomInset } from "./useBottomInset";
+
+interface HeroScreenProps {
+  hero: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen that starts with a brand header behind the status bar. */
+export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactElement {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <YStack flex={1} backgroundColor="$background">
+      {isFocused && <StatusBar style="light" />}
+      <KeyboardAwareScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={{ paddingBottom: footer ? GUTTER : bottomInset }}
+      >
+        <BrandSurface
+          gap={GAP}
+          padding={GUTTER}
+          paddingTop={topInset + 6}
+          paddingBottom={24}
+          borderBottomLeftRadius={32}
+          borderBottomRightRadius={32}
+        >
+          {hero}
+        </BrandSurface>
+        <YStack gap={GAP} paddingHorizontal={GUTTER} paddingTop={14}>
+          {children}
+        </YStack>
+      </KeyboardAwareScrollView>
+      {isScrolled && (
+        <BrandSurface position="absolute" top={0} left={0} right={0} height={topInset} />
+      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </YStack>
+  );
+}

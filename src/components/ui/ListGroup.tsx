@@ -1,0 +1,82 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { styled, YStack } from "tamagui";
+import type { Tone } from "../../theme/colors";
+import { GAP } from "../../theme/metrics";
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export const Divider = styled(YStack, { height: 1, backgroundColor: "$border" });
+
+/** A card of rows with dividers between them. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card paddingHorizontal={0} paddingVertical={0} gap={0} overflow="hidden">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+interface ListRowProps {
+  label: string;
+  onPress(): void;
+  icon?: LucideIcon;
+  /** Replaces the tile of `icon`. */
+  leading?: ReactNode;
+  description?: string;
+  value?: string;
+  tone?: Tone;
+  trailingIcon?: LucideIcon | null;
+}
+
+export function ListRow({
+  label,
+  onPress,
+  icon,
+  leading,
+  description,
+  value,
+  tone,
+  trailingIcon = ChevronRight,
+}: ListRowProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {leading ?? (icon && <IconTile icon={icon} size={34} tone={tone} />)}
+      <YStack flex={1}>
+        <Text variant="bodyStrong" color={tone === "danger" ? "$danger" : "$textPrimary"}>
+          {label}
+        </Text>
+        {description && <Text variant="caption">{description}</Text>}
+      </YStack>
+      {value && (
+        <Text color="$textSecondary" maxWidth="36%" textAlign="right">
+          {value}
+        </Text>
+      )}
+      {trailingIcon && <Icon icon={trailingIcon} size={18} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,60 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactElement } from "react";
+import { YStack } from "tamagui";
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import type { Option } from "./SegmentedControl";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface OptionListProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function OptionList<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionListProps<Value>): ReactElement {
+  return (
+    <YStack role="radiogroup" aria-label={label} gap={10}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+          >
+            <Card
+              minHeight={60}
+              flexDirection="row"
+              alignItems="center"
+              {...(isSelected && {
+                borderWidth: 2,
+                paddingHorizontal: 15,
+                borderColor: "$accent",
+                backgroundColor: "$accentSoft",
+              })}
+            >
+              <Text variant="subtitle" flex={1}>
+                {option.label}
+              </Text>
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                size={22}
+                color={isSelected ? "accent" : "controlBorder"}
+              />
+            </Card>
+          </Touchable>
+        );
+      })}
+    </YStack>
+  );
+}

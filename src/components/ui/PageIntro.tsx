@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from "react";
+import { YStack } from "tamagui";
+import { Heading, Text } from "./Text";
+
+/** The large title and the explanation that open a single-purpose screen. */
+export function PageIntro({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <YStack gap={8} marginBottom={6}>
+      <Heading level={1} variant="largeTitle">
+        {title}
+      </Heading>
+      <Text color="$textSecondary">{children}</Text>
+    </YStack>
+  );
+}

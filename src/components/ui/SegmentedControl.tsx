@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { XStack, YStack } from "tamagui";
+import { PILL_RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <XStack
+      role="radiogroup"
+      aria-label={label}
+      borderRadius={PILL_RADIUS}
+      backgroundColor="$input"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <YStack
+              flexGrow={1}
+              alignItems="center"
+              justifyContent="center"
+              paddingHorizontal={4}
+              borderRadius={PILL_RADIUS}
+              backgroundColor={isSelected ? "$card" : "transparent"}
+              style={isSelected && styles.selected}
+            >
+              <Text
+                variant="label"
+                textAlign="center"
+                color={isSelected ? "$accent" : "$textSecondary"}
+                maxFontSizeMultiplier={1.3}
+              >
+                {option.label}
+              </Text>
+            </YStack>
+          </Touchable>
+        );
+      })}
+    </XStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  selected: { boxShadow: "0 1px 3px rgba(12, 17, 27, 0.14)" },
+});

@@ -1,0 +1,76 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { styled, XStack, YStack } from "tamagui";
+import { GAP } from "../../theme/metrics";
+import { Card } from "./Card";
+
+export const SkeletonBlock = styled(YStack, {
+  height: 12,
+  borderRadius: 12,
+  backgroundColor: "$input",
+});
+
+/** Pulses its children, which have the shape of the content that is loading. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
+
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
+    [opacity],
+  );
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={[{ gap: GAP }, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface CardListSkeletonProps {
+  count?: number;
+  leadingShape?: "circle" | "tile";
+  /** What each card has under its title lines. */
+  children?: ReactNode;
+}
+
+export function CardListSkeleton({
+  count = 4,
+  leadingShape = "tile",
+  children,
+}: CardListSkeletonProps): ReactElement {
+  const size = leadingShape === "circle" ? 56 : 44;
+  return (
+    <Skeleton>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <XStack gap={GAP}>
+            <SkeletonBlock
+              width={size}
+              height={size}
+              borderRadius={leadingShape === "circle" ? size / 2 : 13}
+            />
+            <YStack flex={1} gap={8}>
+              <SkeletonBlock width="60%" height={16} />
+              <SkeletonBlock width="40%" />
+              <SkeletonBlock width="50%" />
+            </YStack>
+          </XStack>
+          {children}
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,142 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import { YStack } from "tamagui";
+import { BRAND_GRADIENT } from "../../theme/colors";
+import { FLOATING_SHADOW, GUTTER, PILL_RADIUS, TAB_BAR_HEIGHT } from "../../theme/metrics";
+import { useColors } from "../../theme/useColors";
+import { GradientFill } from "./GradientFill";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useSafeBottom } from "./useBottomInset";
+
+const BAR_PADDING = 4;
+const SPRING = { damping: 26, stiffness: 300, mass: 0.8 };
+/** Below this width a label does not fit, and tabs show only their icon. */
+const MIN_LABELLED_TAB_WIDTH = 62;
+
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const colors = useColors();
+  const safeBottom = useSafeBottom();
+  const [barWidth, setBarWidth] = useState(0);
+  const tabWidth = barWidth / state.routes.length;
+  const indicatorOffset = state.index * tabWidth;
+  const indicatorStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withSpring(indicatorOffset, SPRING) }] }),
+    [indicatorOffset],
+  );
+
+  return (
+    <View style={[styles.container, { paddingBottom: safeBottom }]}>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
+      <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
+        <View
+          role="tablist"
+          style={styles.tabs}
+          onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+        >
+          <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]}>
+            <GradientFill />
+          </Animated.View>
+          {state.routes.map((route, index) => {
+            const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+            const isFocused = index === state.index;
+            const color = isFocused ? colors.onBrand : colors.textSecondary;
+
+            function handlePress(): void {
+              const event = navigation.emit({
+                type: "tabPress",
+                target: route.key,
+                canPreventDefault: true,
+              });
+              if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name);
+            }
+
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isFocused}
+                aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+                onPress={handlePress}
+                style={styles.tab}
+              >
+                <View>
+                  {tabBarIcon?.({ focused: isFocused, color, size: 20 })}
+                  {tabBarBadge !== undefined && <TabBadge value={tabBarBadge} />}
+                </View>
+                {tabWidth >= MIN_LABELLED_TAB_WIDTH && (
+                  <Text
+                    variant="micro"
+                    letterSpacing={-0.2}
+                    color={isFocused ? "$onBrand" : "$textSecondary"}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1}
+                  >
+                    {title}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function TabBadge({ value }: { value: string | number }): ReactElement {
+  return (
+    <YStack
+      position="absolute"
+      top={-6}
+      left={13}
+      minWidth={17}
+      height={17}
+      alignItems="center"
+      justifyContent="center"
+      paddingHorizontal={4}
+      borderRadius={9}
+      backgroundColor="$danger"
+    >
+      <Text variant="micro" color="$card" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {value}
+      </Text>
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: GUTTER,
+    pointerEvents: "box-none",
+  },
+  fade: { position: "absolute", top: -20, right: 0, bottom: 0, left: 0, pointerEvents: "none" },
+  bar: {
+    height: TAB_BAR_HEIGHT,
+    padding: BAR_PADDING,
+    borderWidth: 1,
+    borderRadius: PILL_RADIUS,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tabs: { flex: 1, flexDirection: "row" },
+  indicator: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    borderRadius: PILL_RADIUS,
+    overflow: "hidden",
+    backgroundColor: BRAND_GRADIENT[1],
+  },
+  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2 },
+});

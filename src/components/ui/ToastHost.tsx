@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { XStack } from "tamagui";
+import { useCurrentToast } from "../../features/toast/ToastProvider";
+import { FLOATING_SHADOW, GAP, GUTTER, TAB_BAR_HEIGHT, TOUCH_TARGET } from "../../theme/metrics";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
+import { useSafeBottom } from "./useBottomInset";
+
+/** Shows the current toast above the tab bar or a screen's footer. */
+export function ToastHost(): ReactElement | null {
+  const { toast, dismissToast } = useCurrentToast();
+  const bottom = useSafeBottom() + TAB_BAR_HEIGHT + GAP;
+  useAnnouncement(toast?.message);
+  if (!toast) return null;
+
+  const { message, action } = toast;
+  return (
+    <Animated.View
+      key={message}
+      entering={FadeInDown.duration(180)}
+      role="status"
+      style={[styles.container, { bottom }]}
+    >
+      <XStack
+        minHeight={52}
+        alignItems="center"
+        gap={GAP}
+        paddingHorizontal={16}
+        borderRadius={18}
+        backgroundColor="$textPrimary"
+        style={styles.shadow}
+      >
+        <Text flex={1} paddingVertical={GAP} color="$background">
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="bodyStrong" color="$accentSoft" textDecorationLine="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </XStack>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", left: GUTTER, right: GUTTER },
+  shadow: { boxShadow: FLOATING_SHADOW },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+});

@@ -1,0 +1,66 @@
+import CameraOff from "lucide-react-native/icons/camera-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { YStack } from "tamagui";
+import { useDevice } from "../../device/DeviceContext";
+import { describeFailure } from "../../features/errors/describeFailure";
+import type { UploadStatus } from "../../features/photos/usePhotoUpload";
+import { Banner } from "./Banner";
+import { Text } from "./Text";
+
+interface UploadFeedbackProps {
+  status: UploadStatus;
+  onRetry(): void;
+  onRetake(): void;
+}
+
+/** An upload's progress, or its failure with the action that can fix it. */
+export function UploadFeedback({
+  status: { progress, failure },
+  onRetry,
+  onRetake,
+}: UploadFeedbackProps): ReactElement | null {
+  const { t } = useTranslation();
+
+  if (failure) {
+    const isPhotoRefused =
+      failure.code.startsWith("photo_") && failure.code !== "photo_storage_unavailable";
+    const action = isPhotoRefused
+      ? { label: t("photos.takeNew"), onPress: onRetake }
+      : { label: t("photos.retryUpload"), onPress: onRetry };
+    return <Banner message={describeFailure(t, failure)} action={action} />;
+  }
+  if (progress === undefined) return null;
+
+  const percent = Math.round(progress * 100);
+  const label = t("photos.uploading", { percent });
+  return (
+    <YStack
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      gap={6}
+    >
+      <YStack height={6} borderRadius={3} overflow="hidden" backgroundColor="$border">
+        <YStack width={`${percent}%`} height={6} backgroundColor="$accent" />
+      </YStack>
+      <Text variant="caption">{label}</Text>
+    </YStack>
+  );
+}
+
+export function CameraDeniedBanner({ message }: { message: string }): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  return (
+    <Banner
+      tone="warning"
+      icon={CameraOff}
+      message={message}
+      action={{ label: t("common.openSettings"), onPress: device.openSystemSettings }}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { OwnWorkerProfile } from "../../api/generated/endpoints";
+import { TRADE_STYLES, TRADES } from "../../features/trades/trades";
+import { useWorkerForm } from "../../features/workerSetup/useWorkerForm";
+import { PROFILE_LIMITS } from "../../features/workerSetup/workerForm";
+import { LANGUAGE_OPTIONS } from "../../i18n/languages";
+import type { Coordinates } from "../../utils/geography";
+import { ChipsField } from "../form/ChipsField";
+import { SegmentedField } from "../form/SegmentedField";
+import { SwitchField } from "../form/SwitchField";
+import { TextField } from "../form/TextField";
+import { Banner, FailureBanner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
+import { ProfilePhotoField } from "./ProfilePhotoField";
+import { WorkAreaField } from "./WorkAreaField";
+import { WorkingHoursField } from "./WorkingHoursField";
+
+interface WorkerSetupFormProps {
+  profile: OwnWorkerProfile | undefined;
+  pickedArea: Coordinates | undefined;
+}
+
+export function WorkerSetupForm({ profile, pickedArea }: WorkerSetupFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useWorkerForm(profile, pickedArea);
+  const { control } = form;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(profile ? "workerSetup.editTitle" : "settings.offerServices")}
+          subtitle={t("settings.offerServicesHint")}
+        />
+      }
+      footer={
+        <>
+          {form.hasInvalidFields ? (
+            <Banner message={t("workerSetup.invalid")} />
+          ) : (
+            <FailureBanner error={form.error} />
+          )}
+          <Button
+            label={t(profile ? "common.save" : "workerSetup.publish")}
+            isLoading={form.isSubmitting}
+            isDisabled={form.photo.uploadStatus.progress !== undefined}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <ProfilePhotoField control={control} photo={form.photo} />
+      <Card>
+        <ChipsField
+          control={control}
+          name="trades"
+          label={t("workerSetup.trades.label")}
+          hint={t("workerSetup.trades.hint", { max: PROFILE_LIMITS.trades.maxItems })}
+          options={TRADES.map((value) => ({
+            value,
+            label: t(`trades.name.${value}`),
+            icon: TRADE_STYLES[value].icon,
+          }))}
+        />
+      </Card>
+      <Card gap={14}>
+        <TextField
+          control={control}
+          name="description"
+          label={t("workerSetup.description.label")}
+          placeholder={t("workerSetup.description.placeholder")}
+          characterLimit={PROFILE_LIMITS.description.maxLength}
+          multiline
+          onChangeText={form.suggestLanguage}
+        />
+        <SegmentedField
+          control={control}
+          name="descriptionLanguage"
+          label={t("workerSetup.description.language")}
+          hint={t("workerSetup.description.languageHint")}
+          options={LANGUAGE_OPTIONS}
+          onSelect={form.confirmLanguage}
+        />
+      </Card>
+      <WorkAreaField control={control} />
+      <WorkingHoursField control={control} />
+      <Card>
+        <TextField
+          control={control}
+          name="price"
+          label={t("workerSetup.price.label")}
+          placeholder={t("common.optional")}
+          hint={t("workerSetup.price.hint")}
+          keyboardType="number-pad"
+        />
+      </Card>
+      <Card>
+        <SwitchField
+          control={control}
+          name="showPhone"
+          label={t("workerSetup.phone.label")}
+          description={t("workerSetup.phone.hint")}
+        />
+      </Card>
+      <UnsavedChangesGuard hasChanges={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import Heart from "lucide-react-native/icons/heart";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { WorkerDetails } from "../../api/generated/endpoints";
+import { useSavedWorker } from "../../features/workers/useSavedWorker";
+import { IconButton } from "../ui/IconButton";
+
+export function SaveWorkerButton({ worker }: { worker: WorkerDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { isSaved, toggleSaved } = useSavedWorker(worker);
+  return (
+    <IconButton
+      icon={Heart}
+      label={t(isSaved ? "workers.saved.remove" : "workers.saved.add")}
+      color={isSaved ? "danger" : "textPrimary"}
+      isFilled={isSaved}
+      onPress={toggleSaved}
+    />
+  );
+}

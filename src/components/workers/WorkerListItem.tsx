@@ -1,0 +1,157 @@
+import { useNavigation } from "@react-navigation/native";
+import Navigation from "lucide-react-native/icons/navigation";
+import Phone from "lucide-react-native/icons/phone";
+import Star from "lucide-react-native/icons/star";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { Trade, WorkerCard } from "../../api/generated/endpoints";
+import { useIsCurrentUser } from "../../features/account/useAccount";
+import { useDialer } from "../../features/calls/useDialer";
+import { isAvailableNow } from "../../features/workers/availability";
+import { formatDecimal, formatDistance, formatInteger } from "../../i18n/formatters";
+import { GAP, TOUCH_TARGET } from "../../theme/metrics";
+import { Avatar } from "../ui/Avatar";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Photo } from "../ui/Photo";
+import { Pill } from "../ui/Pill";
+import { CardListSkeleton, SkeletonBlock } from "../ui/Skeleton";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+const PHOTO_SLOTS = [0, 1, 2];
+const PHOTO_HEIGHT = 72;
+
+interface WorkerListItemProps {
+  worker: WorkerCard;
+  /** The trade that was searched for. */
+  trade?: Trade;
+}
+
+export const WorkerListItem = memo(function WorkerListItem({
+  worker,
+  trade,
+}: WorkerListItemProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSelf = useIsCurrentUser(worker.id);
+  const dial = useDialer();
+  const phone = isSelf ? null : worker.phone;
+
+  // The call button lies over the card, not inside it, so that screen readers reach both.
+  return (
+    <YStack>
+      <Touchable
+        onPress={() =>
+          navigation.navigate("WorkerProfile", { workerId: worker.id, card: worker, trade })
+        }
+      >
+        <Card>
+          <XStack gap={GAP}>
+            <Avatar name={worker.display_name} photoUrl={worker.photo_url} />
+            <YStack flex={1} gap={3}>
+              <YStack gap={3} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>
+                <Text variant="subtitle" numberOfLines={2}>
+                  {worker.display_name}
+                </Text>
+                <Text variant="caption" numberOfLines={1}>
+                  {worker.trades.map((name) => t(`trades.name.${name}`)).join(" · ")}
+                </Text>
+              </YStack>
+              <WorkerFacts worker={worker} isSelf={isSelf} />
+            </YStack>
+          </XStack>
+          <WorkerOffer worker={worker} />
+          {worker.job_photo_urls.length > 0 && <JobPhotos urls={worker.job_photo_urls} />}
+        </Card>
+      </Touchable>
+      {phone && (
+        <YStack position="absolute" top={14} right={14}>
+          <IconButton
+            icon={Phone}
+            variant="soft"
+            label={t("workers.callName", { name: worker.display_name })}
+            onPress={() => dial(phone)}
+          />
+        </YStack>
+      )}
+    </YStack>
+  );
+});
+
+function WorkerFacts({ worker, isSelf }: { worker: WorkerCard; isSelf: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <XStack alignItems="center" columnGap={GAP} rowGap={4} flexWrap="wrap">
+      {isSelf && <Pill label={t("workers.you")} />}
+      {worker.rating_avg === null ? (
+        <Pill label={t("workers.new")} tone="success" />
+      ) : (
+        <XStack
+          role="img"
+          aria-label={`${t("workers.ratingLabel", { value: formatDecimal(t, worker.rating_avg) })}, ${t("workers.reviewCount", { count: worker.rating_count })}`}
+          alignItems="center"
+          gap={4}
+        >
+          <Icon icon={Star} size={14} color="star" isFilled />
+          <Text variant="captionStrong">{formatDecimal(t, worker.rating_avg)}</Text>
+          <Text variant="caption">({worker.rating_count})</Text>
+        </XStack>
+      )}
+      {worker.distance_km !== null && (
+        <XStack alignItems="center" gap={4}>
+          <Icon icon={Navigation} size={13} color="accent" />
+          <Text variant="captionStrong" color="$accent">
+            {formatDistance(t, worker.distance_km)}
+          </Text>
+        </XStack>
+      )}
+    </XStack>
+  );
+}
+
+function WorkerOffer({ worker }: { worker: WorkerCard }): ReactElement | null {
+  const { t } = useTranslation();
+  const isAvailable = isAvailableNow(worker);
+  if (!isAvailable && worker.price_from === null) return null;
+
+  return (
+    <XStack gap={6} flexWrap="wrap">
+      {isAvailable && <Pill label={t("workers.availableNow")} tone="success" />}
+      {worker.price_from !== null && (
+        <Pill
+          label={t("workers.priceFrom", { value: formatInteger(t, worker.price_from) })}
+          tone="neutral"
+        />
+      )}
+    </XStack>
+  );
+}
+
+function JobPhotos({ urls }: { urls: string[] }): ReactElement {
+  return (
+    <XStack gap={8}>
+      {PHOTO_SLOTS.map((index) => (
+        <YStack key={index} flex={1}>
+          {urls[index] && (
+            <Photo url={urls[index]} style={{ height: PHOTO_HEIGHT, borderRadius: 12 }} />
+          )}
+        </YStack>
+      ))}
+    </XStack>
+  );
+}
+
+export function WorkerListSkeleton(): ReactElement {
+  return (
+    <CardListSkeleton leadingShape="circle">
+      <XStack gap={8}>
+        {PHOTO_SLOTS.map((index) => (
+          <SkeletonBlock key={index} flex={1} height={PHOTO_HEIGHT} />
+        ))}
+      </XStack>
+    </CardListSkeleton>
+  );
+}

@@ -1,0 +1,93 @@
+import { useContext, useEffect, useMemo, useRef, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Circle, Marker, Polygon, Polyline, type LatLng } from "react-native-maps";
+import { ThemeNameContext, useColors } from "../../theme/useColors";
+import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "../../utils/geography";
+import type { MapViewProps } from "../types";
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function NativeMapView({
+  centre: { lat, lng },
+  spanKm,
+  label,
+  markers,
+  circle,
+  area,
+  lines,
+  bottomPadding = 0,
+  onPress,
+  onMarkerPress,
+}: MapViewProps): ReactElement {
+  const { accent } = useColors();
+  const themeName = useContext(ThemeNameContext);
+  const mapRef = useRef<MapView>(null);
+  const isInteractive = onPress !== undefined;
+  const region = useMemo(
+    () => ({
+      latitude: lat,
+      longitude: lng,
+      latitudeDelta: spanKm / KM_PER_DEGREE,
+      longitudeDelta: spanKm / getKmPerLongitudeDegree(lat),
+    }),
+    [lat, lng, spanKm],
+  );
+
+  useEffect(() => mapRef.current?.animateToRegion(region), [region]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={label}
+      initialRegion={region}
+      userInterfaceStyle={themeName}
+      mapPadding={{ top: 0, right: 0, bottom: bottomPadding, left: 0 }}
+      pointerEvents={isInteractive ? "auto" : "none"}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        if (action !== "marker-press")
+          onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+      }}
+    >
+      {lines?.map((line, index) => (
+        <Polyline key={index} coordinates={line.map(toLatLng)} strokeColor={`${accent}66`} />
+      ))}
+      {circle && (
+        <Circle
+          center={toLatLng(circle)}
+          radius={circle.radiusKm * 1000}
+          strokeColor={accent}
+          strokeWidth={2}
+          fillColor={`${accent}1A`}
+        />
+      )}
+      {area && (
+        <Polygon
+          coordinates={area.map(toLatLng)}
+          strokeColor={accent}
+          strokeWidth={2}
+          fillColor={`${accent}55`}
+        />
+      )}
+      {markers?.map((marker) => (
+        <Marker
+          // Android ignores a change of pinColor on a mounted marker.
+          key={`${marker.id}:${marker.color}`}
+          coordinate={toLatLng(marker)}
+          accessibilityLabel={marker.label}
+          pinColor={marker.color}
+          stopPropagation
+          onPress={() => onMarkerPress?.(marker.id)}
+        />
+      ))}
+    </MapView>
+  );
+}

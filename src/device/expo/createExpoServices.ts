@@ -1,0 +1,64 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { addEventListener as addNetworkListener } from "@react-native-community/netinfo";
+import * as Clipboard from "expo-clipboard";
+import Constants from "expo-constants";
+import * as Haptics from "expo-haptics";
+import { Image } from "expo-image";
+import * as Linking from "expo-linking";
+import { getLocales } from "expo-localization";
+import { dismissAllNotificationsAsync } from "expo-notifications";
+import * as SplashScreen from "expo-splash-screen";
+import { AppState } from "react-native";
+import type { DeviceServices } from "../types";
+import { camera, deleteCapturedPhotos } from "./camera";
+import { openDialer, openMaps, openUrl } from "./links";
+import { location } from "./location";
+import { NativeMapView } from "./NativeMapView";
+import { createNotificationService } from "./notifications";
+import { tokenStorage } from "./tokenStorage";
+import { uploadPhoto } from "./uploadPhoto";
+
+export function createExpoServices(): DeviceServices {
+  const config = Constants.expoConfig;
+  const apiUrl: unknown = config?.extra?.apiUrl;
+  if (typeof apiUrl !== "string") throw new Error("Set API_URL when building or starting the app");
+
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    apiUrl,
+    appVersion: config?.version ?? "",
+    languages: getLocales().map((locale) => locale.languageCode ?? ""),
+    storage: AsyncStorage,
+    tokenStorage,
+    location,
+    camera,
+    notifications: createNotificationService(),
+    MapView: NativeMapView,
+    uploadPhoto,
+    openDialer,
+    openMaps,
+    openUrl,
+    openSystemSettings: Linking.openSettings,
+    copyText: async (text) => void (await Clipboard.setStringAsync(text)),
+    playConfirmationHaptic: () =>
+      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+    hideSplashScreen: SplashScreen.hide,
+    async clearUserFiles() {
+      deleteCapturedPhotos();
+      await Promise.all([
+        Image.clearDiskCache(),
+        Image.clearMemoryCache(),
+        dismissAllNotificationsAsync(),
+      ]);
+    },
+    onForegroundChange(listener) {
+      const subscription = AppState.addEventListener("change", (state) =>
+        listener(state === "active"),
+      );
+      return () => subscription.remove();
+    },
+    onConnectivityChange: (listener) =>
+      addNetworkListener(({ isConnected }) => listener(isConnected !== false)),
+  };
+}

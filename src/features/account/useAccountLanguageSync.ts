@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+import { useUpdateAccountMutation } from "../../api/generated/endpoints";
+import { useLanguage } from "../../i18n/languages";
+import { useIsOnline } from "../session/deviceStatus";
+import { useAccount } from "./useAccount";
+
+/** Copies the interface language to the account, which the server uses for SMS. */
+export function useAccountLanguageSync(): void {
+  const language = useLanguage();
+  const accountLanguage = useAccount()?.ui_lang;
+  const isOnline = useIsOnline();
+  const [updateAccount] = useUpdateAccountMutation();
+
+  useEffect(() => {
+    if (isOnline && accountLanguage && accountLanguage !== language)
+      void updateAccount({ accountUpdate: { ui_lang: language } });
+  }, [isOnline, accountLanguage, language, updateAccount]);
+}

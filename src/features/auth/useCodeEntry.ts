@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { hasFailureCode } from "../../api/failures";
+import { useRequestCodeMutation } from "../../api/generated/endpoints";
+import { useShowToast } from "../toast/ToastProvider";
+import { useCountdown } from "./useCountdown";
+
+const RESEND_DELAY_SECONDS = 60;
+
+export interface CodeEntry {
+  code: string;
+  setCode(code: string): void;
+  submitCode(code: string): Promise<void>;
+  isSubmitting: boolean;
+  error: unknown;
+  /** The code was not judged, so the same digits can be sent again. */
+  canRetry: boolean;
+  resendSecondsLeft: number;
+  resendCode(): Promise<void>;
+  isResending: boolean;
+}
+
+/** Entry of the code that has just been sent to `phone`. `redeemCode` resolves to its failure, if any. */
+export function useCodeEntry(
+  phone: string,
+  redeemCode: (code: string) => Promise<unknown>,
+): CodeEntry {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
+  const { secondsLeft, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const [code, setCode] = useState("");
+  const [submission, setSubmission] = useState<{
+    isSubmitting?: boolean;
+    error?: unknown;
+    canRetry?: boolean;
+  }>({});
+
+  async function submitCode(enteredCode: string): Promise<void> {
+    if (submission.isSubmitting) return;
+    setSubmission({ isSubmitting: true });
+    const error = await redeemCode(enteredCode);
+    const isRefused = hasFailureCode(
+      error,
+      "wrong_code",
+      "code_expired",
+      "code_attempts_exhausted",
+    );
+    if (isRefused) setCode("");
+    setSubmission({ error, canRetry: error !== undefined && !isRefused });
+  }
+
+  async function resendCode(): Promise<void> {
+    const { error } = await requestCode({ codeRequest: { phone } });
+    setSubmission({ error });
+    if (error) return;
+    setCode("");
+    restart();
+    showToast({ message: t("auth.code.resent") });
+  }
+
+  return {
+    code,
+    setCode(newCode) {
+      setCode(newCode);
+      setSubmission((current) => ({ ...current, canRetry: false }));
+    },
+    submitCode,
+    isSubmitting: submission.isSubmitting ?? false,
+    error: submission.error,
+    canRetry: submission.canRetry ?? false,
+    resendSecondsLeft: secondsLeft,
+    resendCode,
+    isResending,
+  };
+}

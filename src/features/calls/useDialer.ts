@@ -1,0 +1,33 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useDevice } from "../../device/DeviceContext";
+import { formatPhone } from "../../utils/phone";
+import { useShowToast } from "../toast/ToastProvider";
+
+/** Opens the dialer, and resolves to true once the user is back. If it does not open, offers the number to copy. */
+export function useDialer(): (phone: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const showToast = useShowToast();
+
+  return useCallback(
+    async (phone) => {
+      async function copyNumber(): Promise<void> {
+        await device.copyText(phone);
+        showToast({ message: t("common.copied") });
+      }
+
+      try {
+        await device.openDialer(phone);
+        return true;
+      } catch {
+        showToast({
+          message: t("workers.dialerFailed", { phone: formatPhone(phone) }),
+          action: { label: t("common.copy"), onPress: copyNumber },
+        });
+        return false;
+      }
+    },
+    [device, showToast, t],
+  );
+}

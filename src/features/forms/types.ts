@@ -1,0 +1,10 @@
+import type { Control, FieldValues } from "react-hook-form";
+
+/** What a form's hook gives to its screen. */
+export interface FormFlow<Values extends FieldValues, Output = Values> {
+  control: Control<Values, unknown, Output>;
+  submit(): void;
+  isSubmitting: boolean;
+  /** The failure of the last submission. */
+  error: unknown;
+}

@@ -1,0 +1,44 @@
+import type { TFunction } from "i18next";
+import { ENUMS } from "../../api/generated/constraints";
+import type { TimeRange, Weekday, WeeklyHours } from "../../api/generated/endpoints";
+
+export const WEEKDAYS = ENUMS.Weekday;
+
+export const WHOLE_DAY: TimeRange = { opens_at: "00:00", closes_at: "24:00" };
+
+function isWholeDay(ranges: TimeRange[]): boolean {
+  return ranges.some(
+    (range) => range.opens_at === WHOLE_DAY.opens_at && range.closes_at === WHOLE_DAY.closes_at,
+  );
+}
+
+export function isAlwaysOpen(hours: WeeklyHours): boolean {
+  return WEEKDAYS.every((weekday) => isWholeDay(hours[weekday]));
+}
+
+/** One day's hours: "09:00–13:00, 14:00–18:00", "24 hours" or "Day off". */
+export function formatDayHours(t: TFunction, ranges: TimeRange[]): string {
+  if (ranges.length === 0) return t("hours.dayOff");
+  if (isWholeDay(ranges)) return t("hours.wholeDay");
+  return ranges.map((range) => `${range.opens_at}–${range.closes_at}`).join(", ");
+}
+
+/** The working days, with equal neighbours merged: "Mon–Fri 09:00–18:00, Sat 10:00–14:00". */
+export function formatWeeklyHours(t: TFunction, hours: WeeklyHours): string {
+  if (isAlwaysOpen(hours)) return t("hours.always");
+
+  const runs: { first: Weekday; last: Weekday; text: string }[] = [];
+  for (const weekday of WEEKDAYS) {
+    const text = formatDayHours(t, hours[weekday]);
+    const lastRun = runs.at(-1);
+    if (lastRun?.text === text) lastRun.last = weekday;
+    else runs.push({ first: weekday, last: weekday, text });
+  }
+  return runs
+    .filter((run) => hours[run.first].length > 0)
+    .map(
+      ({ first, last, text }) =>
+        `${[...new Set([first, last])].map((weekday) => t(`hours.shortDays.${weekday}`)).join("–")} ${text}`,
+    )
+    .join(", ");
+}

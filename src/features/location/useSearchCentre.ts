@@ -1,0 +1,21 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useLanguage } from "../../i18n/languages";
+import { useAppSelector } from "../../store/hooks";
+import type { Coordinates } from "../../utils/geography";
+
+/** The coordinates of the search centre, as request parameters. Null until there is one. */
+export function useSearchCentre(): Coordinates | null {
+  const centre = useAppSelector((state) => state.search.centre);
+  return useMemo(() => centre && { lat: centre.lat, lng: centre.lng }, [centre]);
+}
+
+export function useSearchCentreLabel(): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const centre = useAppSelector((state) => state.search.centre);
+
+  if (!centre) return t("location.choose");
+  if (centre.mode === "gps") return t("location.mine");
+  return centre.mode === "place" ? centre.names[language] : centre.label;
+}

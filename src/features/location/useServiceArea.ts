@@ -1,0 +1,37 @@
+import {
+  useListCitiesQuery,
+  useListPlacesQuery,
+  type City,
+  type Place,
+} from "../../api/generated/endpoints";
+import { estimateDistanceKm, type Coordinates } from "../../utils/geography";
+
+const RARELY_CHANGING = { refetchOnMountOrArgChange: 300, refetchOnFocus: false };
+
+interface Places {
+  places: Place[] | undefined;
+  error: unknown;
+  reload(): void;
+}
+
+export function usePlaces(): Places {
+  const { data, error, isFetching, refetch } = useListPlacesQuery(undefined, RARELY_CHANGING);
+  return {
+    places: data?.items,
+    error: isFetching ? undefined : error,
+    reload: () => void refetch(),
+  };
+}
+
+export function useCities(): City[] | undefined {
+  return useListCitiesQuery(undefined, RARELY_CHANGING).data?.items;
+}
+
+/** Whether no city's service area comes within `marginKm` of `point`. False until that is known. */
+export function useIsOutsideServiceArea(point: Coordinates | null, marginKm = 0): boolean {
+  const cities = useCities();
+  if (!point || !cities) return false;
+  return cities.every(
+    (city) => estimateDistanceKm(city, point) > city.service_radius_km + marginKm,
+  );
+}

@@ -1,0 +1,28 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { hasFailureCode } from "../../api/failures";
+import { useCountWorkersQuery, type Trade } from "../../api/generated/endpoints";
+import { useAppSelector } from "../../store/hooks";
+import { useSearchCentre } from "../location/useSearchCentre";
+
+const MAX_SHOWN_COUNT = 99;
+
+export function formatWorkerCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
+interface TradeCounts {
+  /** Undefined while the count is unknown. */
+  getCount(trade: Trade): number | undefined;
+  isOutsideServiceArea: boolean;
+}
+
+export function useTradeCounts(): TradeCounts {
+  const centre = useSearchCentre();
+  const radius = useAppSelector((state) => state.search.radiusKm);
+  const { currentData, error } = useCountWorkersQuery(centre ? { ...centre, radius } : skipToken);
+
+  return {
+    getCount: (trade) => currentData?.items.find((item) => item.trade === trade)?.count,
+    isOutsideServiceArea: hasFailureCode(error, "outside_service_area"),
+  };
+}

@@ -1,0 +1,46 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
+import {
+  useFindWiderRadiusQuery,
+  type Trade,
+  type WorkerCard,
+} from "../../api/generated/endpoints";
+import { useWorkerPagesInfiniteQuery } from "../../api/pagedEndpoints";
+import { useAppSelector } from "../../store/hooks";
+import { SEARCH_RADII_KM, type SearchRadius } from "../../store/searchSlice";
+import { getItemId, usePagedList, type PagedListState } from "../lists/usePagedList";
+import { useSearchCentre } from "../location/useSearchCentre";
+
+export interface WorkerSearch {
+  list: PagedListState<WorkerCard>;
+  radius: SearchRadius;
+  isAvailableOnly: boolean;
+  setIsAvailableOnly(isAvailableOnly: boolean): void;
+  /** Where an empty search widens to: the nearest radius with workers, or else the next one. */
+  widerRadius: SearchRadius | undefined;
+  /** The workers within `widerRadius`, where 0 means none at any radius. Undefined while unknown. */
+  widerCount: number | undefined;
+}
+
+export function useWorkerSearch(trade: Trade): WorkerSearch {
+  const centre = useSearchCentre();
+  const radius = useAppSelector((state) => state.search.radiusKm);
+  const [isAvailableOnly, setIsAvailableOnly] = useState(false);
+  const filters = centre
+    ? { ...centre, trade, radius, availableNow: isAvailableOnly || undefined }
+    : skipToken;
+
+  const list = usePagedList(useWorkerPagesInfiniteQuery(filters), getItemId);
+  const nextRadius = SEARCH_RADII_KM.find((candidate) => candidate > radius);
+  const canWiden = list.status === "loaded" && list.items.length === 0 && nextRadius !== undefined;
+  const { currentData: wider } = useFindWiderRadiusQuery(canWiden ? filters : skipToken);
+
+  return {
+    list,
+    radius,
+    isAvailableOnly,
+    setIsAvailableOnly,
+    widerRadius: wider?.radius ?? nextRadius,
+    widerCount: wider?.count,
+  };
+}

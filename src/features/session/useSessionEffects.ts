@@ -1,0 +1,10 @@
+import { useAccountLanguageSync } from "../account/useAccountLanguageSync";
+import { useLocationSync } from "../location/useLocationSync";
+import { usePendingWorkerSetup } from "../workerSetup/usePendingWorkerSetup";
+
+/** What runs for as long as a user is signed in. */
+export function useSessionEffects(): void {
+  useLocationSync();
+  useAccountLanguageSync();
+  usePendingWorkerSetup();
+}

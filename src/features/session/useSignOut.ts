@@ -1,0 +1,19 @@
+import { useSignOutMutation } from "../../api/generated/endpoints";
+import { useAppDispatch } from "../../store/hooks";
+import { endSession } from "../../store/sessionThunks";
+import { withTimeout } from "../../utils/withTimeout";
+
+const REVOCATION_TIMEOUT_MS = 3000;
+
+/** Signs out on this phone even when the server cannot be told. */
+export function useSignOut(): { signOut(): Promise<void>; isSigningOut: boolean } {
+  const dispatch = useAppDispatch();
+  const [revokeSession, { isLoading }] = useSignOutMutation();
+
+  async function signOut(): Promise<void> {
+    await withTimeout(revokeSession(), REVOCATION_TIMEOUT_MS);
+    await dispatch(endSession());
+  }
+
+  return { signOut, isSigningOut: isLoading };
+}

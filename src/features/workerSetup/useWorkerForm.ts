@@ -1,0 +1,79 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { useForm, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  useSaveWorkerProfileMutation,
+  type OwnWorkerProfile,
+  type WorkerProfileInput,
+} from "../../api/generated/endpoints";
+import { useLanguage } from "../../i18n/languages";
+import type { Coordinates } from "../../utils/geography";
+import type { FormFlow } from "../forms/types";
+import { useFeedback } from "../toast/useFeedback";
+import { guessLanguage } from "./guessLanguage";
+import { useProfilePhoto, type ProfilePhoto } from "./useProfilePhoto";
+import { createWorkerFormSchema, toFormValues, type WorkerFormValues } from "./workerForm";
+
+export type WorkerFormControl = Control<WorkerFormValues, unknown, WorkerProfileInput>;
+
+interface WorkerForm extends FormFlow<WorkerFormValues, WorkerProfileInput> {
+  photo: ProfilePhoto;
+  hasUnsavedChanges: boolean;
+  hasInvalidFields: boolean;
+  /** Preselects the description's language, until the worker has confirmed one. */
+  suggestLanguage(description: string): void;
+  confirmLanguage(): void;
+}
+
+/** `pickedArea` is what the work-area picker returned. */
+export function useWorkerForm(
+  profile: OwnWorkerProfile | undefined,
+  pickedArea: Coordinates | undefined,
+): WorkerForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { showSuccess } = useFeedback();
+  const [saveProfile, { isLoading, isSuccess, error }] = useSaveWorkerProfileMutation();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createWorkerFormSchema(t)),
+    defaultValues: toFormValues(profile, language),
+  });
+  const photo = useProfilePhoto((photoUrl) =>
+    setValue("photoUrl", photoUrl, { shouldDirty: true }),
+  );
+  const isLanguageConfirmedRef = useRef(profile !== undefined);
+
+  useEffect(() => {
+    if (pickedArea) setValue("area", pickedArea, { shouldDirty: true, shouldValidate: true });
+  }, [pickedArea, setValue]);
+
+  // The screen closes in an effect, after the unsaved-changes guard has been lifted.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  const submit = handleSubmit(async (workerProfileInput) => {
+    const result = await saveProfile({ workerProfileInput });
+    if (!result.error) showSuccess(t(profile ? "workerSetup.saved" : "workerSetup.published"));
+  });
+
+  return {
+    control,
+    submit,
+    isSubmitting: isLoading,
+    error,
+    photo,
+    hasUnsavedChanges: formState.isDirty && !isSuccess,
+    hasInvalidFields: formState.isSubmitted && Object.keys(formState.errors).length > 0,
+    suggestLanguage(description) {
+      if (!isLanguageConfirmedRef.current)
+        setValue("descriptionLanguage", guessLanguage(description, language));
+    },
+    confirmLanguage() {
+      isLanguageConfirmedRef.current = true;
+    },
+  };
+}

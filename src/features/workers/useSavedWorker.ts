@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useSaveWorkerMutation,
+  useUnsaveWorkerMutation,
+  type WorkerDetails,
+} from "../../api/generated/endpoints";
+import { useFeedback } from "../toast/useFeedback";
+
+/** Shows the user's choice at once, and takes it back if the request fails. */
+export function useSavedWorker(worker: WorkerDetails): {
+  isSaved: boolean;
+  toggleSaved(): Promise<void>;
+} {
+  const { t } = useTranslation();
+  const { showSuccess, showFailure } = useFeedback();
+  const [saveWorker] = useSaveWorkerMutation();
+  const [unsaveWorker] = useUnsaveWorkerMutation();
+  const [choice, setChoice] = useState<boolean | null>(null);
+  const isSaved = choice ?? worker.is_saved;
+
+  async function toggleSaved(): Promise<void> {
+    setChoice(!isSaved);
+    const { error } = await (isSaved ? unsaveWorker : saveWorker)({ id: worker.id });
+    if (error) {
+      setChoice(isSaved);
+      showFailure(error);
+    } else {
+      showSuccess(t(isSaved ? "workers.saved.removed" : "workers.saved.added"));
+    }
+  }
+
+  return { isSaved, toggleSaved };
+}

@@ -1,0 +1,25 @@
+// Hermes has no Intl.PluralRules, without which i18next picks wrong Russian plurals.
+import "intl-pluralrules";
+import { createInstance, type i18n } from "i18next";
+import type { Language } from "../api/generated/endpoints";
+import { en } from "./locales/en";
+import { ru } from "./locales/ru";
+import { uz } from "./locales/uz";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: "en",
+    resources: { uz: { translation: uz }, ru: { translation: ru }, en: { translation: en } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,43 @@
+import auth from "./auth.json";
+import common from "./common.json";
+import errors from "./errors.json";
+import formats from "./formats.json";
+import hours from "./hours.json";
+import legal from "./legal.json";
+import location from "./location.json";
+import moderation from "./moderation.json";
+import orders from "./orders.json";
+import photos from "./photos.json";
+import problems from "./problems.json";
+import reviews from "./reviews.json";
+import search from "./search.json";
+import settings from "./settings.json";
+import shops from "./shops.json";
+import tabs from "./tabs.json";
+import trades from "./trades.json";
+import work from "./work.json";
+import workerSetup from "./workerSetup.json";
+import workers from "./workers.json";
+
+export const en = {
+  auth,
+  common,
+  errors,
+  formats,
+  hours,
+  legal,
+  location,
+  moderation,
+  orders,
+  photos,
+  problems,
+  reviews,
+  search,
+  settings,
+  shops,
+  tabs,
+  trades,
+  work,
+  workerSetup,
+  workers,
+};

@@ -1,0 +1,69 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { LocationPickerScreen } from "../components/location/LocationPickerScreen";
+import { AccountLoadingScreen } from "../components/onboarding/AccountLoadingScreen";
+import { CodeScreen } from "../components/onboarding/CodeScreen";
+import { LanguageScreen } from "../components/onboarding/LanguageScreen";
+import { PhoneScreen } from "../components/onboarding/PhoneScreen";
+import { ProfileSetupScreen } from "../components/onboarding/ProfileSetupScreen";
+import { ShopDetailScreen } from "../components/shops/ShopDetailScreen";
+import { HiddenScreen } from "../components/moderation/HiddenScreen";
+import { ModerationScreen } from "../components/moderation/ModerationScreen";
+import { DeleteAccountScreen } from "../components/settings/DeleteAccountScreen";
+import { AboutScreen } from "../components/settings/AboutScreen";
+import { LegalScreen } from "../components/settings/LegalScreen";
+import { SavedWorkersScreen } from "../components/workers/SavedWorkersScreen";
+import { WorkerProfileScreen } from "../components/workers/WorkerProfileScreen";
+import { WorkAreaPickerScreen } from "../components/workerSetup/WorkAreaPickerScreen";
+import { WorkerSetupScreen } from "../components/workerSetup/WorkerSetupScreen";
+import { useAppStage } from "../features/session/useAppStage";
+import type { RootStackParams } from "../routes";
+import { useColors } from "../theme/useColors";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  const stage = useAppStage();
+  const { background } = useColors();
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stage === "language" && <Stack.Screen name="Language" component={LanguageScreen} />}
+        {stage === "signIn" && (
+          <>
+            <Stack.Screen name="Phone" component={PhoneScreen} />
+            <Stack.Screen name="Code" component={CodeScreen} />
+          </>
+        )}
+        {stage === "accountLoading" && (
+          <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+        )}
+        {stage === "profileSetup" && (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+        {stage === "main" && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
+            <Stack.Screen name="WorkerProfile" component={WorkerProfileScreen} />
+            <Stack.Screen name="SavedWorkers" component={SavedWorkersScreen} />
+            <Stack.Screen name="WorkerSetup" component={WorkerSetupScreen} />
+            <Stack.Screen name="WorkAreaPicker" component={WorkAreaPickerScreen} />
+            <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
+            <Stack.Screen name="Hidden" component={HiddenScreen} />
+            <Stack.Screen name="Moderation" component={ModerationScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        )}
+        <Stack.Screen name="Legal" component={LegalScreen} navigationKey={stage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { LucideIcon } from "lucide-react-native";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import Store from "lucide-react-native/icons/store";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { HomeScreen } from "../components/search/HomeScreen";
+import { ResultsScreen } from "../components/search/ResultsScreen";
+import { SettingsScreen } from "../components/settings/SettingsScreen";
+import { ShopsScreen } from "../components/shops/ShopsScreen";
+import { TabBar } from "../components/ui/TabBar";
+import { useSessionEffects } from "../features/session/useSessionEffects";
+import type { SearchStackParams, TabParams } from "../routes";
+
+const Tab = createBottomTabNavigator<TabParams>();
+const SearchStack = createNativeStackNavigator<SearchStackParams>();
+
+function SearchNavigator(): ReactElement {
+  return (
+    <SearchStack.Navigator screenOptions={{ headerShown: false }}>
+      <SearchStack.Screen name="Home" component={HomeScreen} />
+      <SearchStack.Screen name="Results" component={ResultsScreen} />
+    </SearchStack.Navigator>
+  );
+}
+
+function buildTabOptions(
+  title: string,
+  Glyph: LucideIcon,
+  badgeCount = 0,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+    tabBarBadge: badgeCount || undefined,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  useSessionEffects();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Search"
+        component={SearchNavigator}
+        options={buildTabOptions(t("tabs.search"), Search)}
+      />
+      <Tab.Screen
+        name="Shops"
+        component={ShopsScreen}
+        options={buildTabOptions(t("tabs.shops"), Store)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={buildTabOptions(t("tabs.settings"), Settings)}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Shop, ShopType, Trade, WorkerCard } from "./api/generated/endpoints";
+import type { Coordinates } from "./utils/geography";
+
+export type SearchStackParams = {
+  Home: undefined;
+  Results: { trade: Trade };
+};
+
+export type TabParams = {
+  Search: NavigatorScreenParams<SearchStackParams> | undefined;
+  Shops: { type: ShopType } | undefined;
+  Orders: undefined;
+  Work: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Language: undefined;
+  Phone: undefined;
+  Code: { phone: string };
+  AccountLoading: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LocationPicker: undefined;
+  /** `card` fills the screen until the profile has loaded. */
+  WorkerProfile: { workerId: string; card?: WorkerCard; trade?: Trade };
+  WorkerSetup: { area?: Coordinates } | undefined;
+  WorkAreaPicker: { area: Coordinates | null; radiusKm: number };
+  SavedWorkers: undefined;
+  Order: { orderId: string };
+  ReviewComposer: { orderId: string };
+  PhotoViewer: { photoUrl: string; caption: string };
+  RecentCalls: undefined;
+  /** `shop` fills the screen until the details have loaded. */
+  ShopDetail: { shopId: string; shop?: Shop };
+  Hidden: undefined;
+  Moderation: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Legal: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { rememberReducer } from "redux-remember";
+import { api } from "../api/generated/endpoints";
+import "../api/cachePolicy";
+import type { RequestContext } from "../api/requestContext";
+import { createServerClock } from "../api/serverClock";
+import type { DeviceServices } from "../device/types";
+import { selectDefaultLanguage } from "../i18n/languages";
+import { createPersistenceEnhancer } from "./persistence";
+import { rootReducer, type RootState } from "./rootReducer";
+import { endSession, restoreSession } from "./sessionThunks";
+
+export type AppDispatch = ThunkDispatch<RootState, RequestContext, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
+
+/** Starts restoring stored state at once; `session.isRestored` tells when it is done. */
+export function createAppStore(device: DeviceServices): AppStore {
+  const requestContext: RequestContext = {
+    device,
+    serverClock: createServerClock(),
+    getToken: () => store.getState().session.token,
+    getLanguage: () =>
+      store.getState().preferences.language ?? selectDefaultLanguage(device.languages),
+    onUnauthenticated(token) {
+      // A late response to an earlier session must not end the current one.
+      if (token === store.getState().session.token) void store.dispatch(endSession());
+    },
+  };
+
+  const store: AppStore = configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: requestContext },
+        // Both checks walk the whole API cache on every action in development.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers().concat(createPersistenceEnhancer(device.storage)),
+  });
+
+  // The first change of state is the rehydration.
+  const unsubscribe = store.subscribe(() => {
+    unsubscribe();
+    void store.dispatch(restoreSession());
+  });
+  return store;
+}

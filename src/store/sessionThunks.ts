@@ -1,0 +1,32 @@
+import { api, type SignInResult } from "../api/generated/endpoints";
+import type { AppThunk } from "./rootReducer";
+import { sessionEnded, sessionStarted } from "./sessionSlice";
+
+export function startSession({ token, user }: SignInResult): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    // If the token cannot be stored, the session still lasts until the app closes.
+    await Promise.allSettled([device.tokenStorage.writeToken(token)]);
+    dispatch(
+      api.util.upsertQueryEntries([{ endpointName: "getAccount", arg: undefined, value: user }]),
+    );
+    dispatch(sessionStarted(token));
+  };
+}
+
+/** The one way in which a session ends: sign-out, a 401 or account deletion. */
+export function endSession(): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(sessionEnded());
+    dispatch(api.util.resetApiState());
+    await Promise.allSettled([device.tokenStorage.deleteToken(), device.clearUserFiles()]);
+  };
+}
+
+/** iOS keeps the token across a reinstall, which shows as a token without a chosen language. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, getState, { device }) => {
+    const token = await device.tokenStorage.readToken();
+    if (token && getState().preferences.language) dispatch(sessionStarted(token));
+    else await dispatch(endSession());
+  };
+}

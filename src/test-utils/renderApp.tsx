@@ -1,0 +1,73 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import type { Account, Language } from "../api/generated/endpoints";
+import { App } from "../App";
+import { createFakeDevice, type FakeDevice } from "./createFakeDevice";
+import { buildAccount, buildPage, buildPlace, TASHKENT } from "./factories";
+import { stubApi, type StubRoutes } from "./stubApi";
+
+interface RenderOptions {
+  routes?: StubRoutes;
+  /** Null starts signed out. */
+  account?: Account | null;
+  /** Null starts at the language picker. */
+  language?: Language | null;
+  device?: FakeDevice;
+}
+
+/** Renders the whole app with its real store and navigators. Only `fetch` and the device are fake. */
+export async function renderApp({
+  routes,
+  language = "en",
+  account = buildAccount({ ui_lang: language ?? "en" }),
+  device = createFakeDevice(),
+}: RenderOptions = {}) {
+  if (language)
+    device.storedValues.set(
+      "state:preferences",
+      JSON.stringify({ language, appearance: "system" }),
+    );
+  if (account) device.storedValues.set("token", "test-token");
+
+  const api = stubApi({
+    "GET /account": account,
+    "GET /cities": buildPage([TASHKENT]),
+    "GET /places": buildPage([buildPlace()]),
+    "GET /workers/counts": { items: [] },
+    "GET /orders/summary": {
+      client_active_count: 0,
+      reviewable_count: 0,
+      worker_requested_count: 0,
+      worker_overdue_count: 0,
+    },
+    ...routes,
+  });
+  render(<App services={device} />);
+  await advanceTime(0);
+  return { api, device };
+}
+
+export async function advanceTime(milliseconds: number) {
+  await act(async () => {
+    jest.advanceTimersByTime(milliseconds);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+/** Waits for the control, presses it, and lets the immediate effects finish. */
+export async function pressControl(
+  role: "button" | "radio" | "checkbox" | "switch" | "tab" | "link",
+  name: string | RegExp,
+) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+  await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl("button", name);
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  const [field] = await screen.findAllByLabelText(label);
+  await act(async () => void fireEvent.changeText(field!, text));
+}
