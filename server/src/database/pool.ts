@@ -55,7 +55,7 @@ function createConfiguredPool(
   });
   pool.pool.on("connection", (connection) => {
     // Queries report their own errors. The pool handles only a connection's first error event, and
-    // a second one, such as from the rate limiter's rollback, would end the process.
+    // an event without a listener would end the process.
     connection.on("error", () => undefined);
     for (const statement of sessionSettings) {
       connection.query(statement, (error) => {

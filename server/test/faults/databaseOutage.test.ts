@@ -1,6 +1,8 @@
+import type { RowDataPacket } from "mysql2/promise";
 import supertest from "supertest";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { createServer } from "../../src/createServer.ts";
+import { runInTransaction } from "../../src/database/transaction.ts";
 import { setUpTestServer } from "../testServer.ts";
 import { createEnvironment, startServerProcess, WAIT_OPTIONS } from "./serverProcess.ts";
 import { startTcpProxy } from "./tcpProxy.ts";
@@ -25,6 +27,14 @@ async function startServerWithShortTimeout(databaseUrl: string) {
   return supertest(await server.listen(0, "127.0.0.1"));
 }
 
+async function isRateLimiterWaiting() {
+  const [rows] = await fixtureServer.pool.query<RowDataPacket[]>(
+    `SELECT 1 FROM information_schema.processlist
+     WHERE db = DATABASE() AND info LIKE 'INSERT%rate_limits%'`,
+  );
+  return rows.length > 0;
+}
+
 it.each(["requested", "uploaded", "reviewed"] as const)(
   "answers 503 and recovers when connections are cut after the first '%s' response",
   async (faultStep) => {
@@ -43,6 +53,25 @@ it.each(["requested", "uploaded", "reviewed"] as const)(
     await expectConsistentData(fixtureServer.pool);
   },
 );
+
+it("survives a connection that is cut while the rate limiter waits for a lock", async () => {
+  const proxy = await startDatabaseProxy();
+  const { api } = await startServerProcess((await createEnvironment(proxy.url)).variables);
+  const requestCode = () => api.post("/auth/otp/request").send({ phone: "+998901234567" });
+  await requestCode().expect(204);
+
+  const response = await runInTransaction(fixtureServer.pool, async (transaction) => {
+    await transaction.query("SELECT 1 FROM rate_limits FOR UPDATE");
+    const cutConnections = vi
+      .waitUntil(isRateLimiterWaiting, WAIT_OPTIONS)
+      .then(() => proxy.setMode("reset"));
+    return (await Promise.all([requestCode(), cutConnections]))[0];
+  });
+  proxy.setMode("forward");
+
+  expect(response.status).toBe(503);
+  await api.get("/health").expect(200);
+});
 
 // If queued requests timed out one pool's worth at a time, 500 would exceed the test's timeout.
 it("answers every queued request with 503 while the database hangs", async () => {

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { buildWorkerProfile, createWorker, type TestUser } from "../../../test/factories.ts";
 import { waitForever } from "../../../test/faults/httpStub.ts";
+import { deleteAccount } from "../../../test/moderationFactories.ts";
 import { setUpTestServer, startTestServer } from "../../../test/testServer.ts";
 import type { Translator } from "../../adapters/translator.ts";
 import { BREAKER_COOLDOWN_MS } from "./circuitBreaker.ts";
@@ -113,6 +114,13 @@ describe("reading a profile", () => {
     await plainServer.close();
     expect(result).toMatchObject({ description: RUSSIAN_TEXT, translation_unavailable: true });
   });
+});
+
+it("deletes translations with the account", async () => {
+  await readProfile();
+  await deleteAccount(server, worker);
+  const [rows] = await server.pool.query("SELECT text FROM description_translations");
+  expect(rows).toEqual([]);
 });
 
 describe("a slow translator", () => {
