@@ -122,7 +122,7 @@ export function selectJobCounts(
     database,
     jobCountsSchema,
     `SELECT COUNT(*) AS accepted_job_count, COUNT(completed_at) AS completed_job_count
-     FROM orders
+     FROM orders FORCE INDEX (orders_by_acceptance)
      WHERE worker_id = :workerId
        AND (state IN ('completed', 'reviewed') OR (state = 'accepted' AND accepted_at <= :cutoff))`,
     { workerId, cutoff },
