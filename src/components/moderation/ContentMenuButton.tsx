@@ -1,8 +1,14 @@
-import type { ReactElement } from "react";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useIsCurrentUser } from "../../features/account/useAccount";
+import type { MenuTarget } from "../../features/moderation/targets";
+import { IconButton } from "../ui/IconButton";
+import { ContentMenuSheet } from "./ContentMenuSheet";
+import { ReportSheet } from "./ReportSheet";
 
-export type MenuTarget =
-  | { type: "worker" | "shop"; id: string; name: string }
-  | { type: "review"; id: string; author: { id: string; display_name: string } | null };
+export type { MenuTarget };
 
 interface ContentMenuButtonProps {
   target: MenuTarget;
@@ -10,6 +16,51 @@ interface ContentMenuButtonProps {
   onHidden?(): void;
 }
 
-export function ContentMenuButton(_props: ContentMenuButtonProps): ReactElement | null {
-  return null;
+/** Opens Report and Hide. It renders nothing for the user's own profile. */
+export function ContentMenuButton({
+  target,
+  onHidden,
+}: ContentMenuButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isOwnProfile = useIsCurrentUser(target.id);
+  // A list can recycle this row while a sheet is open, so the sheets keep the target that was pressed.
+  const [pressedTarget, setPressedTarget] = useState<MenuTarget | null>(null);
+  const [openSheet, setOpenSheet] = useState<"menu" | "report" | null>(null);
+  if (isOwnProfile) return null;
+
+  const isReview = target.type === "review";
+  const closeSheet = (sheet: typeof openSheet) =>
+    setOpenSheet((current) => (current === sheet ? null : current));
+
+  return (
+    <>
+      <IconButton
+        icon={isReview ? EllipsisVertical : Ellipsis}
+        variant={isReview ? "plain" : "outline"}
+        color={isReview ? "textSecondary" : undefined}
+        label={t(isReview ? "moderation.menu.reviewActions" : "moderation.menu.actions")}
+        onPress={() => {
+          setPressedTarget(target);
+          setOpenSheet("menu");
+        }}
+      />
+      {pressedTarget && (
+        <>
+          <ContentMenuSheet
+            target={pressedTarget}
+            isOpen={openSheet === "menu"}
+            onClose={() => closeSheet("menu")}
+            onReport={() => setOpenSheet("report")}
+            onHidden={isReview ? undefined : onHidden}
+          />
+          <ReportSheet
+            key={pressedTarget.id}
+            target={pressedTarget}
+            isOpen={openSheet === "report"}
+            onClose={() => closeSheet("report")}
+          />
+        </>
+      )}
+    </>
+  );
 }

@@ -1,6 +1,111 @@
+import History from "lucide-react-native/icons/history";
+import Lock from "lucide-react-native/icons/lock";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ModerationDecision, ModerationQueueItem } from "../../api/generated/endpoints";
+import { CONSOLE_TABS, useModerationConsole } from "../../features/moderation/useModerationConsole";
+import type { RootScreenProps } from "../../routes";
+import { TILE_GRADIENTS } from "../../theme/colors";
+import { TOUCH_TARGET } from "../../theme/metrics";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { CardListSkeleton, SkeletonBlock } from "../ui/Skeleton";
+import { DecisionCard } from "./DecisionCard";
+import { QueueCard } from "./QueueCard";
 
-export function ModerationScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+function renderQueueItem(item: ModerationQueueItem): ReactElement {
+  return <QueueCard item={item} />;
+}
+
+function renderDecision(decision: ModerationDecision): ReactElement {
+  return <DecisionCard decision={decision} />;
+}
+
+const SKELETON = (
+  <CardListSkeleton count={3}>
+    <SkeletonBlock height={TOUCH_TARGET} borderRadius={TOUCH_TARGET / 2} />
+  </CardListSkeleton>
+);
+
+export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">): ReactElement {
+  const { t } = useTranslation();
+  const { tab, setTab, queue, decisions, openCount, hasAccess } = useModerationConsole();
+  const title = t("moderation.console.title");
+
+  if (!hasAccess) {
+    return (
+      <Screen header={<ScreenHeader title={title} />}>
+        <EmptyState
+          icon={Lock}
+          gradient={TILE_GRADIENTS.slate}
+          title={t("moderation.console.noAccess.title")}
+          message={t("moderation.console.noAccess.message")}
+        >
+          <Button
+            label={t("moderation.console.noAccess.leave")}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader
+            title={title}
+            subtitle={
+              openCount ? t("moderation.console.openCount", { count: openCount }) : undefined
+            }
+          />
+          <SegmentedControl
+            label={title}
+            options={CONSOLE_TABS.map((value) => ({
+              value,
+              label: t(`moderation.console.${value}.tab`),
+            }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </>
+      }
+    >
+      {tab === "open" && (
+        <PagedList
+          list={queue}
+          renderItem={renderQueueItem}
+          skeleton={SKELETON}
+          emptyState={
+            <EmptyState
+              icon={ShieldCheck}
+              title={t("moderation.console.open.emptyTitle")}
+              message={t("moderation.console.open.emptyMessage")}
+            />
+          }
+        />
+      )}
+      {tab === "resolved" && (
+        <PagedList
+          list={decisions}
+          renderItem={renderDecision}
+          skeleton={SKELETON}
+          emptyState={
+            <EmptyState
+              icon={History}
+              title={t("moderation.console.resolved.emptyTitle")}
+              message={t("moderation.console.resolved.emptyMessage")}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import type { ModerationQueueItem } from "../../api/generated/endpoints";
+import { formatRelativeTime } from "../../i18n/formatters";
+import { Card } from "../ui/Card";
+import { Pill } from "../ui/Pill";
+import { Text } from "../ui/Text";
+import { TargetPreviewPanel } from "./TargetPreviewPanel";
+
+interface TargetCardProps {
+  target: Pick<ModerationQueueItem, "target_type" | "preview">;
+  /** Precedes the pill of the target's type. */
+  statusPill: ReactNode;
+  time: string;
+  children: ReactNode;
+}
+
+/** The frame that the cards of both console lists share. */
+export function TargetCard({ target, statusPill, time, children }: TargetCardProps): ReactElement {
+  const { t } = useTranslation();
+  const type = t(`moderation.targetTypes.${target.target_type}`);
+
+  return (
+    <Card role="group" aria-label={type}>
+      <XStack alignItems="center" gap={8} flexWrap="wrap">
+        {statusPill}
+        <Pill label={type} />
+        <Text variant="caption" marginLeft="auto">
+          {formatRelativeTime(t, time)}
+        </Text>
+      </XStack>
+      <TargetPreviewPanel preview={target.preview} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { useAppDispatch } from "../../store/hooks";
+import { describeFailure } from "../errors/describeFailure";
+import { useShowToast } from "../toast/ToastProvider";
+import { useFeedback } from "../toast/useFeedback";
+import { createHide, deleteHide } from "./hideThunks";
+import type { HideTarget } from "./targets";
+
+interface HideActions {
+  hideTarget(target: HideTarget): Promise<void>;
+  unhideTarget(target: HideTarget): Promise<void>;
+}
+
+/** The actions use no component state, so they and Undo keep working after the caller unmounts. */
+export function useHideActions(): HideActions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const { showSuccess } = useFeedback();
+
+  async function unhideTarget(target: HideTarget): Promise<void> {
+    const name = target.display_name;
+    const error = await dispatch(deleteHide(target));
+    if (!error) return showSuccess(t("moderation.hide.restored", { name }));
+    showToast({
+      message: t("moderation.hide.restoreFailed", { name, reason: describeFailure(t, error) }),
+      action: { label: t("common.retry"), onPress: () => unhideTarget(target) },
+    });
+  }
+
+  async function hideTarget(target: HideTarget): Promise<void> {
+    const { display_name: name, ...hideInput } = target;
+    const request = dispatch(createHide(hideInput));
+    showSuccess(t(`moderation.hide.done.${target.target_type}`, { name }), {
+      label: t("moderation.undo"),
+      async onPress() {
+        // Sent any earlier, the deletion could reach the server before the creation.
+        const error = await request;
+        if (!error) await unhideTarget(target);
+      },
+    });
+
+    const error = await request;
+    if (!error) return;
+    showToast({
+      message: t("moderation.hide.failed", { name, reason: describeFailure(t, error) }),
+      action: { label: t("common.retry"), onPress: () => hideTarget(target) },
+    });
+  }
+
+  return { hideTarget, unhideTarget };
+}

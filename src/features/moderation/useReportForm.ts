@@ -1,0 +1,43 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { CONSTRAINTS, ENUMS } from "../../api/generated/constraints";
+import { useCreateReportMutation, type ReportReason } from "../../api/generated/endpoints";
+import { createTextSchema } from "../forms/createTextSchema";
+import type { FormFlow } from "../forms/types";
+import { useFeedback } from "../toast/useFeedback";
+import type { MenuTarget } from "./targets";
+
+type ReportForm = FormFlow<
+  { reason: string; text: string },
+  { reason: ReportReason; text: string }
+> & { hasText: boolean };
+
+export function useReportForm(target: MenuTarget, onSent: () => void): ReportForm {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const [createReport, { isLoading, error }] = useCreateReportMutation();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(
+      z.object({
+        reason: z.string().pipe(z.enum(ENUMS.ReportReason, t("moderation.form.reasonRequired"))),
+        text: createTextSchema(t, CONSTRAINTS.ReportInput.text),
+      }),
+    ),
+    defaultValues: { reason: "", text: "" },
+  });
+
+  const submit = handleSubmit(async (values) => {
+    const result = await createReport({
+      reportInput: { target_type: target.type, target_id: target.id, ...values },
+    });
+    if (result.error) return;
+    showSuccess(t("moderation.form.sent"));
+    reset();
+    onSent();
+  });
+
+  const hasText = formState.dirtyFields.text ?? false;
+  return { control, submit, isSubmitting: isLoading, error, hasText };
+}
