@@ -1,6 +1,52 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Globe from "lucide-react-native/icons/globe";
+import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useDevice } from "../../device/DeviceContext";
+import { useOpenLink } from "../../features/settings/useOpenLink";
+import { CARD_RADIUS } from "../../theme/metrics";
+import { BrandSurface } from "../ui/BrandSurface";
+import { ListGroup, ListRow } from "../ui/ListGroup";
 import { Screen } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { Heading, Text } from "../ui/Text";
+
+const DATA_SOURCES = [
+  { name: "openStreetMap", icon: MapIcon, url: "https://www.openstreetmap.org/copyright" },
+  { name: "geoNames", icon: Globe, url: "https://www.geonames.org" },
+] as const;
 
 export function AboutScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const { appVersion } = useDevice();
+  const openLink = useOpenLink();
+
+  return (
+    <Screen header={<ScreenHeader title={t("settings.about.title")} />}>
+      <BrandSurface gap={6} padding={20} borderRadius={CARD_RADIUS}>
+        <Text variant="largeTitle" color="$onBrand">
+          Yaqin Usta
+        </Text>
+        <Text color="$onBrand">{t("auth.tagline")}</Text>
+        <Text variant="captionStrong" color="$onBrand" marginTop={8}>
+          {t("settings.about.version", { version: appVersion })}
+        </Text>
+      </BrandSurface>
+      <Heading marginTop={8}>{t("settings.about.data")}</Heading>
+      <ListGroup>
+        {DATA_SOURCES.map(({ name, icon, url }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            label={t(`settings.about.${name}.credit`)}
+            description={t(`settings.about.${name}.licence`)}
+            trailingIcon={ExternalLink}
+            onPress={() => openLink(url)}
+          />
+        ))}
+      </ListGroup>
+      <Text variant="caption">{t("settings.about.dataNote")}</Text>
+    </Screen>
+  );
 }

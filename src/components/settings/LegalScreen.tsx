@@ -1,20 +1,48 @@
+import Camera from "lucide-react-native/icons/camera";
+import Database from "lucide-react-native/icons/database";
+import Handshake from "lucide-react-native/icons/handshake";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Phone from "lucide-react-native/icons/phone";
+import Scale from "lucide-react-native/icons/scale";
+import Share2 from "lucide-react-native/icons/share-2";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import { GAP } from "../../theme/metrics";
 import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Heading, Text } from "../ui/Text";
 
-const SECTIONS = ["service", "stored"] as const;
+// These texts state the same facts as docs/privacy.md.
+const SECTIONS = [
+  { name: "service", icon: Handshake },
+  { name: "rules", icon: Scale },
+  { name: "stored", icon: Database },
+  { name: "phone", icon: Phone },
+  { name: "location", icon: MapPin },
+  { name: "photos", icon: Camera },
+  { name: "sharing", icon: Share2 },
+  { name: "deletion", icon: Trash2 },
+] as const;
 
 export function LegalScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader title={t("settings.legal")} />}>
-      {SECTIONS.map((section) => (
-        <Card key={section}>
-          <Heading>{t(`legal.${section}.title`)}</Heading>
-          <Text>{t(`legal.${section}.body`)}</Text>
+      {SECTIONS.map(({ name, icon }) => (
+        <Card key={name}>
+          <XStack alignItems="center" gap={GAP}>
+            <IconTile icon={icon} size={34} />
+            <Heading flex={1}>{t(`legal.${name}.title`)}</Heading>
+          </XStack>
+          {t(`legal.${name}.body`)
+            .split("\n")
+            .map((paragraph) => (
+              <Text key={paragraph}>{paragraph}</Text>
+            ))}
         </Card>
       ))}
     </Screen>

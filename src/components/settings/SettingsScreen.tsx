@@ -1,39 +1,77 @@
 import { useNavigation } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Flag from "lucide-react-native/icons/flag";
 import Heart from "lucide-react-native/icons/heart";
+import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import LogOut from "lucide-react-native/icons/log-out";
+import Moon from "lucide-react-native/icons/moon";
+import PhoneOutgoing from "lucide-react-native/icons/phone-outgoing";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../features/account/useAccount";
 import { useSignOut } from "../../features/session/useSignOut";
+import { useNotificationSetting } from "../../features/settings/useNotificationSetting";
 import { LANGUAGE_NAMES, useLanguage } from "../../i18n/languages";
+import { useAppSelector } from "../../store/hooks";
+import type { SheetControlProps } from "../ui/BottomSheet";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { ListGroup, ListRow } from "../ui/ListGroup";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/ScreenHeader";
+import { AppearanceSheet } from "./AppearanceSheet";
 import { LanguageSheet } from "./LanguageSheet";
+import { NameSheet } from "./NameSheet";
+import { NotificationSheet } from "./NotificationSheet";
+import { AccountCard, OfferServicesCard } from "./SettingsCards";
+import { SupportSheet } from "./SupportSheet";
 
-export function SettingsScreen(): ReactElement {
+type SheetName = "name" | "language" | "appearance" | "notifications" | "support" | "signOut";
+
+export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
   const language = useLanguage();
+  const appearance = useAppSelector((state) => state.preferences.appearance);
+  const notifications = useNotificationSetting();
   const { signOut, isSigningOut } = useSignOut();
-  const [openSheet, setOpenSheet] = useState<"language" | "signOut" | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  if (!account) return null;
+
+  function getSheetProps(name: SheetName): SheetControlProps {
+    return { isOpen: openSheet === name, onClose: () => setOpenSheet(null) };
+  }
 
   return (
     <Screen header={<TabHeader title={t("tabs.settings")} />}>
+      <AccountCard account={account} onPress={() => setOpenSheet("name")} />
+      {account.has_worker_profile ? (
+        <ListGroup>
+          <ListRow
+            icon={BriefcaseBusiness}
+            label={t("workerSetup.editTitle")}
+            onPress={() => navigation.navigate("WorkerSetup")}
+          />
+        </ListGroup>
+      ) : (
+        <OfferServicesCard onPress={() => navigation.navigate("WorkerSetup")} />
+      )}
+      {account.role === "moderator" && (
+        <ListGroup>
+          <ListRow
+            icon={Flag}
+            label={t("moderation.console.title")}
+            onPress={() => navigation.navigate("Moderation")}
+          />
+        </ListGroup>
+      )}
       <ListGroup>
-        <ListRow
-          icon={BriefcaseBusiness}
-          label={t(
-            account?.has_worker_profile ? "workerSetup.editTitle" : "settings.offerServices",
-          )}
-          onPress={() => navigation.navigate("WorkerSetup")}
-        />
         <ListRow
           icon={Languages}
           label={t("settings.language")}
@@ -41,14 +79,52 @@ export function SettingsScreen(): ReactElement {
           onPress={() => setOpenSheet("language")}
         />
         <ListRow
+          icon={Moon}
+          label={t("settings.appearance.title")}
+          value={t(`settings.appearance.${appearance}`)}
+          onPress={() => setOpenSheet("appearance")}
+        />
+        <ListRow
+          icon={Bell}
+          label={t("settings.notifications.title")}
+          {...(notifications.status === "notAllowed"
+            ? { description: t("settings.notifications.notAllowed") }
+            : { value: t(`settings.notifications.${notifications.status}`) })}
+          onPress={() => setOpenSheet("notifications")}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
           icon={Heart}
           label={t("workers.saved.title")}
           onPress={() => navigation.navigate("SavedWorkers")}
         />
         <ListRow
+          icon={PhoneOutgoing}
+          label={t("settings.recentCalls")}
+          onPress={() => navigation.navigate("RecentCalls")}
+        />
+        <ListRow
+          icon={EyeOff}
+          label={t("moderation.hidden.title")}
+          onPress={() => navigation.navigate("Hidden")}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
           icon={ShieldCheck}
           label={t("settings.legal")}
           onPress={() => navigation.navigate("Legal")}
+        />
+        <ListRow
+          icon={LifeBuoy}
+          label={t("settings.support.title")}
+          onPress={() => setOpenSheet("support")}
+        />
+        <ListRow
+          icon={Info}
+          label={t("settings.about.title")}
+          onPress={() => navigation.navigate("About")}
         />
       </ListGroup>
       <ListGroup>
@@ -58,11 +134,21 @@ export function SettingsScreen(): ReactElement {
           trailingIcon={null}
           onPress={() => setOpenSheet("signOut")}
         />
+        <ListRow
+          icon={Trash2}
+          tone="danger"
+          label={t("settings.deletion.title")}
+          trailingIcon={null}
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
       </ListGroup>
-      <LanguageSheet isOpen={openSheet === "language"} onClose={closeSheet} />
+      <NameSheet {...getSheetProps("name")} />
+      <LanguageSheet {...getSheetProps("language")} />
+      <AppearanceSheet {...getSheetProps("appearance")} />
+      <NotificationSheet {...getSheetProps("notifications")} setting={notifications} />
+      <SupportSheet {...getSheetProps("support")} />
       <ConfirmSheet
-        isOpen={openSheet === "signOut"}
-        onClose={closeSheet}
+        {...getSheetProps("signOut")}
         title={t("settings.signOut.title")}
         description={t("settings.signOut.description")}
         confirmLabel={t("settings.signOut.label")}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { appearanceSelected, type Appearance } from "../../store/preferencesSlice";
+import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
+import { OptionList } from "../ui/OptionList";
+
+const APPEARANCES: Appearance[] = ["system", "light", "dark"];
+
+export function AppearanceSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const appearance = useAppSelector((state) => state.preferences.appearance);
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t("settings.appearance.title")}>
+      <OptionList
+        label={t("settings.appearance.title")}
+        options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearance.${value}`) }))}
+        value={appearance}
+        onChange={(value) => {
+          dispatch(appearanceSelected(value));
+          onClose();
+        }}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { NotificationSetting } from "../../features/settings/useNotificationSetting";
+import { Banner, FailureBanner } from "../ui/Banner";
+import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { SwitchRow } from "../ui/SwitchRow";
+import { Text } from "../ui/Text";
+
+export function NotificationSheet({
+  setting,
+  isOpen,
+  onClose,
+}: SheetControlProps & { setting: NotificationSetting }): ReactElement {
+  const { t } = useTranslation();
+  const accessLabel = t(
+    setting.permission === "askable" ? "settings.notifications.allow" : "common.openSettings",
+  );
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t("settings.notifications.title")}>
+      <Card>
+        <SwitchRow
+          label={t("settings.notifications.orders")}
+          description={t("settings.notifications.ordersHint")}
+          isOn={setting.isEnabled}
+          onChange={setting.setEnabled}
+        />
+      </Card>
+      {setting.status === "notAllowed" && (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message={t("settings.notifications.permissionMissing")}
+          action={{ label: accessLabel, onPress: setting.requestAccess }}
+        />
+      )}
+      <FailureBanner error={setting.error} />
+      <Text variant="caption">{t("settings.notifications.smsNote")}</Text>
+      <Button label={t("common.close")} variant="plain" size="small" onPress={onClose} />
+    </BottomSheet>
+  );
+}

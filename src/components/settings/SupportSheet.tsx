@@ -1,0 +1,86 @@
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useGetSupportQuery } from "../../api/generated/endpoints";
+import { useDevice } from "../../device/DeviceContext";
+import { describeFailure } from "../../features/errors/describeFailure";
+import { getContactUrl } from "../../features/settings/getContactUrl";
+import { useOpenLink } from "../../features/settings/useOpenLink";
+import { useFeedback } from "../../features/toast/useFeedback";
+import { Banner } from "../ui/Banner";
+import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
+import { Text } from "../ui/Text";
+
+function SupportContact({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const openLink = useOpenLink();
+  const { showSuccess } = useFeedback();
+  const { data, error, isFetching, refetch } = useGetSupportQuery();
+
+  if (!data) {
+    return error && !isFetching ? (
+      <Banner
+        message={describeFailure(t, error)}
+        action={{ label: t("common.retry"), onPress: refetch }}
+      />
+    ) : (
+      <Skeleton>
+        <SkeletonBlock height={64} />
+        <SkeletonBlock height={56} borderRadius={28} />
+      </Skeleton>
+    );
+  }
+
+  const { contact } = data;
+  if (!contact) return <Banner tone="neutral" message={t("settings.support.noContact")} />;
+
+  const url = getContactUrl(contact);
+  return (
+    <>
+      <Card flexDirection="row" alignItems="center">
+        <IconTile icon={LifeBuoy} size={34} />
+        <Text variant="bodyStrong" flex={1}>
+          {contact}
+        </Text>
+      </Card>
+      {url && (
+        <Button
+          label={t("settings.support.contact")}
+          onPress={() => {
+            onClose();
+            void openLink(url, contact);
+          }}
+        />
+      )}
+      <Button
+        label={t("common.copy")}
+        variant="soft"
+        size="small"
+        onPress={async () => {
+          await device.copyText(contact);
+          onClose();
+          showSuccess(t("common.copied"));
+        }}
+      />
+    </>
+  );
+}
+
+export function SupportSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("settings.support.title")}
+      description={t("settings.support.description")}
+    >
+      <SupportContact onClose={onClose} />
+    </BottomSheet>
+  );
+}

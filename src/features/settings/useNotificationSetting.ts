@@ -1,0 +1,40 @@
+import { useDevice } from "../../device/DeviceContext";
+import type { PermissionState } from "../../device/types";
+import { useAccount } from "../account/useAccount";
+import { usePermission } from "../permissions/usePermission";
+import { useAccountUpdate } from "./useAccountUpdate";
+
+export interface NotificationSetting {
+  /** The account's setting. It also governs reminder SMS, which need no permission. */
+  isEnabled: boolean;
+  /** "notAllowed": the setting is on, but the system permission is missing. */
+  status: "on" | "off" | "notAllowed";
+  permission: PermissionState | null;
+  error: unknown;
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Shows the system prompt, or opens system settings once the prompt is exhausted. */
+  requestAccess(): void;
+}
+
+export function useNotificationSetting(): NotificationSetting {
+  const device = useDevice();
+  const account = useAccount();
+  const { state: permission, request } = usePermission(device.notifications);
+  const { updateAccount, pendingUpdate, error } = useAccountUpdate();
+  const isEnabled = pendingUpdate?.notifications_enabled ?? account?.notifications_enabled ?? false;
+  const enabledStatus = permission === "askable" || permission === "blocked" ? "notAllowed" : "on";
+
+  async function setEnabled(shouldEnable: boolean): Promise<void> {
+    const isSaved = await updateAccount({ notifications_enabled: shouldEnable });
+    if (isSaved && shouldEnable && permission === "askable") await request();
+  }
+
+  return {
+    isEnabled,
+    status: isEnabled ? enabledStatus : "off",
+    permission,
+    error,
+    setEnabled,
+    requestAccess: () => void (permission === "askable" ? request() : device.openSystemSettings()),
+  };
+}
