@@ -1,13 +1,13 @@
-import Building2 from "lucide-react-native/icons/building-2";
 import Check from "lucide-react-native/icons/check";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import MapPin from "lucide-react-native/icons/map-pin";
 import SearchX from "lucide-react-native/icons/search-x";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LOCATION_ICONS } from "../../features/location/locationIcons";
 import { useLocationPicker } from "../../features/location/useLocationPicker";
 import { useLocationRequest } from "../../features/location/useLocationRequest";
 import { useLanguage } from "../../i18n/languages";
+import { Button } from "../ui/Button";
 import { EmptyState, ErrorState } from "../ui/EmptyState";
 import { ListGroup, ListRow } from "../ui/ListGroup";
 import { Screen } from "../ui/Screen";
@@ -15,14 +15,20 @@ import { ScreenHeader } from "../ui/ScreenHeader";
 import { SearchField } from "../ui/SearchField";
 import { CardListSkeleton } from "../ui/Skeleton";
 import { Heading } from "../ui/Text";
+import { AddressResults } from "./AddressResults";
 
 export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { query, setQuery, centre, groups, error, reload, selectPlace, selectDeviceLocation } =
-    useLocationPicker();
+  const picker = useLocationPicker();
+  const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst, error } = picker;
   const { isLocating, explanation } = useLocationRequest();
   const selectedPlaceId = centre?.mode === "place" ? centre.placeId : null;
+  const hasNoMatch =
+    groups?.length === 0 &&
+    addressSearch.status !== "loading" &&
+    addressSearch.addresses.length === 0;
+  const addressResults = <AddressResults search={addressSearch} onSelect={picker.selectAddress} />;
 
   return (
     <Screen
@@ -45,20 +51,17 @@ export function LocationPickerScreen(): ReactElement {
             label={t("location.mine")}
             description={isLocating ? t("location.locating") : explanation}
             trailingIcon={centre?.mode === "gps" ? Check : null}
-            onPress={selectDeviceLocation}
+            onPress={picker.selectDeviceLocation}
           />
         </ListGroup>
       )}
+      {hasAddressesFirst && addressResults}
       {!groups &&
-        (error ? <ErrorState error={error} onRetry={reload} isCompact /> : <CardListSkeleton />)}
-      {groups?.length === 0 && (
-        <EmptyState
-          icon={SearchX}
-          title={t("location.noMatch.title")}
-          message={t("location.noMatch.message")}
-          isCompact
-        />
-      )}
+        (error ? (
+          <ErrorState error={error} onRetry={picker.reload} isCompact />
+        ) : (
+          <CardListSkeleton />
+        ))}
       {groups?.map(({ cityId, cityName, kind, places }) => (
         <Fragment key={`${cityId}:${kind}`}>
           <Heading marginTop={6}>{t(`location.groups.${kind}`, { city: cityName })}</Heading>
@@ -66,15 +69,31 @@ export function LocationPickerScreen(): ReactElement {
             {places.map((place) => (
               <ListRow
                 key={place.id}
-                icon={place.kind === "district" ? MapPin : Building2}
+                icon={LOCATION_ICONS[place.kind]}
                 label={place[`name_${language}`]}
                 trailingIcon={place.id === selectedPlaceId ? Check : null}
-                onPress={() => selectPlace(place)}
+                onPress={() => picker.selectPlace(place)}
               />
             ))}
           </ListGroup>
         </Fragment>
       ))}
+      {!hasAddressesFirst && addressResults}
+      {hasNoMatch && (
+        <EmptyState
+          icon={SearchX}
+          title={t("location.noMatch.title")}
+          message={t("location.noMatch.message")}
+          isCompact
+        >
+          <Button
+            label={t("location.showAllPlaces")}
+            variant="soft"
+            size="small"
+            onPress={() => setQuery("")}
+          />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

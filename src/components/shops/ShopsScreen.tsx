@@ -1,6 +1,86 @@
-import type { ReactElement } from "react";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { Shop } from "../../api/generated/endpoints";
+import { useSearchCentre } from "../../features/location/useSearchCentre";
+import { useShopSearch } from "../../features/shops/useShopSearch";
+import type { TabParams } from "../../routes";
+import { LocationChip } from "../location/LocationChip";
+import { LocationGate } from "../location/LocationGate";
+import { Chip } from "../ui/Chip";
+import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
+import { TabHeader } from "../ui/ScreenHeader";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { CardListSkeleton } from "../ui/Skeleton";
+import { NoShopsState } from "./NoShopsState";
+import { ShopListItem } from "./ShopListItem";
+import { ShopsMap } from "./ShopsMap";
+import { ShopTypeChips } from "./ShopTypeChips";
 
-export function ShopsScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+const VIEWS = ["list", "map"] as const;
+
+function renderShop(shop: Shop): ReactElement {
+  return <ShopListItem shop={shop} />;
+}
+
+export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">): ReactElement {
+  const { t } = useTranslation();
+  const centre = useSearchCentre();
+  const linkedType = route.params?.type;
+  const search = useShopSearch(linkedType);
+  const { list, isOpenOnly, setIsOpenOnly } = search;
+  const [view, setView] = useState<(typeof VIEWS)[number]>("list");
+  // The list renders the empty and error states of both views.
+  const isMapShown = view === "map" && (list.status === "loading" || list.items.length > 0);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <TabHeader title={t("tabs.shops")} actions={<LocationChip />} />
+          <ShopTypeChips
+            value={search.type}
+            isLinked={linkedType !== undefined}
+            onChange={search.setType}
+          />
+          {centre && (
+            <XStack alignItems="center" gap={8}>
+              <YStack flex={1}>
+                <SegmentedControl
+                  label={t("shops.viewLabel")}
+                  options={VIEWS.map((value) => ({ value, label: t(`shops.views.${value}`) }))}
+                  value={view}
+                  onChange={(value) => setView(value)}
+                />
+              </YStack>
+              <Chip
+                label={t("shops.openNow")}
+                isSelected={isOpenOnly}
+                onPress={() => setIsOpenOnly(!isOpenOnly)}
+              />
+            </XStack>
+          )}
+        </>
+      }
+    >
+      <LocationGate error={list.error}>
+        {isMapShown && centre ? (
+          <ShopsMap search={search} centre={centre} />
+        ) : (
+          <PagedList
+            // A different search starts at its top.
+            key={search.searchKey}
+            list={list}
+            renderItem={renderShop}
+            skeleton={<CardListSkeleton count={5} />}
+            emptyState={<NoShopsState search={search} />}
+            offlineHint={t("shops.offlineHint")}
+          />
+        )}
+      </LocationGate>
+    </Screen>
+  );
 }

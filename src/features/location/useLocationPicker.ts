@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { Place } from "../../api/generated/endpoints";
+import type { GeocodeResult, Place } from "../../api/generated/endpoints";
 import { useLanguage } from "../../i18n/languages";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { centreSelected, type SearchCentre } from "../../store/searchSlice";
 import { filterPlaces } from "./filterPlaces";
+import { useAddressSearch, type AddressSearch } from "./useAddressSearch";
 import { useLocationRequest } from "./useLocationRequest";
 import { useCities, usePlaces } from "./useServiceArea";
 
@@ -22,9 +23,13 @@ interface LocationPicker {
   centre: SearchCentre | null;
   /** Undefined until the places have loaded. */
   groups: PlaceGroup[] | undefined;
+  addressSearch: AddressSearch;
+  /** A number in `query` names a block or a house, which the place list does not have. */
+  hasAddressesFirst: boolean;
   error: unknown;
   reload(): void;
   selectPlace(place: Place): void;
+  selectAddress(address: GeocodeResult): void;
   selectDeviceLocation(): Promise<void>;
 }
 
@@ -38,6 +43,8 @@ export function useLocationPicker(): LocationPicker {
   const { requestLocation } = useLocationRequest();
   const [query, setQuery] = useState("");
   const nameField = `name_${language}` as const;
+  const groups = places && groupPlaces(places);
+  const addressSearch = useAddressSearch(query, groups?.flatMap((group) => group.places) ?? []);
 
   function groupPlaces(allPlaces: Place[]): PlaceGroup[] {
     const sorted = [...allPlaces].sort(
@@ -45,19 +52,19 @@ export function useLocationPicker(): LocationPicker {
         Number(second.kind === "city") - Number(first.kind === "city") ||
         first[nameField].localeCompare(second[nameField]),
     );
-    const groups = new Map<string, PlaceGroup>();
+    const groupsByKey = new Map<string, PlaceGroup>();
     for (const place of filterPlaces(sorted, query)) {
       const kind = place.kind === "town" ? "towns" : "districts";
       const key = `${place.city_id}:${kind}`;
       const cityName = cities?.find((city) => city.id === place.city_id)?.[nameField] ?? "";
-      groups.set(key, {
+      groupsByKey.set(key, {
         cityId: place.city_id,
         cityName,
         kind,
-        places: [...(groups.get(key)?.places ?? []), place],
+        places: [...(groupsByKey.get(key)?.places ?? []), place],
       });
     }
-    return [...groups.values()];
+    return [...groupsByKey.values()];
   }
 
   function selectPlace({ id, lat, lng, name_uz, name_ru, name_en }: Place): void {
@@ -73,6 +80,11 @@ export function useLocationPicker(): LocationPicker {
     navigation.goBack();
   }
 
+  function selectAddress({ name, lat, lng }: GeocodeResult): void {
+    dispatch(centreSelected({ mode: "address", label: name, lat, lng }));
+    navigation.goBack();
+  }
+
   async function selectDeviceLocation(): Promise<void> {
     if ((await requestLocation()) && navigation.isFocused()) navigation.goBack();
   }
@@ -81,10 +93,13 @@ export function useLocationPicker(): LocationPicker {
     query,
     setQuery,
     centre,
-    groups: places && groupPlaces(places),
+    groups,
+    addressSearch,
+    hasAddressesFirst: /\d/.test(query),
     error,
     reload,
     selectPlace,
+    selectAddress,
     selectDeviceLocation,
   };
 }

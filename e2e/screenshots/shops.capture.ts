@@ -1,0 +1,79 @@
+import type { Page } from "@playwright/test";
+import { buildShop } from "../../src/test-utils/shopFactories";
+import { getButton, getText } from "../support/app";
+import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+
+const LIST_URL = /\/shops\?/;
+const DETAILS_URL = /\/shops\/[^/]+\?/;
+
+function stubResponse(page: Page, url: RegExp, json: object) {
+  return page.route(url, (route) =>
+    route.fulfill({ headers: { "Access-Control-Allow-Origin": "*" }, json }),
+  );
+}
+
+defineScene("shops", async ({ page, t, launch, press, capture }) => {
+  const firstCard = getButton(page, /\d[.,]\d (km|км)/).first();
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await firstCard.waitFor();
+  await capture("shops");
+  await page.getByRole("radio", { name: t("shops.types.paint") }).click();
+  await firstCard.click();
+  await capture("shop");
+  await scrollBy(page, 900);
+  await capture("shop-hours");
+  await press(t("common.back"));
+  await page.getByRole("radio", { name: t("shops.views.map") }).click();
+  await page.getByLabel(t("shops.mapLabel")).getByRole("button").last().dispatchEvent("click");
+  await capture("shops-map");
+  await page.getByRole("radio", { name: t("shops.views.list") }).click();
+  await page.context().setOffline(true);
+  await capture("shops-offline");
+});
+
+defineScene("shop states", async ({ page, t, launch, press, capture }) => {
+  const shop = buildShop({
+    name: "Оптовый рынок строительных и отделочных материалов «Ўрикзор»",
+    address: null,
+    district: "Мирзо-Улугбекский район",
+    near_street: "Ташкентская кольцевая автомобильная дорога",
+    phone: null,
+    hours: null,
+    open_status: null,
+  });
+  await launch();
+  await stallRequests(page, LIST_URL);
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await capture("shops-loading");
+  await failRequests(page, LIST_URL);
+  await page.getByRole("radio", { name: t("shops.types.metal") }).click();
+  await capture("shops-error");
+  await stubResponse(page, LIST_URL, { items: [], next_page: null });
+  await page.getByRole("checkbox", { name: t("shops.openNow") }).click();
+  await capture("shops-empty");
+  await stubResponse(page, LIST_URL, { items: [shop], next_page: null });
+  await stubResponse(page, DETAILS_URL, shop);
+  await page.getByRole("radio", { name: t("shops.types.paint") }).click();
+  await capture("shops-long");
+  await press(shop.name);
+  await capture("shop-long");
+  await press(t("common.back"));
+  await failRequests(page, DETAILS_URL, "not_found", 404);
+  await press(shop.name);
+  await capture("shop-gone");
+});
+
+defineScene("address search", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { location: "denies" } });
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await capture("shops-no-location");
+  await press(t("location.choose"));
+  await page.getByRole("searchbox").fill("Chilonzor");
+  await getText(page, t("location.credit")).waitFor();
+  await capture("address-search");
+  await failRequests(page, /\/geocode\?/);
+  await page.getByRole("searchbox").fill("Yunus");
+  await getText(page, t("location.addressSearchUnavailable")).waitFor();
+  await capture("address-search-unavailable");
+});

@@ -1,0 +1,133 @@
+import type { LucideIcon } from "lucide-react-native";
+import Clock from "lucide-react-native/icons/clock";
+import Copy from "lucide-react-native/icons/copy";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Navigation from "lucide-react-native/icons/navigation";
+import Phone from "lucide-react-native/icons/phone";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { Shop } from "../../api/generated/endpoints";
+import { useDialer } from "../../features/calls/useDialer";
+import { formatShopAddress } from "../../features/shops/formatShop";
+import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
+import { useShopActions } from "../../features/shops/useShopActions";
+import { formatDistance } from "../../i18n/formatters";
+import { GAP } from "../../theme/metrics";
+import { formatPhone } from "../../utils/phone";
+import { OpenStreetMapCredit } from "../location/OpenStreetMapCredit";
+import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { MapFrame } from "../ui/MapFrame";
+import { Screen } from "../ui/Screen";
+import { Heading, Text } from "../ui/Text";
+import { ShopOpenStatus } from "./ShopOpenStatus";
+import { ShopWeekHours } from "./ShopWeekHours";
+
+export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const dial = useDialer();
+  const { copyAddress, openInMaps } = useShopActions(shop);
+  const { id, name, lat, lng, phone, hours } = shop;
+  const mapsAction = { label: t("shops.openInMaps"), icon: Navigation, onPress: openInMaps };
+  const mainAction = phone
+    ? { label: t("shops.call"), icon: Phone, onPress: () => dial(phone) }
+    : mapsAction;
+
+  return (
+    <Screen header={header} footer={<Button {...mainAction} />}>
+      <ShopIdentity shop={shop} />
+      <Card gap={GAP}>
+        <MapFrame
+          height={148}
+          centre={{ lat, lng }}
+          spanKm={0.6}
+          label={t("shops.shopMapLabel", { name })}
+          markers={[{ id, label: name, lat, lng, color: SHOP_TYPE_STYLES[shop.type].gradient[1] }]}
+        />
+        <ShopFact
+          icon={MapPin}
+          label={t("shops.address")}
+          value={formatShopAddress(t, shop)}
+          fallback={t("shops.addressNotListed")}
+        />
+        <ButtonRow>
+          <Button
+            label={t("shops.copyAddress")}
+            icon={Copy}
+            variant="outline"
+            size="small"
+            isFlexible
+            onPress={copyAddress}
+          />
+          {phone && <Button {...mapsAction} variant="soft" size="small" isFlexible />}
+        </ButtonRow>
+      </Card>
+      <Card gap={GAP}>
+        <ShopFact
+          icon={Phone}
+          label={t("shops.phone")}
+          value={phone && formatPhone(phone)}
+          fallback={t("shops.phoneNotListed")}
+        />
+        {!hours && (
+          <ShopFact
+            icon={Clock}
+            label={t("shops.hours")}
+            value={null}
+            fallback={t("shops.hoursNotListed")}
+          />
+        )}
+      </Card>
+      {hours && <ShopWeekHours hours={hours} today={shop.open_status && shop.today} />}
+      <OpenStreetMapCredit />
+    </Screen>
+  );
+}
+
+function ShopIdentity({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <XStack gap={14} paddingBottom={4}>
+      <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={60} />
+      <YStack flex={1} justifyContent="center" gap={4}>
+        <Heading level={1} variant="title">
+          {shop.name}
+        </Heading>
+        <Text color="$textSecondary">
+          {t(`shops.types.${shop.type}`)}
+          {shop.distance_km !== null && ` · ${formatDistance(t, shop.distance_km)}`}
+        </Text>
+        {shop.open_status && <ShopOpenStatus shop={shop} />}
+      </YStack>
+    </XStack>
+  );
+}
+
+interface ShopFactProps {
+  icon: LucideIcon;
+  label: string;
+  value: string | null;
+  /** Replaces `label` and `value` when `value` is null. */
+  fallback: string;
+}
+
+function ShopFact({ icon, label, value, fallback }: ShopFactProps): ReactElement {
+  return (
+    <XStack alignItems="center" gap={GAP}>
+      <IconTile icon={icon} size={34} tone={value ? "accent" : "neutral"} />
+      <YStack flex={1}>
+        {value ? (
+          <>
+            <Text variant="caption">{label}</Text>
+            <Text variant="bodyStrong">{value}</Text>
+          </>
+        ) : (
+          <Text color="$textSecondary">{fallback}</Text>
+        )}
+      </YStack>
+    </XStack>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { XStack, YStack } from "tamagui";
+import type { Shop } from "../../api/generated/endpoints";
+import { formatShopAddress } from "../../features/shops/formatShop";
+import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
+import { formatDistance } from "../../i18n/formatters";
+import { GAP } from "../../theme/metrics";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { ShopOpenStatus } from "./ShopOpenStatus";
+
+/** Below this width, a distance beside the name would split the name's long words. */
+const NARROW_WIDTH = 360;
+
+export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const typeName = t(`shops.types.${shop.type}`);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const distance = shop.distance_km !== null && (
+    <Text variant="captionStrong" color="$accent">
+      {formatDistance(t, shop.distance_km)}
+    </Text>
+  );
+
+  return (
+    <Touchable
+      accessibilityHint={typeName}
+      onPress={() => navigation.navigate("ShopDetail", { shopId: shop.id, shop })}
+    >
+      <Card flexDirection="row" gap={GAP}>
+        <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={48} />
+        <YStack flex={1} gap={4}>
+          <XStack alignItems="baseline" gap={8}>
+            <Text variant="subtitle" flex={1} numberOfLines={2}>
+              {shop.name}
+            </Text>
+            {!isNarrow && distance}
+          </XStack>
+          <Text variant="caption" numberOfLines={2}>
+            {isNarrow && distance && <>{distance} · </>}
+            {formatShopAddress(t, shop) ?? typeName}
+          </Text>
+          <ShopOpenStatus shop={shop} />
+        </YStack>
+      </Card>
+    </Touchable>
+  );
+});

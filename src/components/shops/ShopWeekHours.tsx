@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { Weekday, WeeklyHours } from "../../api/generated/endpoints";
+import { formatDayHours, WEEKDAYS } from "../../features/hours/weeklyHours";
+import { GAP } from "../../theme/metrics";
+import { Card } from "../ui/Card";
+import { Heading, Text } from "../ui/Text";
+
+interface ShopWeekHoursProps {
+  hours: WeeklyHours;
+  /** Null marks no day. */
+  today: Weekday | null;
+}
+
+export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card gap={6}>
+      <Heading>{t("shops.hours")}</Heading>
+      <YStack marginHorizontal={-8}>
+        {WEEKDAYS.map((weekday) => {
+          const isToday = weekday === today;
+          const textStyle = isToday ? ({ variant: "bodyStrong", color: "$accent" } as const) : {};
+          return (
+            <XStack
+              key={weekday}
+              justifyContent="space-between"
+              gap={GAP}
+              paddingHorizontal={8}
+              paddingVertical={6}
+              borderRadius={10}
+              backgroundColor={isToday ? "$accentSoft" : "transparent"}
+            >
+              <Text {...textStyle} flexShrink={1}>
+                {t(`shops.weekdays.${weekday}`)}
+                {isToday && ` · ${t("shops.today")}`}
+              </Text>
+              <Text {...textStyle} textAlign="right">
+                {formatDayHours(t, hours[weekday]).replaceAll(", ", "\n")}
+              </Text>
+            </XStack>
+          );
+        })}
+      </YStack>
+    </Card>
+  );
+}

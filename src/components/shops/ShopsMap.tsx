@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { YStack } from "tamagui";
+import { useSearchCentreLabel } from "../../features/location/useSearchCentre";
+import { computeMapRegion } from "../../features/shops/computeMapRegion";
+import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
+import type { ShopSearch } from "../../features/shops/useShopSearch";
+import { BRAND_GRADIENT, TILE_GRADIENTS } from "../../theme/colors";
+import { GAP, GUTTER } from "../../theme/metrics";
+import type { Coordinates } from "../../utils/geography";
+import { FailureBanner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { MapFrame } from "../ui/MapFrame";
+import { CardListSkeleton } from "../ui/Skeleton";
+import { StaleDataBanner } from "../ui/StaleDataBanner";
+import { useBottomInset } from "../ui/useBottomInset";
+import { ShopListItem } from "./ShopListItem";
+
+const SELECTED_MARKER_COLOR = TILE_GRADIENTS.red[1];
+
+interface ShopsMapProps {
+  search: ShopSearch;
+  centre: Coordinates;
+}
+
+export function ShopsMap({ search: { list, hasNextPage }, centre }: ShopsMapProps): ReactElement {
+  const { t } = useTranslation();
+  const centreLabel = useSearchCentreLabel();
+  const bottomInset = useBottomInset();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const selectedShop = list.items.find((shop) => shop.id === selectedId);
+  // Later markers are drawn on top, so the nearest shops come last.
+  const markers = [
+    { id: "centre", label: centreLabel, color: BRAND_GRADIENT[0], ...centre },
+    ...[...list.items].reverse().map(({ id, name, type, lat, lng }) => ({
+      id,
+      label: name,
+      lat,
+      lng,
+      color: id === selectedId ? SELECTED_MARKER_COLOR : SHOP_TYPE_STYLES[type].gradient[1],
+    })),
+  ];
+  const region = computeMapRegion(markers);
+
+  return (
+    <YStack flex={1}>
+      <MapFrame
+        {...region}
+        label={t("shops.mapLabel")}
+        markers={markers}
+        circle={{ ...centre, radiusKm: region.spanKm / 16 }}
+        bottomPadding={bottomInset + overlayHeight}
+        onPress={() => setSelectedId(null)}
+        onMarkerPress={setSelectedId}
+      />
+      <View style={[styles.overlay, { top: GAP }]}>
+        {list.isStale && (
+          <StaleDataBanner error={list.error} updatedAt={list.updatedAt} onRetry={list.reload} />
+        )}
+        <FailureBanner error={list.nextPageError} />
+      </View>
+      <View
+        style={[styles.overlay, { bottom: bottomInset }]}
+        onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+      >
+        {list.status === "loading" && <CardListSkeleton count={1} />}
+        {selectedShop && <ShopListItem shop={selectedShop} />}
+        {!selectedShop && hasNextPage && !list.isStale && (
+          <YStack alignSelf="center">
+            <Button
+              label={t("shops.showMore")}
+              variant="outline"
+              size="small"
+              isLoading={list.isLoadingNextPage}
+              onPress={list.retryNextPage}
+            />
+          </YStack>
+        )}
+      </View>
+    </YStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", left: GUTTER, right: GUTTER, gap: 8, pointerEvents: "box-none" },
+});

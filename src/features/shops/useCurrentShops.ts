@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useMemo, useRef } from "react";
+import type { Shop } from "../../api/generated/endpoints";
+import type { RequestContext } from "../../api/requestContext";
+import { useLanguage } from "../../i18n/languages";
+import { useAppDispatch } from "../../store/hooks";
+import { useIsForeground, useIsOnline } from "../session/deviceStatus";
+
+/** `today` changes at the city's midnight, which is on a UTC quarter hour in every time zone. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+/** Prevents a request loop when a response has already expired on arrival. */
+const MIN_REFETCH_INTERVAL_MS = 5_000;
+/** Keeps the badges from blinking while the refetch at expiry is in flight. */
+const GRACE_PERIOD_MS = 15_000;
+
+interface ShopQueryState {
+  /** When the shops were received, by the phone's clock. */
+  updatedAt: number | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+/** A thunk, because the server's clock is in the store's thunk argument. */
+function readClocks(
+  _dispatch: unknown,
+  _getState: unknown,
+  { serverClock }: RequestContext,
+): { phoneTime: number; serverTime: number } {
+  return { phoneTime: Date.now(), serverTime: serverClock.now().getTime() };
+}
+
+/** The first time, by the server's clock, at which an `open_status` or `today` may change. */
+function computeExpiryTime(shops: Shop[], receivedAt: number): number {
+  const nextQuarterHour = (Math.floor(receivedAt / QUARTER_HOUR_MS) + 1) * QUARTER_HOUR_MS;
+  const changeTimes = shops.map(({ open_status }) =>
+    open_status?.valid_until ? Date.parse(open_status.valid_until) : Infinity,
+  );
+  return Math.min(nextQuarterHour, ...changeTimes);
+}
+
+/**
+ * Refetches `shops` when they expire or the language changes. Returns them without `open_status`
+ * while they are expired or cannot be refreshed. `today` is valid only beside an `open_status`.
+ */
+export function useCurrentShops(
+  shops: Shop[],
+  { updatedAt = 0, error, isFetching, refetch }: ShopQueryState,
+): Shop[] {
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const isFocused = useIsFocused();
+  const { phoneTime, serverTime } = dispatch(readClocks);
+  const ageMs = phoneTime - updatedAt;
+  const remainingMs = computeExpiryTime(shops, serverTime - ageMs) - serverTime;
+  const refetchDelayMs = Math.max(remainingMs, MIN_REFETCH_INTERVAL_MS - ageMs, 0);
+  const canRefetch = updatedAt > 0 && isOnline && isForeground && isFocused && !isFetching;
+
+  useEffect(() => {
+    if (!canRefetch || error) return;
+    const timer = setTimeout(refetch, refetchDelayMs);
+    return () => clearTimeout(timer);
+  }, [canRefetch, error, refetch, refetchDelayMs]);
+
+  const fetchedLanguage = useRef(language);
+  useEffect(() => {
+    if (!canRefetch || fetchedLanguage.current === language) return;
+    fetchedLanguage.current = language;
+    refetch();
+  }, [canRefetch, language, refetch]);
+
+  const isCurrent = isOnline && !error && remainingMs > -GRACE_PERIOD_MS;
+  return useMemo(
+    () => (isCurrent ? shops : shops.map((shop) => ({ ...shop, open_status: null }))),
+    [isCurrent, shops],
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import type { Shop } from "../../api/generated/endpoints";
+import { useDevice } from "../../device/DeviceContext";
+import { useShowToast } from "../toast/ToastProvider";
+import { useFeedback } from "../toast/useFeedback";
+import { formatShopAddress } from "./formatShop";
+
+interface ShopActions {
+  copyAddress(): Promise<void>;
+  openInMaps(): Promise<void>;
+}
+
+export function useShopActions(shop: Shop): ShopActions {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const showToast = useShowToast();
+  const { showSuccess } = useFeedback();
+  const { name, lat, lng } = shop;
+
+  /** "Near a street" does not locate a shop, so its name and coordinates are copied too. */
+  async function copyAddress(): Promise<void> {
+    const description = [name, formatShopAddress(t, shop)].filter(Boolean).join(", ");
+    await device.copyText(shop.address ?? `${description} (${lat}, ${lng})`);
+    showSuccess(t("shops.addressCopied"));
+  }
+
+  async function openInMaps(): Promise<void> {
+    try {
+      await device.openMaps({ lat, lng }, name);
+    } catch {
+      showToast({
+        message: t("shops.mapsFailed"),
+        action: { label: t("common.copy"), onPress: copyAddress },
+      });
+    }
+  }
+
+  return { copyAddress, openInMaps };
+}
