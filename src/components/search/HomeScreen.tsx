@@ -1,41 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import Heart from "lucide-react-native/icons/heart";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
+import { Keyboard, useWindowDimensions } from "react-native";
+import { XStack, YStack } from "tamagui";
+import type { Trade } from "../../api/generated/endpoints";
+import { useProblemSearch } from "../../features/search/useProblemSearch";
 import { useTradeCounts } from "../../features/search/useTradeCounts";
 import type { SearchStackParams } from "../../routes";
+import { GAP } from "../../theme/metrics";
 import { LocationBanner } from "../location/LocationBanner";
 import { LocationChip } from "../location/LocationChip";
+import { Banner } from "../ui/Banner";
 import { HeroScreen } from "../ui/HeroScreen";
+import { IconButton } from "../ui/IconButton";
+import { SearchField } from "../ui/SearchField";
 import { Heading } from "../ui/Text";
+import { EmergencyNotice } from "./EmergencyNotice";
 import { RadiusSelector } from "./RadiusSelector";
 import { TradeGrid } from "./TradeGrid";
+import { TradeSuggestions } from "./TradeSuggestions";
+
+/** On a shorter screen, at normal text size, the keyboard would cover suggestions under the header. */
+const MIN_HEIGHT_FOR_HEADER = 740;
 
 export function HomeScreen({
   navigation,
 }: NativeStackScreenProps<SearchStackParams, "Home">): ReactElement {
-  const { t } = useTranslation();
   const { getCount, isOutsideServiceArea } = useTradeCounts();
+
+  function openResults(trade: Trade): void {
+    Keyboard.dismiss();
+    navigation.navigate("Results", { trade });
+  }
+
+  return (
+    <ProblemSearchLayout getCount={getCount} onSelect={openResults}>
+      <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
+      <RadiusSelector />
+      <TradeGrid getCount={getCount} onSelect={openResults} />
+    </ProblemSearchLayout>
+  );
+}
+
+interface ProblemSearchLayoutProps {
+  getCount(trade: Trade): number | undefined;
+  onSelect(trade: Trade): void;
+  /** Hidden behind suggestions. The parent creates these elements, so typing does not re-render them. */
+  children: ReactNode;
+}
+
+function ProblemSearchLayout({
+  getCount,
+  onSelect,
+  children,
+}: ProblemSearchLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const { query, setQuery, trades, emergency, isUnmatched } = useProblemSearch();
+  const isHeaderShown = query === "" || height / fontScale >= MIN_HEIGHT_FOR_HEADER;
 
   return (
     <HeroScreen
       hero={
         <>
-          <XStack>
-            <LocationChip isOnBrand />
-          </XStack>
-          <Heading level={1} variant="largeTitle" color="$onBrand">
-            {t("search.homeTitle")}
-          </Heading>
+          {isHeaderShown && (
+            <>
+              <XStack alignItems="center" justifyContent="space-between" gap={GAP}>
+                <LocationChip isOnBrand />
+                <IconButton
+                  icon={Heart}
+                  variant="plain"
+                  color="onBrand"
+                  label={t("workers.saved.title")}
+                  onPress={() => navigation.navigate("SavedWorkers")}
+                />
+              </XStack>
+              <Heading level={1} variant="largeTitle" color="$onBrand">
+                {t("search.homeTitle")}
+              </Heading>
+            </>
+          )}
+          <SearchField
+            label={t("problems.label")}
+            placeholder={t("problems.placeholder")}
+            value={query}
+            onChange={setQuery}
+          />
         </>
       }
     >
-      <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
-      <RadiusSelector />
-      <TradeGrid
-        getCount={getCount}
-        onSelect={(trade) => navigation.navigate("Results", { trade })}
-      />
+      {emergency && <EmergencyNotice emergency={emergency} />}
+      {trades.length > 0 && (
+        <TradeSuggestions trades={trades} getCount={getCount} onSelect={onSelect} />
+      )}
+      {isUnmatched && <Banner tone="accent" icon={SearchX} message={t("problems.noMatch")} />}
+      <YStack gap={GAP} display={trades.length > 0 ? "none" : "flex"}>
+        {children}
+      </YStack>
     </HeroScreen>
   );
 }

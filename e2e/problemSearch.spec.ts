@@ -1,0 +1,52 @@
+import type { Page } from "@playwright/test";
+import { createUser, PLACES } from "./support/api";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  listDeviceEvents,
+  test,
+} from "./support/app";
+
+/** The top of the keyboard on a 320 × 568 phone, less the status bar that the preview lacks. */
+const SMALL_PHONE_KEYBOARD_TOP = 568 - 253 - 20;
+
+async function describeProblem(page: Page, query: string) {
+  await launchApp(page, { user: await createUser(), device: { position: PLACES.piskent } });
+  await page.getByRole("searchbox").fill(query);
+}
+
+test("a described problem leads to the workers of its trade", async ({ page }) => {
+  await describeProblem(page, "кран оқяпти");
+  await expect(getButton(page, /^Welder/)).toBeHidden();
+  await expectAccessible(page);
+  await getButton(page, /^Plumber/).click();
+
+  await expect(getText(page, "Anvar Sobirov")).toBeVisible();
+});
+
+test("suggestions work offline", async ({ page }) => {
+  await describeProblem(page, "");
+  await page.context().setOffline(true);
+  await page.getByRole("searchbox").fill("washing machine leaks");
+
+  await expect(getButton(page, /^(Appliances|Plumber|Welder)/).first()).toContainText("Appliances");
+});
+
+test("a gas smell offers a call to 104", async ({ page }) => {
+  await describeProblem(page, "пахнет газом");
+  await expectAccessible(page);
+  await getButton(page, /^Call 104/).click();
+
+  expect(await listDeviceEvents(page)).toEqual(["Dialer: tel:104"]);
+});
+
+test("two suggestions fit above the keyboard of a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await describeProblem(page, "paint the gate");
+  const box = (await getButton(page, /^Welder/).boundingBox())!;
+
+  expect(box.y + box.height).toBeLessThanOrEqual(SMALL_PHONE_KEYBOARD_TOP);
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Trade } from "../../api/generated/endpoints";
+import { formatWorkerCount } from "../../features/search/useTradeCounts";
+import { TRADE_STYLES } from "../../features/trades/trades";
+import { IconTile } from "../ui/IconTile";
+import { ListGroup, ListRow } from "../ui/ListGroup";
+import { useAnnouncement } from "../ui/useAnnouncement";
+
+interface TradeSuggestionsProps {
+  trades: Trade[];
+  getCount(trade: Trade): number | undefined;
+  onSelect(trade: Trade): void;
+}
+
+export function TradeSuggestions({
+  trades,
+  getCount,
+  onSelect,
+}: TradeSuggestionsProps): ReactElement {
+  const { t } = useTranslation();
+  const names = trades.map((trade) => t(`trades.name.${trade}`));
+  useAnnouncement(t("problems.suggested", { trades: names.join(", ") }));
+
+  return (
+    <ListGroup>
+      {trades.map((trade) => {
+        const count = getCount(trade);
+        return (
+          <ListRow
+            key={trade}
+            leading={<IconTile {...TRADE_STYLES[trade]} size={40} />}
+            label={t(`trades.name.${trade}`)}
+            description={
+              count === undefined
+                ? undefined
+                : t("search.nearbyCount", { value: formatWorkerCount(count) })
+            }
+            onPress={() => onSelect(trade)}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}
