@@ -1,7 +1,8 @@
-import type { ExpoConfig } from "expo/config";
+import type { ConfigContext, ExpoConfig } from "expo/config";
 import {
   withAndroidManifest,
   withDangerousMod,
+  withEntitlementsPlist,
   withPlugins,
   type ConfigPlugin,
 } from "expo/config-plugins";
@@ -53,7 +54,14 @@ const withCappedStoragePermission: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-const config: ExpoConfig = {
+/** Notifications are local, so the app needs no remote-push capability. */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+
+const APP_CONFIG: ExpoConfig = {
   name: "Yaqin Usta",
   slug: "yaqin-usta",
   scheme: "yaqinusta",
@@ -108,8 +116,12 @@ const config: ExpoConfig = {
   extra: { apiUrl: API_URL?.replace(/\/+$/, "") },
 };
 
-export default withPlugins(config, [
-  withCappedStoragePermission,
-  [withRequiredSettings, { platform: "android", settings: { API_URL, GOOGLE_MAPS_API_KEY } }],
-  [withRequiredSettings, { platform: "ios", settings: { API_URL } }],
-]);
+/** Mods run in reverse order of registration, so these run after those of `APP_CONFIG.plugins`. */
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  return withPlugins({ ...config, ...APP_CONFIG }, [
+    withCappedStoragePermission,
+    withoutPushEntitlement,
+    [withRequiredSettings, { platform: "android", settings: { API_URL, GOOGLE_MAPS_API_KEY } }],
+    [withRequiredSettings, { platform: "ios", settings: { API_URL } }],
+  ]);
+}
