@@ -10,8 +10,8 @@ import {
   test,
 } from "./support/app";
 
-/** The top of the keyboard on a 320 × 568 phone, less the status bar that the preview lacks. */
-const SMALL_PHONE_KEYBOARD_TOP = 568 - 253 - 20;
+/** The top of the keyboard on a 320 × 568 phone. */
+const SMALL_PHONE_KEYBOARD_TOP = 568 - 253;
 
 async function describeProblem(page: Page, query: string) {
   await launchApp(page, { user: await createUser(), device: { position: PLACES.piskent } });
