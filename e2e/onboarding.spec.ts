@@ -72,10 +72,11 @@ test("a new worker publishes a profile and finds their own card", async ({ page 
 
 test("a revoked session returns to sign-in", async ({ page }) => {
   const user = await createUser();
+  const socket = page.waitForEvent("websocket");
   await launchApp(page, { user });
+  await socket;
   await expect(getButton(page, /^Plumber \d+/)).toBeVisible();
   await user.request("POST", "/auth/sign-out");
-  await getButton(page, /^Plumber/).click();
 
   await expect(getText(page, "Your phone number")).toBeVisible();
 });

@@ -30,7 +30,7 @@ export type RootStackParams = {
   WorkAreaPicker: { area: Coordinates | null; radiusKm: number };
   SavedWorkers: undefined;
   Order: { orderId: string };
-  ReviewComposer: { orderId: string };
+  ReviewComposer: { orderId: string; wasInterrupted?: boolean };
   PhotoViewer: { photoUrl: string; caption: string };
   RecentCalls: undefined;
   /** `shop` fills the screen until the details have loaded. */

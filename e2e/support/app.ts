@@ -7,7 +7,7 @@ import { PLACES } from "./api";
 // The browser reports failed requests itself, and tests cause some on purpose. The rest are
 // notices from libraries about their web versions.
 const IGNORED_CONSOLE_MESSAGES =
-  /Failed to load resource|WebSocket connection to|props\.pointerEvents is deprecated|nativeID nativeid/;
+  /Failed to load resource|WebSocket connection to|props\.pointerEvents is deprecated|nativeID nativeid|`useNativeDriver` is not supported/;
 
 /** Fails a test whose pages logged a warning or an error. */
 export const test = base.extend<{ consoleProblems: string[] }>({

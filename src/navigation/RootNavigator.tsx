@@ -7,12 +7,16 @@ import { CodeScreen } from "../components/onboarding/CodeScreen";
 import { LanguageScreen } from "../components/onboarding/LanguageScreen";
 import { PhoneScreen } from "../components/onboarding/PhoneScreen";
 import { ProfileSetupScreen } from "../components/onboarding/ProfileSetupScreen";
+import { OrderScreen } from "../components/orders/OrderScreen";
+import { RecentCallsScreen } from "../components/orders/RecentCallsScreen";
+import { ReviewComposerScreen } from "../components/reviews/ReviewComposerScreen";
 import { ShopDetailScreen } from "../components/shops/ShopDetailScreen";
 import { HiddenScreen } from "../components/moderation/HiddenScreen";
 import { ModerationScreen } from "../components/moderation/ModerationScreen";
 import { DeleteAccountScreen } from "../components/settings/DeleteAccountScreen";
 import { AboutScreen } from "../components/settings/AboutScreen";
 import { LegalScreen } from "../components/settings/LegalScreen";
+import { PhotoViewerScreen } from "../components/ui/PhotoViewerScreen";
 import { SavedWorkersScreen } from "../components/workers/SavedWorkersScreen";
 import { WorkerProfileScreen } from "../components/workers/WorkerProfileScreen";
 import { WorkAreaPickerScreen } from "../components/workerSetup/WorkAreaPickerScreen";
@@ -55,6 +59,14 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SavedWorkers" component={SavedWorkersScreen} />
             <Stack.Screen name="WorkerSetup" component={WorkerSetupScreen} />
             <Stack.Screen name="WorkAreaPicker" component={WorkAreaPickerScreen} />
+            <Stack.Screen name="Order" component={OrderScreen} />
+            <Stack.Screen name="RecentCalls" component={RecentCallsScreen} />
+            <Stack.Screen name="ReviewComposer" component={ReviewComposerScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={{ animation: "fade" }}
+            />
             <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
             <Stack.Screen name="Hidden" component={HiddenScreen} />
             <Stack.Screen name="Moderation" component={ModerationScreen} />

@@ -3,11 +3,18 @@ import type { StoreEnhancer } from "@reduxjs/toolkit";
 import { rememberEnhancer } from "redux-remember";
 import { api } from "../api/generated/endpoints";
 import type { KeyValueStorage } from "../device/types";
-import type { RootState } from "./rootReducer";
+import type { AppThunk, RootState } from "./rootReducer";
 
 type ApiState = RootState["api"];
 
-const PERSISTED_KEYS: (keyof RootState)[] = ["api", "preferences", "search"];
+const PERSISTED_KEYS: (keyof RootState)[] = [
+  "api",
+  "preferences",
+  "search",
+  "recentCalls",
+  "reviewDrafts",
+];
+const STORAGE_PREFIX = "state:";
 const PERSIST_THROTTLE_MS = 250;
 
 /** How many of each endpoint's latest responses stay usable offline, across restarts. */
@@ -24,6 +31,7 @@ const OFFLINE_ENTRY_LIMITS: Record<string, number> = {
   getShop: 10,
   orderPages: 4,
   getOrderSummary: 1,
+  getOwnRating: 1,
   getSupport: 1,
 };
 
@@ -72,7 +80,7 @@ function selectStoredCache({ queries, provided }: ApiState): object {
 
 export function createPersistenceEnhancer(storage: KeyValueStorage): StoreEnhancer {
   return rememberEnhancer(storage, PERSISTED_KEYS, {
-    prefix: "state:",
+    prefix: STORAGE_PREFIX,
     persistThrottle: PERSIST_THROTTLE_MS,
     serialize: (state, key) => JSON.stringify(key === "api" ? selectStoredCache(state) : state),
     unserialize: (text, key) =>
@@ -80,4 +88,16 @@ export function createPersistenceEnhancer(storage: KeyValueStorage): StoreEnhanc
         ? { ...api.reducer(undefined, { type: "" }), ...JSON.parse(text) }
         : JSON.parse(text),
   });
+}
+
+/**
+ * Writes a slice without the usual delay. redux-remember does not see this write, so a later change
+ * that restores the slice's earlier value must be flushed too.
+ */
+export function flushPersistedSlice(key: "reviewDrafts"): AppThunk {
+  return async (_dispatch, getState, { device }) => {
+    await Promise.allSettled([
+      device.storage.setItem(STORAGE_PREFIX + key, JSON.stringify(getState()[key])),
+    ]);
+  };
 }

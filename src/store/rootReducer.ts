@@ -2,7 +2,10 @@ import { combineSlices, type ThunkAction, type UnknownAction } from "@reduxjs/to
 import { api } from "../api/generated/endpoints";
 import type { RequestContext } from "../api/requestContext";
 import { locationSlice } from "./locationSlice";
+import { orderPromptSlice } from "./orderPromptSlice";
 import { preferencesSlice } from "./preferencesSlice";
+import { recentCallsSlice } from "./recentCallsSlice";
+import { reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
 
@@ -12,6 +15,9 @@ const combinedReducer = combineSlices(
   preferencesSlice,
   searchSlice,
   locationSlice,
+  recentCallsSlice,
+  orderPromptSlice,
+  reviewDraftsSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

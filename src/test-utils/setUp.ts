@@ -9,6 +9,8 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("socket.io-client", () => jest.requireActual("./fakeSocket"));
+
 // FlashList renders rows only for the space that it measures, and Jest lays nothing out.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

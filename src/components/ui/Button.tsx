@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 56, paddingHorizontal: 18 },
   link: { paddingHorizontal: 0, borderRadius: 0 },
-  flexible: { flexGrow: 1, minWidth: "40%" },
+  flexible: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
 });

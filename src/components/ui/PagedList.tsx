@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl } from "react-native";
 import { YStack } from "tamagui";
@@ -14,13 +14,30 @@ import { useBottomInset } from "./useBottomInset";
 
 interface PagedListProps<Item> {
   list: PagedListState<Item>;
-  /** A stable function that renders a memoized row, so that untouched rows do not render again. */
+  /** Must keep its identity between renders, or every row renders again. */
   renderItem(item: Item): ReactElement;
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** The list is a section under a tall header, so its error state is compact. */
+  isSection?: boolean;
   offlineHint?: string;
 }
+
+interface RowProps {
+  item: unknown;
+  renderItem(item: unknown): ReactElement;
+}
+
+// A refetch that reorders the list gives unchanged items new identities, so rows compare content.
+const Row = memo(
+  function Row({ item, renderItem }: RowProps): ReactElement {
+    return <YStack paddingBottom={GAP}>{renderItem(item)}</YStack>;
+  },
+  (previous, next) =>
+    previous.renderItem === next.renderItem &&
+    JSON.stringify(previous.item) === JSON.stringify(next.item),
+);
 
 /** A list with its loading, empty, error and offline states, pull to refresh and paging. */
 export function PagedList<Item>({
@@ -29,19 +46,20 @@ export function PagedList<Item>({
   skeleton,
   emptyState,
   header,
+  isSection,
   offlineHint,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const bottomInset = useBottomInset();
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <YStack paddingBottom={GAP}>{renderItem(item)}</YStack>,
+    ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} />,
     [renderItem],
   );
 
   const placeholders = {
     loading: skeleton,
-    failed: <ErrorState error={list.error} onRetry={list.reload} />,
+    failed: <ErrorState error={list.error} onRetry={list.reload} isCompact={isSection} />,
     loaded: emptyState,
   };
 

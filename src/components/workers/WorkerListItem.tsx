@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
 import Phone from "lucide-react-native/icons/phone";
 import Star from "lucide-react-native/icons/star";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Trade, WorkerCard } from "../../api/generated/endpoints";
 import { useIsCurrentUser } from "../../features/account/useAccount";
-import { useDialer } from "../../features/calls/useDialer";
+import { useWorkerCall } from "../../features/calls/useWorkerCall";
 import { isAvailableNow } from "../../features/workers/availability";
 import { formatDecimal, formatDistance, formatInteger } from "../../i18n/formatters";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
@@ -30,14 +30,11 @@ interface WorkerListItemProps {
   trade?: Trade;
 }
 
-export const WorkerListItem = memo(function WorkerListItem({
-  worker,
-  trade,
-}: WorkerListItemProps): ReactElement {
+export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSelf = useIsCurrentUser(worker.id);
-  const dial = useDialer();
+  const callWorker = useWorkerCall();
   const phone = isSelf ? null : worker.phone;
 
   // The call button lies over the card, not inside it, so that screen readers reach both.
@@ -73,13 +70,13 @@ export const WorkerListItem = memo(function WorkerListItem({
             icon={Phone}
             variant="soft"
             label={t("workers.callName", { name: worker.display_name })}
-            onPress={() => dial(phone)}
+            onPress={() => callWorker({ ...worker, trade })}
           />
         </YStack>
       )}
     </YStack>
   );
-});
+}
 
 function WorkerFacts({ worker, isSelf }: { worker: WorkerCard; isSelf: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -1,18 +1,27 @@
-import Phone from "lucide-react-native/icons/phone";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Pause from "lucide-react-native/icons/pause";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
 import { useIsCurrentUser } from "../../features/account/useAccount";
-import { useDialer } from "../../features/calls/useDialer";
+import { useWorkerCall } from "../../features/calls/useWorkerCall";
 import { useWorkerProfile } from "../../features/workers/useWorkerProfile";
 import type { RootScreenProps } from "../../routes";
+import { ContentMenuButton } from "../moderation/ContentMenuButton";
+import { ReviewList } from "../reviews/ReviewList";
+import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
 import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { Pill } from "../ui/Pill";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
-import { CardListSkeleton } from "../ui/Skeleton";
+import { CardListSkeleton, Skeleton, SkeletonBlock } from "../ui/Skeleton";
+import { Heading } from "../ui/Text";
 import { SaveWorkerButton } from "./SaveWorkerButton";
 import { WorkerDescription } from "./WorkerDescription";
+import { WorkerProfileFooter } from "./WorkerProfileFooter";
 import { WorkerIdentity, WorkerStats } from "./WorkerSummary";
 import { WorkerTerms } from "./WorkerTerms";
 
@@ -21,10 +30,10 @@ export function WorkerProfileScreen({
   route,
 }: RootScreenProps<"WorkerProfile">): ReactElement {
   const { t } = useTranslation();
-  const { workerId, card } = route.params;
+  const { workerId, card, trade } = route.params;
   const { worker, details, isGone, error, reload } = useWorkerProfile(workerId, card);
   const isSelf = useIsCurrentUser(workerId);
-  const dial = useDialer();
+  const callWorker = useWorkerCall();
 
   if (isGone) {
     return (
@@ -50,20 +59,66 @@ export function WorkerProfileScreen({
       </Screen>
     );
 
-  const call = () => worker.phone && dial(worker.phone);
+  const contact = {
+    ...worker,
+    trade: worker.trades.find((offeredTrade) => offeredTrade === trade),
+  };
+  const actions = !isSelf && (
+    <>
+      {details && <SaveWorkerButton worker={details} />}
+      <ContentMenuButton
+        target={{ type: "worker", id: worker.id, name: worker.display_name }}
+        onHidden={() => navigation.goBack()}
+      />
+    </>
+  );
+
   return (
     <Screen
-      header={
-        <ScreenHeader actions={details && !isSelf && <SaveWorkerButton worker={details} />} />
-      }
-      footer={
-        worker.phone && !isSelf && <Button label={t("workers.call")} icon={Phone} onPress={call} />
-      }
+      isScrollable={false}
+      header={<ScreenHeader actions={actions} />}
+      footer={<WorkerProfileFooter worker={contact} isSelf={isSelf} />}
     >
-      <WorkerIdentity worker={worker} isSelf={isSelf} onCall={call} />
-      <WorkerStats worker={worker} details={details} />
-      {details && <WorkerDescription worker={details} />}
-      {details && <WorkerTerms worker={details} />}
+      <ReviewList
+        workerId={workerId}
+        header={
+          <>
+            <WorkerIdentity worker={worker} isSelf={isSelf} onCall={() => callWorker(contact)} />
+            {details?.is_taking_orders === false && (
+              <Banner tone="warning" icon={Pause} message={t("workers.notTakingOrders")} />
+            )}
+            <WorkerStats worker={worker} details={details} />
+            {details && <WorkerDescription worker={details} />}
+            {details && <WorkerTerms worker={details} />}
+            {!details &&
+              (error ? (
+                <Banner
+                  tone="neutral"
+                  message={t("workers.detailsFailed")}
+                  action={{ label: t("common.retry"), onPress: reload }}
+                />
+              ) : (
+                <DescriptionSkeleton />
+              ))}
+            <XStack alignItems="center" justifyContent="space-between" gap={8} flexWrap="wrap">
+              <Heading>{t("reviews.title")}</Heading>
+              <Pill label={t("reviews.verified")} tone="success" icon={BadgeCheck} />
+            </XStack>
+          </>
+        }
+      />
     </Screen>
+  );
+}
+
+function DescriptionSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonBlock />
+        <SkeletonBlock />
+        <SkeletonBlock width="60%" />
+      </Card>
+    </Skeleton>
   );
 }

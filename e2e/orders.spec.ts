@@ -1,0 +1,184 @@
+import type { Page } from "@playwright/test";
+import {
+  createOrder,
+  createReview,
+  createUser,
+  createWorker,
+  PLACES,
+  sendRequest,
+  type TestUser,
+} from "./support/api";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  listDeviceEvents,
+  test,
+} from "./support/app";
+
+async function openComposer(page: Page) {
+  const client = await createUser();
+  await createOrder(client, await createWorker(), ["accept", "complete"]);
+  await launchApp(page, { user: client });
+  await page.getByRole("tab", { name: "Orders, 1" }).click();
+  await getButton(page, "Leave review").click();
+}
+
+/** Searches from the worker's own position, where theirs is the first card. */
+async function openProfile(
+  page: Page,
+  client: TestUser,
+  worker: { name: string },
+  position: typeof PLACES.piskent,
+) {
+  await launchApp(page, { user: client, device: { position, notifications: "granted" } });
+  await getButton(page, /^Plumber/).click();
+  await getButton(page, new RegExp(`^${worker.name}`)).click();
+}
+
+function createRemoteWorker(lngOffset: number, profile = {}) {
+  const position = { lat: PLACES.gazalkent.lat - 0.1, lng: PLACES.gazalkent.lng + lngOffset };
+  return createWorker({ area_lat: position.lat, area_lng: position.lng, ...profile }).then(
+    (worker) => ({ worker, position }),
+  );
+}
+
+test("check 4: no gallery for review photos", async ({ page }) => {
+  await openComposer(page);
+  await expect(getButton(page, "Submit review")).toBeDisabled();
+  await expect(page.getByRole("button")).toHaveText([
+    "",
+    /^Take a photo of the finished job/,
+    "Submit review",
+  ]);
+  await expectAccessible(page);
+  await getButton(page, /^Take a photo/).click();
+
+  await expect(getButton(page, "Submit review")).toBeEnabled();
+});
+
+test("check 5: no review without a completed order", async () => {
+  const client = await createUser();
+  const order = await createOrder(client, await createWorker(), ["accept"]);
+  const review = { order_id: order.id, stars: 5, comment: "", photo_url: "/photos/none.jpg" };
+
+  expect(await sendRequest("POST", "/reviews", review, client.token)).toEqual({
+    status: 409,
+    body: { error: { code: "order_not_completed", message: "order not completed" } },
+  });
+});
+
+test("a client and a worker go from call to review, each seeing the other's step", async ({
+  page: clientPage,
+  browser,
+}) => {
+  const { worker, position } = await createRemoteWorker(0.01);
+  const workerPage = await (await browser.newContext()).newPage();
+  await launchApp(workerPage, { user: worker });
+  await workerPage.getByRole("tab", { name: "My work" }).click();
+  await expect(getText(workerPage, "No incoming orders")).toBeVisible();
+
+  await openProfile(clientPage, await createUser(), worker, position);
+  await getButton(clientPage, "Call").click();
+  await getButton(clientPage, "Return to the app").click();
+  await clientPage.getByLabel("What needs doing?").fill("The boiler leaks");
+  await expectAccessible(clientPage);
+  await clientPage
+    .getByRole("dialog", { name: "Record an order?" })
+    .getByRole("button", { name: "Record order" })
+    .click();
+  await getButton(clientPage, "View").click();
+
+  await expect(getText(workerPage, "The boiler leaks")).toBeVisible();
+  await expectAccessible(workerPage);
+  await getButton(workerPage, "Accept").click();
+  await expect(getText(clientPage, "Accepted just now")).toBeVisible();
+  await getButton(workerPage, "Mark completed").click();
+  await workerPage.getByRole("dialog").getByRole("button", { name: "Mark completed" }).click();
+
+  await getButton(clientPage, "Leave review").click();
+  await clientPage.getByRole("slider").click({ position: { x: 165, y: 22 } });
+  await getButton(clientPage, /^Take a photo/).click();
+  await clientPage.getByLabel("Comment").fill("Quick and tidy");
+  await getButton(clientPage, "Submit review").click();
+  await expect(getText(clientPage, "Reviewed just now")).toBeVisible();
+
+  await expect(getText(workerPage, "4.0")).toBeVisible();
+  await workerPage.getByRole("radio", { name: "Reviews" }).click();
+  await expect(getText(workerPage, "Quick and tidy")).toBeVisible();
+  await workerPage.context().close();
+});
+
+test("a private number appears once the call-back request is accepted", async ({ page }) => {
+  const { worker, position } = await createRemoteWorker(0.03, { show_phone: false });
+  await openProfile(page, await createUser(), worker, position);
+  await getButton(page, "Request a call back").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Request a call back" }).click();
+  await expect(getText(page, "Request sent")).toBeVisible();
+
+  const { items } = await worker.request("GET", "/orders?participant_role=worker");
+  await worker.request("POST", `/orders/${items[0].id}/accept`);
+  await getButton(page, /^Your order was accepted/).click();
+  await getButton(page, `Call ${worker.name}`).click();
+
+  expect(await listDeviceEvents(page)).toEqual([`Dialer: tel:${worker.phone}`]);
+});
+
+test("a review draft survives a restart", async ({ page }) => {
+  await openComposer(page);
+  await page.getByLabel("Comment").fill("Half-written");
+  await getButton(page, /^Take a photo/).click();
+  await page.waitForFunction(() =>
+    localStorage.getItem("state:reviewDrafts")?.includes("/photos/"),
+  );
+  await page.reload();
+  await page.getByRole("tab", { name: /Orders/ }).click();
+  await getButton(page, "Leave review").click();
+
+  await expect(page.getByLabel("Comment")).toHaveValue("Half-written");
+  await expect(getButton(page, "Submit review")).toBeEnabled();
+});
+
+test("an order whose response was lost is recorded once after a retry", async ({ page }) => {
+  const client = await createUser();
+  const { worker, position } = await createRemoteWorker(0.05);
+  await openProfile(page, client, worker, position);
+  await getButton(page, "Record order").click();
+  await page.route(/\/orders$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const submitButton = page.getByRole("dialog").getByRole("button", { name: "Record order" });
+  await submitButton.click();
+  await expect(getText(page, "Check your internet connection")).toBeVisible();
+  await submitButton.click();
+  await expect(getText(page, "Order recorded")).toBeVisible();
+
+  expect((await client.request("GET", "/orders?participant_role=client")).items).toHaveLength(1);
+});
+
+test("a worker replies to a review", async ({ page }) => {
+  const worker = await createWorker();
+  await createReview(await createUser(), worker);
+  await launchApp(page, { user: worker });
+  await page.getByRole("tab", { name: "My work" }).click();
+  await page.getByRole("radio", { name: "Reviews" }).click();
+  await getButton(page, "Reply").click();
+  await page.getByRole("textbox", { name: "Your reply" }).fill("Thank you!");
+  await getButton(page, "Publish reply").click();
+
+  await expect(getText(page, "The worker’s reply").locator("..")).toContainText("Thank you!");
+  await expectAccessible(page);
+});
+
+test("a worker who stops taking orders leaves the search", async ({ page }) => {
+  const { worker, position } = await createRemoteWorker(0.07);
+  await launchApp(page, { user: worker, device: { position } });
+  await getButton(page, /^Plumber/).click();
+  await expect(getText(page, worker.name)).toBeVisible();
+  await page.getByRole("tab", { name: "My work" }).click();
+  await page.getByRole("switch", { name: /Taking orders/ }).click();
+  await page.getByRole("tab", { name: "Search" }).click();
+
+  await expect(getText(page, "Nearest first")).toBeVisible();
+  await expect(getText(page, worker.name)).toBeHidden();
+});

@@ -1,0 +1,66 @@
+import { io } from "socket.io-client";
+
+const RECONNECT_DELAY_MS = 5000;
+
+const ORDER_EVENT_STATES = [
+  "requested",
+  "accepted",
+  "declined",
+  "completed",
+  "cancelled",
+  "reviewed",
+] as const;
+
+export interface OrderEvent {
+  state: (typeof ORDER_EVENT_STATES)[number];
+  order_id: string;
+  client_id: string;
+  worker_id: string;
+}
+
+interface OrderSocketListeners {
+  onEvent(event: OrderEvent): void;
+  /** Events may have been missed before this. */
+  onConnect(): void;
+  /** The server closed or refused the connection, as it does when the session is revoked. */
+  onRefusal(): void;
+}
+
+export interface OrderSocket {
+  /** Skips the wait before the next attempt. */
+  reconnectNow(): void;
+  close(): void;
+}
+
+export function openOrderSocket(
+  apiUrl: string,
+  token: string,
+  { onEvent, onConnect, onRefusal }: OrderSocketListeners,
+): OrderSocket {
+  // Without HTTP polling, several server instances need no sticky sessions.
+  const socket = io(apiUrl, { auth: { token }, transports: ["websocket"], forceNew: true });
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // Socket.IO reconnects by itself after a drop, but not after a refusal.
+  function handleDisconnection(): void {
+    if (socket.active) return;
+    onRefusal();
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+  }
+
+  socket.on("connect", onConnect).on("connect_error", handleDisconnection);
+  socket.on("disconnect", (reason) => reason === "io server disconnect" && handleDisconnection());
+  for (const state of ORDER_EVENT_STATES)
+    socket.on(`order:${state}`, (payload) => onEvent({ ...payload, state }));
+
+  return {
+    reconnectNow() {
+      if (!socket.connected) socket.disconnect().connect();
+    },
+    close() {
+      clearTimeout(reconnectTimer);
+      socket.disconnect();
+    },
+  };
+}

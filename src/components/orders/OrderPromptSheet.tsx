@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { NOTE_LIMITS, useOrderForm } from "../../features/orders/useOrderForm";
+import { TRADE_STYLES } from "../../features/trades/trades";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
+import { SelectField } from "../form/SelectField";
+import { TextField } from "../form/TextField";
+import { FailureBanner } from "../ui/Banner";
+import { BottomSheet } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+
+/** The one sheet that records an order, over whichever screen asked for it. */
+export function OrderPromptSheet(): ReactElement | null {
+  const { prompt, isOpen } = useAppSelector((state) => state.orderPrompt);
+  return prompt && <OrderFormSheet prompt={prompt} isOpen={isOpen} />;
+}
+
+function OrderFormSheet({
+  prompt,
+  isOpen,
+}: {
+  prompt: OrderPrompt;
+  isOpen: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { control, submit, isSubmitting, error, hasNote } = useOrderForm(prompt);
+  const { worker, reason } = prompt;
+  const isCallBack = reason === "callBack";
+  const close = () => dispatch(orderPromptClosed());
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={close}
+      isDismissLocked={hasNote}
+      title={t(`orders.prompt.title.${reason}`)}
+      description={t(
+        isCallBack ? "orders.prompt.callBackDescription" : "orders.prompt.description",
+        { name: worker.display_name },
+      )}
+    >
+      <SelectField
+        control={control}
+        name="trade"
+        label={t("orders.prompt.trade")}
+        options={worker.trades.map((value) => ({
+          value,
+          label: t(`trades.name.${value}`),
+          icon: TRADE_STYLES[value].icon,
+        }))}
+      />
+      <TextField
+        control={control}
+        name="note"
+        label={t("orders.prompt.note")}
+        placeholder={t("common.optional")}
+        characterLimit={NOTE_LIMITS.maxLength}
+        multiline
+        style={{ minHeight: 76 }}
+      />
+      <FailureBanner error={error} />
+      <Button
+        label={t(isCallBack ? "orders.prompt.title.callBack" : "orders.record")}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+      <Button
+        label={t(reason === "afterCall" ? "orders.prompt.notNow" : "common.cancel")}
+        variant="plain"
+        size="small"
+        onPress={close}
+      />
+    </BottomSheet>
+  );
+}

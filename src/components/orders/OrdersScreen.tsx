@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import PhoneOutgoing from "lucide-react-native/icons/phone-outgoing";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { OrderGroup } from "../../api/generated/endpoints";
+import { useOrderSummary } from "../../features/orders/useOrderSummary";
+import { useAppSelector } from "../../store/hooks";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { ListGroup, ListRow } from "../ui/ListGroup";
+import { Screen } from "../ui/Screen";
+import { TabHeader } from "../ui/ScreenHeader";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { NotificationPrompt } from "./NotificationPrompt";
+import { OrderList } from "./OrderList";
+
+export function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [group, setGroup] = useState<OrderGroup>("active");
+  const activeCount = useOrderSummary()?.client_active_count ?? 0;
+  const lastCallWithoutOrder = useAppSelector((state) =>
+    state.recentCalls.find((call) => !call.hasOrder),
+  );
+
+  const groupOptions = [
+    {
+      value: "active",
+      label:
+        activeCount > 0
+          ? `${t("orders.groups.active")} · ${activeCount}`
+          : t("orders.groups.active"),
+    },
+    { value: "history", label: t("orders.groups.history") },
+  ] as const;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <TabHeader title={t("orders.title")} />
+          <SegmentedControl
+            label={t("orders.title")}
+            options={groupOptions}
+            value={group}
+            onChange={setGroup}
+          />
+        </>
+      }
+    >
+      <OrderList
+        key={group}
+        role="client"
+        group={group}
+        header={
+          group === "active" && (
+            <>
+              {activeCount > 0 && <NotificationPrompt />}
+              {lastCallWithoutOrder && (
+                <ListGroup>
+                  <ListRow
+                    icon={PhoneOutgoing}
+                    label={t("orders.recentCalls.title")}
+                    description={t("orders.recentCalls.reminder", {
+                      name: lastCallWithoutOrder.display_name,
+                    })}
+                    onPress={() => navigation.navigate("RecentCalls")}
+                  />
+                </ListGroup>
+              )}
+            </>
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon={ClipboardList}
+            title={t(`orders.empty.${group}.title`)}
+            message={t(`orders.empty.${group}.message`)}
+          >
+            <Button
+              label={t("workers.find")}
+              onPress={() => navigation.navigate("Tabs", { screen: "Search" })}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import Camera from "lucide-react-native/icons/camera";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { ReviewPhoto } from "../../features/reviews/useReviewPhoto";
+import { CARD_RADIUS, GAP } from "../../theme/metrics";
+import { Button } from "../ui/Button";
+import { GradientFill } from "../ui/GradientFill";
+import { Icon } from "../ui/Icon";
+import { Photo } from "../ui/Photo";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { CameraDeniedBanner, UploadFeedback } from "../ui/UploadFeedback";
+
+export function ReviewPhotoField({
+  photo,
+  uploadStatus,
+  isCameraDenied,
+  takePhoto,
+  retryUpload,
+}: ReviewPhoto): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {isCameraDenied && <CameraDeniedBanner message={t("reviews.composer.cameraDenied")} />}
+      <UploadFeedback status={uploadStatus} onRetry={retryUpload} onRetake={takePhoto} />
+      {photo ? (
+        <>
+          <Photo
+            url={photo.fileUri}
+            label={t("reviews.composer.preview")}
+            style={{ aspectRatio: 3 / 2, borderRadius: CARD_RADIUS }}
+          />
+          <XStack alignItems="center" gap={GAP}>
+            <Text variant="caption" flex={1}>
+              {t("reviews.composer.publicNote")}
+            </Text>
+            <Button
+              label={t("photos.retake")}
+              icon={Camera}
+              variant="soft"
+              size="small"
+              onPress={takePhoto}
+            />
+          </XStack>
+        </>
+      ) : (
+        <Touchable onPress={takePhoto}>
+          <YStack
+            minHeight={230}
+            alignItems="center"
+            justifyContent="center"
+            gap={8}
+            padding={24}
+            borderRadius={CARD_RADIUS}
+            borderWidth={2}
+            borderStyle="dashed"
+            borderColor="$accent"
+            backgroundColor="$accentSoft"
+          >
+            <YStack
+              width={68}
+              height={68}
+              alignItems="center"
+              justifyContent="center"
+              borderRadius={34}
+              overflow="hidden"
+            >
+              <GradientFill />
+              <Icon icon={Camera} size={30} color="onBrand" />
+            </YStack>
+            <Text variant="subtitle" textAlign="center">
+              {t("reviews.composer.takePhoto")}
+            </Text>
+            <Text variant="caption" textAlign="center">
+              {t("reviews.composer.liveOnly")} {t("reviews.composer.publicNote")}
+            </Text>
+          </YStack>
+        </Touchable>
+      )}
+    </>
+  );
+}

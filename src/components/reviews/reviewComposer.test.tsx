@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createFakeDevice } from "../../test-utils/createFakeDevice";
+import { buildPage } from "../../test-utils/factories";
+import { buildCompletedOrder, buildReview } from "../../test-utils/orderFactories";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "../../test-utils/renderApp";
+import { neverReply, replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+
+const HOUR_MS = 60 * 60 * 1000;
+
+function renderWithOrder(routes: StubRoutes = {}, device = createFakeDevice()) {
+  const order = buildCompletedOrder();
+  return renderApp({
+    device,
+    routes: {
+      "GET /orders": buildPage([order]),
+      "GET /orders/order-1": order,
+      "POST /reviews": buildReview(),
+      ...routes,
+    },
+  });
+}
+
+async function openComposer(routes: StubRoutes = {}) {
+  const app = await renderWithOrder(routes);
+  await pressControl("tab", /^Orders/);
+  await pressButton("Leave review");
+  await typeText("Comment", "Quick and tidy");
+  return app;
+}
+
+async function addStar() {
+  await act(async () =>
+    fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    }),
+  );
+}
+
+const takePhoto = () => pressButton(/^Take a photo/);
+
+it("disables Submit until the photo has been uploaded", async () => {
+  const { device } = await openComposer();
+  device.uploadPhoto.mockImplementation(neverReply);
+  await addStar();
+  await takePhoto();
+  expect(screen.getByRole("button", { name: "Submit review" })).toBeDisabled();
+});
+
+it("shows the upload's progress", async () => {
+  const { device } = await openComposer();
+  device.uploadPhoto.mockImplementation(({ onProgress }) => (onProgress(0.4), neverReply()));
+  await takePhoto();
+  expect(screen.getByText("Uploading the photo: 40%")).toBeOnTheScreen();
+});
+
+it("submits the stars, the comment and the uploaded photo", async () => {
+  const { api } = await openComposer();
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  expect(api.listRequests("POST /reviews")[0].body).toEqual({
+    order_id: "order-1",
+    stars: 1,
+    comment: "Quick and tidy",
+    photo_url: "/photos/uploaded.jpg",
+  });
+});
+
+it("deletes the draft once the review is published", async () => {
+  const { device } = await openComposer();
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  await screen.findByText(/Your review is published/);
+  await advanceTime(1000);
+  expect(device.storedValues.get("state:reviewDrafts")).not.toContain("order-1");
+});
+
+it("asks for stars when there are none", async () => {
+  await openComposer();
+  await takePhoto();
+  await pressButton("Submit review");
+  expect(await screen.findByText("Tap a star to rate the job.")).toBeOnTheScreen();
+});
+
+it("stamps the photo with the server's time when the phone's clock is wrong", async () => {
+  const serverTime = Date.now() + 5 * HOUR_MS;
+  const reply = () =>
+    new Response(JSON.stringify(buildCompletedOrder()), {
+      headers: { Date: new Date(serverTime).toUTCString() },
+    });
+  const { device } = await openComposer({ "GET /orders/order-1": reply });
+  await takePhoto();
+  const { fields } = device.uploadPhoto.mock.lastCall![0];
+  expect(Math.abs(Date.parse(fields.captured_at) - serverTime)).toBeLessThan(10_000);
+});
+
+it.each([
+  ["photo_not_an_image", /isn’t a photo/],
+  ["photo_corrupted", /is damaged/],
+  ["photo_too_large", /larger than 1 MB/],
+  ["photo_stale", /more than 10 minutes old/],
+])("explains %s and keeps the comment", async (code, message) => {
+  const { device } = await openComposer();
+  device.uploadPhoto.mockResolvedValue({ status: 422, body: JSON.stringify({ error: { code } }) });
+  await takePhoto();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
+});
+
+it("asks for a new photo when the server no longer has the uploaded one", async () => {
+  await openComposer({ "POST /reviews": replyWithError(422, "photo_not_available") });
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  expect(await screen.findByRole("button", { name: /^Take a photo/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
+});
+
+it("uploads the same photo again after a network failure", async () => {
+  const { device } = await openComposer();
+  device.uploadPhoto.mockRejectedValueOnce(new Error("Network request failed"));
+  await takePhoto();
+  await pressButton("Upload again");
+  expect(screen.getByRole("button", { name: "Submit review" })).toBeEnabled();
+  expect(device.camera.takePhoto).toHaveBeenCalledTimes(1);
+});
+
+it("links to settings when the camera is denied", async () => {
+  const { device } = await openComposer();
+  device.camera.requestPermission.mockResolvedValue("blocked");
+  await takePhoto();
+  await pressButton("Open settings");
+  expect(device.openSystemSettings).toHaveBeenCalled();
+});
+
+it("reopens with the comment and the photo after the app was killed behind the camera", async () => {
+  const { device } = await openComposer();
+  const restartedDevice = createFakeDevice();
+  device.camera.takePhoto.mockImplementation(() => {
+    device.storedValues.forEach((value, key) => restartedDevice.storedValues.set(key, value));
+    return neverReply();
+  });
+  await takePhoto();
+  screen.unmount();
+
+  restartedDevice.camera.recoverPhoto.mockResolvedValue({
+    uri: "file:///recovered.jpg",
+    ageMs: 20_000,
+  });
+  await renderWithOrder({}, restartedDevice);
+  expect(await screen.findByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
+  expect(await screen.findByLabelText("Your photo of the job")).toBeOnTheScreen();
+});

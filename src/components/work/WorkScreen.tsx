@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import Inbox from "lucide-react-native/icons/inbox";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
+import { OrderList, OrderListSkeleton } from "../orders/OrderList";
+import { ReviewList } from "../reviews/ReviewList";
+import { Button } from "../ui/Button";
+import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { Screen } from "../ui/Screen";
+import { TabHeader } from "../ui/ScreenHeader";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { WorkStatus } from "./WorkStatus";
+
+const SECTIONS = ["active", "history", "reviews"] as const;
+
+export function WorkScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("active");
+  const { data: profile, error, isFetching, refetch } = useGetOwnWorkerProfileQuery();
+  const { data: rating } = useGetOwnRatingQuery();
+
+  const header = (
+    <TabHeader
+      title={t("work.title")}
+      actions={
+        <Button
+          label={t("work.editProfile")}
+          icon={Pencil}
+          variant="outline"
+          size="small"
+          onPress={() => navigation.navigate("WorkerSetup")}
+        />
+      }
+    />
+  );
+  if (!profile)
+    return (
+      <Screen header={header}>
+        {error && !isFetching ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <OrderListSkeleton />
+        )}
+      </Screen>
+    );
+
+  const listHeader = (
+    <>
+      <WorkStatus profile={profile} rating={rating} />
+      <SegmentedControl
+        label={t("work.title")}
+        options={SECTIONS.map((value) => ({ value, label: t(`work.sections.${value}`) }))}
+        value={section}
+        onChange={setSection}
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} header={header}>
+      {section === "reviews" ? (
+        <ReviewList workerId={profile.user_id} header={listHeader} />
+      ) : (
+        <OrderList
+          role="worker"
+          group={section}
+          header={listHeader}
+          emptyState={
+            <EmptyState
+              icon={Inbox}
+              title={t(`work.empty.${section}.title`)}
+              message={t(`work.empty.${section}.message`)}
+              isCompact
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import Pencil from "lucide-react-native/icons/pencil";
+import Phone from "lucide-react-native/icons/phone";
+import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import { useWorkerCall } from "../../features/calls/useWorkerCall";
+import { useAppDispatch } from "../../store/hooks";
+import { orderPromptOpened } from "../../store/orderPromptSlice";
+import type { WorkerContact } from "../../store/recentCallsSlice";
+import { Button } from "../ui/Button";
+
+export function WorkerProfileFooter({
+  worker,
+  isSelf,
+}: {
+  worker: WorkerContact;
+  isSelf: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const callWorker = useWorkerCall();
+
+  if (isSelf)
+    return (
+      <Button
+        label={t("workerSetup.editTitle")}
+        icon={Pencil}
+        variant="soft"
+        onPress={() => navigation.navigate("WorkerSetup")}
+      />
+    );
+  if (!worker.phone) {
+    return (
+      <Button
+        label={t("orders.prompt.title.callBack")}
+        icon={PhoneIncoming}
+        onPress={() => dispatch(orderPromptOpened({ worker, reason: "callBack" }))}
+      />
+    );
+  }
+  return (
+    <XStack gap={8}>
+      <XStack flex={1}>
+        <Button
+          label={t("orders.record")}
+          variant="soft"
+          isFlexible
+          onPress={() => dispatch(orderPromptOpened({ worker, reason: "record" }))}
+        />
+      </XStack>
+      <XStack minWidth="50%">
+        <Button
+          label={t("workers.call")}
+          icon={Phone}
+          isFlexible
+          onPress={() => callWorker(worker)}
+        />
+      </XStack>
+    </XStack>
+  );
+}

@@ -1,0 +1,140 @@
+import { screen } from "@testing-library/react-native";
+import type { WorkerDetails } from "../../api/generated/endpoints";
+import { buildPage, buildWorkerCard, buildWorkerDetails } from "../../test-utils/factories";
+import { buildOrder, buildReview } from "../../test-utils/orderFactories";
+import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
+import {
+  failWithNetworkError,
+  neverReply,
+  replyWithError,
+  type StubRoutes,
+} from "../../test-utils/stubApi";
+
+const PROFILE_ROUTE = "GET /workers/worker-1";
+const REVIEWS_ROUTE = "GET /workers/worker-1/reviews";
+
+async function openProfile(details: Partial<WorkerDetails> = {}, routes: StubRoutes = {}) {
+  const app = await renderApp({
+    routes: {
+      "GET /workers": buildPage([buildWorkerCard()]),
+      [PROFILE_ROUTE]: buildWorkerDetails(details),
+      [REVIEWS_ROUTE]: buildPage([]),
+      "POST /orders": buildOrder(),
+      ...routes,
+    },
+  });
+  await pressButton(/^Welder/);
+  await pressButton(/^Bahodir Karimov/);
+  return app;
+}
+
+it("shows the card's data before the profile has loaded", async () => {
+  await openProfile({}, { [PROFILE_ROUTE]: neverReply, [REVIEWS_ROUTE]: neverReply });
+  expect(screen.getByRole("link", { name: "+998 90 000 12 34" })).toBeOnTheScreen();
+});
+
+it("shows jobs completed out of jobs accepted", async () => {
+  await openProfile();
+  expect(await screen.findByText("52 of 54")).toBeOnTheScreen();
+});
+
+it("switches from the translation to the original", async () => {
+  await openProfile({ original_description: "Устраняю течи.", description_lang: "ru" });
+  await screen.findByText("Translated from Russian");
+  await pressButton("Show original");
+  expect(screen.getByText("Устраняю течи.")).toBeOnTheScreen();
+});
+
+it("says when the translation is unavailable", async () => {
+  await openProfile({ description_lang: "ru", translation_unavailable: true });
+  expect(await screen.findByText("Translation unavailable")).toBeOnTheScreen();
+});
+
+it("summarizes the working hours", async () => {
+  const day = [{ opens_at: "09:00", closes_at: "18:00" }];
+  await openProfile({
+    working_hours: {
+      monday: day,
+      tuesday: day,
+      wednesday: day,
+      thursday: [],
+      friday: day,
+      saturday: [],
+      sunday: [],
+    },
+  });
+  expect(await screen.findByText("Mon–Wed 09:00–18:00, Fri 09:00–18:00")).toBeOnTheScreen();
+});
+
+it("says when the worker no longer exists", async () => {
+  await openProfile({}, { [PROFILE_ROUTE]: replyWithError(404, "not_found") });
+  expect(await screen.findByText("This profile is unavailable")).toBeOnTheScreen();
+});
+
+it("names a deleted author", async () => {
+  await openProfile(
+    {},
+    { [REVIEWS_ROUTE]: buildPage([buildReview({ author: null, photo_url: null })]) },
+  );
+  expect(await screen.findByText("Deleted user")).toBeOnTheScreen();
+});
+
+it("opens a review's photo full screen", async () => {
+  await openProfile({}, { [REVIEWS_ROUTE]: buildPage([buildReview()]) });
+  await pressButton("Photo of the job by Dilnoza");
+  expect(await screen.findByRole("button", { name: "Close" })).toBeOnTheScreen();
+});
+
+it("takes the heart back when saving fails", async () => {
+  await openProfile({}, { "PUT /saved-workers/worker-1": failWithNetworkError });
+  await pressButton("Save this worker");
+  await screen.findByText(/Check your internet/);
+  expect(screen.getByRole("button", { name: "Save this worker" })).toBeOnTheScreen();
+});
+
+it("offers a call back instead of Call when the number is private", async () => {
+  await openProfile({ phone: null });
+  await screen.findByRole("button", { name: "Request a call back" });
+  expect(screen.queryByRole("button", { name: "Call" })).toBeNull();
+});
+
+describe("after a call", () => {
+  it("does not ask about an order while the user is in the dialer", async () => {
+    const { device } = await openProfile();
+    device.openDialer.mockImplementation(neverReply);
+    await pressButton("Call");
+    expect(screen.queryByText("Record an order?")).toBeNull();
+  });
+
+  it("records an order in the trade that was searched for", async () => {
+    const { api } = await openProfile();
+    await pressButton("Call");
+    await typeText("What needs doing?", " The gate sags ");
+    await pressButton("Record order");
+    expect(api.listRequests("POST /orders")[0].body).toEqual({
+      worker_id: "worker-1",
+      trade: "welder",
+      note: "The gate sags",
+    });
+  });
+
+  it("keeps the note when recording fails", async () => {
+    await openProfile({}, { "POST /orders": failWithNetworkError });
+    await pressButton("Call");
+    await typeText("What needs doing?", "The gate sags");
+    await pressButton("Record order");
+    await screen.findByText(/Check your internet/);
+    expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("The gate sags");
+  });
+
+  it("offers the dismissed order again under recent calls", async () => {
+    await openProfile({}, { "GET /orders": buildPage([]) });
+    await pressButton("Call");
+    await pressButton("Not now");
+    await pressButton("Back");
+    await pressControl("tab", "Orders");
+    await pressButton(/Recent calls/);
+    await pressButton("Record order");
+    expect(await screen.findByText("Record an order")).toBeOnTheScreen();
+  });
+});

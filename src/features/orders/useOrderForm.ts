@@ -1,0 +1,59 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { CONSTRAINTS } from "../../api/generated/constraints";
+import { useCreateOrderMutation, type Trade } from "../../api/generated/endpoints";
+import { useAppDispatch } from "../../store/hooks";
+import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
+import { createTextSchema } from "../forms/createTextSchema";
+import type { FormFlow } from "../forms/types";
+import { useFeedback } from "../toast/useFeedback";
+import { TRADES } from "../trades/trades";
+
+export const NOTE_LIMITS = CONSTRAINTS.OrderInput.note;
+
+export function useOrderForm(
+  prompt: OrderPrompt,
+): FormFlow<{ trade: Trade; note: string }> & { hasNote: boolean } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useFeedback();
+  const [createOrder, { isLoading, error }] = useCreateOrderMutation();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(
+      z.object({ trade: z.enum(TRADES), note: createTextSchema(t, NOTE_LIMITS) }),
+    ),
+    defaultValues: { note: "" },
+  });
+  const { worker, reason } = prompt;
+
+  useEffect(
+    () => reset({ trade: prompt.worker.trade ?? prompt.worker.trades[0], note: "" }),
+    [prompt, reset],
+  );
+
+  const submit = handleSubmit(async (values) => {
+    const { data: order } = await createOrder({ orderInput: { worker_id: worker.id, ...values } });
+    if (!order) return;
+    dispatch(orderPromptClosed());
+    showSuccess(
+      t(reason === "callBack" ? "orders.prompt.callBackSent" : "orders.prompt.recorded"),
+      {
+        label: t("orders.view"),
+        onPress: () => navigation.navigate("Order", { orderId: order.id }),
+      },
+    );
+  });
+
+  return {
+    control,
+    submit,
+    isSubmitting: isLoading,
+    error: formState.submitCount > 0 ? error : undefined,
+    hasNote: formState.dirtyFields.note ?? false,
+  };
+}

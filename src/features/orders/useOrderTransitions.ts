@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { api } from "../../api/generated/endpoints";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useFeedback } from "../toast/useFeedback";
+
+const ENDPOINTS = {
+  accept: api.endpoints.acceptOrder,
+  decline: api.endpoints.declineOrder,
+  complete: api.endpoints.completeOrder,
+  cancel: api.endpoints.cancelOrder,
+};
+
+export type OrderTransition = keyof typeof ENDPOINTS;
+
+const selectOwnProfileQuery = api.endpoints.getOwnWorkerProfile.select();
+
+interface OrderTransitions {
+  /** Asks first, except to accept an order when that reveals nothing. */
+  requestTransition(transition: OrderTransition): void;
+  /** The transition that the confirmation sheet is about. */
+  requested: OrderTransition;
+  isConfirming: boolean;
+  isRunning: boolean;
+  confirm(): void;
+  dismiss(): void;
+}
+
+export function useOrderTransitions(orderId: string): OrderTransitions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showSuccess, showFailure } = useFeedback();
+  const isPhonePublic = useAppSelector(
+    (state) => selectOwnProfileQuery(state).data?.show_phone === true,
+  );
+  const [requested, setRequested] = useState<OrderTransition>("accept");
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  // A failed transition refetches the orders too, so a lost race shows the current state.
+  async function runTransition(transition: OrderTransition): Promise<void> {
+    setIsRunning(true);
+    const { error } = await dispatch(
+      ENDPOINTS[transition].initiate({ id: orderId }, { track: false }),
+    );
+    setIsRunning(false);
+    setIsConfirming(false);
+    if (error) showFailure(error);
+    else showSuccess(t(`orders.transitions.${transition}.done`));
+  }
+
+  function requestTransition(transition: OrderTransition): void {
+    if (isRunning) return;
+    setRequested(transition);
+    if (transition === "accept" && isPhonePublic) void runTransition(transition);
+    else setIsConfirming(true);
+  }
+
+  return {
+    requestTransition,
+    requested,
+    isConfirming,
+    isRunning,
+    confirm: () => void runTransition(requested),
+    dismiss: () => setIsConfirming(false),
+  };
+}

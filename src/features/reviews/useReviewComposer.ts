@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { hasFailureCode } from "../../api/failures";
+import { CONSTRAINTS } from "../../api/generated/constraints";
+import { useCreateReviewMutation } from "../../api/generated/endpoints";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { flushPersistedSlice } from "../../store/persistence";
+import { draftChanged, draftDeleted, EMPTY_DRAFT } from "../../store/reviewDraftsSlice";
+import { createTextSchema } from "../forms/createTextSchema";
+import type { FormFlow } from "../forms/types";
+import { useFeedback } from "../toast/useFeedback";
+
+export const REVIEW_LIMITS = CONSTRAINTS.ReviewInput;
+
+/** Every change goes into the stored draft, so leaving the screen or the app loses nothing. */
+export function useReviewComposer(
+  orderId: string,
+): FormFlow<{ stars: number; comment: string }> & { canSubmit: boolean } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useFeedback();
+  const { stars, comment, photo } = useAppSelector(
+    (state) => state.reviewDrafts.byOrderId[orderId] ?? EMPTY_DRAFT,
+  );
+  const [createReview, { isLoading, error }] = useCreateReviewMutation();
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(
+      z.object({
+        stars: z.number().min(REVIEW_LIMITS.stars.minimum, t("reviews.composer.starsRequired")),
+        comment: createTextSchema(t, REVIEW_LIMITS.comment),
+      }),
+    ),
+    defaultValues: { stars, comment },
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, name }) => name && dispatch(draftChanged({ orderId, ...values })),
+      }),
+    [dispatch, orderId, subscribe],
+  );
+
+  const submit = handleSubmit(async (values) => {
+    if (!photo?.photoUrl) return;
+    const result = await createReview({
+      reviewInput: { order_id: orderId, photo_url: photo.photoUrl, ...values },
+    });
+    if (hasFailureCode(result.error, "photo_not_available"))
+      dispatch(draftChanged({ orderId, photo: null }));
+    if (result.error) return;
+    if (navigation.isFocused()) navigation.goBack();
+    dispatch(draftDeleted(orderId));
+    void dispatch(flushPersistedSlice("reviewDrafts"));
+    showSuccess(t("reviews.composer.published"));
+  });
+
+  return { control, submit, isSubmitting: isLoading, error, canSubmit: Boolean(photo?.photoUrl) };
+}
