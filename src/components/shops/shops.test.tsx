@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { Shop } from "../../api/generated/endpoints";
 import { createFakeDevice } from "../../test-utils/createFakeDevice";
 import { buildAccount, buildPage, CHILONZOR } from "../../test-utils/factories";
 import { advanceTime, pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
 import { buildShop } from "../../test-utils/shopFactories";
 import { neverReply, replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+import { ShopsScreen } from "./ShopsScreen";
 
 const MINUTE_MS = 60_000;
 const UNLISTED_DETAILS = {
@@ -66,6 +67,20 @@ describe("shop list", () => {
       type: "paint",
       open_now: "true",
     });
+  });
+
+  it("selects a linked type again after the user has changed it", async () => {
+    await openList();
+    const { navigation } = screen.UNSAFE_getByType(ShopsScreen).props;
+    const openLink = () =>
+      act(async () =>
+        navigation.navigate("Tabs", { screen: "Shops", params: { type: "paint" } }, { pop: true }),
+      );
+    await openLink();
+    await pressControl("radio", "Tools");
+    expect(screen.getByRole("radio", { name: "Tools" })).toBeChecked();
+    await openLink();
+    expect(screen.getByRole("radio", { name: "Paint" })).toBeChecked();
   });
 
   it("offers to remove the filter of an empty search", async () => {
