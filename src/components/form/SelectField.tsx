@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   list: {
+    maxHeight: "70%",
     borderRadius: CARD_RADIUS,
     borderWidth: 1,
     overflow: "hidden",

@@ -1,14 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import Clock from "lucide-react-native/icons/clock";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import type { WorkerCard } from "../../api/generated/endpoints";
+import { useSearchCentreLabel } from "../../features/location/useSearchCentre";
 import { useWorkerSearch } from "../../features/search/useWorkerSearch";
 import type { SearchStackParams } from "../../routes";
-import { LocationChip } from "../location/LocationChip";
 import { LocationGate } from "../location/LocationGate";
 import { Chip } from "../ui/Chip";
+import { IconButton } from "../ui/IconButton";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -20,6 +23,8 @@ export function ResultsScreen({
   route,
 }: NativeStackScreenProps<SearchStackParams, "Results">): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const centreLabel = useSearchCentreLabel();
   const { trade } = route.params;
   const search = useWorkerSearch(trade);
   const { list, radius, isAvailableOnly, setIsAvailableOnly } = search;
@@ -33,7 +38,18 @@ export function ResultsScreen({
       isScrollable={false}
       header={
         <>
-          <ScreenHeader title={t(`trades.plural.${trade}`)} subtitle={t("search.nearestFirst")} />
+          <ScreenHeader
+            title={t(`trades.plural.${trade}`)}
+            subtitle={`${t("search.nearestFirst")} · ${centreLabel}`}
+            actions={
+              <IconButton
+                icon={MapPin}
+                color="accent"
+                label={t("location.chipLabel", { location: centreLabel })}
+                onPress={() => navigation.navigate("LocationPicker")}
+              />
+            }
+          />
           <RadiusSelector />
         </>
       }
@@ -45,8 +61,7 @@ export function ResultsScreen({
           list={list}
           renderItem={renderWorker}
           header={
-            <XStack gap={8} marginVertical={-3}>
-              <LocationChip />
+            <XStack marginVertical={-3}>
               <Chip
                 label={t("workers.availableNow")}
                 icon={Clock}

@@ -12,6 +12,7 @@ import { Touchable } from "../ui/Touchable";
 
 /** The narrowest screen, at normal text size, on which the longest name fits in a third of a row. */
 const MIN_THREE_COLUMN_WIDTH = 355;
+const COMPACT_TEXT_WIDTH = 385;
 
 interface TradeGridProps {
   getCount(trade: Trade): number | undefined;
@@ -21,7 +22,9 @@ interface TradeGridProps {
 export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? "30%" : "45%";
+  const textWidth = width / fontScale;
+  const hasThreeColumns = textWidth >= MIN_THREE_COLUMN_WIDTH;
+  const flexBasis = hasThreeColumns ? "30%" : "45%";
 
   return (
     <XStack flexWrap="wrap" gap={10}>
@@ -40,7 +43,7 @@ export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement 
               <IconTile {...TRADE_STYLES[trade]} size={56} />
               <Text
                 variant="label"
-                fontSize={13.5}
+                fontSize={textWidth < COMPACT_TEXT_WIDTH && hasThreeColumns ? 12 : 13}
                 letterSpacing={-0.2}
                 textAlign="center"
                 marginTop={6}

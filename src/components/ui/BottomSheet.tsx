@@ -47,6 +47,7 @@ export function BottomSheet({
       snapPointsMode="fit"
       transition="slide"
       moveOnKeyboardChange
+      disableRemoveScroll
       dismissOnSnapToBottom
       dismissOnOverlayPress={!isDismissLocked}
       disableDrag={isDismissLocked}

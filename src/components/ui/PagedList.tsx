@@ -84,7 +84,7 @@ export function PagedList<Item>({
         />
       }
       ListHeaderComponent={
-        <YStack gap={GAP} paddingBottom={header || list.isStale ? GAP : 0}>
+        <YStack gap={GAP}>
           {list.isStale && (
             <StaleDataBanner
               error={list.error}
@@ -94,6 +94,8 @@ export function PagedList<Item>({
             />
           )}
           {header}
+          {/* Ends the header with a gap, but only when something precedes it. */}
+          <YStack />
         </YStack>
       }
       ListEmptyComponent={placeholders[list.status]}

@@ -15,7 +15,8 @@ import { useSafeBottom } from "./useBottomInset";
 const BAR_PADDING = 4;
 const SPRING = { damping: 26, stiffness: 300, mass: 0.8 };
 /** Below this width a label does not fit, and tabs show only their icon. */
-const MIN_LABELLED_TAB_WIDTH = 62;
+const MIN_LABELLED_TAB_WIDTH = 60;
+const NARROW_TAB_WIDTH = 72;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
@@ -74,6 +75,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 {tabWidth >= MIN_LABELLED_TAB_WIDTH && (
                   <Text
                     variant="micro"
+                    fontSize={tabWidth < NARROW_TAB_WIDTH ? 10 : 11}
                     letterSpacing={-0.2}
                     color={isFocused ? "$onBrand" : "$textSecondary"}
                     numberOfLines={1}

@@ -3,16 +3,19 @@ import Inbox from "lucide-react-native/icons/inbox";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
 import { OrderList, OrderListSkeleton } from "../orders/OrderList";
 import { ReviewList } from "../reviews/ReviewList";
 import { Button } from "../ui/Button";
 import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/ScreenHeader";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { WorkStatus } from "./WorkStatus";
 
+const MIN_LABELLED_ACTION_WIDTH = 355;
 const SECTIONS = ["active", "history", "reviews"] as const;
 
 export function WorkScreen(): ReactElement {
@@ -22,17 +25,23 @@ export function WorkScreen(): ReactElement {
   const { data: profile, error, isFetching, refetch } = useGetOwnWorkerProfileQuery();
   const { data: rating } = useGetOwnRatingQuery();
 
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_LABELLED_ACTION_WIDTH;
+  const editAction = {
+    label: t("work.editProfile"),
+    icon: Pencil,
+    onPress: () => navigation.navigate("WorkerSetup"),
+  };
+
   const header = (
     <TabHeader
       title={t("work.title")}
       actions={
-        <Button
-          label={t("work.editProfile")}
-          icon={Pencil}
-          variant="outline"
-          size="small"
-          onPress={() => navigation.navigate("WorkerSetup")}
-        />
+        isNarrow ? (
+          <IconButton {...editAction} />
+        ) : (
+          <Button {...editAction} variant="outline" size="small" />
+        )
       }
     />
   );

@@ -45,7 +45,7 @@ export function WorkerProfileFooter({
     <XStack gap={8}>
       <XStack flex={1}>
         <Button
-          label={t("orders.record")}
+          label={t("orders.recordShort")}
           variant="soft"
           isFlexible
           onPress={() => dispatch(orderPromptOpened({ worker, reason: "record" }))}

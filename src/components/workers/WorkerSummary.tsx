@@ -29,32 +29,40 @@ export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps):
     </Text>
   );
 
-  return (
-    <XStack gap={14}>
-      <Avatar name={worker.display_name} photoUrl={worker.photo_url} size={76} />
-      <YStack flex={1} gap={6} alignItems="flex-start">
-        <Heading level={1} variant="title">
-          {worker.display_name}
-        </Heading>
-        {!phoneText && <Text variant="caption">{t("workers.privateNumber")}</Text>}
-        {phoneText && isSelf && phoneText}
-        {phoneText && !isSelf && (
-          <Touchable
-            role="link"
-            onPress={onCall}
-            style={{ minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -13 }}
-          >
-            {phoneText}
-          </Touchable>
-        )}
-        <XStack gap={6} flexWrap="wrap" maxWidth="100%">
-          {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
-          {worker.trades.map((trade) => (
-            <Pill key={trade} label={t(`trades.name.${trade}`)} icon={TRADE_STYLES[trade].icon} />
-          ))}
-        </XStack>
-      </YStack>
+  const hasManyTrades = worker.trades.length > 2;
+  const tradePills = (
+    <XStack gap={6} flexWrap="wrap" maxWidth="100%">
+      {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
+      {worker.trades.map((trade) => (
+        <Pill key={trade} label={t(`trades.name.${trade}`)} icon={TRADE_STYLES[trade].icon} />
+      ))}
     </XStack>
+  );
+
+  return (
+    <>
+      <XStack gap={14}>
+        <Avatar name={worker.display_name} photoUrl={worker.photo_url} size={76} />
+        <YStack flex={1} gap={6} alignItems="flex-start">
+          <Heading level={1} variant="title" maxWidth="100%">
+            {worker.display_name}
+          </Heading>
+          {!phoneText && <Text variant="caption">{t("workers.privateNumber")}</Text>}
+          {phoneText && isSelf && phoneText}
+          {phoneText && !isSelf && (
+            <Touchable
+              role="link"
+              onPress={onCall}
+              style={{ minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -13 }}
+            >
+              {phoneText}
+            </Touchable>
+          )}
+          {!hasManyTrades && tradePills}
+        </YStack>
+      </XStack>
+      {hasManyTrades && tradePills}
+    </>
   );
 }
 
