@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import http from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import { Server as SocketServer } from "socket.io";
@@ -9,6 +8,7 @@ import { createServerPool, getDatabaseName } from "./database/pool.ts";
 import { SECOND_MS } from "./domain/time.ts";
 import { routes } from "./features/index.ts";
 import { createApp } from "./http/createApp.ts";
+import { createHttpServer } from "./http/createHttpServer.ts";
 import { createRateLimiter } from "./rateLimits.ts";
 import { authenticateSockets } from "./realtime/authenticateSockets.ts";
 import { createRealtime } from "./realtime/realtime.ts";
@@ -50,7 +50,7 @@ export function createServer(
     rateLimiter: createRateLimiter(pool, getDatabaseName(databaseUrl), rateLimits),
     realtime: createRealtime(io),
   };
-  const httpServer = http.createServer(createApp(context, routes, middleware));
+  const httpServer = createHttpServer(createApp(context, routes, middleware));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   authenticateSockets(io, context);
   io.attach(httpServer);
