@@ -1,5 +1,5 @@
-import { useContext, useEffect, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, Polygon, Polyline, type LatLng } from "react-native-maps";
 import { ThemeNameContext, useColors } from "../../theme/useColors";
 import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "../../utils/geography";
@@ -9,7 +9,17 @@ function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-export function NativeMapView({
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const themeName = useContext(ThemeNameContext);
+  return (
+    // Android's map ignores pointerEvents, and reads userInterfaceStyle only when it mounts.
+    <View style={StyleSheet.absoluteFill} pointerEvents={props.onPress ? "auto" : "none"}>
+      <ThemedMap key={themeName} {...props} />
+    </View>
+  );
+}
+
+function ThemedMap({
   centre: { lat, lng },
   spanKm,
   label,
@@ -35,7 +45,15 @@ export function NativeMapView({
     [lat, lng, spanKm],
   );
 
-  useEffect(() => mapRef.current?.animateToRegion(region), [region]);
+  const shownRegionRef = useRef(region);
+  // Until its map is ready, Android drops camera moves and crashes on a change of mapPadding.
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || shownRegionRef.current === region) return;
+    shownRegionRef.current = region;
+    mapRef.current?.animateToRegion(region);
+  }, [isReady, region]);
 
   return (
     <MapView
@@ -44,8 +62,8 @@ export function NativeMapView({
       accessibilityLabel={label}
       initialRegion={region}
       userInterfaceStyle={themeName}
-      mapPadding={{ top: 0, right: 0, bottom: bottomPadding, left: 0 }}
-      pointerEvents={isInteractive ? "auto" : "none"}
+      onMapReady={() => setIsReady(true)}
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomPadding, left: 0 } : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { CameraService } from "../types";
 import { createPermissionService } from "./permissions";
@@ -9,20 +9,34 @@ const MAX_PHOTO_BYTES = 1_000_000;
 const JPEG_QUALITIES = [0.7, 0.5, 0.3, 0.1];
 const PHOTO_CACHE_DIRECTORIES = ["ImagePicker", "ImageManipulator"];
 
-async function compressPhoto(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // The decoded size is upright, whereas the picker's can precede the EXIF rotation.
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > MAX_DIMENSION_PX) {
-    context.resize(width >= height ? { width: MAX_DIMENSION_PX } : { height: MAX_DIMENSION_PX });
-  }
-
-  const image = await context.renderAsync();
+async function saveWithinSizeLimit(image: ImageRef): Promise<string> {
   for (const quality of JPEG_QUALITIES) {
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     if (new File(saved.uri).size <= MAX_PHOTO_BYTES) return saved.uri;
   }
   throw new Error(`Photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest JPEG quality`);
+}
+
+/** Replaces the camera's file at `uri` with a smaller copy that has no EXIF data. */
+async function compressPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  let original: ImageRef | undefined;
+  let resized: ImageRef | undefined;
+  try {
+    // The decoded size is upright, whereas the picker's can precede the EXIF rotation.
+    original = await context.renderAsync();
+    const { width, height } = original;
+    if (Math.max(width, height) > MAX_DIMENSION_PX) {
+      context.resize(width >= height ? { width: MAX_DIMENSION_PX } : { height: MAX_DIMENSION_PX });
+      resized = await context.renderAsync();
+    }
+    return await saveWithinSizeLimit(resized ?? original);
+  } finally {
+    // A decoded 12 MP photo holds 48 MB of native memory until it is released.
+    for (const sharedObject of [context, original, resized]) sharedObject?.release();
+    const cameraFile = new File(uri);
+    if (cameraFile.exists) cameraFile.delete();
+  }
 }
 
 export const camera: CameraService = {
@@ -43,12 +57,12 @@ export const camera: CameraService = {
     const result = await ImagePicker.getPendingResultAsync();
     const asset = result && "assets" in result ? result.assets?.[0] : undefined;
     if (!asset) return null;
-    const ageMs = Date.now() - (new File(asset.uri).modificationTime ?? 0);
+    const ageMs = Date.now() - (new File(asset.uri).lastModified ?? 0);
     return { uri: await compressPhoto(asset.uri), ageMs };
   },
 };
 
-export function deleteCapturedPhotos(): void {
+export async function deleteCapturedPhotos(): Promise<void> {
   for (const name of PHOTO_CACHE_DIRECTORIES) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();

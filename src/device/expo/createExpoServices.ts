@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { addEventListener as addNetworkListener } from "@react-native-community/netinfo";
+import NetInfo from "@react-native-community/netinfo";
 import * as Clipboard from "expo-clipboard";
 import Constants from "expo-constants";
 import * as Haptics from "expo-haptics";
@@ -24,6 +24,8 @@ export function createExpoServices(): DeviceServices {
   if (typeof apiUrl !== "string") throw new Error("Set API_URL when building or starting the app");
 
   void SplashScreen.preventAutoHideAsync();
+  // By default NetInfo polls a Google server on iOS, for a field that the app does not read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     apiUrl,
@@ -45,8 +47,8 @@ export function createExpoServices(): DeviceServices {
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     hideSplashScreen: SplashScreen.hide,
     async clearUserFiles() {
-      deleteCapturedPhotos();
       await Promise.all([
+        deleteCapturedPhotos(),
         Image.clearDiskCache(),
         Image.clearMemoryCache(),
         dismissAllNotificationsAsync(),
@@ -59,6 +61,6 @@ export function createExpoServices(): DeviceServices {
       return () => subscription.remove();
     },
     onConnectivityChange: (listener) =>
-      addNetworkListener(({ isConnected }) => listener(isConnected !== false)),
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
 }

@@ -6,18 +6,34 @@ export async function openUrl(url: string): Promise<void> {
   await Linking.openURL(url);
 }
 
+/** Resolves on the first return to the app after the dialer, or iOS's "Call?" alert, has opened. */
 export function openDialer(phone: string): Promise<void> {
   return new Promise((resolve, reject) => {
+    let hasLeftApp = false;
+    let isActive = true;
     let isOpened = false;
-    // iOS becomes active once when its "Call?" alert closes, which can precede the call itself.
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state !== "active" || !isOpened) return;
+
+    function resolveIfBack(): void {
+      if (!isOpened || !hasLeftApp || !isActive) return;
       subscription.remove();
       resolve();
+    }
+
+    const subscription = AppState.addEventListener("change", (state) => {
+      isActive = state === "active";
+      hasLeftApp ||= !isActive;
+      resolveIfBack();
     });
+
     openUrl(`tel:${phone}`).then(
-      () => (isOpened = true),
+      () => {
+        // iOS can become active between its alert and the call, so only a later event counts.
+        isOpened = true;
+      },
       (error: unknown) => {
+        // iOS also rejects when the user cancels its alert, which had made the app inactive.
+        isOpened = hasLeftApp;
+        if (isOpened) return resolveIfBack();
         subscription.remove();
         reject(error);
       },
@@ -30,7 +46,7 @@ export function openMaps({ lat, lng }: Coordinates, label: string): Promise<void
   const name = encodeURIComponent(label.replace(/[()]/g, ""));
   return openUrl(
     Platform.OS === "ios"
-      ? `maps://?ll=${lat},${lng}&q=${name}`
+      ? `https://maps.apple.com/?ll=${lat},${lng}&q=${name}`
       : `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
   );
 }

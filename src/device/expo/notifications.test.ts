@@ -1,0 +1,59 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { createNotificationService } from "./notifications";
+
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+const library = jest.mocked(Notifications);
+const buildResponse = (data: object) => ({ notification: { request: { content: { data } } } });
+
+function listenForPresses() {
+  const listener = jest.fn();
+  createNotificationService().onNotificationPress(listener);
+  const [emitResponse] = library.addNotificationResponseReceivedListener.mock.lastCall;
+  return { listener, emitResponse };
+}
+
+it("creates a channel before the prompt, on Android only", async () => {
+  let channelCount;
+  library.requestPermissionsAsync.mockImplementation(async () => {
+    channelCount = library.setNotificationChannelAsync.mock.calls.length;
+    return { granted: true };
+  });
+  await createNotificationService().requestPermission();
+  expect(channelCount).toBe(Platform.select({ android: 1, ios: 0 }));
+});
+
+it("shows a notification at once, replacing the order's previous one", async () => {
+  await createNotificationService().showNotification({ title: "New", body: "Tap", orderId: "7" });
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: "7",
+    content: { title: "New", body: "Tap", sound: true, data: { orderId: "7" } },
+    trigger: Platform.OS === "android" ? { channelId: "orders" } : null,
+  });
+});
+
+it("reports the press that launched the app", () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(buildResponse({ orderId: "7" }));
+  expect(listenForPresses().listener).toHaveBeenCalledWith("7");
+});
+
+it("clears a reported press, so that the next listener does not get it", () => {
+  listenForPresses().emitResponse(buildResponse({ orderId: "7" }));
+  expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+it("ignores a notification without an order", () => {
+  const { listener, emitResponse } = listenForPresses();
+  emitResponse(buildResponse({}));
+  expect(listener).not.toHaveBeenCalled();
+});
