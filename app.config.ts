@@ -14,15 +14,40 @@ const APPLICATION_ID = "uz.yaqinusta.app";
 const API_URL = process.env.API_URL;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
+/** Added by Expo's template or by libraries, for features that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
-  "ACCESS_BACKGROUND_LOCATION",
-  "READ_EXTERNAL_STORAGE",
-  "READ_MEDIA_AUDIO",
-  "READ_MEDIA_IMAGES",
-  "READ_MEDIA_VIDEO",
-  "READ_MEDIA_VISUAL_USER_SELECTED",
-  "RECORD_AUDIO",
-  "SYSTEM_ALERT_WINDOW",
+  ...[
+    "ACCESS_BACKGROUND_LOCATION",
+    "READ_EXTERNAL_STORAGE",
+    "READ_MEDIA_AUDIO",
+    "READ_MEDIA_IMAGES",
+    "READ_MEDIA_VIDEO",
+    "READ_MEDIA_VISUAL_USER_SELECTED",
+    "RECEIVE_BOOT_COMPLETED",
+    "RECORD_AUDIO",
+    "SYSTEM_ALERT_WINDOW",
+    "USE_BIOMETRIC",
+    "USE_FINGERPRINT",
+  ].map((name) => `android.permission.${name}`),
+  // Remote push, install attribution and launcher badges, from expo-notifications' dependencies.
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
 /** Refuses to generate a native project that would crash on the phone. */
@@ -75,7 +100,13 @@ const APP_CONFIG: ExpoConfig = {
     ru: "./assets/locales/ru.json",
     en: "./assets/locales/en.json",
   },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -84,7 +115,7 @@ const APP_CONFIG: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
     [
