@@ -14,6 +14,10 @@ it.each([
   "gas leak",
   "угарный газ",
   "is gazi",
+  "газ утекает",
+  "газовая труба течёт",
+  "gaz qochyapti",
+  "gas is escaping",
 ])("detects gas in %s", (query) => expect(detectEmergency(query)).toBe("gas"));
 
 it.each([
@@ -29,6 +33,11 @@ it.each([
   "the kitchen is on fire",
   "smoke from the socket",
   "pojar",
+  "горим",
+  "пахнет гарью",
+  "розетка задымилась",
+  "olov chiqdi",
+  "burning smell",
 ])("detects fire in %s", (query) => expect(detectEmergency(query)).toBe("fire"));
 
 it.each([
@@ -50,5 +59,10 @@ it.each([
   "leaking tap",
   "yangi eshik",
   "dim light",
+  "engineer",
+  "boiler won't fire",
+  "lampochka yonib ketdi",
+  "газовая колонка течёт",
+  "gaz chiqmayapti",
   "dim bulb in the hall",
 ])("detects nothing in %j", (query) => expect(detectEmergency(query)).toBeNull());

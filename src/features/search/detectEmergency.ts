@@ -4,22 +4,49 @@ export type Emergency = "gas" | "fire";
 
 export const EMERGENCY_NUMBERS: Record<Emergency, string> = { gas: "104", fire: "101" };
 
-// The patterns are in the spelling of tokenizeProblem: "пахнет" is "pahnet", "yong'in" is "engin".
-const GAS = /\b(gas|gaz(a|om|u|ni|ning|dan|ov\w+)?|propan\w*|metan\w*)\b/;
-const GAS_ESCAPE =
-  /\b(smel\w*|stink\w*|odou?r|leak\w*|his(ing|es)|zapa[hk]\w*|pahn\w+|vonia\w+|von|utech\w+|ship[ia]t|travit|hid\w*|isi|sas\w+|siz(ib|ish\w*|\w*ti)|chik(ib|a?iapti|voti))\b/;
-const GAS_POISONING = /\b(carbon monohide|ugarn\w+|is gazi\w*)\b/;
+/**
+ * Joins alternatives that match whole words, in the spelling of tokenizeProblem ("пахнет" is
+ * "pahnet", "yong'in" is "engin"). Each list below has Uzbek, then Russian, then English.
+ */
+function createPattern(alternatives: RegExp[], flags?: string): RegExp {
+  return new RegExp(`\\b(${alternatives.map(({ source }) => source).join("|")})\\b`, flags);
+}
 
-const FIRE =
-  /\b(fire|pojar[aeu]?|vozgoran\w+|zagorel\w+|engin\w*|ot (ketdi|oldi|chikdi|olib)|(enib|en) ket\w+|in flames)\b/;
-const SMOKE =
-  /\b(smoke|smoking|dim(it\w*|om|a)|idet dim|dim (idet|iz|v|ot|poshel)|^dim$|zadiml\w+|tutun\w*|tuta\w*ti)\b/;
-const BURNING = /\b(burning|gorit|goriat|ena?(iapti|voti|mokda))\b/;
-const FLAMMABLE_SUBJECT =
-  /\b(house|flat|apartment|wir\w+|socket|outlet|dom|kvartira|provod\w*|rozetka|shitok|krisha|ui(im(iz)?)?|sim(lar)?|tom)\b/;
-/** Text that has a word for fire but describes none. */
-const HARMLESS_FIRE =
-  /\b((fire|smoke) (alarm|detector|door|pit|place|escape|ehtinguisher|up)\w*|(gas|electric) fire|ne (gorit|goriat|zagorel\w+)|(svet|lamp\w+|indikator) (gorit|zagorel\w+)|(gorit|zagorel\w+) (svet|lamp\w+|indikator|oshibka)|chiro[kg]\w* en\w+( ket\w+)?|engin (signal|havfsiz)\w+)\b/g;
+const GAS = /\b(gas|gaz(a|om|u|ni|ning|dan)?|gazov\w+|propan\w*|metan\w*)\b/;
+const GAS_ESCAPE = createPattern([
+  /hid\w*|isi|sas\w+|siz(ish\w*|ib|\w*ti)|(chik|koch|ok)(ib|a?iapti|voti)/,
+  /zapa[hk]\w*|pahn\w+|von(ia\w+)?|ute[ck]\w+|(gaz|trub\w+|balon|shlang) (protek\w+|techet)|ship[ia]t|travit/,
+  /smel\w*|stink\w*|odou?r|leak\w*|escap\w+|his(ing|es)/,
+]);
+const GAS_POISONING = createPattern([/is gazi\w*/, /ugarn\w+/, /carbon monohide/]);
+
+const FIRE = createPattern([
+  /engin(i|ni|ga|da|dan)?|(ot|olov) (ketdi|oldi|olib|chikdi)|enib ket\w+/,
+  /pojar[aeu]?|vozgoran\w+|zagorel\w+|gorim|ogon (v|na|iz)/,
+  /fire|in flames|flames from/,
+]);
+const SMOKE = createPattern([
+  /tutun\w*|tuta\w*ti|kui(gan|indi) hid\w*/,
+  /dim(it\w*|om|a)|idet dim|dim (idet|iz|v|ot|poshel)|^dim$|zadim[il]\w+|gariu|gari|gorel(oi|im|ogo)/,
+  /smoke|smoking|burning smel\w*|smel\w* (of |like )?burning/,
+]);
+const BURNING = createPattern([/ena?(iapti|voti|mokda)/, /gorit|goriat/, /burning/]);
+const FLAMMABLE_SUBJECT = createPattern([
+  /ui(im(iz)?)?|sim(lar)?|tom/,
+  /dom|kvartira|provod\w*|rozetka|shitok|krisha/,
+  /house|flat|apartment|wir\w+|socket|outlet/,
+]);
+/** Text that has a word for fire but describes none, such as a lamp that "burns". */
+const HARMLESS_FIRE = createPattern(
+  [
+    /(chiro[kg]|lamp|svet)\w* en\w+( ket\w+)?|engin (signal|havfsiz)\w+/,
+    /(ne|svet|lamp\w+|indikator) (gorit|goriat|zagorel\w+)/,
+    /(gorit|zagorel\w+) (svet|lamp\w+|indikator|oshibka)/,
+    /(fire|smoke) (alarm|detector|door|pit|place|escape|ehtinguisher|up)\w*/,
+    /(gas|electric|wont|not|doesnt) fire/,
+  ],
+  "g",
+);
 
 /** The emergency that `query` describes, if any. A false alarm is preferred to a miss. */
 export function detectEmergency(query: string): Emergency | null {
