@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
@@ -12,10 +11,10 @@ import type {
 import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
 import { FIELD_RADIUS, GAP } from "../../theme/metrics";
 import { Avatar } from "../ui/Avatar";
-import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { Divider } from "../ui/ListGroup";
 import { Photo } from "../ui/Photo";
+import { Stars } from "../ui/Stars";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
@@ -98,10 +97,7 @@ function ReviewContent({ review }: { review: ReviewPreview }): ReactElement {
           />
         )}
         <YStack flex={1} gap={3}>
-          <XStack alignItems="center" gap={4}>
-            <Icon icon={Star} size={14} color="star" isFilled />
-            <Text variant="captionStrong">{review.stars} / 5</Text>
-          </XStack>
+          <Stars value={review.stars} />
           {review.comment !== "" && (
             <Text variant="caption" color="$textPrimary">
               {review.comment}

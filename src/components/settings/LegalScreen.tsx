@@ -6,15 +6,17 @@ import Phone from "lucide-react-native/icons/phone";
 import Scale from "lucide-react-native/icons/scale";
 import Share2 from "lucide-react-native/icons/share-2";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import { GAP } from "../../theme/metrics";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Heading, Text } from "../ui/Text";
+import { SupportSheet } from "./SupportSheet";
 
 // These texts state the same facts as docs/privacy.md.
 const SECTIONS = [
@@ -30,6 +32,8 @@ const SECTIONS = [
 
 export function LegalScreen(): ReactElement {
   const { t } = useTranslation();
+  const [isSupportOpen, setIsSupportOpen] = useState(false);
+
   return (
     <Screen header={<ScreenHeader title={t("settings.legal")} />}>
       {SECTIONS.map(({ name, icon }) => (
@@ -45,6 +49,12 @@ export function LegalScreen(): ReactElement {
             ))}
         </Card>
       ))}
+      <Button
+        label={t("settings.support.title")}
+        variant="soft"
+        onPress={() => setIsSupportOpen(true)}
+      />
+      <SupportSheet isOpen={isSupportOpen} onClose={() => setIsSupportOpen(false)} />
     </Screen>
   );
 }

@@ -101,7 +101,7 @@ export function SettingsScreen(): ReactElement | null {
         />
         <ListRow
           icon={PhoneOutgoing}
-          label={t("settings.recentCalls")}
+          label={t("orders.recentCalls.title")}
           onPress={() => navigation.navigate("RecentCalls")}
         />
         <ListRow

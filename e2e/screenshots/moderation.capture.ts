@@ -1,0 +1,107 @@
+import type { Page } from "@playwright/test";
+import { createReview, createUser, createWorker, PLACES } from "../support/api";
+import { getButton, getText } from "../support/app";
+import { getModerator } from "../support/moderation";
+import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+
+const HIDES_URL = /\/hides\?/;
+const QUEUE_URL = /\/moderation\/reports/;
+
+function stubEmptyList(page: Page, url: RegExp) {
+  return page.route(url, (route) =>
+    route.fulfill({
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { items: [], next_page: null, open_count: 0 },
+    }),
+  );
+}
+
+defineScene("report and hide", async ({ page, t, launch, press, capture }) => {
+  const user = await launch();
+  await press(t("trades.name.plumber"));
+  await getText(page, "Bahodir Karimov").click();
+  await press(t("moderation.menu.actions"));
+  await capture("content-menu");
+  await press(t("moderation.report"));
+  await press(t("moderation.form.submit"));
+  await capture("report-no-reason");
+  await page.getByLabel(new RegExp(`^${t("moderation.form.reason")}:`)).click();
+  await capture("report-reasons");
+  await getText(page, t("moderation.reasons.wrong_info")).click();
+  await page.getByRole("textbox").fill("Bu raqamga boshqa odam javob beryapti.");
+  await capture("report");
+  await press(t("common.cancel"));
+  await press(t("moderation.menu.reviewActions"));
+  await capture("content-menu-review");
+  await press(t("moderation.menu.hideAuthor"));
+  await press(t("moderation.menu.actions"));
+  await press(t("moderation.menu.hide"));
+  await capture("hide-undo");
+
+  const { lat, lng } = PLACES.chilonzor;
+  const { items: shops } = await user.request("GET", `/shops?lat=${lat}&lng=${lng}`);
+  await user.request("POST", "/hides", { target_type: "shop", target_id: shops[0].id });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("moderation.hidden.title"));
+  await getText(page, shops[0].name).waitFor();
+  await capture("hidden");
+  await page.context().setOffline(true);
+  await capture("hidden-offline");
+});
+
+defineScene("hidden states", async ({ page, t, launch, press, capture }) => {
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await failRequests(page, HIDES_URL);
+  await press(t("moderation.hidden.title"));
+  await capture("hidden-error");
+  await page.unroute(HIDES_URL);
+  await press(t("common.retry"));
+  await capture("hidden-empty");
+});
+
+defineScene("moderator console", async ({ page, t, launch, press, capture }) => {
+  const [author, worker] = [await createUser("Rustam"), await createWorker()];
+  const review = await createReview(author, worker, "Unga qoʻngʻiroq qilmang, men arzon qilaman.");
+  await worker.request("POST", `/reviews/${review.id}/reply`, { text: "Bu sharh emas, reklama." });
+  const report = { target_type: "review", target_id: review.id, reason: "spam", text: "Reklama" };
+  for (const reporter of [worker, await createUser(), await createUser()])
+    await reporter.request("POST", "/reports", report);
+
+  await launch({ user: await getModerator() });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await capture("settings-moderator");
+  await press(t("moderation.console.title"));
+  await getText(page, worker.name).waitFor();
+  await capture("console-open");
+  await page
+    .getByRole("group")
+    .filter({ hasText: worker.name })
+    .getByRole("button", { name: t("moderation.actions.remove_review") })
+    .click();
+  await scrollBy(page, 400);
+  await capture("console-decided");
+  await press(t("moderation.actions.suspend_profile"));
+  await capture("console-suspend");
+  await getButton(page, t("common.cancel")).click();
+  await page.getByRole("radio", { name: t("moderation.console.resolved.tab") }).click();
+  await capture("console-resolved");
+});
+
+defineScene("moderator console states", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: await getModerator() });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await failRequests(page, QUEUE_URL);
+  await press(t("moderation.console.title"));
+  await capture("console-error");
+  await stubEmptyList(page, QUEUE_URL);
+  await press(t("common.retry"));
+  await capture("console-empty");
+  await stallRequests(page, /\/moderation\/decisions/);
+  await page.getByRole("radio", { name: t("moderation.console.resolved.tab") }).click();
+  await capture("console-loading");
+  await press(t("common.back"));
+  await failRequests(page, QUEUE_URL, "forbidden", 403);
+  await press(t("moderation.console.title"));
+  await capture("console-no-access");
+});

@@ -1,0 +1,55 @@
+import { createWorker, readLastCode } from "../support/api";
+import { getButton, getText } from "../support/app";
+import { defineScene, failRequests, scrollBy } from "./defineScene";
+
+defineScene("settings", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { notifications: "blocked" } });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await capture("settings");
+  await press("Madina");
+  await capture("settings-name");
+  await press(t("common.cancel"));
+  await press(t("settings.appearance.title"));
+  await capture("settings-appearance");
+  await page.getByRole("radio", { name: t("settings.appearance.system") }).click();
+  await press(t("settings.notifications.title"));
+  await capture("settings-notifications-blocked");
+  await press(t("common.close"));
+  await failRequests(page, /\/support$/);
+  await press(t("settings.support.title"));
+  await capture("settings-support-error");
+  await page.unroute(/\/support$/);
+  await press(t("common.retry"));
+  await capture("settings-support");
+  await press(t("common.copy"));
+  await press(t("settings.about.title"));
+  await capture("about");
+  await press(t("common.back"));
+  await press(t("settings.legal"));
+  await capture("legal");
+});
+
+defineScene("account deletion", async ({ page, language, t, launch, press, capture }) => {
+  const worker = await createWorker();
+  await worker.request("PATCH", "/account", {
+    display_name: "Abdurahmon Muhammadyusufxoʻjayev oʻgʻli",
+    ui_lang: language,
+  });
+  await launch({ user: worker, device: { notifications: "granted" } });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await capture("settings-worker");
+  await scrollBy(page, 1000);
+  await capture("settings-end");
+  await press(t("settings.deletion.title"));
+  await capture("deletion");
+  await press(t("auth.phone.submit"));
+  await capture("deletion-word-error");
+  await page.getByRole("textbox").fill(t("settings.deletion.word"));
+  await press(t("auth.phone.submit"));
+  await getText(page, t("auth.code.title")).waitFor();
+  await page.keyboard.insertText(await readLastCode(worker.phone));
+  await capture("deletion-code");
+  await press(t("settings.deletion.submit"));
+  await getButton(page, t("auth.phone.submit")).waitFor();
+  await capture("deletion-done");
+});

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+import type { ModerationQueueItem } from "../../api/generated/endpoints";
+import { buildAccount, buildPage } from "../../test-utils/factories";
+import {
+  buildDecision,
+  buildQueueItem,
+  buildReport,
+  REVIEW_PREVIEW,
+  WORKER_PREVIEW,
+} from "../../test-utils/moderationFactories";
+import { pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
+import { replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+
+const QUEUE_ROUTE = "GET /moderation/reports";
+const DECIDE_ROUTE = "POST /moderation/decisions";
+const UNDO_ROUTE = "POST /moderation/decisions/decision-1/undo";
+
+function buildQueue(items: ModerationQueueItem[]) {
+  return { ...buildPage(items), open_count: items.length };
+}
+
+async function openConsole(item = buildQueueItem(), routes: StubRoutes = {}) {
+  const app = await renderApp({
+    account: buildAccount({ role: "moderator" }),
+    routes: { [QUEUE_ROUTE]: buildQueue([item]), [DECIDE_ROUTE]: buildDecision(), ...routes },
+  });
+  await pressControl("tab", "Settings");
+  await pressButton("Reports");
+  await screen.findByText("1 open");
+  return app;
+}
+
+it("marks a priority target with its report count", async () => {
+  await openConsole(buildQueueItem({ is_priority: true, report_count: 3 }));
+  expect(screen.getByText("Priority · 3 reports")).toBeOnTheScreen();
+});
+
+it("shows the worker's reply in a review's preview", async () => {
+  const reply = { text: "Never met him", created_at: REVIEW_PREVIEW.created_at };
+  await openConsole(buildQueueItem({ preview: { ...REVIEW_PREVIEW, reply } }));
+  expect(screen.getByText("Never met him")).toBeOnTheScreen();
+});
+
+it("expands the reporters' comments", async () => {
+  const reports = ["First", "Second", "Third"].map((text) => buildReport({ id: text, text }));
+  await openConsole(buildQueueItem({ reports }));
+  await pressButton("Show all comments (3)");
+  expect(screen.getByText("“Third”")).toBeOnTheScreen();
+});
+
+it("offers no action on the moderator's own content", async () => {
+  await openConsole(buildQueueItem({ actions: [] }));
+  expect(screen.getByText(/another moderator must decide/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Dismiss" })).toBeNull();
+});
+
+it("undoes a decision from its toast", async () => {
+  const { api } = await openConsole(buildQueueItem(), { [UNDO_ROUTE]: buildDecision() });
+  api.routes[QUEUE_ROUTE] = buildQueue([]);
+  await pressButton("Remove review");
+  await screen.findByText("No open reports");
+  api.routes[QUEUE_ROUTE] = buildQueue([buildQueueItem()]);
+  await pressButton("Undo");
+  expect(await screen.findByText("Call my number instead")).toBeOnTheScreen();
+});
+
+it("asks before suspending a profile", async () => {
+  const target = { target_type: "worker", target_id: "worker-1" } as const;
+  const { api } = await openConsole(
+    buildQueueItem({ ...target, preview: WORKER_PREVIEW, actions: ["dismiss", "suspend_profile"] }),
+  );
+  await pressButton("Suspend profile");
+  expect(api.listRequests(DECIDE_ROUTE)).toHaveLength(0);
+
+  await pressButton("Suspend and cancel orders");
+  expect(api.listRequests(DECIDE_ROUTE)).toMatchObject([
+    { body: { ...target, action: "suspend_profile" } },
+  ]);
+});
+
+it("explains a conflict and shows the current queue", async () => {
+  const { api } = await openConsole(buildQueueItem(), {
+    [DECIDE_ROUTE]: replyWithError(409, "decision_conflict"),
+  });
+  api.routes[QUEUE_ROUTE] = buildQueue([]);
+  await pressButton("Dismiss");
+  expect(await screen.findByText("No open reports")).toBeOnTheScreen();
+  expect(screen.getByText("Another decision has already been made.")).toBeOnTheScreen();
+});
+
+it("closes the console to a moderator whose role was revoked", async () => {
+  const refusal = replyWithError(403, "forbidden");
+  const { api } = await openConsole(buildQueueItem(), { [DECIDE_ROUTE]: refusal });
+  Object.assign(api.routes, { [QUEUE_ROUTE]: refusal, "GET /account": buildAccount() });
+  await pressButton("Dismiss");
+  await pressButton("Back to Settings");
+  await screen.findByRole("button", { name: "Hidden" });
+  expect(screen.queryByRole("button", { name: "Reports" })).toBeNull();
+});
+
+it("offers undo only for decisions that the server allows it for", async () => {
+  const decisions = [buildDecision(), buildDecision({ id: "decision-2", can_undo: false })];
+  await openConsole(buildQueueItem(), { "GET /moderation/decisions": buildPage(decisions) });
+  await pressControl("radio", "Resolved");
+  expect(await screen.findAllByText("Review removed")).toHaveLength(2);
+  expect(screen.getAllByRole("button", { name: "Undo decision" })).toHaveLength(1);
+});

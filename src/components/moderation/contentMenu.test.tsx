@@ -1,0 +1,146 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { buildPage, buildWorkerCard, buildWorkerDetails } from "../../test-utils/factories";
+import { buildHide, buildReport } from "../../test-utils/moderationFactories";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "../../test-utils/renderApp";
+import {
+  failWithNetworkError,
+  neverReply,
+  replyWithError,
+  type StubRoutes,
+} from "../../test-utils/stubApi";
+
+const WORKER_CARD = { name: /^Bahodir Karimov/ };
+const DELETE_HIDE_ROUTE = "DELETE /hides/worker/worker-1";
+
+async function openWorkerMenu(routes: StubRoutes) {
+  const app = await renderApp({
+    routes: {
+      "GET /workers": buildPage([
+        buildWorkerCard(),
+        buildWorkerCard({ id: "worker-2", display_name: "Anvar" }),
+      ]),
+      "GET /workers/worker-1": buildWorkerDetails(),
+      "GET /workers/worker-1/reviews": buildPage([]),
+      ...routes,
+    },
+  });
+  await pressButton(/^Plumber/);
+  await pressButton(WORKER_CARD.name);
+  await pressButton("More actions");
+  return app;
+}
+
+describe("hide", () => {
+  it("removes the worker from the results before the server replies", async () => {
+    await openWorkerMenu({ "POST /hides": neverReply });
+    await pressButton(/^Hide/);
+    expect(await screen.findByText("Anvar")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", WORKER_CARD)).toBeNull();
+  });
+
+  it("removes the worker from the stored offline results", async () => {
+    const { device } = await openWorkerMenu({ "POST /hides": neverReply });
+    await pressButton(/^Hide/);
+    await advanceTime(1000);
+    const { queries } = JSON.parse(device.storedValues.get("state:api")!);
+    const cacheKey = Object.keys(queries).find((key) => key.startsWith("workerPages"))!;
+    expect(queries[cacheKey].data.pages[0].items).toMatchObject([{ id: "worker-2" }]);
+  });
+
+  it("restores the worker and explains a failure", async () => {
+    await openWorkerMenu({ "POST /hides": failWithNetworkError });
+    await pressButton(/^Hide/);
+    expect(await screen.findByText(/^Couldn’t hide Bahodir Karimov\. Check/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", WORKER_CARD)).toBeOnTheScreen();
+  });
+
+  it("sends Undo only after the hide has been saved", async () => {
+    let resolveHide = (_hide: object) => undefined as void;
+    const { api } = await openWorkerMenu({
+      "POST /hides": () => new Promise<object>((resolve) => (resolveHide = resolve)),
+      [DELETE_HIDE_ROUTE]: null,
+    });
+    await pressButton(/^Hide/);
+    await pressButton("Undo");
+    expect(api.listRequests(DELETE_HIDE_ROUTE)).toHaveLength(0);
+
+    resolveHide(buildHide());
+    expect(await screen.findByText("Bahodir Karimov is visible again")).toBeOnTheScreen();
+  });
+});
+
+describe("report", () => {
+  async function openReportSheet(reply: StubRoutes[string]) {
+    const app = await openWorkerMenu({ "POST /reports": reply });
+    await pressButton(/^Report/);
+    return app;
+  }
+
+  async function submitReport(text: string) {
+    fireEvent(await screen.findByLabelText(/^Reason/), "change", { value: "spam" });
+    await typeText("What happened?", text);
+    await pressButton("Send report");
+  }
+
+  it("requires a reason", async () => {
+    await openReportSheet(buildReport());
+    await pressButton("Send report");
+    expect(await screen.findByText("Choose a reason to send the report.")).toBeOnTheScreen();
+  });
+
+  it("sends the reason and the trimmed text", async () => {
+    const { api } = await openReportSheet(buildReport());
+    await submitReport(" An advert ");
+    await screen.findByText("Report sent. Thank you.");
+    expect(api.listRequests("POST /reports")).toMatchObject([
+      { body: { target_type: "worker", target_id: "worker-1", reason: "spam", text: "An advert" } },
+    ]);
+  });
+
+  it("refuses more than 500 characters", async () => {
+    await openReportSheet(buildReport());
+    await submitReport("a".repeat(501));
+    expect(await screen.findByText("Use at most 500 characters.")).toBeOnTheScreen();
+  });
+
+  it("keeps the text after a failure", async () => {
+    await openReportSheet(replyWithError(503, "database_unavailable"));
+    await submitReport("An advert");
+    await screen.findByText(/briefly unavailable/);
+    expect(screen.getByDisplayValue("An advert")).toBeOnTheScreen();
+  });
+});
+
+describe("the Hidden list", () => {
+  async function openHiddenList(routes: StubRoutes) {
+    await renderApp({ routes: { "GET /hides": buildPage([buildHide()]), ...routes } });
+    await pressControl("tab", "Settings");
+    await pressButton("Hidden");
+  }
+
+  it("removes an entry before the server replies", async () => {
+    await openHiddenList({ [DELETE_HIDE_ROUTE]: neverReply });
+    await pressButton("Unhide");
+    expect(await screen.findByText("Nothing is hidden")).toBeOnTheScreen();
+  });
+
+  it("restores the entry when unhiding fails", async () => {
+    await openHiddenList({ [DELETE_HIDE_ROUTE]: failWithNetworkError });
+    await pressButton("Unhide");
+    await screen.findByText(/^Couldn’t unhide/);
+    expect(screen.getByText("Bahodir Karimov")).toBeOnTheScreen();
+  });
+
+  it("lists a user who is hidden as a worker and as an author twice", async () => {
+    await openHiddenList({
+      "GET /hides": buildPage([buildHide(), buildHide({ target_type: "review_author" })]),
+    });
+    expect(await screen.findAllByRole("button", { name: "Unhide" })).toHaveLength(2);
+  });
+});
