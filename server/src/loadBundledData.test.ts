@@ -1,5 +1,5 @@
 import fs from "node:fs/promises";
-import { expect, it } from "vitest";
+import { beforeEach, expect, it } from "vitest";
 import { createUser } from "../test/factories.ts";
 import { setUpTestServer } from "../test/testServer.ts";
 import { importAddresses, importShops } from "./features/imports/service.ts";
@@ -8,6 +8,8 @@ import { shopTypeSchema } from "./features/shops/schemas.ts";
 import { loadBundledData } from "./loadBundledData.ts";
 
 const server = setUpTestServer();
+
+beforeEach(() => loadBundledData(server.pool));
 
 const readDataFile = (name: string) =>
   fs.readFile(new URL(`../data/${name}`, import.meta.url), "utf8");

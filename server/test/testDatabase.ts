@@ -1,17 +1,17 @@
-import { randomBytes } from "node:crypto";
 import type { Pool, RowDataPacket } from "mysql2/promise";
-import { afterAll, beforeAll } from "vitest";
-import { createDatabase, dropDatabase, getSiblingDatabaseUrl } from "../dev/localDatabase.ts";
+import { beforeAll, inject } from "vitest";
+import { createDatabase } from "../dev/localDatabase.ts";
 import { applyMigrations } from "../src/database/migrate.ts";
 
-/** Gives the test file a migrated database of its own, and returns its address. */
+/** Migrates the database of this Vitest worker and returns its address. It may hold earlier rows. */
 export function setUpTestDatabase(): string {
-  const databaseUrl = getSiblingDatabaseUrl(`test_${randomBytes(6).toString("hex")}`);
+  const workerId = Number(process.env.VITEST_POOL_ID);
+  const databaseUrl = inject("databaseUrls")[workerId - 1];
+  if (!databaseUrl) throw new Error(`No database for VITEST_POOL_ID ${workerId}`);
   beforeAll(async () => {
     await createDatabase(databaseUrl);
     await applyMigrations(databaseUrl);
   });
-  afterAll(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
 

@@ -4,7 +4,8 @@ import { createDevSettings } from "../dev/createDevSettings.ts";
 import { createFakeSmsGateway } from "../dev/fakeSmsGateway.ts";
 import type { Dependencies } from "../src/context.ts";
 import { createServer } from "../src/createServer.ts";
-import { loadBundledData } from "../src/loadBundledData.ts";
+import { upsertCity } from "../src/features/places/repository.ts";
+import { readBundledCity } from "../src/loadBundledData.ts";
 import { createLogger } from "../src/logger.ts";
 import { createFakeClock, createMemoryPhotoStorage } from "./fakes.ts";
 import { clearTables, setUpTestDatabase } from "./testDatabase.ts";
@@ -30,14 +31,14 @@ export async function startTestServer(databaseUrl: string, overrides: Partial<De
   return { ...fakes, url, context, pool: context.pool, api: supertest(url), logLines, close };
 }
 
-/** Starts a server before each test, on a database that holds only the bundled data. */
+/** Starts a server before each test, on a database that holds only Tashkent and its places. */
 export function setUpTestServer(createOverrides?: () => Partial<Dependencies>): TestServer {
   const databaseUrl = setUpTestDatabase();
   const server = {} as TestServer;
   beforeEach(async () => {
     Object.assign(server, await startTestServer(databaseUrl, createOverrides?.()));
     await clearTables(server.pool);
-    await loadBundledData(server.pool);
+    await upsertCity(server.pool, await readBundledCity());
   });
   afterEach(() => server.close());
   return server;

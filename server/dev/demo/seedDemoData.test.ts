@@ -12,7 +12,7 @@ import { sendOrderReminders } from "../../src/features/reminders/service.ts";
 import { shopTypeSchema } from "../../src/features/shops/schemas.ts";
 import { localizeDescription } from "../../src/features/translations/service.ts";
 import { loadBundledData } from "../../src/loadBundledData.ts";
-import { setUpTestDatabase } from "../../test/testDatabase.ts";
+import { clearTables, setUpTestDatabase } from "../../test/testDatabase.ts";
 import { startTestServer, type TestServer } from "../../test/testServer.ts";
 import { fakeTranslator } from "../fakeTranslator.ts";
 import { loadIllustrations } from "../illustrations/loadIllustrations.ts";
@@ -31,6 +31,7 @@ let client;
 beforeAll(async () => {
   const photoStorage = createDiskPhotoStorage(photoDirectory);
   server = await startTestServer(databaseUrl, { photoStorage, translator: fakeTranslator });
+  await clearTables(server.pool);
   await loadBundledData(server.pool);
   await seedDemoData(server.context, illustrations, photoDirectory);
   client = await signIn(DEMO_LOGINS.client);

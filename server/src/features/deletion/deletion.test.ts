@@ -100,18 +100,16 @@ describe("deleting an account that has used every feature", () => {
     const traces = [user.phone.slice(4), NAME, ...Object.values(AREA), ...photoIds];
     expect(await findTablesContaining(traces)).toContain("description_translations");
     await deleteAccount(server, user);
-    expect(await findTablesContaining(traces)).toEqual([]);
+    await expect.poll(() => findTablesContaining(traces)).toEqual([]);
     expect([...server.photoStorage.files.keys()]).toEqual([]);
   });
 
   it("keeps the id only in the anonymous user row, orders and decisions", async () => {
     const { user } = await createUserOfEveryFeature();
     await deleteAccount(server, user);
-    expect(await findTablesContaining([user.id])).toEqual([
-      "moderation_decisions",
-      "orders",
-      "users",
-    ]);
+    await expect
+      .poll(() => findTablesContaining([user.id]))
+      .toEqual(["moderation_decisions", "orders", "users"]);
   });
 
   it("shows the other party cancelled orders with a deleted user", async () => {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { createUser, TASHKENT, type TestUser } from "../../../test/factories.ts";
 import { buildCityFile, SAMARKAND } from "../../../test/importFixtures.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { loadBundledData } from "../../loadBundledData.ts";
 import { importCity } from "../imports/importCity.ts";
 import { importAddresses } from "../imports/service.ts";
 import type { GeocodeResult } from "./schemas.ts";
@@ -10,6 +11,7 @@ const server = setUpTestServer();
 let client: TestUser;
 
 beforeEach(async () => {
+  await loadBundledData(server.pool);
   client = await createUser(server);
 });
 

@@ -1,12 +1,15 @@
-import { expect, it } from "vitest";
+import { beforeEach, expect, it } from "vitest";
 import { createUser, createWorker, TASHKENT } from "../../../test/factories.ts";
 import { buildCityFile, SAMARKAND } from "../../../test/importFixtures.ts";
 import { createShop } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { loadBundledData } from "../../loadBundledData.ts";
 import { importCity } from "./importCity.ts";
 import { importAddresses, importShops } from "./service.ts";
 
 const server = setUpTestServer();
+
+beforeEach(() => loadBundledData(server.pool));
 
 it("serves Samarkand from data files alone, without a restart", async () => {
   const { api } = await createUser(server);

@@ -1,13 +1,16 @@
 import type { RowDataPacket } from "mysql2/promise";
-import { describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import { buildDailyHours } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { loadBundledData } from "../../loadBundledData.ts";
 import { selectAllAddresses } from "../geocoding/repository.ts";
 import { selectAllShops } from "../shops/recordRepository.ts";
 import { isBundled } from "./planImport.ts";
 import { importAddresses, importShops } from "./service.ts";
 
 const server = setUpTestServer();
+
+beforeEach(() => loadBundledData(server.pool));
 
 const HEADER = "id,name,type,lat,lng,phone,opening_hours";
 const ROW = "1,Rang Olami,paint,41.28,69.21,90 112 00 00,09:00-18:00";

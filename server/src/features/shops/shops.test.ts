@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
-import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, vi } from "vitest";
 import { createUser, TASHKENT, type TestUser } from "../../../test/factories.ts";
 import { buildDailyHours, buildShop, createShop } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
@@ -12,10 +12,8 @@ const server = setUpTestServer();
 let client: TestUser;
 
 beforeEach(async () => {
-  await server.pool.query("DELETE FROM shops");
   client = await createUser(server);
 });
-afterEach(() => vi.unstubAllEnvs());
 
 async function listShops(query = {}, user = client): Promise<Shop[]> {
   const response = await user.api

@@ -1,1 +1,0 @@
-export { requireDatabaseServer as setup } from "../dev/localDatabase.ts";
