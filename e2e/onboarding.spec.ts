@@ -46,9 +46,10 @@ test("a pasted code signs an existing user in", async ({ page }) => {
 });
 
 test("a new worker publishes a profile and finds their own card", async ({ page }) => {
+  const name = `Timur ${Date.now()}`;
   await launchApp(page, { device: { position: PLACES.gazalkent } });
   await page.keyboard.insertText(await requestCode(page, createPhone()));
-  await page.getByLabel("Your name").fill("Timur Welder");
+  await page.getByLabel("Your name").fill(name);
   await page.getByRole("switch", { name: /I offer services/ }).click();
   await getButton(page, "Continue").click();
 
@@ -65,7 +66,7 @@ test("a new worker publishes a profile and finds their own card", async ({ page 
   await getButton(page, "Publish my profile").click();
   await getButton(page, /^Welder/).click();
 
-  await expect(getButton(page, /^Timur Welder/)).toContainText(
+  await expect(getButton(page, new RegExp(`^${name}`))).toContainText(
     /You.*< 0\.5 km.*Available now.*from 80,000/,
   );
 });

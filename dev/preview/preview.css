@@ -9,6 +9,7 @@
 /* On a wide window the body is the phone. Its transform keeps sheets and modals inside it. */
 @media (min-width: 760px) {
   html {
+    overflow: hidden;
     display: flex;
     align-items: center;
     justify-content: center;
@@ -83,4 +84,20 @@
   text-align: left;
   color: white;
   background: #273143;
+}
+
+/* React Native Web's modals belong above sheets, and place their content by window coordinates. */
+body > div:not(#root):has([aria-modal]) {
+  position: fixed;
+  inset: 0;
+  z-index: 1000000;
+  transform: translateZ(0);
+}
+
+@media (min-width: 760px) {
+  body > div:not(#root):has([aria-modal]) {
+    inset: calc(50% - 50vh) auto auto calc(356px - 50vw);
+    width: 100vw;
+    height: 100vh;
+  }
 }

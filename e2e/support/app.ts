@@ -2,6 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
 import type { PreviewDevice } from "../../dev/preview/previewDevice";
 import type { Language } from "../../src/api/generated/endpoints";
+import { TOUCH_TARGET } from "../../src/theme/metrics";
 import { PLACES } from "./api";
 
 // The browser reports failed requests itself, and tests cause some on purpose. The rest are
@@ -72,10 +73,29 @@ export function listDeviceEvents(page: Page) {
   return page.evaluate(() => (window as { previewEvents?: string[] }).previewEvents ?? []);
 }
 
+/** The map's pins are left out: on a phone the map library draws them. */
+function listSmallTargets(page: Page) {
+  const controls =
+    ":is(button, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]):not([aria-hidden=true] *)";
+  return page
+    .locator(controls)
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map(
+            (element) => `target under ${minSize} pt: ${element.ariaLabel ?? element.textContent}`,
+          ),
+      TOUCH_TARGET,
+    );
+}
+
+/** No serious axe violation, and no control smaller than a thumb. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const problems = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html} ${nodes[0]?.failureSummary}`);
-  expect(problems).toEqual([]);
+  expect([...problems, ...(await listSmallTargets(page))]).toEqual([]);
 }

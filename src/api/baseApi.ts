@@ -28,7 +28,8 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = async (request, q
   });
 
   const { data, error, meta } = await sendRequest(request, queryApi, {});
-  context.serverClock.recordDateHeader(meta?.response?.headers.get("Date"));
+  const dateHeader = meta?.response?.headers.get("Date");
+  if (dateHeader) context.onServerTime(Date.parse(dateHeader));
   if (!error) return { data };
   if (error.status === 401 && token) context.onUnauthenticated(token);
   return { error: toApiFailure(error, meta?.request) };

@@ -1,12 +1,12 @@
 import type { DeviceServices } from "../device/types";
-import type { ServerClock } from "./serverClock";
 
 /** The store's thunk argument: what requests need from outside the API layer. */
 export interface RequestContext {
   device: DeviceServices;
-  serverClock: ServerClock;
   getToken(): string | null;
   getLanguage(): string;
+  /** Called with the Date header of each response, in milliseconds since the epoch. */
+  onServerTime(serverTime: number): void;
   /** Called with the token that the server refused. */
   onUnauthenticated(token: string): void;
 }

@@ -8,11 +8,11 @@ import { rememberReducer } from "redux-remember";
 import { api } from "../api/generated/endpoints";
 import "../api/cachePolicy";
 import type { RequestContext } from "../api/requestContext";
-import { createServerClock } from "../api/serverClock";
 import type { DeviceServices } from "../device/types";
 import { selectDefaultLanguage } from "../i18n/languages";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
+import { clockOffsetMeasured } from "./serverClockSlice";
 import { endSession, restoreSession } from "./sessionThunks";
 
 export type AppDispatch = ThunkDispatch<RootState, RequestContext, UnknownAction>;
@@ -22,10 +22,10 @@ export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispa
 export function createAppStore(device: DeviceServices): AppStore {
   const requestContext: RequestContext = {
     device,
-    serverClock: createServerClock(),
     getToken: () => store.getState().session.token,
     getLanguage: () =>
       store.getState().preferences.language ?? selectDefaultLanguage(device.languages),
+    onServerTime: (serverTime) => store.dispatch(clockOffsetMeasured(serverTime - Date.now())),
     onUnauthenticated(token) {
       // A late response to an earlier session must not end the current one.
       if (token === store.getState().session.token) void store.dispatch(endSession());

@@ -7,6 +7,7 @@ import { preferencesSlice } from "./preferencesSlice";
 import { recentCallsSlice } from "./recentCallsSlice";
 import { reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
+import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
 
 const combinedReducer = combineSlices(
@@ -18,6 +19,7 @@ const combinedReducer = combineSlices(
   recentCallsSlice,
   orderPromptSlice,
   reviewDraftsSlice,
+  serverClockSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native";
 import OtpTextInput from "react-native-otp-textinput";
 import { CONSTRAINTS } from "../../api/generated/constraints";
 import { FONT_FAMILIES } from "../../theme/fonts";
@@ -15,36 +15,40 @@ interface OtpFieldProps {
   onComplete(code: string): void;
 }
 
+function focusActiveCell(cells: OtpTextInput | null): void {
+  cells?.inputs[Math.min(cells.state.otpText.join("").length, CODE_LENGTH - 1)]?.focus();
+}
+
+function showCode(cells: OtpTextInput | null, code: string): void {
+  cells?.setState({ otpText: code.split("") }, () => focusActiveCell(cells));
+}
+
 /**
- * The library draws the cells, but loses all digits of a paste or an SMS autofill but the first.
- * So this component handles the input itself, as one string that grows and shrinks at its end.
+ * The library keeps one digit per cell, and so loses the rest of a paste or an SMS autofill. Here a
+ * cell accepts any text, and `value` is then spread over the cells again.
  */
 export function OtpField({ value, onChange, onComplete }: OtpFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const cellsRef = useRef<OtpTextInput>(null);
 
-  const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
-  const focusActiveCell = useCallback(
-    () => cellsRef.current?.inputs[activeIndex]?.focus(),
-    [activeIndex],
-  );
+  useEffect(() => showCode(cellsRef.current, value), [value]);
 
-  useEffect(
-    () => cellsRef.current?.setState({ otpText: value.split("") }, focusActiveCell),
-    [value, focusActiveCell],
-  );
-
-  function handleText(text: string): void {
+  function handleCellText(text: string, cellIndex: number): void {
     const digits = text.replace(/\D/g, "");
-    if (digits === "") return;
     const code =
       digits.length >= CODE_LENGTH
         ? digits.slice(-CODE_LENGTH)
-        : (value + digits).slice(0, CODE_LENGTH);
+        : (value.slice(0, cellIndex) + digits).slice(0, CODE_LENGTH);
+    showCode(cellsRef.current, code);
     if (code === value) return;
     onChange(code);
     if (code.length === CODE_LENGTH) onComplete(code);
+  }
+
+  // Replaces the library's handler, which throws when the previous cell is empty.
+  function handleKeyPress({ nativeEvent }: TextInputKeyPressEvent): void {
+    if (nativeEvent.key === "Backspace" && value.length < CODE_LENGTH) onChange(value.slice(0, -1));
   }
 
   return (
@@ -57,11 +61,9 @@ export function OtpField({ value, onChange, onComplete }: OtpFieldProps): ReactE
       autoComplete={Platform.OS === "android" ? "sms-otp" : "one-time-code"}
       maxLength={undefined}
       maxFontSizeMultiplier={1.3}
-      onFocus={focusActiveCell}
-      onChangeText={handleText}
-      onKeyPress={({ nativeEvent }) =>
-        nativeEvent.key === "Backspace" && onChange(value.slice(0, -1))
-      }
+      onFocus={() => focusActiveCell(cellsRef.current)}
+      handleCellTextChange={handleCellText}
+      onKeyPress={handleKeyPress}
       tintColor={colors.accent}
       offTintColor={colors.input}
       containerStyle={styles.cells}

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeDevice } from "../../test-utils/createFakeDevice";
 import { buildAccount } from "../../test-utils/factories";
 import {
@@ -87,7 +87,17 @@ describe("the code screen", () => {
 
   it("submits a code that is typed digit by digit", async () => {
     const { api } = await requestCode({ "POST /auth/otp/verify": SIGN_IN_RESULT });
-    for (const digit of "481516") await typeText("Digit of the code", digit);
+    const cells = await screen.findAllByLabelText("Digit of the code");
+    for (const [index, cell] of cells.entries())
+      await act(async () => fireEvent.changeText(cell, "481516"[index]));
+    await screen.findByText("What needs fixing?");
+    expect(api.listRequests("POST /auth/otp/verify")).toMatchObject([{ body: { code: "481516" } }]);
+  });
+
+  it("submits once when autofill types the digits into one cell", async () => {
+    const { api } = await requestCode({ "POST /auth/otp/verify": SIGN_IN_RESULT });
+    for (const text of ["4", "48", "481", "4815", "48151", "481516"])
+      await typeText("Digit of the code", text);
     await screen.findByText("What needs fixing?");
     expect(api.listRequests("POST /auth/otp/verify")).toMatchObject([{ body: { code: "481516" } }]);
   });

@@ -9,6 +9,7 @@ import {
   useOrderTransitions,
   type OrderTransition,
 } from "../../features/orders/useOrderTransitions";
+import { useServerClock } from "../../features/session/useServerClock";
 import { Button, type ButtonProps } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
@@ -49,6 +50,7 @@ export function OrderActions({
 function ReviewAction({ orderId, deadline }: { orderId: string; deadline: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const serverClock = useServerClock();
   return (
     <>
       <Button
@@ -58,7 +60,7 @@ function ReviewAction({ orderId, deadline }: { orderId: string; deadline: string
         onPress={() => navigation.navigate("ReviewComposer", { orderId })}
       />
       <Text variant="caption" textAlign="center">
-        {t("orders.reviewDaysLeft", { count: countReviewDaysLeft(deadline) })}
+        {t("orders.reviewDaysLeft", { count: countReviewDaysLeft(deadline, serverClock.now()) })}
       </Text>
     </>
   );

@@ -9,9 +9,9 @@ import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole, Trade } from "../../api/generated/endpoints";
 import { useDialer } from "../../features/calls/useDialer";
 import { isOrderOpen } from "../../features/orders/orderRules";
+import { useRelativeTime } from "../../features/session/useRelativeTime";
 import { SHOP_TYPE_BY_TRADE } from "../../features/shops/shopTypes";
 import { TRADE_STYLES } from "../../features/trades/trades";
-import { formatRelativeTime } from "../../i18n/formatters";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -28,6 +28,7 @@ export function OrderCard({ order, role }: { order: Order; role: ParticipantRole
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dial = useDialer();
+  const relativeTime = useRelativeTime(order.updated_at);
   const otherParty = role === "client" ? order.worker : order.client;
   const name = otherParty?.display_name ?? t("common.deletedUser");
   const phone = otherParty?.phone;
@@ -37,9 +38,7 @@ export function OrderCard({ order, role }: { order: Order; role: ParticipantRole
       <IconTile {...TRADE_STYLES[order.trade]} />
       <YStack flex={1} gap={2}>
         <Text variant="subtitle">{name}</Text>
-        <Text variant="caption">
-          {t(`orders.states.${order.state}`, { time: formatRelativeTime(t, order.updated_at) })}
-        </Text>
+        <Text variant="caption">{t(`orders.states.${order.state}`, { time: relativeTime })}</Text>
       </YStack>
     </>
   );

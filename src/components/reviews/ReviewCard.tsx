@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Review } from "../../api/generated/endpoints";
-import { formatRelativeTime } from "../../i18n/formatters";
+import { useRelativeTime } from "../../features/session/useRelativeTime";
 import { FIELD_RADIUS } from "../../theme/metrics";
 import { ContentMenuButton } from "../moderation/ContentMenuButton";
 import { Avatar } from "../ui/Avatar";
@@ -17,6 +17,7 @@ import { ReplyButton } from "./ReplyButton";
 export function ReviewCard({ review }: { review: Review }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const relativeTime = useRelativeTime(review.created_at);
   const { id, author, photo_url: photoUrl, reply } = review;
   const authorName = author?.display_name ?? t("common.deletedUser");
   const caption = t("reviews.photoBy", { name: authorName });
@@ -33,7 +34,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
             <Stars value={review.stars} />
           </XStack>
           <Text variant="caption">
-            {t(`trades.name.${review.trade}`)} · {formatRelativeTime(t, review.created_at)}
+            {t(`trades.name.${review.trade}`)} · {relativeTime}
           </Text>
         </YStack>
         <YStack marginLeft={-10}>

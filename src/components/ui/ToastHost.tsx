@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { XStack } from "tamagui";
 import { useCurrentToast } from "../../features/toast/ToastProvider";
@@ -9,7 +10,7 @@ import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
 import { useSafeBottom } from "./useBottomInset";
 
-/** Shows the current toast above the tab bar or a screen's footer. */
+/** Shows the current toast above the tab bar, a screen's footer or the keyboard. */
 export function ToastHost(): ReactElement | null {
   const { toast, dismissToast } = useCurrentToast();
   const bottom = useSafeBottom() + TAB_BAR_HEIGHT + GAP;
@@ -18,39 +19,36 @@ export function ToastHost(): ReactElement | null {
 
   const { message, action } = toast;
   return (
-    <Animated.View
-      key={message}
-      entering={FadeInDown.duration(180)}
-      role="status"
-      style={[styles.container, { bottom }]}
-    >
-      <XStack
-        minHeight={52}
-        alignItems="center"
-        gap={GAP}
-        paddingHorizontal={16}
-        borderRadius={18}
-        backgroundColor="$textPrimary"
-        style={styles.shadow}
-      >
-        <Text flex={1} paddingVertical={GAP} color="$background">
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="bodyStrong" color="$accentSoft" textDecorationLine="underline">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </XStack>
-    </Animated.View>
+    <KeyboardStickyView style={[styles.container, { bottom }]} offset={{ opened: bottom - GAP }}>
+      <Animated.View key={message} entering={FadeInDown.duration(180)} role="status">
+        <XStack
+          minHeight={52}
+          alignItems="center"
+          gap={GAP}
+          paddingHorizontal={16}
+          borderRadius={18}
+          backgroundColor="$textPrimary"
+          style={styles.shadow}
+        >
+          <Text flex={1} paddingVertical={GAP} color="$background">
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            >
+              <Text variant="bodyStrong" color="$accentSoft" textDecorationLine="underline">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </XStack>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

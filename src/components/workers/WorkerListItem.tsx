@@ -8,7 +8,7 @@ import { XStack, YStack } from "tamagui";
 import type { Trade, WorkerCard } from "../../api/generated/endpoints";
 import { useIsCurrentUser } from "../../features/account/useAccount";
 import { useWorkerCall } from "../../features/calls/useWorkerCall";
-import { isAvailableNow } from "../../features/workers/availability";
+import { useIsAvailableNow } from "../../features/workers/useIsAvailableNow";
 import { formatDecimal, formatDistance, formatInteger } from "../../i18n/formatters";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
 import { Avatar } from "../ui/Avatar";
@@ -111,7 +111,7 @@ function WorkerFacts({ worker, isSelf }: { worker: WorkerCard; isSelf: boolean }
 
 function WorkerOffer({ worker }: { worker: WorkerCard }): ReactElement | null {
   const { t } = useTranslation();
-  const isAvailable = isAvailableNow(worker);
+  const isAvailable = useIsAvailableNow(worker);
   if (!isAvailable && worker.price_from === null) return null;
 
   return (

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "../../api/generated/endpoints";
 import { formatWeeklyHours } from "../../features/hours/weeklyHours";
-import { isAvailableNow } from "../../features/workers/availability";
+import { useIsAvailableNow } from "../../features/workers/useIsAvailableNow";
 import { formatInteger } from "../../i18n/formatters";
 import type { Tone } from "../../theme/colors";
 import { GAP } from "../../theme/metrics";
@@ -18,7 +18,7 @@ import { Text } from "../ui/Text";
 export function WorkerTerms({ worker }: { worker: WorkerDetails }): ReactElement | null {
   const { t } = useTranslation();
   const { working_hours: hours, price_from: price } = worker;
-  const isAvailable = isAvailableNow(worker);
+  const isAvailable = useIsAvailableNow(worker);
   if (!hours && price === null) return null;
 
   return (

@@ -8,7 +8,7 @@ export function isOrderOpen({ state }: Order): boolean {
   return state === "requested" || state === "accepted";
 }
 
-/** Whole days, rounded to the nearest, so that a small clock error never shows 31. */
-export function countReviewDaysLeft(reviewDeadline: string, now = Date.now()): number {
-  return Math.max(1, Math.round((Date.parse(reviewDeadline) - now) / DAY_MS));
+/** Rounded to the nearest day, so that a few seconds of clock error never show 31. */
+export function countReviewDaysLeft(reviewDeadline: string, now: Date): number {
+  return Math.max(1, Math.round((Date.parse(reviewDeadline) - now.getTime()) / DAY_MS));
 }

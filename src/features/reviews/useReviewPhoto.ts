@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { useDevice } from "../../device/DeviceContext";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { flushPersistedSlice } from "../../store/persistence";
 import {
@@ -7,9 +8,9 @@ import {
   draftPhotoUploaded,
   type DraftPhoto,
 } from "../../store/reviewDraftsSlice";
-import type { AppThunk } from "../../store/rootReducer";
 import { useCamera } from "../photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
+import { useServerClock } from "../session/useServerClock";
 
 export interface ReviewPhoto {
   photo: DraftPhoto | null;
@@ -19,28 +20,19 @@ export interface ReviewPhoto {
   retryUpload(): void;
 }
 
-function stampPhoto(fileUri: string, ageMs: number): AppThunk<DraftPhoto> {
-  return (_dispatch, _getState, { serverClock }) => ({
-    fileUri,
-    capturedAt: new Date(serverClock.now().getTime() - ageMs).toISOString(),
-    photoUrl: null,
-  });
-}
-
-/** The photo that the camera was taking when Android killed the app. */
-function recoverPhoto(): AppThunk<Promise<DraftPhoto | null>> {
-  return async (dispatch, _getState, { device }) => {
-    const recovered = await device.camera.recoverPhoto().catch(() => null);
-    return recovered && dispatch(stampPhoto(recovered.uri, recovered.ageMs));
-  };
-}
-
 /** Takes the review's photo and uploads it at once, while the comment is being typed. */
 export function useReviewPhoto(orderId: string, wasInterrupted: boolean): ReviewPhoto {
   const dispatch = useAppDispatch();
+  const device = useDevice();
+  const serverClock = useServerClock();
   const camera = useCamera("job");
   const { status, uploadPhoto } = usePhotoUpload();
   const photo = useAppSelector((state) => state.reviewDrafts.byOrderId[orderId]?.photo ?? null);
+
+  function stampPhoto(fileUri: string, ageMs = 0): DraftPhoto {
+    const capturedAt = new Date(serverClock.now().getTime() - ageMs).toISOString();
+    return { fileUri, capturedAt, photoUrl: null };
+  }
 
   async function uploadDraftPhoto(newPhoto: DraftPhoto): Promise<void> {
     dispatch(draftChanged({ orderId, photo: newPhoto }));
@@ -58,11 +50,12 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
     const fileUri = await camera.takePhoto();
     dispatch(capturingOrderChanged(null));
     void dispatch(flushPersistedSlice("reviewDrafts"));
-    if (fileUri) await uploadDraftPhoto(dispatch(stampPhoto(fileUri, 0)));
+    if (fileUri) await uploadDraftPhoto(stampPhoto(fileUri));
   }
 
   const resumeUpload = useEffectEvent(async () => {
-    const pendingPhoto = (wasInterrupted && (await dispatch(recoverPhoto()))) || photo;
+    const recovered = wasInterrupted ? await device.camera.recoverPhoto().catch(() => null) : null;
+    const pendingPhoto = recovered ? stampPhoto(recovered.uri, recovered.ageMs) : photo;
     if (pendingPhoto?.photoUrl === null) await uploadDraftPhoto(pendingPhoto);
   });
   useEffect(() => void resumeUpload(), []);

@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useRef } from "react";
 import type { Shop } from "../../api/generated/endpoints";
-import type { RequestContext } from "../../api/requestContext";
 import { useLanguage } from "../../i18n/languages";
-import { useAppDispatch } from "../../store/hooks";
 import { useIsForeground, useIsOnline } from "../session/deviceStatus";
+import { useServerClock } from "../session/useServerClock";
 
 /** `today` changes at the city's midnight, which is on a UTC quarter hour in every time zone. */
 const QUARTER_HOUR_MS = 15 * 60_000;
@@ -19,15 +18,6 @@ interface ShopQueryState {
   error: unknown;
   isFetching: boolean;
   refetch(): unknown;
-}
-
-/** A thunk, because the server's clock is in the store's thunk argument. */
-function readClocks(
-  _dispatch: unknown,
-  _getState: unknown,
-  { serverClock }: RequestContext,
-): { phoneTime: number; serverTime: number } {
-  return { phoneTime: Date.now(), serverTime: serverClock.now().getTime() };
 }
 
 /** The first time, by the server's clock, at which an `open_status` or `today` may change. */
@@ -47,14 +37,15 @@ export function useCurrentShops(
   shops: Shop[],
   { updatedAt = 0, error, isFetching, refetch }: ShopQueryState,
 ): Shop[] {
-  const dispatch = useAppDispatch();
+  const serverClock = useServerClock();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const isFocused = useIsFocused();
-  const { phoneTime, serverTime } = dispatch(readClocks);
-  const ageMs = phoneTime - updatedAt;
-  const remainingMs = computeExpiryTime(shops, serverTime - ageMs) - serverTime;
+  const serverTime = serverClock.now().getTime();
+  const receivedAt = serverClock.fromPhoneTime(updatedAt).getTime();
+  const ageMs = serverTime - receivedAt;
+  const remainingMs = computeExpiryTime(shops, receivedAt) - serverTime;
   const refetchDelayMs = Math.max(remainingMs, MIN_REFETCH_INTERVAL_MS - ageMs, 0);
   const canRefetch = updatedAt > 0 && isOnline && isForeground && isFocused && !isFetching;
 

@@ -1,0 +1,36 @@
+import { buildWorkerCard } from "../src/test-utils/factories";
+import { createUser } from "./support/api";
+import { expect, getButton, getText, launchApp, test } from "./support/app";
+
+const PAGE_COUNT = 25;
+const PAGE_SIZE = 20;
+const MAX_MOUNTED_CARDS = 30;
+
+function buildResultPage(page: number) {
+  const items = Array.from({ length: PAGE_SIZE }, (_, index) => {
+    const position = (page - 1) * PAGE_SIZE + index + 1;
+    return buildWorkerCard({ id: `worker-${position}`, display_name: `Worker ${position}` });
+  });
+  return { items, next_page: page < PAGE_COUNT ? page + 1 : null };
+}
+
+test("500 cards scroll without growth in mounted rows", async ({ page }) => {
+  test.slow();
+  await page.route(/\/workers\?/, (route) =>
+    route.fulfill({
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: buildResultPage(Number(new URL(route.request().url()).searchParams.get("page"))),
+    }),
+  );
+  await launchApp(page, { user: await createUser() });
+  await getButton(page, /^Plumber/).click();
+  await getText(page, /^Worker 1$/).hover();
+
+  const mountedCounts = [];
+  while (!(await getText(page, "Worker 500").isVisible())) {
+    await page.mouse.wheel(0, 1200);
+    mountedCounts.push(await page.getByText(/^Worker \d+$/).count());
+  }
+
+  expect(Math.max(...mountedCounts)).toBeLessThanOrEqual(MAX_MOUNTED_CARDS);
+});

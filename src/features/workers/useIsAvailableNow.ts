@@ -1,0 +1,8 @@
+import type { WorkerCard } from "../../api/generated/endpoints";
+import { useServerClock } from "../session/useServerClock";
+
+/** A cached card stops being available when its working hours end. */
+export function useIsAvailableNow({ is_available_now, available_until }: WorkerCard): boolean {
+  const now = useServerClock().now();
+  return is_available_now && (available_until === null || new Date(available_until) > now);
+}
