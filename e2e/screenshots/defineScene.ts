@@ -22,7 +22,7 @@ interface Scene {
   launch(options?: LaunchOptions): Promise<TestUser>;
   /** Presses the first button whose name starts with `name`. */
   press(name: string): Promise<void>;
-  /** Saves the screen in both themes and at both sizes, under screenshots/. */
+  /** Saves the screen in both themes, at both sizes and with large text, under screenshots/. */
   capture(name: string): Promise<void>;
 }
 
@@ -60,7 +60,29 @@ async function captureVariants(page: Page, name: string) {
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
     }
   }
+  const largeTextStyle = await page.addStyleTag({ content: await buildLargeTextCss(page) });
+  await page.waitForTimeout(ANIMATION_MS);
+  await page.screenshot({ path: `screenshots/390-large-text/${name}.png` });
+  await largeTextStyle.evaluate((style: Element) => style.remove());
+
   expect(await page.locator("body").innerText()).not.toMatch(RAW_KEY);
+}
+
+/**
+ * Approximates the phone's 130% text size, which a browser lacks. The smallest labels keep their
+ * size, as they do on the phone.
+ */
+function buildLargeTextCss(page: Page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>(".is_Text, input, textarea")];
+    const rules = texts.map((text, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      text.dataset.textIndex = String(index);
+      const scale = parseFloat(fontSize) > 11 ? 1.3 : 1;
+      return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important; }`;
+    });
+    return rules.join("\n");
+  });
 }
 
 /** Leaves matching requests unanswered, which shows loading states. */
