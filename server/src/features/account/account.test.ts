@@ -27,3 +27,11 @@ it.each(["M", "  M  ", "M".repeat(41), "Ma\u0000dina", "Ma\ndina", "Madina\ud800
     expect(response.body.error.code).toBe("invalid_value");
   },
 );
+
+it.each([
+  ["zero-width spaces", "\u200b\u200b"],
+  ["filler characters", "\u3164 \u3164"],
+])("refuses a name of only %s", async (_name, name) => {
+  const user = await createUser(server);
+  expect((await user.api.patch("/account").send({ display_name: name })).status).toBe(422);
+});

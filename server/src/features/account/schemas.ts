@@ -2,6 +2,8 @@ import { z } from "zod";
 import { languageSchema } from "../../domain/language.ts";
 import { createTextSchema, idSchema } from "../../domain/schemas.ts";
 
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 export const roleSchema = z.enum(["user", "moderator"]);
 export type Role = z.infer<typeof roleSchema>;
 
@@ -22,6 +24,7 @@ export const accountUpdateSchema = z
   .object({
     display_name: createTextSchema(2, 40)
       .regex(/^[^\t\n\r]*$/, "must be one line")
+      .refine((name) => VISIBLE_CHARACTER.test(name), "must contain a visible character")
       .optional(),
     ui_lang: languageSchema.optional(),
     notifications_enabled: z.boolean().optional(),
