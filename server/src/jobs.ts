@@ -19,11 +19,9 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, "job failed");
     }
-    if (!isStopped)
-      timers.set(
-        job,
-        setTimeout(() => startJob(job), job.intervalMs),
-      );
+    if (isStopped) return;
+    const timer = setTimeout(() => startJob(job), job.intervalMs);
+    timers.set(job, timer);
   }
 
   function startJob(job: Job): void {

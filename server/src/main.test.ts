@@ -60,9 +60,11 @@ it("refuses to start on a missing database", async () => {
 
 it("refuses to start with pending migrations", async () => {
   await testServer.pool.query("UPDATE schemaversion SET version = -version");
-  const output = await getStartupFailure({});
-  await testServer.pool.query("UPDATE schemaversion SET version = -version");
-  expect(output).toContain("npm run migrate");
+  try {
+    expect(await getStartupFailure({})).toContain("npm run migrate");
+  } finally {
+    await testServer.pool.query("UPDATE schemaversion SET version = -version");
+  }
 });
 
 it("refuses to start when it cannot write photos", async () => {

@@ -2,7 +2,7 @@ import type { PhotoStorage } from "../src/adapters/photoStorage.ts";
 import { addMilliseconds } from "../src/domain/time.ts";
 
 /** A Monday, 12:00 in Tashkent. */
-export const TEST_START_TIME = new Date("2027-02-08T07:00:00Z");
+const TEST_START_TIME = new Date("2027-02-08T07:00:00Z");
 
 export function createFakeClock() {
   let time = TEST_START_TIME;

@@ -12,6 +12,10 @@ import { clearTables, setUpTestDatabase } from "./testDatabase.ts";
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
+export function createTestSettings(databaseUrl: string) {
+  return { ...createDevSettings(databaseUrl), smsCountries: ["UZ"] };
+}
+
 export async function startTestServer(databaseUrl: string, overrides: Partial<Dependencies> = {}) {
   const logLines: string[] = [];
   const fakes = {
@@ -21,7 +25,7 @@ export async function startTestServer(databaseUrl: string, overrides: Partial<De
   };
   const server = createServer({
     ...fakes,
-    settings: { ...createDevSettings(databaseUrl), smsCountries: ["UZ"] },
+    settings: createTestSettings(databaseUrl),
     logger: createLogger("info", { write: (line) => logLines.push(line) }),
     translator: null,
     ...overrides,
@@ -32,11 +36,13 @@ export async function startTestServer(databaseUrl: string, overrides: Partial<De
 }
 
 /** Starts a server before each test, on a database that holds only Tashkent and its places. */
-export function setUpTestServer(createOverrides?: () => Partial<Dependencies>): TestServer {
+export function setUpTestServer(
+  createOverrides?: (databaseUrl: string) => Partial<Dependencies>,
+): TestServer {
   const databaseUrl = setUpTestDatabase();
   const server = {} as TestServer;
   beforeEach(async () => {
-    Object.assign(server, await startTestServer(databaseUrl, createOverrides?.()));
+    Object.assign(server, await startTestServer(databaseUrl, createOverrides?.(databaseUrl)));
     await clearTables(server.pool);
     await upsertCity(server.pool, await readBundledCity());
   });

@@ -36,7 +36,7 @@ function drawSunlight(): string {
   );
 }
 
-export function drawWoodFloor(color: string): string {
+function drawWoodFloor(color: string): string {
   return joinShapes(
     drawRect(0, FLOOR_Y, 800, 140, darkenColor(color, 0.3)),
     repeatInGrid(19, 3, (column, row) => {

@@ -2,7 +2,8 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import type { Pool } from "mysql2/promise";
 import { getErrorCode } from "../database/errors.ts";
-import { formatReport, ImportError, type ImportReport } from "../features/imports/report.ts";
+import { ImportError } from "../features/imports/errors.ts";
+import { formatReport, type ImportReport } from "../features/imports/report.ts";
 import { CommandError, runCommand } from "./runCommand.ts";
 
 const MAX_FILE_MEGABYTES = 50;

@@ -1,3 +1,4 @@
+import { appendValue } from "./collections.ts";
 import { EARTH_RADIUS_KM, toRadians, type Coordinates } from "./distance.ts";
 
 const CELLS_PER_DEGREE = 200;
@@ -17,9 +18,7 @@ export class PointGrid<Point extends Coordinates> {
     const cells = this.partitions.get(partition) ?? new Map<number, Point[]>();
     this.partitions.set(partition, cells);
     const cellId = getCellId(getCellIndex(point.lat), getCellIndex(point.lng));
-    const points = cells.get(cellId) ?? [];
-    cells.set(cellId, points);
-    points.push(point);
+    appendValue(cells, cellId, point);
   }
 
   findNearest(

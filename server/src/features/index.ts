@@ -12,14 +12,14 @@ import { orderRoutes } from "./orders/routes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { placeRoutes } from "./places/routes.ts";
-import { reminderJobs } from "./reminders/jobs.ts";
+import { sendOrderRemindersJob } from "./reminders/jobs.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { reviewRoutes } from "./reviews/routes.ts";
 import { savedWorkerRoutes } from "./savedWorkers/routes.ts";
 import { searchRoutes } from "./search/routes.ts";
 import { shopRoutes } from "./shops/routes.ts";
 import { supportRoutes } from "./support/routes.ts";
-import { translationJobs } from "./translations/jobs.ts";
+import { translatePendingDescriptionsJob } from "./translations/jobs.ts";
 import { workerRoutes } from "./workers/routes.ts";
 
 export const routes: Route[] = [
@@ -45,6 +45,6 @@ export const routes: Route[] = [
 export const jobs: Job[] = [
   purgeExpiredCredentialsJob,
   purgePhotosJob,
-  ...reminderJobs,
-  ...translationJobs,
+  sendOrderRemindersJob,
+  translatePendingDescriptionsJob,
 ];

@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { expect, it, onTestFinished } from "vitest";
-import type { RateLimits } from "../../src/rateLimits.ts";
-import { setUpTestServer, startTestServer } from "../testServer.ts";
+import { expect, it } from "vitest";
+import { DEFAULT_RATE_LIMITS, type RateLimits } from "../../src/rateLimits.ts";
+import { createTestSettings, setUpTestServer } from "../testServer.ts";
 import { badValueArbitrary } from "./badValues.ts";
 import { OPERATIONS } from "./operations.ts";
 import { isContainer, sendRequest } from "./sendRequest.ts";
@@ -11,20 +11,14 @@ const SEED = 20_270_208;
 const RUNS_PER_FIELD = 20;
 const MAX_RUNS = 200;
 
-const fixtureServer = setUpTestServer();
+// A rate limit would answer before the input is read.
+const rateLimits = Object.fromEntries(
+  Object.entries(DEFAULT_RATE_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1e6 }]),
+) as RateLimits;
 
-/** A rate limit would answer before the input is read. */
-async function startUnlimitedServer() {
-  const { settings } = fixtureServer.context;
-  const rateLimits = Object.fromEntries(
-    Object.entries(settings.rateLimits).map(([name, limit]) => [name, { ...limit, points: 1e6 }]),
-  ) as RateLimits;
-  const server = await startTestServer(settings.databaseUrl, {
-    settings: { ...settings, rateLimits },
-  });
-  onTestFinished(server.close);
-  return server;
-}
+const server = setUpTestServer((databaseUrl) => ({
+  settings: { ...createTestSettings(databaseUrl), rateLimits },
+}));
 
 /** The key path of every value nested in `container`. */
 function listKeyPaths(container: unknown): string[][] {
@@ -53,13 +47,12 @@ function createKeyPathArbitrary(keyPaths: string[][]) {
 }
 
 it.each(OPERATIONS)("$operationId accepts the unchanged request", async (operation) => {
-  const request = await createValidRequest(fixtureServer, operation);
-  const response = await sendRequest(fixtureServer, operation, request);
+  const request = await createValidRequest(server, operation);
+  const response = await sendRequest(server, operation, request);
   expect(response.ok, `Extend validRequests.ts. Response: ${response.text}`).toBe(true);
 });
 
 it.each(OPERATIONS)("$operationId answers bad input without a server error", async (operation) => {
-  const server = await startUnlimitedServer();
   let request = await createValidRequest(server, operation);
   const keyPaths = listKeyPaths(request.input);
   const fieldCount = keyPaths.filter((keyPath) => keyPath.length === 2).length;

@@ -44,7 +44,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/account` }),
         providesTags: ["Account"],
       }),
-      updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
         query: (queryArg) => ({
           url: `/account`,
           method: "PATCH",
@@ -52,7 +55,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account", "Workers"],
       }),
-      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
         query: (queryArg) => ({
           url: `/account`,
           method: "DELETE",
@@ -74,20 +80,22 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
-      searchWorkers: build.query<SearchWorkersApiResponse, SearchWorkersApiArg>({
-        query: (queryArg) => ({
-          url: `/workers`,
-          params: {
-            lat: queryArg.lat,
-            lng: queryArg.lng,
-            radius: queryArg.radius,
-            trade: queryArg.trade,
-            available_now: queryArg.availableNow,
-            page: queryArg.page,
-          },
-        }),
-        providesTags: ["Workers"],
-      }),
+      searchWorkers: build.query<SearchWorkersApiResponse, SearchWorkersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/workers`,
+            params: {
+              lat: queryArg.lat,
+              lng: queryArg.lng,
+              radius: queryArg.radius,
+              trade: queryArg.trade,
+              available_now: queryArg.availableNow,
+              page: queryArg.page,
+            },
+          }),
+          providesTags: ["Workers"],
+        },
+      ),
       countWorkers: build.query<CountWorkersApiResponse, CountWorkersApiArg>({
         query: (queryArg) => ({
           url: `/workers/counts`,
@@ -99,7 +107,10 @@ const injectedRtkApi = api
         }),
         providesTags: ["Workers"],
       }),
-      findWiderRadius: build.query<FindWiderRadiusApiResponse, FindWiderRadiusApiArg>({
+      findWiderRadius: build.query<
+        FindWiderRadiusApiResponse,
+        FindWiderRadiusApiArg
+      >({
         query: (queryArg) => ({
           url: `/workers/wider-radius`,
           params: {
@@ -122,11 +133,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["Workers", "SavedWorkers"],
       }),
-      getOwnWorkerProfile: build.query<GetOwnWorkerProfileApiResponse, GetOwnWorkerProfileApiArg>({
+      getOwnWorkerProfile: build.query<
+        GetOwnWorkerProfileApiResponse,
+        GetOwnWorkerProfileApiArg
+      >({
         query: () => ({ url: `/account/worker-profile` }),
         providesTags: ["OwnWorkerProfile"],
       }),
-      saveWorkerProfile: build.mutation<SaveWorkerProfileApiResponse, SaveWorkerProfileApiArg>({
+      saveWorkerProfile: build.mutation<
+        SaveWorkerProfileApiResponse,
+        SaveWorkerProfileApiArg
+      >({
         query: (queryArg) => ({
           url: `/account/worker-profile`,
           method: "PUT",
@@ -145,7 +162,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["OwnWorkerProfile", "Workers"],
       }),
-      uploadProfilePhoto: build.mutation<UploadProfilePhotoApiResponse, UploadProfilePhotoApiArg>({
+      uploadProfilePhoto: build.mutation<
+        UploadProfilePhotoApiResponse,
+        UploadProfilePhotoApiArg
+      >({
         query: (queryArg) => ({
           url: `/account/worker-profile/photo`,
           method: "POST",
@@ -173,11 +193,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["Orders"],
       }),
-      getOrderSummary: build.query<GetOrderSummaryApiResponse, GetOrderSummaryApiArg>({
+      getOrderSummary: build.query<
+        GetOrderSummaryApiResponse,
+        GetOrderSummaryApiArg
+      >({
         query: () => ({ url: `/orders/summary` }),
         providesTags: ["Orders"],
       }),
-      markOrdersSeen: build.mutation<MarkOrdersSeenApiResponse, MarkOrdersSeenApiArg>({
+      markOrdersSeen: build.mutation<
+        MarkOrdersSeenApiResponse,
+        MarkOrdersSeenApiArg
+      >({
         query: () => ({ url: `/orders/seen`, method: "POST" }),
         invalidatesTags: [],
       }),
@@ -194,14 +220,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Orders"],
       }),
-      declineOrder: build.mutation<DeclineOrderApiResponse, DeclineOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.id))}/decline`,
-          method: "POST",
-        }),
-        invalidatesTags: ["Orders"],
-      }),
-      completeOrder: build.mutation<CompleteOrderApiResponse, CompleteOrderApiArg>({
+      declineOrder: build.mutation<DeclineOrderApiResponse, DeclineOrderApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Orders"],
+        },
+      ),
+      completeOrder: build.mutation<
+        CompleteOrderApiResponse,
+        CompleteOrderApiArg
+      >({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.id))}/complete`,
           method: "POST",
@@ -215,7 +246,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Orders"],
       }),
-      uploadReviewPhoto: build.mutation<UploadReviewPhotoApiResponse, UploadReviewPhotoApiArg>({
+      uploadReviewPhoto: build.mutation<
+        UploadReviewPhotoApiResponse,
+        UploadReviewPhotoApiArg
+      >({
         query: (queryArg) => ({
           url: `/reviews/photo`,
           method: "POST",
@@ -223,15 +257,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
-      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>({
-        query: (queryArg) => ({
-          url: `/reviews`,
-          method: "POST",
-          body: queryArg.reviewInput,
-        }),
-        invalidatesTags: ["Orders", "Reviews", "Workers", "SavedWorkers"],
-      }),
-      replyToReview: build.mutation<ReplyToReviewApiResponse, ReplyToReviewApiArg>({
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews`,
+            method: "POST",
+            body: queryArg.reviewInput,
+          }),
+          invalidatesTags: ["Orders", "Reviews", "Workers", "SavedWorkers"],
+        },
+      ),
+      replyToReview: build.mutation<
+        ReplyToReviewApiResponse,
+        ReplyToReviewApiArg
+      >({
         query: (queryArg) => ({
           url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reply`,
           method: "POST",
@@ -239,7 +278,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Reviews"],
       }),
-      listWorkerReviews: build.query<ListWorkerReviewsApiResponse, ListWorkerReviewsApiArg>({
+      listWorkerReviews: build.query<
+        ListWorkerReviewsApiResponse,
+        ListWorkerReviewsApiArg
+      >({
         query: (queryArg) => ({
           url: `/workers/${encodeURIComponent(String(queryArg.id))}/reviews`,
           params: {
@@ -267,24 +309,41 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.hideInput,
         }),
-        invalidatesTags: ["Hides", "Workers", "SavedWorkers", "Shops", "Reviews"],
+        invalidatesTags: [
+          "Hides",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
       }),
       deleteHide: build.mutation<DeleteHideApiResponse, DeleteHideApiArg>({
         query: (queryArg) => ({
           url: `/hides/${encodeURIComponent(String(queryArg.targetType))}/${encodeURIComponent(String(queryArg.targetId))}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["Hides", "Workers", "SavedWorkers", "Shops", "Reviews"],
+        invalidatesTags: [
+          "Hides",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
       }),
-      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
-        query: (queryArg) => ({
-          url: `/reports`,
-          method: "POST",
-          body: queryArg.reportInput,
-        }),
-        invalidatesTags: ["Reports"],
-      }),
-      listModerationQueue: build.query<ListModerationQueueApiResponse, ListModerationQueueApiArg>({
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
+      listModerationQueue: build.query<
+        ListModerationQueueApiResponse,
+        ListModerationQueueApiArg
+      >({
         query: (queryArg) => ({
           url: `/moderation/reports`,
           params: {
@@ -293,30 +352,49 @@ const injectedRtkApi = api
         }),
         providesTags: ["Reports"],
       }),
-      listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>({
-        query: (queryArg) => ({
-          url: `/moderation/decisions`,
-          params: {
-            page: queryArg.page,
-          },
-        }),
-        providesTags: ["Reports"],
-      }),
-      createDecision: build.mutation<CreateDecisionApiResponse, CreateDecisionApiArg>({
+      listDecisions: build.query<ListDecisionsApiResponse, ListDecisionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/decisions`,
+            params: {
+              page: queryArg.page,
+            },
+          }),
+          providesTags: ["Reports"],
+        },
+      ),
+      createDecision: build.mutation<
+        CreateDecisionApiResponse,
+        CreateDecisionApiArg
+      >({
         query: (queryArg) => ({
           url: `/moderation/decisions`,
           method: "POST",
           body: queryArg.moderationDecisionInput,
         }),
-        invalidatesTags: ["Reports", "Workers", "SavedWorkers", "Shops", "Reviews"],
+        invalidatesTags: [
+          "Reports",
+          "Workers",
+          "SavedWorkers",
+          "Shops",
+          "Reviews",
+        ],
       }),
-      undoDecision: build.mutation<UndoDecisionApiResponse, UndoDecisionApiArg>({
-        query: (queryArg) => ({
-          url: `/moderation/decisions/${encodeURIComponent(String(queryArg.id))}/undo`,
-          method: "POST",
-        }),
-        invalidatesTags: ["Reports", "Workers", "SavedWorkers", "Shops", "Reviews"],
-      }),
+      undoDecision: build.mutation<UndoDecisionApiResponse, UndoDecisionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/decisions/${encodeURIComponent(String(queryArg.id))}/undo`,
+            method: "POST",
+          }),
+          invalidatesTags: [
+            "Reports",
+            "Workers",
+            "SavedWorkers",
+            "Shops",
+            "Reviews",
+          ],
+        },
+      ),
       getSupport: build.query<GetSupportApiResponse, GetSupportApiArg>({
         query: () => ({ url: `/support` }),
         providesTags: [],
@@ -344,7 +422,10 @@ const injectedRtkApi = api
         }),
         providesTags: ["Shops"],
       }),
-      geocodeAddress: build.query<GeocodeAddressApiResponse, GeocodeAddressApiArg>({
+      geocodeAddress: build.query<
+        GeocodeAddressApiResponse,
+        GeocodeAddressApiArg
+      >({
         query: (queryArg) => ({
           url: `/geocode`,
           params: {
@@ -355,7 +436,10 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
-      listSavedWorkers: build.query<ListSavedWorkersApiResponse, ListSavedWorkersApiArg>({
+      listSavedWorkers: build.query<
+        ListSavedWorkersApiResponse,
+        ListSavedWorkersApiArg
+      >({
         query: (queryArg) => ({
           url: `/saved-workers`,
           params: {
@@ -373,13 +457,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["SavedWorkers"],
       }),
-      unsaveWorker: build.mutation<UnsaveWorkerApiResponse, UnsaveWorkerApiArg>({
-        query: (queryArg) => ({
-          url: `/saved-workers/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["SavedWorkers"],
-      }),
+      unsaveWorker: build.mutation<UnsaveWorkerApiResponse, UnsaveWorkerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/saved-workers/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["SavedWorkers"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -456,17 +542,21 @@ export type GetWorkerApiArg = {
   lat?: number;
   lng?: number;
 };
-export type GetOwnWorkerProfileApiResponse = /** status 200 Success */ OwnWorkerProfile;
+export type GetOwnWorkerProfileApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
 export type GetOwnWorkerProfileApiArg = void;
-export type SaveWorkerProfileApiResponse = /** status 200 Success */ OwnWorkerProfile;
+export type SaveWorkerProfileApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
 export type SaveWorkerProfileApiArg = {
   workerProfileInput: WorkerProfileInput;
 };
-export type UpdateWorkerAvailabilityApiResponse = /** status 200 Success */ OwnWorkerProfile;
+export type UpdateWorkerAvailabilityApiResponse =
+  /** status 200 Success */ OwnWorkerProfile;
 export type UpdateWorkerAvailabilityApiArg = {
   workerAvailabilityInput: WorkerAvailabilityInput;
 };
-export type UploadProfilePhotoApiResponse = /** status 201 Success */ UploadedPhoto;
+export type UploadProfilePhotoApiResponse =
+  /** status 201 Success */ UploadedPhoto;
 export type UploadProfilePhotoApiArg = {
   body: {
     photo: Blob;
@@ -507,7 +597,8 @@ export type CancelOrderApiResponse = /** status 200 Success */ Order;
 export type CancelOrderApiArg = {
   id: string;
 };
-export type UploadReviewPhotoApiResponse = /** status 201 Success */ UploadedPhoto;
+export type UploadReviewPhotoApiResponse =
+  /** status 201 Success */ UploadedPhoto;
 export type UploadReviewPhotoApiArg = {
   reviewPhotoUpload: ReviewPhotoUpload;
 };
@@ -544,19 +635,23 @@ export type CreateReportApiResponse = /** status 201 Success */ Report;
 export type CreateReportApiArg = {
   reportInput: ReportInput;
 };
-export type ListModerationQueueApiResponse = /** status 200 Success */ ModerationQueuePage;
+export type ListModerationQueueApiResponse =
+  /** status 200 Success */ ModerationQueuePage;
 export type ListModerationQueueApiArg = {
   page?: number;
 };
-export type ListDecisionsApiResponse = /** status 200 Success */ ModerationDecisionPage;
+export type ListDecisionsApiResponse =
+  /** status 200 Success */ ModerationDecisionPage;
 export type ListDecisionsApiArg = {
   page?: number;
 };
-export type CreateDecisionApiResponse = /** status 201 Success */ ModerationDecision;
+export type CreateDecisionApiResponse =
+  /** status 201 Success */ ModerationDecision;
 export type CreateDecisionApiArg = {
   moderationDecisionInput: ModerationDecisionInput;
 };
-export type UndoDecisionApiResponse = /** status 200 Success */ ModerationDecision;
+export type UndoDecisionApiResponse =
+  /** status 200 Success */ ModerationDecision;
 export type UndoDecisionApiArg = {
   id: string;
 };
@@ -833,7 +928,12 @@ export type UploadedPhoto = {
   photo_url: string;
 };
 export type OrderState =
-  "requested" | "accepted" | "declined" | "completed" | "reviewed" | "cancelled";
+  | "requested"
+  | "accepted"
+  | "declined"
+  | "completed"
+  | "reviewed"
+  | "cancelled";
 export type OrderParticipant = {
   id: string;
   display_name: string;
@@ -931,7 +1031,13 @@ export type Rating = {
 };
 export type HideTargetType = "worker" | "shop" | "review_author";
 export type ShopType =
-  "plumbing" | "electrical" | "metal" | "electronics" | "building_materials" | "paint" | "tools";
+  | "plumbing"
+  | "electrical"
+  | "metal"
+  | "electronics"
+  | "building_materials"
+  | "paint"
+  | "tools";
 export type Hide = {
   target_type: HideTargetType;
   target_id: string;
@@ -1011,7 +1117,11 @@ export type ReviewPreview = {
 };
 export type TargetPreview = WorkerPreview | ShopPreview | ReviewPreview;
 export type ModerationAction =
-  "dismiss" | "remove_review" | "remove_reply" | "suspend_profile" | "hide_shop";
+  | "dismiss"
+  | "remove_review"
+  | "remove_reply"
+  | "suspend_profile"
+  | "hide_shop";
 export type ModerationQueueItem = {
   target_type: ReportTargetType;
   target_id: string;
@@ -1064,7 +1174,13 @@ export type OpenStatus = {
   valid_until: string | null;
 };
 export type Weekday =
-  "monday" | "tuesday" | "wednesday" | "thursday" | "friday" | "saturday" | "sunday";
+  | "monday"
+  | "tuesday"
+  | "wednesday"
+  | "thursday"
+  | "friday"
+  | "saturday"
+  | "sunday";
 export type Shop = {
   id: string;
   name: string;

@@ -132,6 +132,13 @@ describe("deleting an account that has used every feature", () => {
     ]);
   });
 
+  it("keeps the order that the other party reviewed", async () => {
+    const { user, other } = await createUserOfEveryFeature();
+    await deleteAccount(server, user);
+    const { body } = await other.api.get("/orders?participant_role=client&state=reviewed");
+    expect(body.items).toMatchObject([{ worker: null, review_deadline: null }]);
+  });
+
   it("removes the profile and the review's photo from search", async () => {
     const { user, other } = await createUserOfEveryFeature();
     await deleteAccount(server, user);

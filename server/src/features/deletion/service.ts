@@ -3,6 +3,7 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { SECOND_MS } from "../../domain/time.ts";
 import { selectAccount } from "../account/repository.ts";
+import { lockAccountWithUsers } from "../account/userLocks.ts";
 import { redeemCode } from "../auth/codeService.ts";
 import { selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
@@ -11,7 +12,6 @@ import { purgePhotos } from "../photos/service.ts";
 import { syncJobPhotos } from "../reviews/repository.ts";
 import { syncSearchEntries } from "../search/searchEntries.ts";
 import { eraseUserData, lockWorkerProfiles, selectReviewedWorkerIds } from "./repository.ts";
-import { lockAccountWithUsers } from "./userLocks.ts";
 
 const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
 

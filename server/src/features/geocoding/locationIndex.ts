@@ -1,3 +1,4 @@
+import { appendValue } from "../../domain/collections.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import type { Place } from "../places/schemas.ts";
 import { expandParentheses, listNames } from "./names.ts";
@@ -19,12 +20,6 @@ export interface IndexedName extends ParsedName {
   /** The phonetic keys of the names of the location's district and city. */
   areaKeys: ReadonlySet<string>;
   isAlternative: boolean;
-}
-
-function appendValue<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
 }
 
 function isLocationType(kind: string): kind is LocationType {

@@ -1,9 +1,10 @@
 import { defineServerState, type Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
-import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
+import { type Coordinates } from "../../domain/distance.ts";
 import type { Language } from "../../domain/language.ts";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { selectEnabledCities, selectEnabledPlaces, type CityRow } from "../places/repository.ts";
+import { sortCitiesByDistance } from "../places/service.ts";
 import { LocationIndex, type Location } from "./locationIndex.ts";
 import { matchLocations } from "./matchLocations.ts";
 import { computeNameKey, formatName } from "./names.ts";
@@ -66,7 +67,7 @@ function toResult(location: Location, language: Language): GeocodeResult {
 }
 
 /** Sources list one location under several spellings, and a street once per section. */
-function selectDistinctResults(matches: Match[], language: Language): GeocodeResult[] {
+function pickDistinctResults(matches: Match[], language: Language): GeocodeResult[] {
   const selected: { result: GeocodeResult; nameKey: string }[] = [];
   for (const { location } of matches) {
     const result = toResult(location, language);
@@ -92,12 +93,8 @@ export async function geocodeAddress(
 ): Promise<GeocodeResult[]> {
   const query = parseName(text);
   query.words.splice(MAX_QUERY_WORD_COUNT);
-  const cities = await selectEnabledCities(context.pool);
-  if (centre) {
-    cities.sort(
-      (first, second) => computeDistanceKm(centre, first) - computeDistanceKm(centre, second),
-    );
-  }
+  const enabledCities = await selectEnabledCities(context.pool);
+  const cities = centre ? sortCitiesByDistance(enabledCities, centre) : enabledCities;
 
   const matches: Match[] = [];
   let bestCost = Infinity;
@@ -120,5 +117,5 @@ export async function geocodeAddress(
     .sort(
       (first, second) => first.cost - second.cost || first.distanceMetres - second.distanceMetres,
     );
-  return selectDistinctResults(rankedMatches, language);
+  return pickDistinctResults(rankedMatches, language);
 }

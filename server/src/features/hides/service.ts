@@ -1,7 +1,7 @@
 import type { Context } from "../../context.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../deletion/userLocks.ts";
+import { lockAccountWithUsers } from "../account/userLocks.ts";
 import { hasHideTarget, upsertHide } from "./repository.ts";
 import type { Hide, HideTarget } from "./schemas.ts";
 

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { getOpenStatus } from "./openStatus.ts";
 import { weeklyHoursSchema, type Weekday } from "./schemas.ts";
@@ -16,8 +16,6 @@ function createHours(rangesByDay: Partial<Record<Weekday, string[]>>) {
 
 // 8 February 2027 is a Monday.
 const toInstant = (dayAndTime: string) => new Date(`2027-02-${dayAndTime}+05:00`);
-
-afterEach(() => vi.unstubAllEnvs());
 
 describe("weeklyHoursSchema", () => {
   it.each(["24:00-09:00", "09:00-24:01", "09:60-10:00", "09:00-09:00"])("rejects %s", (range) => {

@@ -10,7 +10,7 @@ export type Weekday = z.infer<typeof weekdaySchema>;
 export const WEEKDAYS = weekdaySchema.options;
 
 /** A `closes_at` before `opens_at` is on the next day. A whole day is 00:00 to 24:00. */
-export const timeRangeSchema = z
+const timeRangeSchema = z
   .object({
     opens_at: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
     closes_at: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/),

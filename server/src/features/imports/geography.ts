@@ -4,8 +4,8 @@ import { PointGrid } from "../../domain/pointGrid.ts";
 import { selectAllAddresses, type StoredAddress } from "../geocoding/repository.ts";
 import { lockCities, selectAllPlaces, type CityRow, type PlaceRow } from "../places/repository.ts";
 import { findServingCity } from "../places/service.ts";
+import { RowError } from "./errors.ts";
 import { parseCoordinates } from "./parseCells.ts";
-import { RowError } from "./report.ts";
 import type { Cells } from "./sourceRows.ts";
 
 const DISTRICT_RADIUS_METRES = 300;

@@ -5,8 +5,9 @@ import { computeDistanceKm } from "../../domain/distance.ts";
 import { incrementAddressVersions } from "../geocoding/repository.ts";
 import { lockCities, selectAllPlaces, upsertCity, type PlaceRow } from "../places/repository.ts";
 import { cityFileSchema, type CityFile } from "../places/schemas.ts";
+import { ImportError } from "./errors.ts";
 import { findOwningCityId } from "./geography.ts";
-import { createReport, ImportError, type ImportReport } from "./report.ts";
+import { createReport, type ImportReport } from "./report.ts";
 import { selectPositions, updateCityIds } from "./repository.ts";
 import { parseJsonFile } from "./sourceRows.ts";
 

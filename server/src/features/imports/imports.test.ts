@@ -63,10 +63,16 @@ describe("importShops from CSV", () => {
     ]);
   });
 
-  it("keeps a value for an empty cell and erases it for a dash", async () => {
+  it("keeps the stored value for an empty cell", async () => {
+    await importRows(ROW);
+    await importRows("1,Rang Olami,paint,41.28,69.21,,24/7");
+    expect(await listImportedShops()).toMatchObject([{ phone: "+998901120000" }]);
+  });
+
+  it("erases the stored value for a dash", async () => {
     await importRows(ROW);
     await importRows("1,Rang Olami,paint,41.28,69.21,,-");
-    expect(await listImportedShops()).toMatchObject([{ phone: "+998901120000", hours: null }]);
+    expect(await listImportedShops()).toMatchObject([{ hours: null }]);
   });
 
   it("keeps a shop hidden that a moderator hid", async () => {

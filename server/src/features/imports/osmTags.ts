@@ -1,6 +1,6 @@
 import type { AddressKind } from "../geocoding/schemas.ts";
 import type { ShopType } from "../shops/schemas.ts";
-import { RowError } from "./report.ts";
+import { RowError } from "./errors.ts";
 import type { Cells } from "./sourceRows.ts";
 
 /** The first rule whose tag has one of the listed values wins. */

@@ -1,7 +1,7 @@
 import type { z } from "zod";
 import type { Coordinates } from "../../domain/distance.ts";
 import { parsePhone } from "../../domain/phone.ts";
-import { RowError } from "./report.ts";
+import { RowError } from "./errors.ts";
 import { formatIssues, toSnakeCase, type Cells } from "./sourceRows.ts";
 
 export function requireCell(cells: Cells, column: string): string {

@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Coordinates } from "../../domain/distance.ts";
 import { estimateDistanceMetres, PointGrid } from "../../domain/pointGrid.ts";
-import { createReport, RowError, type ImportReport } from "./report.ts";
+import { RowError } from "./errors.ts";
+import { createReport, type ImportReport } from "./report.ts";
 import type { Cells, SourceRow } from "./sourceRows.ts";
 
 /** Marks the records that ship with the server. Their names are corrected, so imports keep them. */

@@ -1,5 +1,5 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
-import { ImportError, RowError } from "./report.ts";
+import { ImportError, RowError } from "./errors.ts";
 import { cleanCells, toSnakeCase, type SourceRow } from "./sourceRows.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -29,8 +29,9 @@ function findHeader(lines: string[], requiredColumns: string[]): Header {
       const columns = cells.map(toSnakeCase).map((column) => COLUMN_ALIASES.get(column) ?? column);
       const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
       if (missingColumns.length === 0) return { delimiter, lineIndex, columns };
-      if (missingColumns.length < fewestMissingColumns.length)
+      if (missingColumns.length < fewestMissingColumns.length) {
         fewestMissingColumns = missingColumns;
+      }
     }
   }
   throw new ImportError(

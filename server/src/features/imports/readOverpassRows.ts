@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ImportError } from "./report.ts";
+import { ImportError } from "./errors.ts";
 import { cleanCells, parseJsonFile, type Cells, type SourceRow } from "./sourceRows.ts";
 
 const positionSchema = z.object({ lat: z.number(), lon: z.number() });

@@ -1,8 +1,4 @@
-/** The whole file is unusable, and nothing was imported. */
-export class ImportError extends Error {}
-
-/** One row is unusable. The import skips it and continues. */
-export class RowError extends Error {}
+import { appendValue } from "../../domain/collections.ts";
 
 export interface RowNote {
   /** "row 12" in a CSV file, or "node/123" in an Overpass export. */
@@ -34,11 +30,7 @@ function formatChanges(heading: string, labels: string[]): string[] {
 
 function formatNotes(heading: string, notes: RowNote[]): string[] {
   const labelsByReason = new Map<string, string[]>();
-  for (const { label, reason } of notes) {
-    const labels = labelsByReason.get(reason) ?? [];
-    labelsByReason.set(reason, labels);
-    labels.push(label);
-  }
+  for (const { label, reason } of notes) appendValue(labelsByReason, reason, label);
   return [...labelsByReason].map(
     ([reason, labels]) => `${heading} ${labels.join(", ")}: ${reason}`,
   );

@@ -1,5 +1,5 @@
 import type { z } from "zod";
-import { ImportError } from "./report.ts";
+import { ImportError } from "./errors.ts";
 
 /** Non-empty values by column name. */
 export type Cells = Partial<Record<string, string>>;

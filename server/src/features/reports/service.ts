@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../deletion/userLocks.ts";
+import { lockAccountWithUsers } from "../account/userLocks.ts";
 import { lockShop, selectPreviews } from "./previewRepository.ts";
 import type { Preview } from "./previewSchemas.ts";
 import { upsertOpenReport } from "./repository.ts";

@@ -17,9 +17,7 @@ export function selectReview(database: Database, id: string): Promise<ReviewRow 
     database,
     reviewRowSchema,
     `${SELECT_REVIEW_SQL} WHERE reviews.id = :id`,
-    {
-      id,
-    },
+    { id },
   );
 }
 

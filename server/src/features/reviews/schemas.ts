@@ -22,7 +22,7 @@ export const replyInputSchema = z
   .object({ text: createTextSchema(1, 500) })
   .meta({ id: "ReviewReplyInput" });
 
-export const replySchema = z
+const replySchema = z
   .object({ text: z.string(), created_at: timestampSchema })
   .meta({ id: "ReviewReply" });
 

@@ -96,7 +96,7 @@ async function getRepeatedReview(transaction: Database, input: ReviewInput): Pro
   return review;
 }
 
-/** Only a suspended worker themselves can list their reviews. */
+/** The reviews of a suspended worker are listed only for that worker. */
 export async function listWorkerReviews(
   { pool }: Context,
   request: { workerId: string; viewerId: string; page: number },

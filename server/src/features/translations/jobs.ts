@@ -2,10 +2,8 @@ import { SECOND_MS } from "../../domain/time.ts";
 import type { Job } from "../../jobs.ts";
 import { translatePendingDescriptions } from "./service.ts";
 
-export const translationJobs: Job[] = [
-  {
-    name: "translatePendingDescriptions",
-    intervalMs: 5 * SECOND_MS,
-    run: translatePendingDescriptions,
-  },
-];
+export const translatePendingDescriptionsJob: Job = {
+  name: "translatePendingDescriptions",
+  intervalMs: 5 * SECOND_MS,
+  run: translatePendingDescriptions,
+};

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { selectRows, type Database } from "../../database/queries.ts";
-import { selectAccount } from "../account/repository.ts";
-import type { Account } from "../account/schemas.ts";
+import { selectAccount } from "./repository.ts";
+import type { Account } from "./schemas.ts";
 
 /**
  * Locks the rows of `userIds` in id order. Deletion and suspension take the same lock, so a
