@@ -50,12 +50,11 @@ function AppContent(): ReactElement {
 
   return (
     <PreferencesProvider>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
-        <SheetBoundary>
+      <SheetBoundary renderOverlay={(hasOpenSheet) => <ToastHost isAtTop={hasOpenSheet} />}>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
           <RootNavigator />
-        </SheetBoundary>
-      </ErrorBoundary>
-      <ToastHost />
+        </ErrorBoundary>
+      </SheetBoundary>
     </PreferencesProvider>
   );
 }

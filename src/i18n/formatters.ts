@@ -38,7 +38,7 @@ export function formatDateTime(t: TFunction, time: string | number, now = new Da
 }
 
 /** "5 min ago", "2 h ago", "yesterday", "3 days ago", and then the date. */
-export function formatRelativeTime(t: TFunction, time: string | number, now = new Date()): string {
+export function formatRelativeTime(t: TFunction, time: string | number, now: Date): string {
   const date = new Date(time);
   const minuteCount = differenceInMinutes(now, date);
   const dayCount = differenceInCalendarDays(now, date);

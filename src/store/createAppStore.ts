@@ -13,7 +13,7 @@ import { selectDefaultLanguage } from "../i18n/languages";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { clockOffsetMeasured } from "./serverClockSlice";
-import { endSession, restoreSession } from "./sessionThunks";
+import { endRefusedSession, restoreSession } from "./sessionThunks";
 
 export type AppDispatch = ThunkDispatch<RootState, RequestContext, UnknownAction>;
 export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
@@ -26,10 +26,7 @@ export function createAppStore(device: DeviceServices): AppStore {
     getLanguage: () =>
       store.getState().preferences.language ?? selectDefaultLanguage(device.languages),
     onServerTime: (serverTime) => store.dispatch(clockOffsetMeasured(serverTime - Date.now())),
-    onUnauthenticated(token) {
-      // A late response to an earlier session must not end the current one.
-      if (token === store.getState().session.token) void store.dispatch(endSession());
-    },
+    onUnauthenticated: (token) => void store.dispatch(endRefusedSession(token)),
   };
 
   const store: AppStore = configureStore({

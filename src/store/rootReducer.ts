@@ -1,11 +1,11 @@
-import { combineSlices, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { combineSlices, isAnyOf, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
 import { api } from "../api/generated/endpoints";
 import type { RequestContext } from "../api/requestContext";
 import { locationSlice } from "./locationSlice";
-import { orderPromptSlice } from "./orderPromptSlice";
+import { orderPromptOpened, orderPromptSlice } from "./orderPromptSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { recentCallsSlice } from "./recentCallsSlice";
-import { reviewDraftsSlice } from "./reviewDraftsSlice";
+import { draftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
@@ -30,11 +30,14 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
   UnknownAction
 >;
 
+const isUserContentAction = isAnyOf(orderPromptOpened, draftChanged);
+
 /** The end of a session resets every slice but the preferences. `endSession` resets the API cache. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  const isReset = state !== undefined && sessionEnded.match(action);
-  return combinedReducer(
-    isReset ? { api: state.api, preferences: state.preferences } : state,
-    action,
-  );
+  if (state && sessionEnded.match(action))
+    return combinedReducer({ api: state.api, preferences: state.preferences }, action);
+
+  // The dialer or the camera can return after the session has ended.
+  if (isUserContentAction(action) && state?.session.token === null) return state;
+  return combinedReducer(state, action);
 }

@@ -22,6 +22,17 @@ export function endSession(): AppThunk {
   };
 }
 
+/** Ends the session of `token`, which the server has refused. */
+export function endRefusedSession(token: string): AppThunk {
+  return async (dispatch, getState) => {
+    // A deletion revokes the token before it replies, and ending the session would abort it.
+    const mutations = dispatch(api.util.getRunningMutationsThunk());
+    await Promise.all(mutations.filter(({ arg }) => arg.endpointName === "deleteAccount"));
+    // A late response to an earlier session must not end the current one.
+    if (token === getState().session.token) await dispatch(endSession());
+  };
+}
+
 /** iOS keeps the token across a reinstall, which shows as a token without a chosen language. */
 export function restoreSession(): AppThunk {
   return async (dispatch, getState, { device }) => {

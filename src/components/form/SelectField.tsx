@@ -51,7 +51,12 @@ export function SelectField<Values extends FieldValues, Output>({
         labelField="label"
         valueField="value"
         placeholder={placeholder}
-        accessibilityLabel={`${label}: ${selected?.label ?? placeholder}`}
+        // The library's own `accessibilityLabel` makes elements that cannot be given a role.
+        selectedTextProps={{
+          role: "button",
+          "aria-label": `${label}: ${selected?.label ?? placeholder}`,
+        }}
+        flatListProps={{ role: "radiogroup", accessibilityLabel: label }}
         onChange={(option: SelectOption) => onChange(option.value)}
         onFocus={Keyboard.dismiss}
         autoScroll={false}
@@ -74,7 +79,15 @@ export function SelectField<Values extends FieldValues, Output>({
         }
         renderRightIcon={() => <Icon icon={ChevronDown} size={18} />}
         renderItem={(option: SelectOption, isSelected) => (
-          <XStack minHeight={FIELD_HEIGHT} alignItems="center" gap={10} paddingHorizontal={16}>
+          <XStack
+            accessible
+            role="radio"
+            aria-checked={isSelected}
+            minHeight={FIELD_HEIGHT}
+            alignItems="center"
+            gap={10}
+            paddingHorizontal={16}
+          >
             {option.icon && <Icon icon={option.icon} size={18} color="accent" />}
             <Text flex={1}>{option.label}</Text>
             {isSelected && <Icon icon={Check} size={18} color="accent" />}
@@ -100,5 +113,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     boxShadow: FLOATING_SHADOW,
   },
-  text: { fontSize: 15 },
+  // Only the row of the text takes taps, so it fills the field's height.
+  text: { fontSize: 15, lineHeight: 21, paddingVertical: 14 },
 });

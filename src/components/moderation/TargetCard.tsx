@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import type { ModerationQueueItem } from "../../api/generated/endpoints";
-import { formatRelativeTime } from "../../i18n/formatters";
+import { useRelativeTime } from "../../features/session/useRelativeTime";
 import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
 import { Text } from "../ui/Text";
@@ -19,6 +19,7 @@ interface TargetCardProps {
 /** The frame that the cards of both console lists share. */
 export function TargetCard({ target, statusPill, time, children }: TargetCardProps): ReactElement {
   const { t } = useTranslation();
+  const relativeTime = useRelativeTime(time);
   const type = t(`moderation.targetTypes.${target.target_type}`);
 
   return (
@@ -27,7 +28,7 @@ export function TargetCard({ target, statusPill, time, children }: TargetCardPro
         {statusPill}
         <Pill label={type} />
         <Text variant="caption" marginLeft="auto">
-          {formatRelativeTime(t, time)}
+          {relativeTime}
         </Text>
       </XStack>
       <TargetPreviewPanel preview={target.preview} />

@@ -41,6 +41,12 @@ it("shows the worker's reply in a review's preview", async () => {
   expect(screen.getByText("Never met him")).toBeOnTheScreen();
 });
 
+it("opens a review's photo full screen", async () => {
+  await openConsole();
+  await pressButton(/photo/i);
+  expect(await screen.findByRole("button", { name: "Close" })).toBeOnTheScreen();
+});
+
 it("expands the reporters' comments", async () => {
   const reports = ["First", "Second", "Third"].map((text) => buildReport({ id: text, text }));
   await openConsole(buildQueueItem({ reports }));

@@ -88,6 +88,11 @@ describe("report", () => {
     await pressButton("Send report");
   }
 
+  it("presents the reason selector as a button", async () => {
+    await openReportSheet(buildReport());
+    expect(await screen.findByRole("button", { name: /^Reason/ })).toBeOnTheScreen();
+  });
+
   it("requires a reason", async () => {
     await openReportSheet(buildReport());
     await pressButton("Send report");

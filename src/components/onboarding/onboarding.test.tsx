@@ -117,6 +117,13 @@ describe("the code screen", () => {
     expect(api.listRequests("POST /auth/otp/verify")[1].body).toMatchObject({ code: "481516" });
   });
 
+  it("offers to resend at once when the code has expired", async () => {
+    await requestCode({ "POST /auth/otp/verify": replyWithError(422, "code_expired") });
+    await typeText("Digit of the code", "481516");
+    await screen.findByText(/That code has expired/);
+    expect(screen.getByRole("button", { name: "Resend the code" })).toBeOnTheScreen();
+  });
+
   it("offers to resend only after 60 seconds", async () => {
     await requestCode();
     await screen.findByText("Enter the code");

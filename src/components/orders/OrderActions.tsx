@@ -74,8 +74,14 @@ function TransitionButtons({
   transitions: OrderTransition[];
 }): ReactElement {
   const { t } = useTranslation();
-  const { requestTransition, requested, isConfirming, isRunning, confirm, dismiss } =
-    useOrderTransitions(orderId);
+  const {
+    requestTransition,
+    selectedTransition,
+    isConfirming,
+    isRunning,
+    confirmTransition,
+    dismissConfirmation,
+  } = useOrderTransitions(orderId);
 
   return (
     <>
@@ -87,21 +93,23 @@ function TransitionButtons({
             label={t(`orders.transitions.${transition}.label`)}
             size="small"
             isFlexible
-            isLoading={isRunning && requested === transition}
+            isLoading={isRunning && selectedTransition === transition}
             onPress={() => requestTransition(transition)}
           />
         ))}
       </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirming}
-        onClose={dismiss}
-        title={t(`orders.transitions.${requested}.title`)}
-        description={t(`orders.transitions.${requested}.description`)}
-        confirmLabel={t(`orders.transitions.${requested}.label`)}
+        onClose={dismissConfirmation}
+        title={t(`orders.transitions.${selectedTransition}.title`)}
+        description={t(`orders.transitions.${selectedTransition}.description`)}
+        confirmLabel={t(`orders.transitions.${selectedTransition}.label`)}
         cancelLabel={t("common.back")}
-        variant={requested === "cancel" || requested === "decline" ? "danger" : "primary"}
+        variant={
+          selectedTransition === "cancel" || selectedTransition === "decline" ? "danger" : "primary"
+        }
         isLoading={isRunning}
-        onConfirm={confirm}
+        onConfirm={confirmTransition}
       />
     </>
   );

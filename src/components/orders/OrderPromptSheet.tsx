@@ -4,11 +4,9 @@ import { NOTE_LIMITS, useOrderForm } from "../../features/orders/useOrderForm";
 import { TRADE_STYLES } from "../../features/trades/trades";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
+import { FormSheet } from "../form/FormSheet";
 import { SelectField } from "../form/SelectField";
 import { TextField } from "../form/TextField";
-import { FailureBanner } from "../ui/Banner";
-import { BottomSheet } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
 
 /** The one sheet that records an order, over whichever screen asked for it. */
 export function OrderPromptSheet(): ReactElement | null {
@@ -25,16 +23,18 @@ function OrderFormSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { control, submit, isSubmitting, error, hasNote } = useOrderForm(prompt);
+  const form = useOrderForm(prompt);
   const { worker, reason } = prompt;
   const isCallBack = reason === "callBack";
-  const close = () => dispatch(orderPromptClosed());
+  const closeSheet = () => dispatch(orderPromptClosed());
 
   return (
-    <BottomSheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
-      onClose={close}
-      isDismissLocked={hasNote}
+      onClose={closeSheet}
+      submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.record")}
+      cancelLabel={reason === "afterCall" ? t("orders.prompt.notNow") : undefined}
       title={t(`orders.prompt.title.${reason}`)}
       description={t(
         isCallBack ? "orders.prompt.callBackDescription" : "orders.prompt.description",
@@ -42,7 +42,7 @@ function OrderFormSheet({
       )}
     >
       <SelectField
-        control={control}
+        control={form.control}
         name="trade"
         label={t("orders.prompt.trade")}
         options={worker.trades.map((value) => ({
@@ -52,7 +52,7 @@ function OrderFormSheet({
         }))}
       />
       <TextField
-        control={control}
+        control={form.control}
         name="note"
         label={t("orders.prompt.note")}
         placeholder={t("common.optional")}
@@ -60,18 +60,6 @@ function OrderFormSheet({
         multiline
         style={{ minHeight: 76 }}
       />
-      <FailureBanner error={error} />
-      <Button
-        label={t(isCallBack ? "orders.prompt.title.callBack" : "orders.record")}
-        isLoading={isSubmitting}
-        onPress={submit}
-      />
-      <Button
-        label={t(reason === "afterCall" ? "orders.prompt.notNow" : "common.cancel")}
-        variant="plain"
-        size="small"
-        onPress={close}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }

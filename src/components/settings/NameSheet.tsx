@@ -1,43 +1,32 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNameForm } from "../../features/settings/useNameForm";
+import { FormSheet } from "../form/FormSheet";
 import { TextField } from "../form/TextField";
-import { FailureBanner } from "../ui/Banner";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
+import { type SheetControlProps } from "../ui/BottomSheet";
 
 export function NameSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, error, hasChanges, discardChanges } = useNameForm(onClose);
+  const form = useNameForm(onClose);
 
   return (
-    <BottomSheet
+    <FormSheet
+      form={form}
       isOpen={isOpen}
       onClose={onClose}
-      isDismissLocked={hasChanges}
+      submitLabel={t("common.save")}
       title={t("settings.name.title")}
       description={t("auth.profile.description")}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t("auth.profile.name")}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={form.submit}
       />
-      <FailureBanner error={error} />
-      <Button label={t("common.save")} isLoading={isSubmitting} onPress={submit} />
-      <Button
-        label={t("common.cancel")}
-        variant="plain"
-        size="small"
-        onPress={() => {
-          discardChanges();
-          onClose();
-        }}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -173,6 +173,17 @@ describe("account deletion", () => {
     expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
   });
 
+  it("confirms when another request gets a 401 before the reply", async () => {
+    const { api, device } = await submitCode(
+      () => new Promise<null>((resolve) => setTimeout(resolve, 2000, null)),
+    );
+    api.routes["GET /account"] = replyWithError(401, "unauthenticated");
+    await device.leaveAndReturn();
+    await advanceTime(0);
+    await advanceTime(2000);
+    expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+  });
+
   it("does not confirm when the session had already expired", async () => {
     await submitCode(replyWithError(401, "unauthenticated"));
     await screen.findByText("Your phone number");

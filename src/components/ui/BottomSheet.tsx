@@ -17,13 +17,13 @@ export interface SheetControlProps {
 interface BottomSheetProps extends SheetControlProps {
   title: string;
   description?: string;
-  /** True while closing would lose typed text: only the sheet's own buttons and Android back close it. */
+  /** Ignores drags and taps outside the sheet. Android back still calls `onClose`. */
   isDismissLocked?: boolean;
   /** Rendered in a portal above the navigators, so navigation hooks do not work inside. */
   children: ReactNode;
 }
 
-/** Mounts its content on each opening, so that a form inside starts fresh. */
+/** Its content is mounted only while it is on screen. */
 export function BottomSheet({
   isOpen,
   onClose,
@@ -37,6 +37,11 @@ export function BottomSheet({
   const isMounted = useDelayedUnmount(isOpen);
   useSheetRegistration(isOpen);
   useAndroidBack(isOpen, onClose);
+
+  // Tamagui's sheet moves only for a keyboard that opens after it, and would sit behind an open one.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   if (!isMounted) return null;
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FailureBanner } from "./Banner";
+import { useExclusiveAction } from "../../features/forms/useExclusiveAction";
 import { BottomSheet, type SheetControlProps } from "./BottomSheet";
 import { Button } from "./Button";
 
@@ -11,8 +11,9 @@ interface ConfirmSheetProps extends SheetControlProps {
   cancelLabel?: string;
   variant?: "danger" | "primary";
   isLoading?: boolean;
-  error?: unknown;
-  onConfirm(): void;
+
+  /** Further taps are ignored until a returned promise settles. */
+  onConfirm(): unknown;
 }
 
 /** Asks before an action that cannot be undone. */
@@ -21,15 +22,14 @@ export function ConfirmSheet({
   cancelLabel,
   variant = "danger",
   isLoading,
-  error,
   onConfirm,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  const confirmOnce = useExclusiveAction(onConfirm);
   return (
     <BottomSheet {...sheet}>
-      <FailureBanner error={error} />
-      <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={onConfirm} />
+      <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={confirmOnce} />
       <Button
         label={cancelLabel ?? t("common.cancel")}
         variant="plain"

@@ -12,14 +12,23 @@ import { View } from "react-native";
 
 const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
+interface SheetBoundaryProps {
+  /** Renders what stays usable above a sheet. */
+  renderOverlay(hasOpenSheet: boolean): ReactNode;
+  children: ReactNode;
+}
+
 /** Hides its children from screen readers while a sheet covers them. */
-export function SheetBoundary({ children }: { children: ReactNode }): ReactElement {
+export function SheetBoundary({ renderOverlay, children }: SheetBoundaryProps): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const hasOpenSheet = openSheetCount > 0;
+
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
-      <View aria-hidden={openSheetCount > 0} style={{ flex: 1 }}>
+      <View aria-hidden={hasOpenSheet} style={{ flex: 1 }}>
         {children}
       </View>
+      {renderOverlay(hasOpenSheet)}
     </OpenSheetCountContext>
   );
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { snapToGrid } from "../../features/workerSetup/workAreaGrid";
 import { buildOwnWorkerProfile } from "../../test-utils/factories";
 import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
-import { failWithNetworkError, type StubRoutes } from "../../test-utils/stubApi";
+import { failWithNetworkError, neverReply, type StubRoutes } from "../../test-utils/stubApi";
 
 const SAVE_ROUTE = "PUT /account/worker-profile";
 const DESCRIPTION = "Устраняю течи, меняю трубы и смесители.";
@@ -52,6 +52,14 @@ it("sends the uploaded photo", async () => {
   await pressButton("Take a photo");
   await fillRequiredFields();
   expect(await publishProfile(api)).toMatchObject({ photo_url: "/photos/uploaded.jpg" });
+});
+
+it("opens the camera once on a double tap", async () => {
+  const { device } = await openSetup();
+  device.camera.takePhoto.mockImplementation(neverReply);
+  await pressButton("Take a photo");
+  await pressButton("Take a photo");
+  expect(device.camera.takePhoto).toHaveBeenCalledTimes(1);
 });
 
 it("sends the working hours of the chosen days", async () => {

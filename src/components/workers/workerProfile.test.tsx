@@ -1,8 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import type { WorkerDetails } from "../../api/generated/endpoints";
-import { buildPage, buildWorkerCard, buildWorkerDetails } from "../../test-utils/factories";
+import {
+  buildAccount,
+  buildPage,
+  buildWorkerCard,
+  buildWorkerDetails,
+} from "../../test-utils/factories";
+import { buildHide } from "../../test-utils/moderationFactories";
 import { buildOrder, buildReview } from "../../test-utils/orderFactories";
-import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "../../test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
@@ -125,6 +137,43 @@ describe("after a call", () => {
     await pressButton("Record order");
     await screen.findByText(/Check your internet/);
     expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("The gate sags");
+  });
+
+  it("removes a hidden worker from recent calls", async () => {
+    await openProfile({}, { "POST /hides": buildHide() });
+    await pressButton("Call");
+    await pressButton("Not now");
+    await pressButton("More actions");
+    await pressButton(/^Hide/);
+    await pressControl("tab", "Settings");
+    await pressButton("Recent calls");
+    expect(await screen.findByRole("button", { name: "Find a worker" })).toBeOnTheScreen();
+  });
+
+  it("does not ask the next user about a call from an ended session", async () => {
+    const { api, device } = await openProfile();
+    let returnFromDialer = () => undefined as void;
+    device.openDialer.mockReturnValue(
+      new Promise((resolve) => (returnFromDialer = () => resolve(undefined))),
+    );
+    await pressButton("Call");
+    api.routes["GET /account"] = replyWithError(401, "unauthenticated");
+    await device.leaveAndReturn();
+    await screen.findByText("Your phone number");
+    returnFromDialer();
+
+    const user = buildAccount({ id: "client-2" });
+    Object.assign(api.routes, {
+      "GET /account": user,
+      "POST /auth/otp/request": null,
+      "POST /auth/otp/verify": { token: "new-token", user },
+    });
+    await typeText("Phone number", "+998 90 765 43 21");
+    await pressButton("Get the code");
+    await typeText("Digit of the code", "481516");
+    await screen.findByText("What needs fixing?", { includeHiddenElements: true });
+    await advanceTime(500);
+    expect(screen.queryByText("Record an order?")).toBeNull();
   });
 
   it("offers the dismissed order again under recent calls", async () => {

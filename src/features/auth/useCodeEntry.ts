@@ -28,8 +28,9 @@ export function useCodeEntry(
   const { t } = useTranslation();
   const showToast = useShowToast();
   const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
-  const { secondsLeft, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState("");
+  const [isCodeExpired, setIsCodeExpired] = useState(false);
   const [submission, setSubmission] = useState<{
     isSubmitting?: boolean;
     error?: unknown;
@@ -47,6 +48,7 @@ export function useCodeEntry(
       "code_attempts_exhausted",
     );
     if (isRefused) setCode("");
+    if (hasFailureCode(error, "code_expired")) setIsCodeExpired(true);
     setSubmission({ error, canRetry: error !== undefined && !isRefused });
   }
 
@@ -55,7 +57,8 @@ export function useCodeEntry(
     setSubmission({ error });
     if (error) return;
     setCode("");
-    restart();
+    setIsCodeExpired(false);
+    restartCountdown();
     showToast({ message: t("auth.code.resent") });
   }
 
@@ -69,7 +72,8 @@ export function useCodeEntry(
     isSubmitting: submission.isSubmitting ?? false,
     error: submission.error,
     canRetry: submission.canRetry ?? false,
-    resendSecondsLeft: secondsLeft,
+    // A verification whose response was lost has used the code up, which the retry reports as expired.
+    resendSecondsLeft: isCodeExpired ? 0 : secondsLeft,
     resendCode,
     isResending,
   };

@@ -1,7 +1,10 @@
 import { useEffect, useState } from "react";
 
 /** Counts down from `durationSeconds` by the clock, so time in the background counts too. */
-export function useCountdown(durationSeconds: number): { secondsLeft: number; restart(): void } {
+export function useCountdown(durationSeconds: number): {
+  secondsLeft: number;
+  restartCountdown(): void;
+} {
   const [now, setNow] = useState(Date.now);
   const [startTime, setStartTime] = useState(now);
   const secondsLeft = Math.max(0, durationSeconds - Math.floor((now - startTime) / 1000));
@@ -13,11 +16,11 @@ export function useCountdown(durationSeconds: number): { secondsLeft: number; re
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     const time = Date.now();
     setNow(time);
     setStartTime(time);
   }
 
-  return { secondsLeft, restart };
+  return { secondsLeft, restartCountdown };
 }

@@ -3,8 +3,18 @@ import type { Control, FieldValues } from "react-hook-form";
 /** What a form's hook gives to its screen. */
 export interface FormFlow<Values extends FieldValues, Output = Values> {
   control: Control<Values, unknown, Output>;
-  submit(): void;
+  submit(): Promise<void>;
   isSubmitting: boolean;
   /** The failure of the last submission. */
   error: unknown;
+}
+
+/** A form that outlives its sheet, and so is reset when the sheet is dismissed. */
+export interface SheetFormFlow<Values extends FieldValues, Output = Values> extends FormFlow<
+  Values,
+  Output
+> {
+  hasUnsavedText: boolean;
+  /** Clears the typed values and `error`. */
+  resetForm(): void;
 }

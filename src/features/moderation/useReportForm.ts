@@ -5,19 +5,19 @@ import { z } from "zod";
 import { CONSTRAINTS, ENUMS } from "../../api/generated/constraints";
 import { useCreateReportMutation, type ReportReason } from "../../api/generated/endpoints";
 import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
+import type { SheetFormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
 import type { MenuTarget } from "./targets";
 
-type ReportForm = FormFlow<
+type ReportForm = SheetFormFlow<
   { reason: string; text: string },
   { reason: ReportReason; text: string }
-> & { hasText: boolean };
+>;
 
 export function useReportForm(target: MenuTarget, onSent: () => void): ReportForm {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [createReport, { isLoading, error }] = useCreateReportMutation();
+  const [createReport, { isLoading, error, reset: clearError }] = useCreateReportMutation();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(
       z.object({
@@ -38,6 +38,15 @@ export function useReportForm(target: MenuTarget, onSent: () => void): ReportFor
     onSent();
   });
 
-  const hasText = formState.dirtyFields.text ?? false;
-  return { control, submit, isSubmitting: isLoading, error, hasText };
+  return {
+    control,
+    submit,
+    isSubmitting: isLoading,
+    error,
+    hasUnsavedText: formState.dirtyFields.text ?? false,
+    resetForm() {
+      reset();
+      clearError();
+    },
+  };
 }

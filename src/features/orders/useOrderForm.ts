@@ -9,20 +9,18 @@ import { useCreateOrderMutation, type Trade } from "../../api/generated/endpoint
 import { useAppDispatch } from "../../store/hooks";
 import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
 import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
+import type { SheetFormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
 import { TRADES } from "../trades/trades";
 
 export const NOTE_LIMITS = CONSTRAINTS.OrderInput.note;
 
-export function useOrderForm(
-  prompt: OrderPrompt,
-): FormFlow<{ trade: Trade; note: string }> & { hasNote: boolean } {
+export function useOrderForm(prompt: OrderPrompt): SheetFormFlow<{ trade: Trade; note: string }> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
-  const [createOrder, { isLoading, error }] = useCreateOrderMutation();
+  const [createOrder, { isLoading, error, reset: clearError }] = useCreateOrderMutation();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(
       z.object({ trade: z.enum(TRADES), note: createTextSchema(t, NOTE_LIMITS) }),
@@ -53,7 +51,11 @@ export function useOrderForm(
     control,
     submit,
     isSubmitting: isLoading,
-    error: formState.submitCount > 0 ? error : undefined,
-    hasNote: formState.dirtyFields.note ?? false,
+    error,
+    hasUnsavedText: formState.dirtyFields.note ?? false,
+    resetForm() {
+      reset();
+      clearError();
+    },
   };
 }

@@ -19,11 +19,11 @@ interface OrderTransitions {
   /** Asks first, except to accept an order when that reveals nothing. */
   requestTransition(transition: OrderTransition): void;
   /** The transition that the confirmation sheet is about. */
-  requested: OrderTransition;
+  selectedTransition: OrderTransition;
   isConfirming: boolean;
   isRunning: boolean;
-  confirm(): void;
-  dismiss(): void;
+  confirmTransition(): Promise<void>;
+  dismissConfirmation(): void;
 }
 
 export function useOrderTransitions(orderId: string): OrderTransitions {
@@ -33,7 +33,7 @@ export function useOrderTransitions(orderId: string): OrderTransitions {
   const isPhonePublic = useAppSelector(
     (state) => selectOwnProfileQuery(state).data?.show_phone === true,
   );
-  const [requested, setRequested] = useState<OrderTransition>("accept");
+  const [selectedTransition, setSelectedTransition] = useState<OrderTransition>("accept");
   const [isConfirming, setIsConfirming] = useState(false);
   const [isRunning, setIsRunning] = useState(false);
 
@@ -51,17 +51,17 @@ export function useOrderTransitions(orderId: string): OrderTransitions {
 
   function requestTransition(transition: OrderTransition): void {
     if (isRunning) return;
-    setRequested(transition);
+    setSelectedTransition(transition);
     if (transition === "accept" && isPhonePublic) void runTransition(transition);
     else setIsConfirming(true);
   }
 
   return {
     requestTransition,
-    requested,
+    selectedTransition,
     isConfirming,
     isRunning,
-    confirm: () => void runTransition(requested),
-    dismiss: () => setIsConfirming(false),
+    confirmTransition: () => runTransition(selectedTransition),
+    dismissConfirmation: () => setIsConfirming(false),
   };
 }

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { CONSTRAINTS } from "../../api/generated/constraints";
 import { useReplyToReviewMutation } from "../../api/generated/endpoints";
 import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
+import type { SheetFormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
 
 export const REPLY_LIMITS = CONSTRAINTS.ReviewReplyInput.text;
@@ -13,11 +13,11 @@ export const REPLY_LIMITS = CONSTRAINTS.ReviewReplyInput.text;
 export function useReplyForm(
   reviewId: string,
   onPublished: () => void,
-): FormFlow<{ text: string }> & { hasText: boolean } {
+): SheetFormFlow<{ text: string }> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [replyToReview, { isLoading, error }] = useReplyToReviewMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const [replyToReview, { isLoading, error, reset: clearError }] = useReplyToReviewMutation();
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(z.object({ text: createTextSchema(t, REPLY_LIMITS) })),
     defaultValues: { text: "" },
   });
@@ -29,5 +29,15 @@ export function useReplyForm(
     showSuccess(t("reviews.reply.published"));
   });
 
-  return { control, submit, isSubmitting: isLoading, error, hasText: formState.isDirty };
+  return {
+    control,
+    submit,
+    isSubmitting: isLoading,
+    error,
+    hasUnsavedText: formState.isDirty,
+    resetForm() {
+      reset();
+      clearError();
+    },
+  };
 }

@@ -8,6 +8,7 @@ import {
   draftPhotoUploaded,
   type DraftPhoto,
 } from "../../store/reviewDraftsSlice";
+import { useExclusiveAction } from "../forms/useExclusiveAction";
 import { useCamera } from "../photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
 import { useServerClock } from "../session/useServerClock";
@@ -44,14 +45,15 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
     if (photoUrl) dispatch(draftPhotoUploaded({ orderId, fileUri: newPhoto.fileUri, photoUrl }));
   }
 
-  async function takePhoto(): Promise<void> {
+  const takePhoto = useExclusiveAction(async () => {
     dispatch(capturingOrderChanged(orderId));
     await dispatch(flushPersistedSlice("reviewDrafts"));
     const fileUri = await camera.takePhoto();
     dispatch(capturingOrderChanged(null));
     void dispatch(flushPersistedSlice("reviewDrafts"));
-    if (fileUri) await uploadDraftPhoto(stampPhoto(fileUri));
-  }
+    // Not awaited, so that a slow upload does not block a retake.
+    if (fileUri) void uploadDraftPhoto(stampPhoto(fileUri));
+  });
 
   const resumeUpload = useEffectEvent(async () => {
     const recovered = wasInterrupted ? await device.camera.recoverPhoto().catch(() => null) : null;

@@ -5,13 +5,11 @@ import { z } from "zod";
 import { CONSTRAINTS } from "../../api/generated/constraints";
 import { useAccount } from "../account/useAccount";
 import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
+import type { SheetFormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
 import { useAccountUpdate } from "./useAccountUpdate";
 
-type NameForm = FormFlow<{ displayName: string }> & { hasChanges: boolean; discardChanges(): void };
-
-export function useNameForm(onSaved: () => void): NameForm {
+export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: string }> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { updateAccount, pendingUpdate, error, clearError } = useAccountUpdate();
@@ -34,8 +32,8 @@ export function useNameForm(onSaved: () => void): NameForm {
     submit,
     isSubmitting: pendingUpdate !== undefined,
     error,
-    hasChanges: formState.isDirty,
-    discardChanges() {
+    hasUnsavedText: formState.isDirty,
+    resetForm() {
       reset();
       clearError();
     },

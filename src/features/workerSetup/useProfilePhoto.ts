@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useExclusiveAction } from "../forms/useExclusiveAction";
 import { useCamera } from "../photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
 
@@ -21,10 +22,15 @@ export function useProfilePhoto(onUploaded: (photoUrl: string) => void): Profile
     if (photoUrl) onUploaded(photoUrl);
   }
 
+  const takePhoto = useExclusiveAction(async () => {
+    // Not awaited, so that a slow upload does not block a retake.
+    void uploadFile(await camera.takePhoto());
+  });
+
   return {
     uploadStatus: status,
     isCameraDenied: camera.isDenied,
-    takePhoto: async () => uploadFile(await camera.takePhoto()),
+    takePhoto,
     retryUpload: () => uploadFile(lastFileUri),
   };
 }

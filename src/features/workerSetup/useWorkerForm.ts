@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -34,6 +34,7 @@ export function useWorkerForm(
 ): WorkerForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const language = useLanguage();
   const { showSuccess } = useFeedback();
   const [saveProfile, { isLoading, isSuccess, error }] = useSaveWorkerProfileMutation();
@@ -52,8 +53,8 @@ export function useWorkerForm(
 
   // The screen closes in an effect, after the unsaved-changes guard has been lifted.
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+    if (isSuccess && isFocused) navigation.goBack();
+  }, [isSuccess, isFocused, navigation]);
 
   const submit = handleSubmit(async (workerProfileInput) => {
     const result = await saveProfile({ workerProfileInput });

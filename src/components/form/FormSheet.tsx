@@ -1,0 +1,95 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import type { SheetFormFlow } from "../../features/forms/types";
+import { useExclusiveAction } from "../../features/forms/useExclusiveAction";
+import { FailureBanner } from "../ui/Banner";
+import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+
+interface FormSheetProps extends SheetControlProps {
+  form: Omit<SheetFormFlow<FieldValues>, "control">;
+  title: string;
+  description: string;
+  submitLabel: string;
+  cancelLabel?: string;
+  /** The fields. */
+  children: ReactNode;
+}
+
+/** A sheet with a form's failure and buttons. It asks before discarding typed text. */
+export function FormSheet({
+  form,
+  isOpen,
+  onClose,
+  title,
+  description,
+  submitLabel,
+  cancelLabel,
+  children,
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  // The portal renders in a transition, so the button is disabled later than a second tap arrives.
+  const submitForm = useExclusiveAction(form.submit);
+
+  // Reset on opening, so that the content does not change while the sheet slides out.
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) setIsConfirmingDiscard(false);
+  }
+
+  function discardForm(): void {
+    form.resetForm();
+    onClose();
+  }
+
+  function requestClose(): void {
+    if (!form.hasUnsavedText) return discardForm();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
+
+  if (isConfirmingDiscard) {
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={resumeEditing}
+        isDismissLocked
+        title={t("common.discard.title")}
+        description={t("common.discard.description")}
+      >
+        <Button label={t("common.discard.confirm")} variant="danger" onPress={discardForm} />
+        <Button
+          label={t("common.discard.cancel")}
+          variant="plain"
+          size="small"
+          onPress={resumeEditing}
+        />
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={requestClose}
+      isDismissLocked={form.hasUnsavedText}
+      title={title}
+      description={description}
+    >
+      {children}
+      <FailureBanner error={form.error} />
+      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitForm} />
+      <Button
+        label={cancelLabel ?? t("common.cancel")}
+        variant="plain"
+        size="small"
+        onPress={requestClose}
+      />
+    </BottomSheet>
+  );
+}

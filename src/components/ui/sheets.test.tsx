@@ -1,0 +1,95 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
+import { buildPage, buildWorkerCard } from "../../test-utils/factories";
+import { getSocket } from "../../test-utils/fakeSocket";
+import { advanceTime, pressButton, renderApp, typeText } from "../../test-utils/renderApp";
+import { neverReply } from "../../test-utils/stubApi";
+
+const SHEET_TITLE = "Record an order?";
+const NOTE_LABEL = "What needs doing?";
+const NOTE = "The gate sags";
+
+async function openOrderSheet() {
+  const app = await renderApp({
+    routes: { "GET /workers": buildPage([buildWorkerCard()]), "POST /orders": neverReply },
+  });
+  await pressButton(/^Welder/);
+  await pressButton("Call Bahodir Karimov");
+  await screen.findByText(SHEET_TITLE);
+  return app;
+}
+
+function getMaxZIndex(text: string) {
+  let zIndex = 0;
+  for (let node = screen.getByText(text).parent; node; node = node.parent)
+    zIndex = Math.max(zIndex, StyleSheet.flatten(node.props.style)?.zIndex ?? 0);
+  return zIndex;
+}
+
+it("dismisses the keyboard of the screen under a sheet", async () => {
+  await renderApp({ account: null });
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  await pressButton("English");
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+it("shows a toast above an open sheet", async () => {
+  const { device } = await openOrderSheet();
+  device.notifications.getPermission.mockResolvedValue("blocked");
+  await getSocket().receive("order:accepted", { order_id: "order-1", client_id: "client-1" });
+  await screen.findByText("Your order was accepted");
+  expect(getMaxZIndex("Your order was accepted")).toBeGreaterThan(getMaxZIndex(SHEET_TITLE));
+});
+
+describe("a form sheet", () => {
+  it("submits once on a double tap", async () => {
+    const { api } = await openOrderSheet();
+    const button = screen.getByRole("button", { name: "Record order" });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(0);
+    expect(api.listRequests("POST /orders")).toHaveLength(1);
+  });
+
+  it("keeps the typed text when the user declines to discard it", async () => {
+    await openOrderSheet();
+    await typeText(NOTE_LABEL, NOTE);
+    await pressButton("Not now");
+    await pressButton("Keep editing");
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(NOTE);
+  });
+
+  it("closes when the user discards the typed text", async () => {
+    await openOrderSheet();
+    await typeText(NOTE_LABEL, NOTE);
+    await pressButton("Not now");
+    await pressButton("Discard");
+    expect(await screen.findByRole("button", { name: "Call Bahodir Karimov" })).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === "android") {
+  describe("Android back", () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+
+    async function pressBack() {
+      await act(async () => void addListener.mock.lastCall![1]());
+      await advanceTime(500);
+    }
+
+    it("closes the sheet instead of the screen", async () => {
+      await openOrderSheet();
+      await pressBack();
+      expect(screen.getByRole("button", { name: "Call Bahodir Karimov" })).toBeOnTheScreen();
+    });
+
+    it("asks before discarding typed text", async () => {
+      await openOrderSheet();
+      await typeText(NOTE_LABEL, NOTE);
+      await pressBack();
+      expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+    });
+  });
+}
