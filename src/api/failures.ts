@@ -2,7 +2,7 @@ import { ENUMS } from "./generated/constraints";
 
 type ServerErrorCode = (typeof ENUMS.ErrorCode)[number];
 
-export type FailureCode = ServerErrorCode | "network" | "timeout";
+type FailureCode = ServerErrorCode | "network" | "timeout";
 
 export interface ApiFailure {
   code: FailureCode;

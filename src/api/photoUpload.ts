@@ -12,7 +12,7 @@ export interface PhotoUpload {
   onProgress(fraction: number): void;
 }
 
-export type PhotoUploadResult =
+type PhotoUploadResult =
   { photoUrl: string; failure?: never } | { photoUrl?: never; failure: ApiFailure };
 
 /** Bypasses RTK Query, because `fetch` reports no upload progress. */

@@ -47,7 +47,7 @@ export interface NotificationService extends PermissionService {
   onNotificationPress(listener: (orderId: string) => void): Unsubscribe;
 }
 
-export interface MapMarker extends Coordinates {
+interface MapMarker extends Coordinates {
   id: string;
   label: string;
   color: string;

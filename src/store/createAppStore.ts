@@ -16,7 +16,7 @@ import { clockOffsetMeasured } from "./serverClockSlice";
 import { endRefusedSession, restoreSession } from "./sessionThunks";
 
 export type AppDispatch = ThunkDispatch<RootState, RequestContext, UnknownAction>;
-export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
+type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
 /** Starts restoring stored state at once; `session.isRestored` tells when it is done. */
 export function createAppStore(device: DeviceServices): AppStore {

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 /** "unavailable": permission is granted, but no position arrived in time. */
-export type LocationStatus = "locating" | "located" | "unavailable" | "askable" | "blocked";
+type LocationStatus = "locating" | "located" | "unavailable" | "askable" | "blocked";
 
 export const locationSlice = createSlice({
   name: "location",

@@ -8,7 +8,7 @@ export interface DraftPhoto {
   photoUrl: string | null;
 }
 
-export interface ReviewDraft {
+interface ReviewDraft {
   stars: number;
   comment: string;
   photo: DraftPhoto | null;

@@ -1,6 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type { Order, Review } from "../api/generated/endpoints";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** An order from the signed-in test user to Bahodir. */
 export function buildOrder(overrides: Partial<Order> = {}): Order {
@@ -32,7 +31,7 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
 export function buildCompletedOrder(): Order {
   return buildOrder({
     state: "completed",
-    review_deadline: new Date(Date.now() + 12 * DAY_MS).toISOString(),
+    review_deadline: new Date(Date.now() + 12 * millisecondsInDay).toISOString(),
   });
 }
 

@@ -1,6 +1,6 @@
 export const API_URL = "https://api.test";
 
-export interface StubRequest {
+interface StubRequest {
   route: string;
   query: Record<string, string>;
   body: unknown;

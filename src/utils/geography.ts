@@ -16,12 +16,3 @@ export function estimateDistanceKm(from: Coordinates, to: Coordinates): number {
     (to.lng - from.lng) * getKmPerLongitudeDegree((from.lat + to.lat) / 2),
   );
 }
-
-export function findNearest<Point extends Coordinates>(
-  points: readonly Point[],
-  origin: Coordinates,
-): Point | undefined {
-  return [...points].sort(
-    (first, second) => estimateDistanceKm(origin, first) - estimateDistanceKm(origin, second),
-  )[0];
-}

@@ -33,7 +33,7 @@ export function FormSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [wasOpen, setWasOpen] = useState(isOpen);
   // The portal renders in a transition, so the button is disabled later than a second tap arrives.
-  const submitForm = useExclusiveAction(form.submit);
+  const submitOnce = useExclusiveAction(form.submitForm);
 
   // Reset on opening, so that the content does not change while the sheet slides out.
   if (isOpen !== wasOpen) {
@@ -83,7 +83,7 @@ export function FormSheet({
     >
       {children}
       <FailureBanner error={form.error} />
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitForm} />
+      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitOnce} />
       <Button
         label={cancelLabel ?? t("common.cancel")}
         variant="plain"

@@ -8,8 +8,9 @@ import { useLocationPicker } from "../../features/location/useLocationPicker";
 import { useLocationRequest } from "../../features/location/useLocationRequest";
 import { useLanguage } from "../../i18n/languages";
 import { Button } from "../ui/Button";
-import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { EmptyState } from "../ui/EmptyState";
 import { ListGroup, ListRow } from "../ui/ListGroup";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { SearchField } from "../ui/SearchField";
@@ -21,7 +22,7 @@ export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const picker = useLocationPicker();
-  const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst, error } = picker;
+  const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst } = picker;
   const { isLocating, explanation } = useLocationRequest();
   const selectedPlaceId = centre?.mode === "place" ? centre.placeId : null;
   const hasNoMatch =
@@ -56,12 +57,11 @@ export function LocationPickerScreen(): ReactElement {
         </ListGroup>
       )}
       {hasAddressesFirst && addressResults}
-      {!groups &&
-        (error ? (
-          <ErrorState error={error} onRetry={picker.reload} isCompact />
-        ) : (
+      {!groups && (
+        <LoadPlaceholder state={picker.loadState} isCompact>
           <CardListSkeleton />
-        ))}
+        </LoadPlaceholder>
+      )}
       {groups?.map(({ cityId, cityName, kind, places }) => (
         <Fragment key={`${cityId}:${kind}`}>
           <Heading marginTop={6}>{t(`location.groups.${kind}`, { city: cityName })}</Heading>

@@ -8,8 +8,6 @@ import { IconButton } from "../ui/IconButton";
 import { ContentMenuSheet } from "./ContentMenuSheet";
 import { ReportSheet } from "./ReportSheet";
 
-export type { MenuTarget };
-
 interface ContentMenuButtonProps {
   target: MenuTarget;
   /** Called when the target itself has been hidden, so that its screen can close. */

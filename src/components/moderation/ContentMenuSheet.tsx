@@ -2,6 +2,7 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { formatUserName } from "../../features/account/formatUserName";
 import { useAccount } from "../../features/account/useAccount";
 import { getHideTarget, type MenuTarget } from "../../features/moderation/targets";
 import { useHideActions } from "../../features/moderation/useHideActions";
@@ -28,7 +29,7 @@ export function ContentMenuSheet({
   const title =
     target.type === "review"
       ? t("moderation.menu.reviewBy", {
-          name: target.author?.display_name ?? t("common.deletedUser"),
+          name: formatUserName(t, target.author),
         })
       : target.name;
 

@@ -2,6 +2,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ModerationDecision } from "../../api/generated/endpoints";
+import { formatUserName } from "../../features/account/formatUserName";
 import { useUndoDecision } from "../../features/moderation/useDecisionActions";
 import { formatDateTime } from "../../i18n/formatters";
 import { Button } from "../ui/Button";
@@ -31,7 +32,7 @@ export const DecisionCard = memo(function DecisionCard({
     >
       <Text variant="caption">
         {t("moderation.console.decidedBy", {
-          name: moderator?.display_name ?? t("common.deletedUser"),
+          name: formatUserName(t, moderator),
         })}
       </Text>
       {undoneAt && (

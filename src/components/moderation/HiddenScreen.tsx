@@ -8,8 +8,8 @@ import { usePagedList } from "../../features/lists/usePagedList";
 import { getTargetKey } from "../../features/moderation/targets";
 import { useHideActions } from "../../features/moderation/useHideActions";
 import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
-import type { RootScreenProps } from "../../routes";
 import { GAP } from "../../theme/metrics";
+import { FindWorkerButton } from "../search/FindWorkerButton";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -52,7 +52,7 @@ function renderHide(hide: Hide): ReactElement {
   return <HiddenListItem hide={hide} />;
 }
 
-export function HiddenScreen({ navigation }: RootScreenProps<"Hidden">): ReactElement {
+export function HiddenScreen(): ReactElement {
   const { t } = useTranslation();
   const list = usePagedList<Hide>(useHidePagesInfiniteQuery(), getTargetKey);
 
@@ -76,10 +76,7 @@ export function HiddenScreen({ navigation }: RootScreenProps<"Hidden">): ReactEl
             title={t("moderation.hidden.emptyTitle")}
             message={t("moderation.hidden.emptyMessage")}
           >
-            <Button
-              label={t("workers.find")}
-              onPress={() => navigation.popTo("Tabs", { screen: "Search" })}
-            />
+            <FindWorkerButton />
           </EmptyState>
         }
       />

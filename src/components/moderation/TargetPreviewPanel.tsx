@@ -8,7 +8,9 @@ import type {
   TargetPreview,
   WorkerPreview,
 } from "../../api/generated/endpoints";
+import { formatUserName } from "../../features/account/formatUserName";
 import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
+import { formatTradeNames } from "../../features/trades/trades";
 import { FIELD_RADIUS, GAP } from "../../theme/metrics";
 import { Avatar } from "../ui/Avatar";
 import { IconTile } from "../ui/IconTile";
@@ -54,9 +56,7 @@ function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
         )}
         <YStack flex={1}>
           <Text variant="bodyStrong">{worker.display_name}</Text>
-          <Text variant="caption">
-            {worker.trades.map((trade) => t(`trades.name.${trade}`)).join(" · ")}
-          </Text>
+          <Text variant="caption">{formatTradeNames(t, worker.trades)}</Text>
         </YStack>
       </XStack>
       <Text variant="caption" color="$textPrimary">
@@ -82,7 +82,7 @@ function ShopContent({ shop }: { shop: ShopPreview }): ReactElement {
 function ReviewContent({ review }: { review: ReviewPreview }): ReactElement {
   const { t } = useTranslation();
   const byline = t("moderation.preview.byline", {
-    author: review.author?.display_name ?? t("common.deletedUser"),
+    author: formatUserName(t, review.author),
     worker: review.worker.display_name,
   });
 

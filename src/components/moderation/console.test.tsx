@@ -84,14 +84,21 @@ it("asks before suspending a profile", async () => {
   ]);
 });
 
-it("explains a conflict and shows the current queue", async () => {
-  const { api } = await openConsole(buildQueueItem(), {
-    [DECIDE_ROUTE]: replyWithError(409, "decision_conflict"),
+describe("a conflicting decision", () => {
+  const routes = { [DECIDE_ROUTE]: replyWithError(409, "decision_conflict") };
+
+  it("is explained", async () => {
+    await openConsole(buildQueueItem(), routes);
+    await pressButton("Dismiss");
+    expect(await screen.findByText("Another decision has already been made.")).toBeOnTheScreen();
   });
-  api.routes[QUEUE_ROUTE] = buildQueue([]);
-  await pressButton("Dismiss");
-  expect(await screen.findByText("No open reports")).toBeOnTheScreen();
-  expect(screen.getByText("Another decision has already been made.")).toBeOnTheScreen();
+
+  it("refetches the queue", async () => {
+    const { api } = await openConsole(buildQueueItem(), routes);
+    api.routes[QUEUE_ROUTE] = buildQueue([]);
+    await pressButton("Dismiss");
+    expect(await screen.findByText("No open reports")).toBeOnTheScreen();
+  });
 });
 
 it("closes the console to a moderator whose role was revoked", async () => {

@@ -53,10 +53,16 @@ describe("hide", () => {
     expect(queries[cacheKey].data.pages[0].items).toMatchObject([{ id: "worker-2" }]);
   });
 
-  it("restores the worker and explains a failure", async () => {
+  it("explains a failure", async () => {
     await openWorkerMenu({ "POST /hides": failWithNetworkError });
     await pressButton(/^Hide/);
     expect(await screen.findByText(/^Couldn’t hide Bahodir Karimov\. Check/)).toBeOnTheScreen();
+  });
+
+  it("restores the worker after a failure", async () => {
+    await openWorkerMenu({ "POST /hides": failWithNetworkError });
+    await pressButton(/^Hide/);
+    await screen.findByText(/^Couldn’t hide/);
     expect(screen.getByRole("button", WORKER_CARD)).toBeOnTheScreen();
   });
 

@@ -17,7 +17,7 @@ import { Text } from "../ui/Text";
 export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control, submit, isSubmitting, error } = usePhoneForm();
+  const { control, submitForm, isSubmitting, error } = usePhoneForm();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
   return (
@@ -33,7 +33,9 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
           />
         </XStack>
       }
-      footer={<Button label={t("auth.phone.submit")} isLoading={isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t("auth.phone.submit")} isLoading={isSubmitting} onPress={submitForm} />
+      }
     >
       <PageIntro title={t("auth.phone.title")}>{t("auth.phone.description")}</PageIntro>
       <TextField
@@ -43,7 +45,7 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
         keyboardType="phone-pad"
         autoComplete="tel"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         style={{ fontFamily: FONT_FAMILIES.heading, fontSize: 20, letterSpacing: 0.4 }}
       />
       <FailureBanner error={error} />

@@ -13,7 +13,7 @@ import { Screen } from "../ui/Screen";
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, error } = useProfileSetupForm();
+  const { control, submitForm, isSubmitting, error } = useProfileSetupForm();
   const { signOut, isSigningOut } = useSignOut();
 
   return (
@@ -29,7 +29,7 @@ export function ProfileSetupScreen(): ReactElement {
           />
         </XStack>
       }
-      footer={<Button label={t("common.continue")} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label={t("common.continue")} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <PageIntro title={t("auth.profile.title")}>{t("auth.profile.description")}</PageIntro>
       <TextField

@@ -18,7 +18,7 @@ export function NotificationPrompt(): ReactElement | null {
       tone="accent"
       icon={Bell}
       message={t("orders.notifications.message")}
-      action={{ label: t("orders.notifications.allow"), onPress: permission.request }}
+      action={{ label: t("orders.notifications.allow"), onPress: permission.requestPermission }}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole, Trade } from "../../api/generated/endpoints";
+import { formatUserName } from "../../features/account/formatUserName";
 import { useDialer } from "../../features/calls/useDialer";
 import { isOrderOpen } from "../../features/orders/orderRules";
 import { useRelativeTime } from "../../features/session/useRelativeTime";
@@ -27,10 +28,10 @@ import { OrderProgress } from "./OrderProgress";
 export function OrderCard({ order, role }: { order: Order; role: ParticipantRole }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dial = useDialer();
+  const dialNumber = useDialer();
   const relativeTime = useRelativeTime(order.updated_at);
   const otherParty = role === "client" ? order.worker : order.client;
-  const name = otherParty?.display_name ?? t("common.deletedUser");
+  const name = formatUserName(t, otherParty);
   const phone = otherParty?.phone;
 
   const summary = (
@@ -63,7 +64,7 @@ export function OrderCard({ order, role }: { order: Order; role: ParticipantRole
             icon={Phone}
             variant="soft"
             label={t("workers.callName", { name })}
-            onPress={() => dial(phone)}
+            onPress={() => dialNumber(phone)}
           />
         )}
       </XStack>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NOTE_LIMITS, useOrderForm } from "../../features/orders/useOrderForm";
-import { TRADE_STYLES } from "../../features/trades/trades";
+import { listTradeOptions } from "../../features/trades/trades";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
 import { FormSheet } from "../form/FormSheet";
@@ -45,11 +45,7 @@ function OrderFormSheet({
         control={form.control}
         name="trade"
         label={t("orders.prompt.trade")}
-        options={worker.trades.map((value) => ({
-          value,
-          label: t(`trades.name.${value}`),
-          icon: TRADE_STYLES[value].icon,
-        }))}
+        options={listTradeOptions(t, worker.trades)}
       />
       <TextField
         control={form.control}

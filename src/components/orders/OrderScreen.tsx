@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery } from "../../api/generated/endpoints";
 import { useIsCurrentUser } from "../../features/account/useAccount";
+import { getLoadState } from "../../features/queries/getLoadState";
 import { useSeenRequests } from "../../features/work/useSeenRequests";
 import type { RootScreenProps } from "../../routes";
-import { ErrorState } from "../ui/EmptyState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { StaleDataBanner } from "../ui/StaleDataBanner";
@@ -15,13 +16,8 @@ import { OrderListSkeleton } from "./OrderList";
 /** One order, opened from a notification or a toast. */
 export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
   const { t } = useTranslation();
-  const {
-    currentData: order,
-    error,
-    isFetching,
-    fulfilledTimeStamp,
-    refetch,
-  } = useGetOrderQuery({ id: route.params.orderId });
+  const query = useGetOrderQuery({ id: route.params.orderId });
+  const { currentData: order, error, fulfilledTimeStamp, refetch } = query;
   const role = useIsCurrentUser(order?.worker_id) ? "worker" : "client";
   useSeenRequests(order && role === "worker" ? [order] : []);
 
@@ -34,12 +30,11 @@ export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
           <NotificationPrompt />
         </>
       )}
-      {!order &&
-        (error && !isFetching ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
+      {!order && (
+        <LoadPlaceholder state={getLoadState(query)}>
           <OrderListSkeleton count={1} />
-        ))}
+        </LoadPlaceholder>
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { OrderGroup } from "../../api/generated/endpoints";
 import { useOrderSummary } from "../../features/orders/useOrderSummary";
 import { useAppSelector } from "../../store/hooks";
-import { Button } from "../ui/Button";
+import { FindWorkerButton } from "../search/FindWorkerButton";
 import { EmptyState } from "../ui/EmptyState";
 import { ListGroup, ListRow } from "../ui/ListGroup";
 import { Screen } from "../ui/Screen";
@@ -79,10 +79,7 @@ export function OrdersScreen(): ReactElement {
             title={t(`orders.empty.${group}.title`)}
             message={t(`orders.empty.${group}.message`)}
           >
-            <Button
-              label={t("workers.find")}
-              onPress={() => navigation.navigate("Tabs", { screen: "Search" })}
-            />
+            <FindWorkerButton />
           </EmptyState>
         }
       />

@@ -7,11 +7,11 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import { useWorkerCall } from "../../features/calls/useWorkerCall";
 import { formatDateTime } from "../../i18n/formatters";
-import type { RootScreenProps } from "../../routes";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { orderPromptOpened } from "../../store/orderPromptSlice";
 import { recentCallsCleared, type RecentCall } from "../../store/recentCallsSlice";
 import { GAP } from "../../theme/metrics";
+import { FindWorkerButton } from "../search/FindWorkerButton";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -24,7 +24,7 @@ import { ScreenHeader } from "../ui/ScreenHeader";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-export function RecentCallsScreen({ navigation }: RootScreenProps<"RecentCalls">): ReactElement {
+export function RecentCallsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const calls = useAppSelector((state) => state.recentCalls);
@@ -60,10 +60,7 @@ export function RecentCallsScreen({ navigation }: RootScreenProps<"RecentCalls">
           title={t("orders.recentCalls.emptyTitle")}
           message={t("orders.recentCalls.emptyMessage")}
         >
-          <Button
-            label={t("workers.find")}
-            onPress={() => navigation.popTo("Tabs", { screen: "Search" })}
-          />
+          <FindWorkerButton />
         </EmptyState>
       )}
       <ConfirmSheet

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Review } from "../../api/generated/endpoints";
+import { formatUserName } from "../../features/account/formatUserName";
 import { useRelativeTime } from "../../features/session/useRelativeTime";
 import { FIELD_RADIUS } from "../../theme/metrics";
 import { ContentMenuButton } from "../moderation/ContentMenuButton";
@@ -19,7 +20,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
   const navigation = useNavigation();
   const relativeTime = useRelativeTime(review.created_at);
   const { id, author, photo_url: photoUrl, reply } = review;
-  const authorName = author?.display_name ?? t("common.deletedUser");
+  const authorName = formatUserName(t, author);
   const caption = t("reviews.photoBy", { name: authorName });
 
   return (

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery, type Order } from "../../api/generated/endpoints";
+import { formatUserName } from "../../features/account/formatUserName";
+import { getLoadState } from "../../features/queries/getLoadState";
 import { REVIEW_LIMITS, useReviewComposer } from "../../features/reviews/useReviewComposer";
 import { useReviewPhoto } from "../../features/reviews/useReviewPhoto";
 import type { RootScreenProps } from "../../routes";
@@ -9,7 +11,7 @@ import { TextField } from "../form/TextField";
 import { FailureBanner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { ErrorState } from "../ui/EmptyState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
@@ -19,20 +21,19 @@ import { ReviewPhotoField } from "./ReviewPhotoField";
 export function ReviewComposerScreen({ route }: RootScreenProps<"ReviewComposer">): ReactElement {
   const { t } = useTranslation();
   const { orderId, wasInterrupted = false } = route.params;
-  const { currentData: order, error, isFetching, refetch } = useGetOrderQuery({ id: orderId });
+  const query = useGetOrderQuery({ id: orderId });
+  const order = query.currentData;
   if (order) return <ReviewForm order={order} wasInterrupted={wasInterrupted} />;
 
   return (
     <Screen header={<ScreenHeader title={t("reviews.composer.title")} />}>
-      {error && !isFetching ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
+      <LoadPlaceholder state={getLoadState(query)}>
         <Skeleton>
           {[110, 240, 120].map((height) => (
             <SkeletonBlock key={height} height={height} borderRadius={20} />
           ))}
         </Skeleton>
-      )}
+      </LoadPlaceholder>
     </Screen>
   );
 }
@@ -45,9 +46,9 @@ function ReviewForm({
   wasInterrupted: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, error, canSubmit } = useReviewComposer(order.id);
+  const { control, submitForm, isSubmitting, error, canSubmit } = useReviewComposer(order.id);
   const photo = useReviewPhoto(order.id, wasInterrupted);
-  const workerName = order.worker?.display_name ?? t("common.deletedUser");
+  const workerName = formatUserName(t, order.worker);
 
   return (
     <Screen
@@ -64,7 +65,7 @@ function ReviewForm({
             label={t("reviews.composer.submit")}
             isDisabled={!canSubmit}
             isLoading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

@@ -5,12 +5,13 @@ import { XStack, YStack } from "tamagui";
 import type { ReviewPhoto } from "../../features/reviews/useReviewPhoto";
 import { CARD_RADIUS, GAP } from "../../theme/metrics";
 import { Button } from "../ui/Button";
+import { CameraDeniedBanner } from "../ui/CameraDeniedBanner";
 import { GradientFill } from "../ui/GradientFill";
 import { Icon } from "../ui/Icon";
 import { Photo } from "../ui/Photo";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { CameraDeniedBanner, UploadFeedback } from "../ui/UploadFeedback";
+import { UploadFeedback } from "../ui/UploadFeedback";
 
 export function ReviewPhotoField({
   photo,

@@ -29,7 +29,10 @@ const CONSEQUENCES = [
 
 function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): void }): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, error } = useDeletionWordForm(account.phone, onCodeSent);
+  const { control, submitForm, isSubmitting, error } = useDeletionWordForm(
+    account.phone,
+    onCodeSent,
+  );
   const consequences = CONSEQUENCES.filter(
     ({ name }) => name !== "workerProfile" || account.has_worker_profile,
   );
@@ -44,7 +47,7 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
             label={t("auth.phone.submit")}
             variant="danger"
             isLoading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
@@ -67,7 +70,7 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
     </Screen>
   );

@@ -25,7 +25,7 @@ export function NameSheet({ isOpen, onClose }: SheetControlProps): ReactElement 
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormSheet>
   );

@@ -2,11 +2,11 @@ import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetSupportQuery } from "../../api/generated/endpoints";
-import { useDevice } from "../../device/DeviceContext";
 import { describeFailure } from "../../features/errors/describeFailure";
+import { getLoadState } from "../../features/queries/getLoadState";
 import { getContactUrl } from "../../features/settings/getContactUrl";
 import { useOpenLink } from "../../features/settings/useOpenLink";
-import { useFeedback } from "../../features/toast/useFeedback";
+import { useCopyText } from "../../features/toast/useCopyText";
 import { Banner } from "../ui/Banner";
 import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
 import { Button } from "../ui/Button";
@@ -17,16 +17,17 @@ import { Text } from "../ui/Text";
 
 function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
   const openLink = useOpenLink();
-  const { showSuccess } = useFeedback();
-  const { data, error, isFetching, refetch } = useGetSupportQuery();
+  const copyText = useCopyText();
+  const query = useGetSupportQuery();
+  const { data } = query;
 
   if (!data) {
-    return error && !isFetching ? (
+    const { error, reloadData } = getLoadState(query);
+    return error ? (
       <Banner
         message={describeFailure(t, error)}
-        action={{ label: t("common.retry"), onPress: refetch }}
+        action={{ label: t("common.retry"), onPress: reloadData }}
       />
     ) : (
       <Skeleton>
@@ -61,10 +62,9 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
         label={t("common.copy")}
         variant="soft"
         size="small"
-        onPress={async () => {
-          await device.copyText(contact);
+        onPress={() => {
           onClose();
-          showSuccess(t("common.copied"));
+          void copyText(contact);
         }}
       />
     </>

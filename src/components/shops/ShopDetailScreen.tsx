@@ -6,7 +6,8 @@ import type { RootScreenProps } from "../../routes";
 import { TILE_GRADIENTS } from "../../theme/colors";
 import { ContentMenuButton } from "../moderation/ContentMenuButton";
 import { Button } from "../ui/Button";
-import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { EmptyState } from "../ui/EmptyState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { CardListSkeleton } from "../ui/Skeleton";
@@ -17,7 +18,7 @@ export function ShopDetailScreen({
   route,
 }: RootScreenProps<"ShopDetail">): ReactElement {
   const { t } = useTranslation();
-  const { shop, isGone, error, reload } = useShopDetails(route.params.shopId, route.params.shop);
+  const { shop, isGone, loadState } = useShopDetails(route.params.shopId, route.params.shop);
   const goBack = () => navigation.goBack();
 
   if (shop && !isGone) {
@@ -42,8 +43,11 @@ export function ShopDetailScreen({
           <Button label={t("common.back")} onPress={goBack} />
         </EmptyState>
       )}
-      {!isGone &&
-        (error ? <ErrorState error={error} onRetry={reload} /> : <CardListSkeleton count={3} />)}
+      {!isGone && (
+        <LoadPlaceholder state={loadState}>
+          <CardListSkeleton count={3} />
+        </LoadPlaceholder>
+      )}
     </Screen>
   );
 }

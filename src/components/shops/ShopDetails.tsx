@@ -28,12 +28,12 @@ import { ShopWeekHours } from "./ShopWeekHours";
 
 export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const dial = useDialer();
+  const dialNumber = useDialer();
   const { copyAddress, openInMaps } = useShopActions(shop);
   const { id, name, lat, lng, phone, hours } = shop;
   const mapsAction = { label: t("shops.openInMaps"), icon: Navigation, onPress: openInMaps };
   const mainAction = phone
-    ? { label: t("shops.call"), icon: Phone, onPress: () => dial(phone) }
+    ? { label: t("shops.call"), icon: Phone, onPress: () => dialNumber(phone) }
     : mapsAction;
 
   return (

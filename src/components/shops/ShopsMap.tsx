@@ -57,7 +57,11 @@ export function ShopsMap({ search: { list, hasNextPage }, centre }: ShopsMapProp
       />
       <View style={[styles.overlay, { top: GAP }]}>
         {list.isStale && (
-          <StaleDataBanner error={list.error} updatedAt={list.updatedAt} onRetry={list.reload} />
+          <StaleDataBanner
+            error={list.error}
+            updatedAt={list.updatedAt}
+            onRetry={list.reloadData}
+          />
         )}
         <FailureBanner error={list.nextPageError} />
       </View>

@@ -1,17 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
-import { hasFailureCode } from "../../api/failures";
-import { describeFailure } from "../../features/errors/describeFailure";
-import { BRAND_GRADIENT, TILE_GRADIENTS, type Gradient } from "../../theme/colors";
-import { Button } from "./Button";
+import { BRAND_GRADIENT, type Gradient } from "../../theme/colors";
 import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -73,30 +66,5 @@ export function EmptyState({
         </YStack>
       )}
     </YStack>
-  );
-}
-
-interface ErrorStateProps {
-  error: unknown;
-  onRetry(): void;
-  isCompact?: boolean;
-}
-
-export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation();
-  const isOffline = hasFailureCode(error, "network");
-  const message = describeFailure(t, error);
-  useAnnouncement(message);
-
-  return (
-    <EmptyState
-      icon={isOffline ? WifiOff : CloudOff}
-      gradient={TILE_GRADIENTS.slate}
-      title={t(isOffline ? "common.offlineTitle" : "common.errorTitle")}
-      message={message}
-      isCompact={isCompact}
-    >
-      <Button label={t("common.retry")} onPress={onRetry} />
-    </EmptyState>
   );
 }

@@ -8,7 +8,7 @@ import type { PagedListState } from "../../features/lists/usePagedList";
 import { GAP, GUTTER } from "../../theme/metrics";
 import { useColors } from "../../theme/useColors";
 import { Banner } from "./Banner";
-import { ErrorState } from "./EmptyState";
+import { ErrorState } from "./ErrorState";
 import { StaleDataBanner } from "./StaleDataBanner";
 import { useBottomInset } from "./useBottomInset";
 
@@ -59,7 +59,7 @@ export function PagedList<Item>({
 
   const placeholders = {
     loading: skeleton,
-    failed: <ErrorState error={list.error} onRetry={list.reload} isCompact={isSection} />,
+    failed: <ErrorState error={list.error} onRetry={list.reloadData} isCompact={isSection} />,
     loaded: emptyState,
   };
 
@@ -77,7 +77,7 @@ export function PagedList<Item>({
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}
-          onRefresh={list.refresh}
+          onRefresh={list.refreshList}
           tintColor={colors.accent}
           colors={[colors.accent]}
           progressBackgroundColor={colors.card}
@@ -90,7 +90,7 @@ export function PagedList<Item>({
               error={list.error}
               updatedAt={list.updatedAt}
               offlineHint={offlineHint}
-              onRetry={list.reload}
+              onRetry={list.reloadData}
             />
           )}
           {header}

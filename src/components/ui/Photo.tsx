@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { Image, type ImageStyle } from "expo-image";
 import type { ReactElement } from "react";
 import { useDevice } from "../../device/DeviceContext";
@@ -14,11 +15,9 @@ interface PhotoProps {
   fit?: "cover" | "contain";
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 // expo-image ignores Cache-Control. A key that changes daily keeps removed photos from living on.
 function getCacheKey(url: string): string {
-  return `${url}:${Math.floor(Date.now() / DAY_MS)}`;
+  return `${url}:${Math.floor(Date.now() / millisecondsInDay)}`;
 }
 
 export function Photo({

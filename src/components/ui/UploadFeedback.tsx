@@ -1,8 +1,6 @@
-import CameraOff from "lucide-react-native/icons/camera-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import { useDevice } from "../../device/DeviceContext";
 import { describeFailure } from "../../features/errors/describeFailure";
 import type { UploadStatus } from "../../features/photos/usePhotoUpload";
 import { Banner } from "./Banner";
@@ -49,18 +47,5 @@ export function UploadFeedback({
       </YStack>
       <Text variant="caption">{label}</Text>
     </YStack>
-  );
-}
-
-export function CameraDeniedBanner({ message }: { message: string }): ReactElement {
-  const { t } = useTranslation();
-  const device = useDevice();
-  return (
-    <Banner
-      tone="warning"
-      icon={CameraOff}
-      message={message}
-      action={{ label: t("common.openSettings"), onPress: device.openSystemSettings }}
-    />
   );
 }

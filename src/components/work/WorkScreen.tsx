@@ -5,11 +5,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
+import { getLoadState } from "../../features/queries/getLoadState";
 import { OrderList, OrderListSkeleton } from "../orders/OrderList";
 import { ReviewList } from "../reviews/ReviewList";
 import { Button } from "../ui/Button";
-import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/ScreenHeader";
 import { SegmentedControl } from "../ui/SegmentedControl";
@@ -22,7 +24,8 @@ export function WorkScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("active");
-  const { data: profile, error, isFetching, refetch } = useGetOwnWorkerProfileQuery();
+  const profileQuery = useGetOwnWorkerProfileQuery();
+  const profile = profileQuery.data;
   const { data: rating } = useGetOwnRatingQuery();
 
   const { width, fontScale } = useWindowDimensions();
@@ -48,11 +51,9 @@ export function WorkScreen(): ReactElement {
   if (!profile)
     return (
       <Screen header={header}>
-        {error && !isFetching ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
+        <LoadPlaceholder state={getLoadState(profileQuery)}>
           <OrderListSkeleton />
-        )}
+        </LoadPlaceholder>
       </Screen>
     );
 

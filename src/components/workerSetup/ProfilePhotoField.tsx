@@ -9,9 +9,10 @@ import type { WorkerFormControl } from "../../features/workerSetup/useWorkerForm
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
+import { CameraDeniedBanner } from "../ui/CameraDeniedBanner";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
-import { CameraDeniedBanner, UploadFeedback } from "../ui/UploadFeedback";
+import { UploadFeedback } from "../ui/UploadFeedback";
 
 export function ProfilePhotoField({
   control,

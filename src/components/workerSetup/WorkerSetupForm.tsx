@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OwnWorkerProfile } from "../../api/generated/endpoints";
-import { TRADE_STYLES, TRADES } from "../../features/trades/trades";
+import { listTradeOptions, TRADES } from "../../features/trades/trades";
 import { useWorkerForm } from "../../features/workerSetup/useWorkerForm";
 import { PROFILE_LIMITS } from "../../features/workerSetup/workerForm";
 import { LANGUAGE_OPTIONS } from "../../i18n/languages";
@@ -49,7 +49,7 @@ export function WorkerSetupForm({ profile, pickedArea }: WorkerSetupFormProps): 
             label={t(profile ? "common.save" : "workerSetup.publish")}
             isLoading={form.isSubmitting}
             isDisabled={form.photo.uploadStatus.progress !== undefined}
-            onPress={form.submit}
+            onPress={form.submitForm}
           />
         </>
       }
@@ -61,11 +61,7 @@ export function WorkerSetupForm({ profile, pickedArea }: WorkerSetupFormProps): 
           name="trades"
           label={t("workerSetup.trades.label")}
           hint={t("workerSetup.trades.hint", { max: PROFILE_LIMITS.trades.maxItems })}
-          options={TRADES.map((value) => ({
-            value,
-            label: t(`trades.name.${value}`),
-            icon: TRADE_STYLES[value].icon,
-          }))}
+          options={listTradeOptions(t, TRADES)}
         />
       </Card>
       <Card gap={14}>

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
 import { useAccount } from "../../features/account/useAccount";
+import { getLoadState } from "../../features/queries/getLoadState";
 import type { RootScreenProps } from "../../routes";
-import { ErrorState } from "../ui/EmptyState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { CardListSkeleton } from "../ui/Skeleton";
@@ -14,18 +15,16 @@ export function WorkerSetupScreen({ route }: RootScreenProps<"WorkerSetup">): Re
   const account = useAccount();
   // Fixed at mount, so that the form stays in place when saving creates the profile.
   const [isEditing] = useState(account?.has_worker_profile ?? false);
-  const {
-    data: profile,
-    error,
-    isFetching,
-    refetch,
-  } = useGetOwnWorkerProfileQuery(undefined, { skip: !isEditing });
+  const query = useGetOwnWorkerProfileQuery(undefined, { skip: !isEditing });
+  const profile = query.data;
 
   if (!isEditing || profile)
     return <WorkerSetupForm profile={profile} pickedArea={route.params?.area} />;
   return (
     <Screen header={<ScreenHeader title={t("workerSetup.editTitle")} />}>
-      {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <CardListSkeleton />}
+      <LoadPlaceholder state={getLoadState(query)}>
+        <CardListSkeleton />
+      </LoadPlaceholder>
     </Screen>
   );
 }

@@ -5,8 +5,7 @@ import type { WorkerCard } from "../../api/generated/endpoints";
 import { useSavedWorkerPagesInfiniteQuery } from "../../api/pagedEndpoints";
 import { getItemId, usePagedList } from "../../features/lists/usePagedList";
 import { useSearchCentre } from "../../features/location/useSearchCentre";
-import type { RootScreenProps } from "../../routes";
-import { Button } from "../ui/Button";
+import { FindWorkerButton } from "../search/FindWorkerButton";
 import { EmptyState } from "../ui/EmptyState";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
@@ -17,7 +16,7 @@ function renderWorker(worker: WorkerCard): ReactElement {
   return <WorkerListItem worker={worker} />;
 }
 
-export function SavedWorkersScreen({ navigation }: RootScreenProps<"SavedWorkers">): ReactElement {
+export function SavedWorkersScreen(): ReactElement {
   const { t } = useTranslation();
   const centre = useSearchCentre();
   const list = usePagedList<WorkerCard>(useSavedWorkerPagesInfiniteQuery(centre ?? {}), getItemId);
@@ -35,10 +34,7 @@ export function SavedWorkersScreen({ navigation }: RootScreenProps<"SavedWorkers
             title={t("workers.saved.emptyTitle")}
             message={t("workers.saved.emptyMessage")}
           >
-            <Button
-              label={t("workers.find")}
-              onPress={() => navigation.popTo("Tabs", { screen: "Search" })}
-            />
+            <FindWorkerButton />
           </EmptyState>
         }
       />

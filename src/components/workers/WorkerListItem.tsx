@@ -8,6 +8,7 @@ import { XStack, YStack } from "tamagui";
 import type { Trade, WorkerCard } from "../../api/generated/endpoints";
 import { useIsCurrentUser } from "../../features/account/useAccount";
 import { useWorkerCall } from "../../features/calls/useWorkerCall";
+import { formatTradeNames } from "../../features/trades/trades";
 import { useIsAvailableNow } from "../../features/workers/useIsAvailableNow";
 import { formatDecimal, formatDistance, formatInteger } from "../../i18n/formatters";
 import { GAP, TOUCH_TARGET } from "../../theme/metrics";
@@ -54,7 +55,7 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
                   {worker.display_name}
                 </Text>
                 <Text variant="caption" numberOfLines={1}>
-                  {worker.trades.map((name) => t(`trades.name.${name}`)).join(" · ")}
+                  {formatTradeNames(t, worker.trades)}
                 </Text>
               </YStack>
               <WorkerFacts worker={worker} isSelf={isSelf} />

@@ -13,7 +13,8 @@ import { ReviewList } from "../reviews/ReviewList";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { EmptyState, ErrorState } from "../ui/EmptyState";
+import { EmptyState } from "../ui/EmptyState";
+import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Pill } from "../ui/Pill";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -31,7 +32,7 @@ export function WorkerProfileScreen({
 }: RootScreenProps<"WorkerProfile">): ReactElement {
   const { t } = useTranslation();
   const { workerId, card, trade } = route.params;
-  const { worker, details, isGone, error, reload } = useWorkerProfile(workerId, card);
+  const { worker, details, isGone, loadState } = useWorkerProfile(workerId, card);
   const isSelf = useIsCurrentUser(workerId);
   const callWorker = useWorkerCall();
 
@@ -51,11 +52,9 @@ export function WorkerProfileScreen({
   if (!worker)
     return (
       <Screen header={<ScreenHeader />}>
-        {error ? (
-          <ErrorState error={error} onRetry={reload} />
-        ) : (
+        <LoadPlaceholder state={loadState}>
           <CardListSkeleton leadingShape="circle" />
-        )}
+        </LoadPlaceholder>
       </Screen>
     );
 
@@ -91,11 +90,11 @@ export function WorkerProfileScreen({
             {details && <WorkerDescription worker={details} />}
             {details && <WorkerTerms worker={details} />}
             {!details &&
-              (error ? (
+              (loadState.error ? (
                 <Banner
                   tone="neutral"
                   message={t("workers.detailsFailed")}
-                  action={{ label: t("common.retry"), onPress: reload }}
+                  action={{ label: t("common.retry"), onPress: loadState.reloadData }}
                 />
               ) : (
                 <DescriptionSkeleton />

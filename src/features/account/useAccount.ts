@@ -1,7 +1,7 @@
 import { api, type Account } from "../../api/generated/endpoints";
 import { useAppSelector } from "../../store/hooks";
 
-export const selectAccountQuery = api.endpoints.getAccount.select();
+const selectAccountQuery = api.endpoints.getAccount.select();
 
 /** The signed-in user. It is undefined for the last render before a session ends. */
 export function useAccount(): Account | undefined {

@@ -3,16 +3,16 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { CONSTRAINTS } from "../../api/generated/constraints";
-import { api, useUpdateAccountMutation } from "../../api/generated/endpoints";
 import { useAppDispatch } from "../../store/hooks";
 import { workerSetupPendingChanged } from "../../store/sessionSlice";
 import { createTextSchema } from "../forms/createTextSchema";
 import type { FormFlow } from "../forms/types";
+import { useAccountUpdate } from "./useAccountUpdate";
 
 export function useProfileSetupForm(): FormFlow<{ displayName: string; offersServices: boolean }> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [updateAccount, { isLoading, error }] = useUpdateAccountMutation();
+  const { updateAccount, pendingUpdate, error } = useAccountUpdate();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
@@ -23,11 +23,10 @@ export function useProfileSetupForm(): FormFlow<{ displayName: string; offersSer
     defaultValues: { displayName: "", offersServices: false },
   });
 
-  const submit = handleSubmit(async ({ displayName, offersServices }) => {
+  const submitForm = handleSubmit(async ({ displayName, offersServices }) => {
     dispatch(workerSetupPendingChanged(offersServices));
-    const { data } = await updateAccount({ accountUpdate: { display_name: displayName } });
-    if (data) dispatch(api.util.updateQueryData("getAccount", undefined, () => data));
+    await updateAccount({ display_name: displayName });
   });
 
-  return { control, submit, isSubmitting: isLoading, error };
+  return { control, submitForm, isSubmitting: pendingUpdate !== undefined, error };
 }

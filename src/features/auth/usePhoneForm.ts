@@ -23,11 +23,11 @@ export function usePhoneForm(): FormFlow<{ phone: string }> {
     defaultValues: { phone: DEFAULT_PHONE_PREFIX },
   });
 
-  const submit = handleSubmit(async ({ phone }) => {
+  const submitForm = handleSubmit(async ({ phone }) => {
     if (isLoading) return;
     const result = await requestCode({ codeRequest: { phone } });
     if (!result.error) navigation.navigate("Code", { phone });
   });
 
-  return { control, submit, isSubmitting: isLoading, error };
+  return { control, submitForm, isSubmitting: isLoading, error };
 }

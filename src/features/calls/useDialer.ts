@@ -3,31 +3,28 @@ import { useTranslation } from "react-i18next";
 import { useDevice } from "../../device/DeviceContext";
 import { formatPhone } from "../../utils/phone";
 import { useShowToast } from "../toast/ToastProvider";
+import { useCopyText } from "../toast/useCopyText";
 
 /** Opens the dialer, and resolves to true once the user is back. If it does not open, offers the number to copy. */
 export function useDialer(): (phone: string) => Promise<boolean> {
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useShowToast();
+  const copyText = useCopyText();
 
   return useCallback(
     async (phone) => {
-      async function copyNumber(): Promise<void> {
-        await device.copyText(phone);
-        showToast({ message: t("common.copied") });
-      }
-
       try {
         await device.openDialer(phone);
         return true;
       } catch {
         showToast({
           message: t("workers.dialerFailed", { phone: formatPhone(phone) }),
-          action: { label: t("common.copy"), onPress: copyNumber },
+          action: { label: t("common.copy"), onPress: () => copyText(phone) },
         });
         return false;
       }
     },
-    [device, showToast, t],
+    [copyText, device, showToast, t],
   );
 }

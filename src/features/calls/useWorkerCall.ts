@@ -7,15 +7,15 @@ import { useDialer } from "./useDialer";
 /** Calls a worker, keeps the call among the recent ones, and afterwards offers to record an order. */
 export function useWorkerCall(): (worker: WorkerContact) => Promise<void> {
   const dispatch = useAppDispatch();
-  const dial = useDialer();
+  const dialNumber = useDialer();
 
   return useCallback(
     async ({ id, display_name, photo_url, phone, trades, trade }) => {
       if (!phone) return;
       const worker = { id, display_name, photo_url, phone, trades, trade };
       dispatch(callStarted({ ...worker, calledAt: Date.now() }));
-      if (await dial(phone)) dispatch(orderPromptOpened({ worker, reason: "afterCall" }));
+      if (await dialNumber(phone)) dispatch(orderPromptOpened({ worker, reason: "afterCall" }));
     },
-    [dial, dispatch],
+    [dialNumber, dispatch],
   );
 }

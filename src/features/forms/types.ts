@@ -3,7 +3,7 @@ import type { Control, FieldValues } from "react-hook-form";
 /** What a form's hook gives to its screen. */
 export interface FormFlow<Values extends FieldValues, Output = Values> {
   control: Control<Values, unknown, Output>;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
   isSubmitting: boolean;
   /** The failure of the last submission. */
   error: unknown;

@@ -23,9 +23,9 @@ export interface PagedListState<Item> {
   /** The items are cached ones that could not be refreshed. */
   isStale: boolean;
   updatedAt: number | undefined;
-  reload(): void;
+  reloadData(): void;
   /** Reloads with the pull-to-refresh spinner, which background refetches do not show. */
-  refresh(): void;
+  refreshList(): void;
   isRefreshing: boolean;
   loadNextPage(): void;
   isLoadingNextPage: boolean;
@@ -61,7 +61,7 @@ export function usePagedList<Item>(
     if (shouldLoadNextPage) fetchNextPage();
   }, [shouldLoadNextPage, fetchNextPage]);
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
@@ -75,8 +75,8 @@ export function usePagedList<Item>(
     error,
     isStale: currentData !== undefined && (error !== undefined || !isOnline),
     updatedAt: query.fulfilledTimeStamp,
-    reload: () => void query.refetch(),
-    refresh,
+    reloadData: () => void query.refetch(),
+    refreshList,
     isRefreshing,
     loadNextPage: () => setItemCountAtEnd(items.length),
     isLoadingNextPage: query.isFetchingNextPage,

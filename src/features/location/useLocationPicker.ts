@@ -4,12 +4,13 @@ import type { GeocodeResult, Place } from "../../api/generated/endpoints";
 import { useLanguage } from "../../i18n/languages";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { centreSelected, type SearchCentre } from "../../store/searchSlice";
+import type { LoadState } from "../queries/getLoadState";
 import { filterPlaces } from "./filterPlaces";
 import { useAddressSearch, type AddressSearch } from "./useAddressSearch";
 import { useLocationRequest } from "./useLocationRequest";
 import { useCities, usePlaces } from "./useServiceArea";
 
-export interface PlaceGroup {
+interface PlaceGroup {
   cityId: string;
   cityName: string;
   /** The city with its districts, or the towns around it. */
@@ -26,8 +27,7 @@ interface LocationPicker {
   addressSearch: AddressSearch;
   /** A number in `query` names a block or a house, which the place list does not have. */
   hasAddressesFirst: boolean;
-  error: unknown;
-  reload(): void;
+  loadState: LoadState;
   selectPlace(place: Place): void;
   selectAddress(address: GeocodeResult): void;
   selectDeviceLocation(): Promise<void>;
@@ -38,7 +38,7 @@ export function useLocationPicker(): LocationPicker {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const centre = useAppSelector((state) => state.search.centre);
-  const { places, error, reload } = usePlaces();
+  const { places, loadState } = usePlaces();
   const cities = useCities();
   const { requestLocation } = useLocationRequest();
   const [query, setQuery] = useState("");
@@ -96,8 +96,7 @@ export function useLocationPicker(): LocationPicker {
     groups,
     addressSearch,
     hasAddressesFirst: /\d/.test(query),
-    error,
-    reload,
+    loadState,
     selectPlace,
     selectAddress,
     selectDeviceLocation,

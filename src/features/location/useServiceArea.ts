@@ -5,21 +5,20 @@ import {
   type Place,
 } from "../../api/generated/endpoints";
 import { estimateDistanceKm, type Coordinates } from "../../utils/geography";
+import { getLoadState, type LoadState } from "../queries/getLoadState";
 
 const RARELY_CHANGING = { refetchOnMountOrArgChange: 300, refetchOnFocus: false };
 
 interface Places {
   places: Place[] | undefined;
-  error: unknown;
-  reload(): void;
+  loadState: LoadState;
 }
 
 export function usePlaces(): Places {
-  const { data, error, isFetching, refetch } = useListPlacesQuery(undefined, RARELY_CHANGING);
+  const query = useListPlacesQuery(undefined, RARELY_CHANGING);
   return {
-    places: data?.items,
-    error: isFetching ? undefined : error,
-    reload: () => void refetch(),
+    places: query.data?.items,
+    loadState: getLoadState(query),
   };
 }
 

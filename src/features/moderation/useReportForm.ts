@@ -28,7 +28,7 @@ export function useReportForm(target: MenuTarget, onSent: () => void): ReportFor
     defaultValues: { reason: "", text: "" },
   });
 
-  const submit = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     const result = await createReport({
       reportInput: { target_type: target.type, target_id: target.id, ...values },
     });
@@ -40,7 +40,7 @@ export function useReportForm(target: MenuTarget, onSent: () => void): ReportFor
 
   return {
     control,
-    submit,
+    submitForm,
     isSubmitting: isLoading,
     error,
     hasUnsavedText: formState.dirtyFields.text ?? false,

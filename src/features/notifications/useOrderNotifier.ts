@@ -5,6 +5,7 @@ import { api, type ParticipantRole } from "../../api/generated/endpoints";
 import type { OrderEvent } from "../../api/orderSocket";
 import { useDevice } from "../../device/DeviceContext";
 import { useAppDispatch } from "../../store/hooks";
+import { formatUserName } from "../account/formatUserName";
 import { useAccount } from "../account/useAccount";
 import { useShowToast } from "../toast/ToastProvider";
 
@@ -53,9 +54,7 @@ export function useOrderNotifier(): (event: OrderEvent) => Promise<void> {
       api.endpoints.getOrder.initiate({ id: orderId }, { subscribe: false }),
     );
     const sender = order?.[recipient === "worker" ? "client" : "worker"];
-    const body = order
-      ? `${sender?.display_name ?? t("common.deletedUser")} · ${t(`trades.name.${order.trade}`)}`
-      : "";
+    const body = order ? `${formatUserName(t, sender)} · ${t(`trades.name.${order.trade}`)}` : "";
     await notifications.showNotification({ title, body, orderId });
   };
 }

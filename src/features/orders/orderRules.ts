@@ -1,6 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type { Order } from "../../api/generated/endpoints";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const PROGRESS_STATES = ["requested", "accepted", "completed", "reviewed"] as const;
 
@@ -10,5 +9,5 @@ export function isOrderOpen({ state }: Order): boolean {
 
 /** Rounded to the nearest day, so that a few seconds of clock error never show 31. */
 export function countReviewDaysLeft(reviewDeadline: string, now: Date): number {
-  return Math.max(1, Math.round((Date.parse(reviewDeadline) - now.getTime()) / DAY_MS));
+  return Math.max(1, Math.round((Date.parse(reviewDeadline) - now.getTime()) / millisecondsInDay));
 }

@@ -34,7 +34,7 @@ export function useOrderForm(prompt: OrderPrompt): SheetFormFlow<{ trade: Trade;
     [prompt, reset],
   );
 
-  const submit = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     const { data: order } = await createOrder({ orderInput: { worker_id: worker.id, ...values } });
     if (!order) return;
     dispatch(orderPromptClosed());
@@ -49,7 +49,7 @@ export function useOrderForm(prompt: OrderPrompt): SheetFormFlow<{ trade: Trade;
 
   return {
     control,
-    submit,
+    submitForm,
     isSubmitting: isLoading,
     error,
     hasUnsavedText: formState.dirtyFields.note ?? false,

@@ -5,7 +5,7 @@ import { useIsForeground } from "../session/deviceStatus";
 interface Permission {
   /** Null until it has been read. */
   state: PermissionState | null;
-  request(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
 }
 
 /** A permission's state, read again on each return to the app, as from system settings. */
@@ -17,11 +17,11 @@ export function usePermission(service: PermissionService): Permission {
     if (isForeground) void service.getPermission().then(setState);
   }, [isForeground, service]);
 
-  async function request(): Promise<PermissionState> {
+  async function requestPermission(): Promise<PermissionState> {
     const newState = await service.requestPermission();
     setState(newState);
     return newState;
   }
 
-  return { state, request };
+  return { state, requestPermission };
 }

@@ -21,7 +21,7 @@ export function useCamera(subject: CameraSubject): Camera {
 
   async function takePhoto(): Promise<string | null> {
     try {
-      const state = await permission.request();
+      const state = await permission.requestPermission();
       setHasAsked(true);
       return state === "granted" ? await camera.takePhoto(subject) : null;
     } catch {

@@ -22,7 +22,7 @@ export function useReplyForm(
     defaultValues: { text: "" },
   });
 
-  const submit = handleSubmit(async (reviewReplyInput) => {
+  const submitForm = handleSubmit(async (reviewReplyInput) => {
     const result = await replyToReview({ id: reviewId, reviewReplyInput });
     if (result.error) return;
     onPublished();
@@ -31,7 +31,7 @@ export function useReplyForm(
 
   return {
     control,
-    submit,
+    submitForm,
     isSubmitting: isLoading,
     error,
     hasUnsavedText: formState.isDirty,

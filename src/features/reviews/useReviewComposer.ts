@@ -47,7 +47,7 @@ export function useReviewComposer(
     [dispatch, orderId, subscribe],
   );
 
-  const submit = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     if (!photo?.photoUrl) return;
     const result = await createReview({
       reviewInput: { order_id: orderId, photo_url: photo.photoUrl, ...values },
@@ -61,5 +61,11 @@ export function useReviewComposer(
     showSuccess(t("reviews.composer.published"));
   });
 
-  return { control, submit, isSubmitting: isLoading, error, canSubmit: Boolean(photo?.photoUrl) };
+  return {
+    control,
+    submitForm,
+    isSubmitting: isLoading,
+    error,
+    canSubmit: Boolean(photo?.photoUrl),
+  };
 }

@@ -1,7 +1,7 @@
 import { useGetAccountQuery } from "../../api/generated/endpoints";
 import { useAppSelector } from "../../store/hooks";
 
-export type AppStage = "language" | "signIn" | "accountLoading" | "profileSetup" | "main";
+type AppStage = "language" | "signIn" | "accountLoading" | "profileSetup" | "main";
 
 /** Which group of screens the user is in. It also keeps the account up to date. */
 export function useAppStage(): AppStage {

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useAppSelector } from "../../store/hooks";
 
-export interface ServerClock {
+interface ServerClock {
   now(): Date;
   /** The server's time at the moment when the phone's clock showed `phoneTime`. */
   fromPhoneTime(phoneTime: number): Date;

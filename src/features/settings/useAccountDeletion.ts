@@ -32,13 +32,13 @@ export function useDeletionWordForm(
     defaultValues: { word: "" },
   });
 
-  const submit = handleSubmit(async () => {
+  const submitForm = handleSubmit(async () => {
     if (isLoading) return;
     const result = await requestCode({ codeRequest: { phone } });
     if (!result.error) onCodeSent();
   });
 
-  return { control, submit, isSubmitting: isLoading, error };
+  return { control, submitForm, isSubmitting: isLoading, error };
 }
 
 /** The second step: the code, which deletes the account and ends the session. */

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { CONSTRAINTS } from "../../api/generated/constraints";
 import { useAccount } from "../account/useAccount";
+import { useAccountUpdate } from "../account/useAccountUpdate";
 import { createTextSchema } from "../forms/createTextSchema";
 import type { SheetFormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
-import { useAccountUpdate } from "./useAccountUpdate";
 
 export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: string }> {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: s
     values: { displayName: useAccount()?.display_name ?? "" },
   });
 
-  const submit = handleSubmit(async ({ displayName }) => {
+  const submitForm = handleSubmit(async ({ displayName }) => {
     const isSaved = await updateAccount({ display_name: displayName });
     if (!isSaved) return;
     showSuccess(t("settings.name.saved"));
@@ -29,7 +29,7 @@ export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: s
 
   return {
     control,
-    submit,
+    submitForm,
     isSubmitting: pendingUpdate !== undefined,
     error,
     hasUnsavedText: formState.isDirty,

@@ -1,8 +1,8 @@
 import { useDevice } from "../../device/DeviceContext";
 import type { PermissionState } from "../../device/types";
 import { useAccount } from "../account/useAccount";
+import { useAccountUpdate } from "../account/useAccountUpdate";
 import { usePermission } from "../permissions/usePermission";
-import { useAccountUpdate } from "./useAccountUpdate";
 
 export interface NotificationSetting {
   /** The account's setting. It also governs reminder SMS, which need no permission. */
@@ -19,14 +19,14 @@ export interface NotificationSetting {
 export function useNotificationSetting(): NotificationSetting {
   const device = useDevice();
   const account = useAccount();
-  const { state: permission, request } = usePermission(device.notifications);
+  const { state: permission, requestPermission } = usePermission(device.notifications);
   const { updateAccount, pendingUpdate, error } = useAccountUpdate();
   const isEnabled = pendingUpdate?.notifications_enabled ?? account?.notifications_enabled ?? false;
   const enabledStatus = permission === "askable" || permission === "blocked" ? "notAllowed" : "on";
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
     const isSaved = await updateAccount({ notifications_enabled: shouldEnable });
-    if (isSaved && shouldEnable && permission === "askable") await request();
+    if (isSaved && shouldEnable && permission === "askable") await requestPermission();
   }
 
   return {
@@ -35,6 +35,7 @@ export function useNotificationSetting(): NotificationSetting {
     permission,
     error,
     setEnabled,
-    requestAccess: () => void (permission === "askable" ? request() : device.openSystemSettings()),
+    requestAccess: () =>
+      void (permission === "askable" ? requestPermission() : device.openSystemSettings()),
   };
 }

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useDevice } from "../../device/DeviceContext";
 import { useShowToast } from "../toast/ToastProvider";
+import { useCopyText } from "../toast/useCopyText";
 
 /** Opens `url` in another app. If none can open it, offers `fallbackText` to copy. */
 export function useOpenLink(): (url: string, fallbackText?: string) => Promise<void> {
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useShowToast();
+  const copyText = useCopyText();
 
   return async (url, fallbackText = url) => {
     try {
@@ -14,7 +16,7 @@ export function useOpenLink(): (url: string, fallbackText?: string) => Promise<v
     } catch {
       showToast({
         message: t("settings.linkFailed", { address: fallbackText }),
-        action: { label: t("common.copy"), onPress: () => device.copyText(fallbackText) },
+        action: { label: t("common.copy"), onPress: () => copyText(fallbackText) },
       });
     }
   };

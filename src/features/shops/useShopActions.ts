@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Shop } from "../../api/generated/endpoints";
 import { useDevice } from "../../device/DeviceContext";
 import { useShowToast } from "../toast/ToastProvider";
-import { useFeedback } from "../toast/useFeedback";
+import { useCopyText } from "../toast/useCopyText";
 import { formatShopAddress } from "./formatShop";
 
 interface ShopActions {
@@ -14,14 +14,13 @@ export function useShopActions(shop: Shop): ShopActions {
   const { t } = useTranslation();
   const device = useDevice();
   const showToast = useShowToast();
-  const { showSuccess } = useFeedback();
+  const copyText = useCopyText();
   const { name, lat, lng } = shop;
 
   /** "Near a street" does not locate a shop, so its name and coordinates are copied too. */
   async function copyAddress(): Promise<void> {
     const description = [name, formatShopAddress(t, shop)].filter(Boolean).join(", ");
-    await device.copyText(shop.address ?? `${description} (${lat}, ${lng})`);
-    showSuccess(t("shops.addressCopied"));
+    await copyText(shop.address ?? `${description} (${lat}, ${lng})`, t("shops.addressCopied"));
   }
 
   async function openInMaps(): Promise<void> {

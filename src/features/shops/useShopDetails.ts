@@ -2,24 +2,22 @@ import { useState } from "react";
 import { hasFailureCode } from "../../api/failures";
 import { useGetShopQuery, type Shop } from "../../api/generated/endpoints";
 import { useSearchCentre } from "../location/useSearchCentre";
+import { getLoadState, type LoadState } from "../queries/getLoadState";
 import { useCurrentShops } from "./useCurrentShops";
 
 interface ShopDetails {
   shop: Shop | undefined;
   /** A moderator has hidden the shop. */
   isGone: boolean;
-  error: unknown;
-  reload(): void;
+  loadState: LoadState;
 }
 
 /** `listedShop` is the row that the screen was opened from. It is used until a newer response arrives. */
 export function useShopDetails(shopId: string, listedShop: Shop | undefined): ShopDetails {
   const centre = useSearchCentre();
   const [openedAt] = useState(Date.now);
-  const { data, error, fulfilledTimeStamp, isFetching, refetch } = useGetShopQuery({
-    id: shopId,
-    ...centre,
-  });
+  const query = useGetShopQuery({ id: shopId, ...centre });
+  const { data, error, fulfilledTimeStamp, isFetching, refetch } = query;
 
   const isListedShopNewer = listedShop !== undefined && (fulfilledTimeStamp ?? 0) < openedAt;
   const latestShop = isListedShopNewer ? listedShop : data;
@@ -33,7 +31,6 @@ export function useShopDetails(shopId: string, listedShop: Shop | undefined): Sh
   return {
     shop,
     isGone: hasFailureCode(error, "not_found"),
-    error: isFetching ? undefined : error,
-    reload: () => void refetch(),
+    loadState: getLoadState(query),
   };
 }

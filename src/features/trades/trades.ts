@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { LucideIcon } from "lucide-react-native";
 import AirVent from "lucide-react-native/icons/air-vent";
 import Droplets from "lucide-react-native/icons/droplets";
@@ -25,3 +26,19 @@ export const TRADE_STYLES: Record<Trade, { icon: LucideIcon; gradient: Gradient 
   general_laborer: { icon: HardHat, gradient: TILE_GRADIENTS.green },
   day_laborer: { icon: Shovel, gradient: TILE_GRADIENTS.slate },
 };
+
+export function formatTradeNames(t: TFunction, trades: Trade[]): string {
+  return trades.map((trade) => t(`trades.name.${trade}`)).join(" · ");
+}
+
+/** The options of a field that selects among `trades`. */
+export function listTradeOptions(
+  t: TFunction,
+  trades: readonly Trade[],
+): { value: Trade; label: string; icon: LucideIcon }[] {
+  return trades.map((value) => ({
+    value,
+    label: t(`trades.name.${value}`),
+    icon: TRADE_STYLES[value].icon,
+  }));
+}

@@ -56,14 +56,14 @@ export function useWorkerForm(
     if (isSuccess && isFocused) navigation.goBack();
   }, [isSuccess, isFocused, navigation]);
 
-  const submit = handleSubmit(async (workerProfileInput) => {
+  const submitForm = handleSubmit(async (workerProfileInput) => {
     const result = await saveProfile({ workerProfileInput });
     if (!result.error) showSuccess(t(profile ? "workerSetup.saved" : "workerSetup.published"));
   });
 
   return {
     control,
-    submit,
+    submitForm,
     isSubmitting: isLoading,
     error,
     photo,

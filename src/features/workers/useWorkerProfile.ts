@@ -5,6 +5,7 @@ import {
   type WorkerDetails,
 } from "../../api/generated/endpoints";
 import { useSearchCentre } from "../location/useSearchCentre";
+import { getLoadState, type LoadState } from "../queries/getLoadState";
 
 interface WorkerProfile {
   /** The details once they have loaded, and until then the card that the profile was opened from. */
@@ -12,24 +13,18 @@ interface WorkerProfile {
   details: WorkerDetails | undefined;
   /** The worker was suspended or deleted. */
   isGone: boolean;
-  error: unknown;
-  reload(): void;
+  loadState: LoadState;
 }
 
 export function useWorkerProfile(workerId: string, card: WorkerCard | undefined): WorkerProfile {
   const centre = useSearchCentre();
-  const {
-    data: details,
-    error,
-    isFetching,
-    refetch,
-  } = useGetWorkerQuery({ id: workerId, ...centre });
+  const query = useGetWorkerQuery({ id: workerId, ...centre });
+  const { data: details, error } = query;
 
   return {
     worker: details ?? card,
     details,
     isGone: hasFailureCode(error, "not_found"),
-    error: isFetching ? undefined : error,
-    reload: () => void refetch(),
+    loadState: getLoadState(query),
   };
 }

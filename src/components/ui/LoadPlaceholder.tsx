@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import type { LoadState } from "../../features/queries/getLoadState";
+import { ErrorState } from "./ErrorState";
+
+interface LoadPlaceholderProps {
+  state: LoadState;
+  isCompact?: boolean;
+  /** The skeleton. */
+  children: ReactElement;
+}
+
+/** Stands in for data that has not arrived: a skeleton, or the failure with a retry. */
+export function LoadPlaceholder({
+  state: { error, reloadData },
+  isCompact,
+  children,
+}: LoadPlaceholderProps): ReactElement {
+  return error ? <ErrorState error={error} onRetry={reloadData} isCompact={isCompact} /> : children;
+}
