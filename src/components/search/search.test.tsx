@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildPage, buildWorkerCard } from "../../test-utils/factories";
+import { buildPage, buildWorkerCard, CHILONZOR } from "../../test-utils/factories";
 import { advanceTime, pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
 import {
   failWithNetworkError,
@@ -123,6 +123,34 @@ describe("results", () => {
   it("says when the centre is outside the service area", async () => {
     await openResults(replyWithError(422, "outside_service_area"));
     expect(await screen.findByText("Not available here yet")).toBeOnTheScreen();
+  });
+
+  describe("when the phone moves while offline", () => {
+    const NEW_POSITION = { lat: CHILONZOR.lat + 0.005, lng: CHILONZOR.lng };
+
+    async function moveOffline() {
+      const { api, device } = await openResults(buildPage([buildWorkerCard()]));
+      await screen.findByText("Bahodir Karimov");
+      api.routes["GET /workers"] = failWithNetworkError;
+      await device.setOnline(false);
+      device.location.getLastKnownPosition.mockResolvedValue(NEW_POSITION);
+      device.location.getCurrentPosition.mockResolvedValue(NEW_POSITION);
+      await device.leaveAndReturn();
+      await advanceTime(1000);
+      return { api, device };
+    }
+
+    it("keeps the cached results", async () => {
+      await moveOffline();
+      expect(screen.getByRole("button", { name: "Call Bahodir Karimov" })).toBeOnTheScreen();
+    });
+
+    it("searches around the new position after reconnecting", async () => {
+      const { api, device } = await moveOffline();
+      await device.setOnline(true);
+      await advanceTime(1000);
+      expect(api.listRequests("GET /workers").at(-1)?.query.lat).toBe(String(NEW_POSITION.lat));
+    });
   });
 
   it("shows stored results with their time after an offline restart", async () => {

@@ -21,8 +21,12 @@ export function refreshLocation(): AppThunk {
     }
 
     function applyPosition(position: Coordinates | null): void {
+      const state = getState();
+      // Results are cached by centre, so moving it without a network would leave none to show.
+      const isCentreFixed = state.search.centre !== null && !state.api.config.online;
       // The user may choose a place while the position is awaited.
-      if (position && isFollowingDevice(getState())) dispatch(positionReceived(position));
+      if (position && isFollowingDevice(state) && !isCentreFixed)
+        dispatch(positionReceived(position));
     }
 
     if (isFollowingDevice(getState())) {

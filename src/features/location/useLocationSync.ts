@@ -1,13 +1,15 @@
 import { useEffect } from "react";
 import { useAppDispatch } from "../../store/hooks";
-import { useIsForeground } from "../session/deviceStatus";
+import { useIsForeground, useIsOnline } from "../session/deviceStatus";
 import { refreshLocation } from "./locationThunks";
 
+/** Refreshes the position on each return to the foreground or the network. */
 export function useLocationSync(): void {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
 
   useEffect(() => {
     if (isForeground) void dispatch(refreshLocation());
-  }, [dispatch, isForeground]);
+  }, [dispatch, isForeground, isOnline]);
 }
