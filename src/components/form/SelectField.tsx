@@ -54,6 +54,7 @@ export function SelectField<Values extends FieldValues, Output>({
         // The library's own `accessibilityLabel` makes elements that cannot be given a role.
         selectedTextProps={{
           role: "button",
+          maxFontSizeMultiplier: 1.6,
           "aria-label": `${label}: ${selected?.label ?? placeholder}`,
         }}
         flatListProps={{ role: "radiogroup", accessibilityLabel: label }}
