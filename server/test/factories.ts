@@ -53,3 +53,8 @@ export function getAreaAtDistance(distanceKm: number, origin: Coordinates = TASH
 export function createImage(width = 800, height = 600) {
   return sharp({ create: { width, height, channels: 3, background: "teal" } }).jpeg();
 }
+
+export async function searchPlumbers(viewer: TestUser) {
+  const query = { ...TASHKENT, trade: "plumber", radius: 10 };
+  return (await viewer.api.get("/workers").query(query).expect(200)).body.items;
+}

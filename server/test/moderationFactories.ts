@@ -1,7 +1,7 @@
 import { updateRole } from "../src/features/moderation/roleRepository.ts";
 import type { Action } from "../src/features/moderation/schemas.ts";
 import type { ReportInput, Target } from "../src/features/reports/schemas.ts";
-import { createUser, TASHKENT, type TestUser } from "./factories.ts";
+import { createUser, type TestUser } from "./factories.ts";
 import type { TestServer } from "./testServer.ts";
 
 export function toTarget<const Type extends string>(type: Type, { id }: { id: string }) {
@@ -29,19 +29,4 @@ export function postDecision(moderator: TestUser, target: Target, action: Action
 
 export async function fetchQueue(moderator: TestUser) {
   return (await moderator.api.get("/moderation/reports").expect(200)).body;
-}
-
-export async function searchPlumbers(viewer: TestUser) {
-  const query = { ...TASHKENT, trade: "plumber", radius: 10 };
-  return (await viewer.api.get("/workers").query(query).expect(200)).body.items;
-}
-
-export async function requestCode(server: TestServer, phone: string) {
-  await server.api.post("/auth/otp/request").send({ phone }).expect(204);
-  return server.smsGateway.listMessages(phone)[0]?.text.match(/\d{6}/)?.[0];
-}
-
-export async function deleteAccount(server: TestServer, user: TestUser) {
-  const code = await requestCode(server, user.phone);
-  await user.api.delete("/account").send({ code }).expect(204);
 }

@@ -1,4 +1,3 @@
-import type { Response } from "supertest";
 import type { OrderInput } from "../src/features/orders/schemas.ts";
 import type { ReviewInput } from "../src/features/reviews/schemas.ts";
 import type { WorkerProfileInput } from "../src/features/workers/schemas.ts";
@@ -70,12 +69,4 @@ export async function createReview(
 
 export async function fetchReviews(viewer: TestUser, worker: TestUser) {
   return (await viewer.api.get(`/workers/${worker.id}/reviews`).expect(200)).body.items;
-}
-
-export function getFailure({ status, body }: Response) {
-  return [status, body.error?.code];
-}
-
-export function getIds(items: { id: string }[]) {
-  return items.map((item) => item.id);
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createQueryNumberSchema } from "./schemas.ts";
 
 export const PAGE_SIZE = 20;
-export const MAX_PAGE = 500;
+const MAX_PAGE = 500;
 
 export interface Page<Item> {
   items: Item[];

@@ -2,6 +2,7 @@ import type { Request, RequestHandler, Response } from "express";
 import { z } from "zod";
 import type { Context } from "../context.ts";
 import { ApiError } from "../domain/errors.ts";
+import { formatIssues } from "../domain/formatIssues.ts";
 import { languageSchema, type Language } from "../domain/language.ts";
 import { authenticateToken, type Session } from "../features/auth/sessionService.ts";
 import { getSuccessStatus, type FileResponse, type Route } from "./defineRoute.ts";
@@ -64,10 +65,7 @@ function parseParams<Params>(schema: z.ZodType<Params>, params: unknown): Params
 function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const problems = result.error.issues
-    .slice(0, 5)
-    .map((issue) => `${issue.path.join(".") || "request"}: ${issue.message}`);
-  throw new ApiError("invalid_value", problems.join("; "));
+  throw new ApiError("invalid_value", formatIssues(result.error, "request"));
 }
 
 function getLanguage(request: Request, session: Session | null): Language {

@@ -5,8 +5,9 @@ import { ApiError, ERROR_STATUSES } from "../domain/errors.ts";
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) return new ApiError("malformed_request", "path is not valid");
-  if (isDatabaseUnavailable(error))
+  if (isDatabaseUnavailable(error)) {
     return new ApiError("database_unavailable", "database unavailable");
+  }
   return new ApiError("internal_error", "internal error");
 }
 

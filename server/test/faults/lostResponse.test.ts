@@ -1,8 +1,8 @@
 import type { RowDataPacket } from "mysql2/promise";
 import supertest from "supertest";
 import { beforeEach, expect, it } from "vitest";
+import { receiveCode } from "../accountFactories.ts";
 import type { TestUser } from "../factories.ts";
-import { requestCode } from "../moderationFactories.ts";
 import {
   buildReview,
   createOrder,
@@ -77,7 +77,7 @@ it("stores one hide", async () => {
 
 it("answers a repeated account deletion with 401, which signs the app out", async () => {
   const { phone } = parties.worker;
-  const code = await requestCode(server, phone);
+  const code = await receiveCode(server, phone);
   const response = await sendWithRetry(parties.worker, "delete", "/account", { code });
   expect([response.status, await countRows("worker_profiles")]).toEqual([401, 0]);
 });

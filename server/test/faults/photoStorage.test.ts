@@ -1,9 +1,10 @@
 import { expect, it, vi } from "vitest";
 import { DAY_MS } from "../../src/domain/time.ts";
 import { purgePhotos } from "../../src/features/photos/service.ts";
+import { receiveCode } from "../accountFactories.ts";
 import { createUser, type TestUser } from "../factories.ts";
-import { requestCode } from "../moderationFactories.ts";
-import { createParties, createReview, getFailure, uploadReviewPhoto } from "../orderFactories.ts";
+import { createParties, createReview, uploadReviewPhoto } from "../orderFactories.ts";
+import { getFailure } from "../responses.ts";
 import { setUpTestServer } from "../testServer.ts";
 
 const STORAGE_FAILURE = [503, "photo_storage_unavailable"];
@@ -51,7 +52,7 @@ it("deletes an account while the store fails, and its photos afterwards", async 
   const parties = await createParties(server);
   const { client } = parties;
   await createReview(server, parties);
-  const code = await requestCode(server, client.phone);
+  const code = await receiveCode(server, client.phone);
   const deleteFile = vi.spyOn(server.photoStorage, "deleteFile");
   deleteFile.mockRejectedValue(createSystemError("EIO"));
 

@@ -1,11 +1,6 @@
+import { receiveCode } from "../accountFactories.ts";
 import { buildWorkerProfile, createImage, TASHKENT, type TestUser } from "../factories.ts";
-import {
-  createModerator,
-  createReport,
-  postDecision,
-  requestCode,
-  toTarget,
-} from "../moderationFactories.ts";
+import { createModerator, createReport, postDecision, toTarget } from "../moderationFactories.ts";
 import {
   buildReview,
   createOrder,
@@ -56,7 +51,7 @@ function getDefaultValues(server: TestServer, { client, worker }: Parties): Over
 const callAsWorker: CreateOverrides = async (_server, { worker }) => ({ caller: worker });
 
 const addSignInCode: CreateOverrides = async (server, { client }) => ({
-  code: await requestCode(server, client.phone),
+  code: await receiveCode(server, client.phone),
 });
 
 const addReport: CreateOverrides = async (server, { worker }) => {

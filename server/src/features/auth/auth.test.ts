@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
+import { getWrongCode, receiveCode } from "../../../test/accountFactories.ts";
 import { createUser } from "../../../test/factories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS, MINUTE_MS } from "../../domain/time.ts";
@@ -7,14 +8,8 @@ const PHONE = "+998901234567";
 const server = setUpTestServer();
 
 const requestCode = (phone = PHONE) => server.api.post("/auth/otp/request").send({ phone });
-const verifyCode = (code: string, phone = PHONE) =>
+const verifyCode = (code?: string, phone = PHONE) =>
   server.api.post("/auth/otp/verify").send({ phone, code });
-const getWrongCode = (code: string) => (code === "000000" ? "000001" : "000000");
-
-async function receiveCode() {
-  await requestCode().expect(204);
-  return server.smsGateway.listMessages(PHONE)[0]!.text.match(/\d{6}/)![0];
-}
 
 describe("requesting a code", () => {
   it.each(["90 123 45 67", "998901234567", "(+998) 90-123-45-67", "8 90 123 45 67"])(
@@ -70,54 +65,54 @@ describe("requesting a code", () => {
 
 describe("verifying a code", () => {
   it("creates an account without a name and a working session", async () => {
-    const { body } = await verifyCode(await receiveCode()).expect(200);
+    const { body } = await verifyCode(await receiveCode(server, PHONE)).expect(200);
     const account = await server.api.get("/account").auth(body.token, { type: "bearer" });
     expect(account.body).toMatchObject({ id: body.user.id, phone: PHONE, display_name: null });
   });
 
   it("returns the same account on the next sign-in", async () => {
-    const first = await verifyCode(await receiveCode());
-    const second = await verifyCode(await receiveCode());
+    const first = await verifyCode(await receiveCode(server, PHONE));
+    const second = await verifyCode(await receiveCode(server, PHONE));
     expect(second.body.user.id).toBe(first.body.user.id);
   });
 
   it("reports the attempts left after a wrong code", async () => {
-    const response = await verifyCode(getWrongCode(await receiveCode())).expect(422);
+    const response = await verifyCode(getWrongCode(await receiveCode(server, PHONE))).expect(422);
     expect(response.body.error).toMatchObject({ code: "wrong_code", attempts_left: 4 });
   });
 
   it("evaluates only 5 of 20 concurrent guesses", async () => {
-    const wrongCode = getWrongCode(await receiveCode());
+    const wrongCode = getWrongCode(await receiveCode(server, PHONE));
     const responses = await Promise.all(Array.from({ length: 20 }, () => verifyCode(wrongCode)));
     expect(responses.filter(({ body }) => body.error.code === "wrong_code")).toHaveLength(5);
   });
 
   it("refuses the right code after 5 wrong ones", async () => {
-    const code = await receiveCode();
+    const code = await receiveCode(server, PHONE);
     for (let index = 0; index < 5; index += 1) await verifyCode(getWrongCode(code));
     expect((await verifyCode(code)).body.error.code).toBe("code_attempts_exhausted");
   });
 
   it("accepts a code once, even when it arrives concurrently", async () => {
-    const code = await receiveCode();
+    const code = await receiveCode(server, PHONE);
     const responses = await Promise.all([verifyCode(code), verifyCode(code), verifyCode(code)]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
   });
 
   it("refuses a code after 10 minutes", async () => {
-    const code = await receiveCode();
+    const code = await receiveCode(server, PHONE);
     server.clock.advanceBy(10 * MINUTE_MS);
     expect((await verifyCode(code)).body.error.code).toBe("code_expired");
   });
 
   it("refuses a code that a newer one replaced", async () => {
-    const firstCode = await receiveCode();
-    await receiveCode();
+    const firstCode = await receiveCode(server, PHONE);
+    await receiveCode(server, PHONE);
     expect((await verifyCode(firstCode)).body.error.code).toBe("wrong_code");
   });
 
   it("logs no phone number, code or token", async () => {
-    const code = await receiveCode();
+    const code = await receiveCode(server, PHONE);
     const { body } = await verifyCode(code);
     await server.api.get("/account").auth(body.token, { type: "bearer" });
     expect(server.logLines.join()).not.toMatch(new RegExp(`901234567|"${code}"|${body.token}`));

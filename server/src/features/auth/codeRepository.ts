@@ -3,6 +3,7 @@ import { executeStatement, selectOptionalRow, type Database } from "../../databa
 
 const codeRowSchema = z.object({
   code_hash: z.string(),
+  unconfirmed_code_hash: z.string().nullable(),
   attempt_count: z.int(),
   expires_at: z.date(),
 });
@@ -15,7 +16,20 @@ export async function replaceCode(
     database,
     `INSERT INTO otp_codes (phone_hash, code_hash, attempt_count, expires_at)
      VALUES (:phoneHash, :codeHash, 0, :expiresAt)
-     ON DUPLICATE KEY UPDATE code_hash = :codeHash, attempt_count = 0, expires_at = :expiresAt`,
+     ON DUPLICATE KEY UPDATE code_hash = :codeHash, unconfirmed_code_hash = NULL,
+       attempt_count = 0, expires_at = :expiresAt`,
+    code,
+  );
+}
+
+/** Accepts `codeHash` beside the phone's current code, within that code's attempts and lifetime. */
+export async function addUnconfirmedCode(
+  database: Database,
+  code: { phoneHash: string; codeHash: string },
+): Promise<void> {
+  await executeStatement(
+    database,
+    "UPDATE otp_codes SET unconfirmed_code_hash = :codeHash WHERE phone_hash = :phoneHash",
     code,
   );
 }
@@ -27,7 +41,7 @@ export function lockCode(
   return selectOptionalRow(
     transaction,
     codeRowSchema,
-    "SELECT code_hash, attempt_count, expires_at FROM otp_codes WHERE phone_hash = :phoneHash FOR UPDATE",
+    "SELECT * FROM otp_codes WHERE phone_hash = :phoneHash FOR UPDATE",
     { phoneHash },
   );
 }

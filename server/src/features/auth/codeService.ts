@@ -8,10 +8,16 @@ import { computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language } from "../../domain/language.ts";
 import { parsePhone } from "../../domain/phone.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
+import { isSmsTimeout, sendSms } from "../sms/service.ts";
 import { formatCodeMessage } from "./codeMessage.ts";
-import { deleteCode, incrementAttemptCount, lockCode, replaceCode } from "./codeRepository.ts";
+import {
+  addUnconfirmedCode,
+  deleteCode,
+  incrementAttemptCount,
+  lockCode,
+  replaceCode,
+} from "./codeRepository.ts";
 import { CODE_LENGTH } from "./schemas.ts";
-import { sendSms } from "./sendSms.ts";
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_CODE_ATTEMPTS = 5;
@@ -40,17 +46,19 @@ export async function requestCode(
   await rateLimiter.consumePoint("codesPerPhone", phoneHash);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+  const codeHash = computeKeyedHash(settings.secret, `${phone}:${code}`);
   try {
     await sendSms(context, phone, formatCodeMessage(code, request.language));
   } catch (error) {
     await rateLimiter.refundPoint("codesPerPhone", phoneHash);
+    if (isSmsTimeout(error)) await addUnconfirmedCode(context.pool, { phoneHash, codeHash });
     throw error;
   }
 
   // Stored only after sending: a refunded request must not grant a new set of attempts.
   await replaceCode(context.pool, {
     phoneHash,
-    codeHash: computeKeyedHash(settings.secret, `${phone}:${code}`),
+    codeHash,
     expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MS),
   });
 }
@@ -74,7 +82,8 @@ export async function redeemCode<Result>(
     if (stored.attempt_count >= MAX_CODE_ATTEMPTS) {
       throw new ApiError("code_attempts_exhausted", "no attempts left for this code");
     }
-    if (stored.code_hash !== computeKeyedHash(settings.secret, `${phone}:${code}`)) {
+    const codeHash = computeKeyedHash(settings.secret, `${phone}:${code}`);
+    if (codeHash !== stored.code_hash && codeHash !== stored.unconfirmed_code_hash) {
       await incrementAttemptCount(transaction, phoneHash);
       return new ApiError("wrong_code", "code is wrong", {
         attemptsLeft: MAX_CODE_ATTEMPTS - stored.attempt_count - 1,

@@ -1,18 +1,17 @@
 import { describe, expect, it, vi } from "vitest";
+import { deleteAccount, getWrongCode, receiveCode } from "../../../test/accountFactories.ts";
 import {
   buildWorkerProfile,
   createImage,
   createUser,
   createWorker,
+  searchPlumbers,
 } from "../../../test/factories.ts";
 import {
   createModerator,
   createReport,
-  deleteAccount,
   postDecision,
   postReport,
-  requestCode,
-  searchPlumbers,
   toTarget,
 } from "../../../test/moderationFactories.ts";
 import {
@@ -22,11 +21,10 @@ import {
   createReview,
   fetchOrder,
   fetchReviews,
-  getFailure,
-  getIds,
   postOrder,
   uploadReviewPhoto,
 } from "../../../test/orderFactories.ts";
+import { getFailure, getIds } from "../../../test/responses.ts";
 import { listTableNames } from "../../../test/testDatabase.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { connectSocket } from "../../../test/testSocket.ts";
@@ -150,7 +148,7 @@ describe("deleting an account that has used every feature", () => {
 
 it("keeps the account after a wrong code", async () => {
   const worker = await createWorker(server);
-  const code = (await requestCode(server, worker.phone)) === "000000" ? "000001" : "000000";
+  const code = getWrongCode(await receiveCode(server, worker.phone));
   expect(getFailure(await worker.api.delete("/account").send({ code }))).toEqual([
     422,
     "wrong_code",
@@ -170,7 +168,7 @@ it("ends the sessions and sockets of other devices", async () => {
 it("starts a new empty account for the same number", async () => {
   const worker = await createWorker(server);
   await deleteAccount(server, worker);
-  const code = await requestCode(server, worker.phone);
+  const code = await receiveCode(server, worker.phone);
   const { body } = await server.api.post("/auth/otp/verify").send({ phone: worker.phone, code });
   expect(body.user).toMatchObject({ display_name: null, has_worker_profile: false });
   expect(body.user.id).not.toBe(worker.id);
@@ -198,17 +196,24 @@ it("leaves a failed file removal to the purge job", async () => {
   expect(server.photoStorage.files.size).toBe(0);
 });
 
-it("removes a photo whose files are written after the deletion", async () => {
-  const user = await createUser(server);
-  const { writeFile } = server.photoStorage;
-  let deletion: Promise<void> | undefined;
-  vi.spyOn(server.photoStorage, "writeFile").mockImplementation(async (fileName, content) => {
-    await (deletion ??= deleteAccount(server, user));
-    await writeFile(fileName, content);
-  });
-  expect((await uploadReviewPhoto(user, server.clock.now())).status).toBe(401);
-  expect(server.photoStorage.files.size).toBe(0);
-});
+it.each(["/reviews/photo", "/account/worker-profile/photo"])(
+  "removes a photo that %s writes after the deletion",
+  async (path) => {
+    const user = await createUser(server);
+    const { writeFile } = server.photoStorage;
+    let deletion: Promise<void> | undefined;
+    vi.spyOn(server.photoStorage, "writeFile").mockImplementation(async (fileName, content) => {
+      await (deletion ??= deleteAccount(server, user));
+      await writeFile(fileName, content);
+    });
+    await user.api
+      .post(path)
+      .field("captured_at", server.clock.now().toISOString())
+      .attach("photo", await createImage().toBuffer(), "photo.jpg")
+      .expect(401);
+    expect(server.photoStorage.files.size).toBe(0);
+  },
+);
 
 it.each(["client", "worker"] as const)(
   "leaves nothing from writes that race the %s's deletion",
@@ -217,7 +222,7 @@ it.each(["client", "worker"] as const)(
       const parties = await createParties(server);
       const { client, worker } = parties;
       const review = await buildReview(server, client, await createOrder(parties, "completed"));
-      const code = await requestCode(server, parties[role].phone);
+      const code = await receiveCode(server, parties[role].phone);
       const responses = await Promise.all([
         parties[role].api.delete("/account").send({ code }).expect(204),
         postOrder(parties),

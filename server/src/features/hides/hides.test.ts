@@ -1,14 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { createUser } from "../../../test/factories.ts";
-import { searchPlumbers, toTarget } from "../../../test/moderationFactories.ts";
-import {
-  createParties,
-  createReview,
-  fetchReviews,
-  getFailure,
-  getIds,
-} from "../../../test/orderFactories.ts";
+import { createUser, searchPlumbers } from "../../../test/factories.ts";
+import { toTarget } from "../../../test/moderationFactories.ts";
+import { createParties, createReview, fetchReviews } from "../../../test/orderFactories.ts";
+import { getFailure, getIds } from "../../../test/responses.ts";
 import { createShop } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { MINUTE_MS } from "../../domain/time.ts";

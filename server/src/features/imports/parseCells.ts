@@ -1,8 +1,9 @@
 import type { z } from "zod";
 import type { Coordinates } from "../../domain/distance.ts";
+import { formatIssues } from "../../domain/formatIssues.ts";
 import { parsePhone } from "../../domain/phone.ts";
 import { RowError } from "./errors.ts";
-import { formatIssues, toSnakeCase, type Cells } from "./sourceRows.ts";
+import { toSnakeCase, type Cells } from "./sourceRows.ts";
 
 export function requireCell(cells: Cells, column: string): string {
   const text = cells[column];
@@ -52,6 +53,6 @@ export function parsePhoneList(text: string): string | null {
 
 export function validateRecord<Output>(schema: z.ZodType<Output>, record: unknown): Output {
   const result = schema.safeParse(record);
-  if (!result.success) throw new RowError(formatIssues(result.error));
+  if (!result.success) throw new RowError(formatIssues(result.error, "row"));
   return result.data;
 }

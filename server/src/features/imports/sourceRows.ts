@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { formatIssues } from "../../domain/formatIssues.ts";
 import { ImportError } from "./errors.ts";
 
 /** Non-empty values by column name. */
@@ -31,13 +32,6 @@ export function toSnakeCase(text: string): string {
     .replace(/[\s-]+/g, "_");
 }
 
-export function formatIssues(error: z.ZodError): string {
-  return error.issues
-    .slice(0, 5)
-    .map((issue) => `${issue.path.join(".") || "file"}: ${issue.message}`)
-    .join("; ");
-}
-
 export function parseJsonFile<Content>(text: string, schema: z.ZodType<Content>): Content {
   let json: unknown;
   try {
@@ -46,6 +40,7 @@ export function parseJsonFile<Content>(text: string, schema: z.ZodType<Content>)
     throw new ImportError(`The file is not valid JSON: ${(error as SyntaxError).message}.`);
   }
   const result = schema.safeParse(json);
-  if (!result.success) throw new ImportError(`Invalid content: ${formatIssues(result.error)}.`);
+  if (!result.success)
+    throw new ImportError(`Invalid content: ${formatIssues(result.error, "file")}.`);
   return result.data;
 }

@@ -1,13 +1,12 @@
 import { describe, expect, it } from "vitest";
-import { buildWorkerProfile, createUser } from "../../../test/factories.ts";
+import { deleteAccount } from "../../../test/accountFactories.ts";
+import { buildWorkerProfile, createUser, searchPlumbers } from "../../../test/factories.ts";
 import {
   createModerator,
   createReport,
-  deleteAccount,
   fetchQueue,
   postDecision,
   postReport,
-  searchPlumbers,
   toTarget,
 } from "../../../test/moderationFactories.ts";
 import {
@@ -16,10 +15,9 @@ import {
   createReview,
   fetchOrder,
   fetchReviews,
-  getFailure,
-  getIds,
   postOrder,
 } from "../../../test/orderFactories.ts";
+import { getFailure, getIds } from "../../../test/responses.ts";
 import { createShop } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { connectSocket } from "../../../test/testSocket.ts";

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import type { TestUser } from "../../../test/factories.ts";
-import { createOrder, createParties, fetchOrder, getIds } from "../../../test/orderFactories.ts";
+import { createOrder, createParties, fetchOrder } from "../../../test/orderFactories.ts";
+import { getIds } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS, MINUTE_MS } from "../../domain/time.ts";
 

@@ -5,7 +5,7 @@ import { getThumbnailUrl } from "../photos/photoFiles.ts";
 import { orderSchema, type Order, type OrderParticipant } from "./schemas.ts";
 
 const REVIEW_WINDOW_MS = 30 * DAY_MS;
-const OVERDUE_AFTER_MS = 7 * DAY_MS;
+export const OVERDUE_AFTER_MS = 7 * DAY_MS;
 const CLIENT_PHONE_SHARING_MS = 30 * DAY_MS;
 
 /** The parameters of the SQL fragments in this file. */

@@ -1,13 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createUser } from "../../../test/factories.ts";
-import {
-  createOrder,
-  createParties,
-  fetchOrder,
-  getFailure,
-  postOrder,
-} from "../../../test/orderFactories.ts";
+import { createOrder, createParties, fetchOrder, postOrder } from "../../../test/orderFactories.ts";
+import { getFailure } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS } from "../../domain/time.ts";
 

@@ -1,8 +1,10 @@
 import { randomBytes } from "node:crypto";
+import type { PhotoStorage } from "../../adapters/photoStorage.ts";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
+import { lockAccount } from "../account/repository.ts";
 import { encodePhoto } from "./encodePhoto.ts";
 import {
   getPhotoFileName,
@@ -18,6 +20,7 @@ import {
   markPhotoAttached,
   selectDiscardedPhotoIds,
   selectPhotoState,
+  updatePhotoState,
   type PhotoOwnership,
 } from "./repository.ts";
 
@@ -27,12 +30,38 @@ function throwStorageError(cause: unknown): never {
   throw new ApiError("photo_storage_unavailable", "photo storage unavailable", { cause });
 }
 
+async function deletePhotoFiles(photoStorage: PhotoStorage, id: string): Promise<void> {
+  await photoStorage.deleteFile(getPhotoFileName(id));
+  await photoStorage.deleteFile(getThumbnailFileName(id));
+}
+
+/**
+ * Removes the photo and throws when its owner's account was deleted during the upload. That
+ * deletion may have purged the row before the files were written, so the purge job is not enough.
+ */
+async function requireOwnerAccount(
+  { pool, photoStorage }: Context,
+  photoId: string,
+  ownerId: string,
+): Promise<void> {
+  try {
+    await lockAccount(pool, ownerId);
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await updatePhotoState(pool, photoId, "discarded");
+      await deletePhotoFiles(photoStorage, photoId);
+    }
+    throw error;
+  }
+}
+
 /** The row precedes the files, so the purge job finds whatever a failed upload leaves behind. */
 export async function storePhoto(
-  { pool, clock, photoStorage }: Context,
+  context: Context,
   upload: Buffer,
   details: PhotoOwnership & { capturedAt: Date | null },
 ): Promise<{ photo_url: string }> {
+  const { pool, clock, photoStorage } = context;
   const { photo, thumbnail } = await encodePhoto(upload);
   const id = randomBytes(16).toString("hex");
   await insertPhoto(pool, { id, ...details, now: clock.now() });
@@ -40,6 +69,7 @@ export async function storePhoto(
     photoStorage.writeFile(getPhotoFileName(id), photo),
     photoStorage.writeFile(getThumbnailFileName(id), thumbnail),
   ]).catch(throwStorageError);
+  await requireOwnerAccount(context, id, details.ownerId);
   return { photo_url: getPhotoUrl(id) };
 }
 
@@ -73,8 +103,7 @@ export async function purgePhotos({ pool, clock, photoStorage, logger }: Context
   await discardUnusedPhotos(pool, addMilliseconds(clock.now(), -UNUSED_PHOTO_LIFETIME_MS));
   for (const id of await selectDiscardedPhotoIds(pool)) {
     try {
-      await photoStorage.deleteFile(getPhotoFileName(id));
-      await photoStorage.deleteFile(getThumbnailFileName(id));
+      await deletePhotoFiles(photoStorage, id);
       await deletePhoto(pool, id);
     } catch (error) {
       logger.error({ err: error }, "photo removal failed");

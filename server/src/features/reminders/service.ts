@@ -3,9 +3,9 @@ import { runInTransaction } from "../../database/transaction.ts";
 import type { Language } from "../../domain/language.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
 import { lockUsers } from "../account/userLocks.ts";
-import { sendSms } from "../auth/sendSms.ts";
 import { getMinuteOfWeek, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
 import { selectEnabledCities } from "../places/repository.ts";
+import { isSmsTimeout, sendSms } from "../sms/service.ts";
 import { findTimeZone, getAvailability, type LocalTime } from "../workers/availability.ts";
 import {
   clearReminder,
@@ -41,10 +41,6 @@ function claimReminder({ pool }: Context, workerId: string, now: Date): Promise<
   });
 }
 
-function isTimeout(error: unknown): boolean {
-  return error instanceof Error && (error.name === "TimeoutError" || isTimeout(error.cause));
-}
-
 /** A refused SMS is retried by the next run. One that timed out is not: it may have been sent. */
 async function sendReminder(context: Context, recipient: Recipient, now: Date): Promise<void> {
   if (!(await claimReminder(context, recipient.id, now))) return;
@@ -52,7 +48,7 @@ async function sendReminder(context: Context, recipient: Recipient, now: Date): 
     await sendSms(context, recipient.phone, REMINDER_MESSAGES[recipient.ui_lang]);
   } catch (error) {
     context.logger.error({ err: error }, "order reminder failed");
-    if (!isTimeout(error)) await clearReminder(context.pool, recipient.id, now);
+    if (!isSmsTimeout(error)) await clearReminder(context.pool, recipient.id, now);
   }
 }
 

@@ -8,7 +8,8 @@ import {
   postReport,
   toTarget,
 } from "../../../test/moderationFactories.ts";
-import { createParties, createReview, getFailure } from "../../../test/orderFactories.ts";
+import { createParties, createReview } from "../../../test/orderFactories.ts";
+import { getFailure } from "../../../test/responses.ts";
 import { createShop } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { MINUTE_MS } from "../../domain/time.ts";

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { createImage, createUser } from "../../../test/factories.ts";
-import { getFailure, uploadReviewPhoto } from "../../../test/orderFactories.ts";
+import { uploadReviewPhoto } from "../../../test/orderFactories.ts";
+import { getFailure } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 

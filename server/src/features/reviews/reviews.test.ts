@@ -1,6 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createUser } from "../../../test/factories.ts";
-import { searchPlumbers } from "../../../test/moderationFactories.ts";
+import { createUser, searchPlumbers } from "../../../test/factories.ts";
 import {
   buildReview,
   createOrder,
@@ -8,9 +7,8 @@ import {
   createReview,
   fetchOrder,
   fetchReviews,
-  getFailure,
-  getIds,
 } from "../../../test/orderFactories.ts";
+import { getFailure, getIds } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS, MINUTE_MS } from "../../domain/time.ts";
 

@@ -5,12 +5,11 @@ import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
 import { MINUTE_MS } from "../../domain/time.ts";
 import { lockAccount } from "../account/repository.ts";
-import { storeAccountPhoto } from "../deletion/storeAccountPhoto.ts";
 import { updateOrderStates } from "../orders/repository.ts";
 import type { Order } from "../orders/schemas.ts";
 import { lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
-import { attachPhoto } from "../photos/service.ts";
+import { attachPhoto, storePhoto } from "../photos/service.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import { syncWorkerRating } from "./ratingService.ts";
 import {
@@ -38,7 +37,7 @@ export function storeReviewPhoto(
   if (ageMs < -MAX_CLOCK_SKEW_MS) {
     throw new ApiError("photo_from_future", "captured_at is more than 2 minutes ahead");
   }
-  return storeAccountPhoto(context, photo, { ownerId, purpose: "review", capturedAt });
+  return storePhoto(context, photo, { ownerId, purpose: "review", capturedAt });
 }
 
 async function getVisibleReview(database: Database, reviewId: string): Promise<ReviewRow> {

@@ -3,9 +3,9 @@ import { runInTransaction } from "../../database/transaction.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
-import { lockAccount } from "../account/repository.ts";
+import { lockAccountWithUsers } from "../account/userLocks.ts";
 import { selectEnabledCities } from "../places/repository.ts";
-import { lockWorkerProfile } from "../workers/repository.ts";
+import { selectWorkerProfile } from "../workers/repository.ts";
 import { toLocatedWorkerCard } from "../workers/workerCard.ts";
 import { insertSavedWorker, selectSavedWorkers } from "./repository.ts";
 import type { SavedWorker } from "./schemas.ts";
@@ -26,7 +26,6 @@ export async function listSavedWorkers(
   return buildPage(workers, page);
 }
 
-/** The two locks order the insert against the deletion of either account. */
 export async function saveWorker(
   { pool, clock }: Context,
   userId: string,
@@ -34,8 +33,8 @@ export async function saveWorker(
 ): Promise<void> {
   if (workerId === userId) throw new ApiError("own_profile", "id must not be the caller's own");
   await runInTransaction(pool, async (transaction) => {
-    await lockAccount(transaction, userId);
-    const profile = await lockWorkerProfile(transaction, workerId);
+    await lockAccountWithUsers(transaction, userId, [workerId]);
+    const profile = await selectWorkerProfile(transaction, workerId);
     if (profile?.status !== "active") throw new ApiError("not_found", "worker not found");
     await insertSavedWorker(transaction, { userId, workerId, now: clock.now() });
   });

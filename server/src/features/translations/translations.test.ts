@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
+import { deleteAccount } from "../../../test/accountFactories.ts";
 import { buildWorkerProfile, createWorker, type TestUser } from "../../../test/factories.ts";
 import { waitForever } from "../../../test/faults/httpStub.ts";
-import { deleteAccount } from "../../../test/moderationFactories.ts";
 import { setUpTestServer, startTestServer } from "../../../test/testServer.ts";
 import type { Translator } from "../../adapters/translator.ts";
 import { BREAKER_COOLDOWN_MS } from "./circuitBreaker.ts";

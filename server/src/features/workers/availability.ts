@@ -1,9 +1,9 @@
 import { LRUCache } from "lru-cache";
-import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
+import { type Coordinates } from "../../domain/distance.ts";
 import { getOpenStatus } from "../hours/openStatus.ts";
 import { weeklyHoursSchema } from "../hours/schemas.ts";
 import type { City } from "../places/schemas.ts";
-import { findServingCity } from "../places/service.ts";
+import { findServingCity, sortCitiesByDistance } from "../places/service.ts";
 
 export interface LocalTime {
   now: Date;
@@ -45,10 +45,6 @@ export function getAvailability(hoursJson: string, { now, timeZone }: LocalTime)
 
 /** A work area's centre may lie outside every service area. The nearest city applies then. */
 export function findTimeZone(cities: City[], area: Coordinates): string {
-  const city =
-    findServingCity(cities, area) ??
-    cities.toSorted(
-      (first, second) => computeDistanceKm(first, area) - computeDistanceKm(second, area),
-    )[0];
+  const city = findServingCity(cities, area) ?? sortCitiesByDistance(cities, area)[0];
   return city?.time_zone ?? "UTC";
 }

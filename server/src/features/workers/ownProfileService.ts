@@ -13,7 +13,12 @@ import {
   updateTakingOrders,
   upsertWorkerProfile,
 } from "./repository.ts";
-import type { OwnWorkerProfile, WorkerProfileInput } from "./schemas.ts";
+import {
+  DEFAULT_AREA_RADIUS_KM,
+  DEFAULT_SHOW_PHONE,
+  type OwnWorkerProfile,
+  type WorkerProfileInput,
+} from "./schemas.ts";
 
 export async function getOwnWorkerProfile(
   { pool }: Context,
@@ -48,6 +53,8 @@ export async function saveWorkerProfile(
       ...fields,
       user_id: userId,
       photo_id: photoId,
+      area_radius_km: fields.area_radius_km ?? current?.area_radius_km ?? DEFAULT_AREA_RADIUS_KM,
+      show_phone: fields.show_phone ?? current?.show_phone ?? DEFAULT_SHOW_PHONE,
       working_hours: resolveOptionalField(working_hours, current?.working_hours),
       price_from: resolveOptionalField(price_from, current?.price_from),
       now: context.clock.now(),
@@ -84,8 +91,9 @@ async function replaceProfilePhoto(
   photoUrl: string | null | undefined,
 ): Promise<string | null> {
   if (photoUrl === undefined) return currentPhotoId;
-  if (currentPhotoId && photoUrl && getPhotoIdFromUrl(photoUrl) === currentPhotoId)
+  if (currentPhotoId && photoUrl && getPhotoIdFromUrl(photoUrl) === currentPhotoId) {
     return currentPhotoId;
+  }
 
   if (currentPhotoId) await updatePhotoState(transaction, currentPhotoId, "discarded");
   return photoUrl === null

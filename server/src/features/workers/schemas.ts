@@ -6,6 +6,8 @@ import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
 import { workerCardSchema } from "./workerCard.ts";
 
+export const DEFAULT_AREA_RADIUS_KM = 25;
+export const DEFAULT_SHOW_PHONE = true;
 const MIN_PRICE = 1000;
 const MAX_PRICE = 10_000_000;
 
@@ -37,8 +39,16 @@ export const workerProfileInputSchema = z
     description_lang: languageSchema,
     area_lat: latitudeSchema,
     area_lng: longitudeSchema,
-    area_radius_km: z.int().min(5).max(50).default(25),
-    show_phone: z.boolean().default(true),
+    area_radius_km: z
+      .int()
+      .min(5)
+      .max(50)
+      .optional()
+      .meta({ default: DEFAULT_AREA_RADIUS_KM, description: "Omit to keep the current radius" }),
+    show_phone: z
+      .boolean()
+      .optional()
+      .meta({ default: DEFAULT_SHOW_PHONE, description: "Omit to keep the current setting" }),
     photo_url: photoUrlSchema
       .nullable()
       .optional()

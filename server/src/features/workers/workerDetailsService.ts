@@ -2,14 +2,13 @@ import type { Context } from "../../context.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import type { Language } from "../../domain/language.ts";
-import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
+import { addMilliseconds } from "../../domain/time.ts";
+import { OVERDUE_AFTER_MS } from "../orders/orderRow.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { localizeDescription } from "../translations/service.ts";
 import { selectActiveWorker, selectJobCounts, workingHoursColumn } from "./repository.ts";
 import type { WorkerDetails } from "./schemas.ts";
 import { toLocatedWorkerCard } from "./workerCard.ts";
-
-const JOB_GRACE_PERIOD_MS = 7 * DAY_MS;
 
 export async function getWorkerDetails(
   context: Context,
@@ -19,7 +18,7 @@ export async function getWorkerDetails(
   const now = context.clock.now();
   const [worker, jobCounts, cities] = await Promise.all([
     selectActiveWorker(context.pool, { workerId, viewerId }),
-    selectJobCounts(context.pool, workerId, addMilliseconds(now, -JOB_GRACE_PERIOD_MS)),
+    selectJobCounts(context.pool, workerId, addMilliseconds(now, -OVERDUE_AFTER_MS)),
     selectEnabledCities(context.pool),
   ]);
   if (!worker) throw new ApiError("not_found", "worker not found");

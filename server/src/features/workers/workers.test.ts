@@ -45,6 +45,22 @@ describe("the own profile", () => {
     expect((await saveProfile(await createUser(server), overrides)).status).toBe(422);
   });
 
+  it("starts with the default show_phone and area_radius_km", async () => {
+    const omitted = { show_phone: undefined, area_radius_km: undefined };
+    const response = await saveProfile(await createUser(server), omitted);
+    expect(response.body).toMatchObject({ show_phone: true, area_radius_km: 25 });
+  });
+
+  it("keeps the number private when show_phone is omitted", async () => {
+    const worker = await createWorker(server, { show_phone: false });
+    expect((await saveProfile(worker, { show_phone: undefined })).body.show_phone).toBe(false);
+  });
+
+  it("keeps the radius when area_radius_km is omitted", async () => {
+    const worker = await createWorker(server, { area_radius_km: 5 });
+    expect((await saveProfile(worker, { area_radius_km: undefined })).body.area_radius_km).toBe(5);
+  });
+
   it("keeps the photo when photo_url is omitted", async () => {
     const worker = await createWorker(server);
     const photoUrl = await uploadPhoto(worker);

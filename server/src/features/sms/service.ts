@@ -3,7 +3,12 @@ import { ApiError } from "../../domain/errors.ts";
 
 const BUDGET_KEY = "all";
 
-/** Sends an SMS within the daily budget. Throws `sms_unavailable` when it was not sent. */
+/** After a timeout, unlike a refusal, the gateway may still send the message. */
+export function isSmsTimeout(error: unknown): boolean {
+  return error instanceof Error && (error.name === "TimeoutError" || isSmsTimeout(error.cause));
+}
+
+/** Sends an SMS within the daily budget. Throws `sms_unavailable` unless the gateway accepts it. */
 export async function sendSms(
   { rateLimiter, smsGateway }: Context,
   phone: string,
@@ -19,7 +24,7 @@ export async function sendSms(
   try {
     await smsGateway.sendSms(phone, text);
   } catch (cause) {
-    await rateLimiter.refundPoint("smsBudget", BUDGET_KEY);
+    if (!isSmsTimeout(cause)) await rateLimiter.refundPoint("smsBudget", BUDGET_KEY);
     throw new ApiError("sms_unavailable", "SMS gateway unavailable", { cause });
   }
 }
