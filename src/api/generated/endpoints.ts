@@ -912,7 +912,9 @@ export type WorkerProfileInput = {
   description_lang: Language;
   area_lat: number;
   area_lng: number;
+  /** Omit to keep the current radius */
   area_radius_km?: number;
+  /** Omit to keep the current setting */
   show_phone?: boolean;
   /** Omit to keep the current photo; null removes it */
   photo_url?: string | null;
