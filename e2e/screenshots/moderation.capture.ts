@@ -31,6 +31,8 @@ defineScene("report and hide", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("textbox").fill("Bu raqamga boshqa odam javob beryapti.");
   await capture("report");
   await press(t("common.cancel"));
+  await capture("report-discard");
+  await press(t("common.discard.confirm"));
   await press(t("moderation.menu.reviewActions"));
   await capture("content-menu-review");
   await press(t("moderation.menu.hideAuthor"));

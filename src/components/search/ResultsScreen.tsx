@@ -1,17 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import Clock from "lucide-react-native/icons/clock";
-import MapPin from "lucide-react-native/icons/map-pin";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import type { WorkerCard } from "../../api/generated/endpoints";
-import { useSearchCentreLabel } from "../../features/location/useSearchCentre";
+import { useSearchCentre, useSearchCentreLabel } from "../../features/location/useSearchCentre";
 import { useWorkerSearch } from "../../features/search/useWorkerSearch";
 import type { SearchStackParams } from "../../routes";
+import { LocationButton } from "../location/LocationButton";
 import { LocationGate } from "../location/LocationGate";
 import { Chip } from "../ui/Chip";
-import { IconButton } from "../ui/IconButton";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -23,7 +21,7 @@ export function ResultsScreen({
   route,
 }: NativeStackScreenProps<SearchStackParams, "Results">): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const centre = useSearchCentre();
   const centreLabel = useSearchCentreLabel();
   const { trade } = route.params;
   const search = useWorkerSearch(trade);
@@ -40,15 +38,8 @@ export function ResultsScreen({
         <>
           <ScreenHeader
             title={t(`trades.plural.${trade}`)}
-            subtitle={`${t("search.nearestFirst")} · ${centreLabel}`}
-            actions={
-              <IconButton
-                icon={MapPin}
-                color="accent"
-                label={t("location.chipLabel", { location: centreLabel })}
-                onPress={() => navigation.navigate("LocationPicker")}
-              />
-            }
+            subtitle={centre ? `${t("search.nearestFirst")} · ${centreLabel}` : undefined}
+            actions={<LocationButton />}
           />
           <RadiusSelector />
         </>

@@ -3,15 +3,16 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { XStack } from "tamagui";
 import type { Trade } from "../../api/generated/endpoints";
+import { useSearchCentre } from "../../features/location/useSearchCentre";
 import { formatWorkerCount } from "../../features/search/useTradeCounts";
 import { TRADE_STYLES, TRADES } from "../../features/trades/trades";
 import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 
-/** The narrowest screen, at normal text size, on which the longest name fits in a third of a row. */
-const MIN_THREE_COLUMN_WIDTH = 355;
+/** Below this width the longest name needs a smaller font to fit in a third of a row. */
 const COMPACT_TEXT_WIDTH = 385;
 
 interface TradeGridProps {
@@ -23,7 +24,9 @@ export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement 
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const textWidth = width / fontScale;
-  const hasThreeColumns = textWidth >= MIN_THREE_COLUMN_WIDTH;
+  const hasThreeColumns = !useIsNarrowScreen();
+  // The line for the count is reserved while it loads, so that the tiles do not jump.
+  const hasCentre = useSearchCentre() !== null;
   const flexBasis = hasThreeColumns ? "30%" : "45%";
 
   return (
@@ -50,10 +53,12 @@ export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement 
               >
                 {t(`trades.name.${trade}`)}
               </Text>
-              <Text variant="caption" fontSize={12} textAlign="center" minHeight={18}>
-                {count !== undefined &&
-                  t("search.nearbyCount", { value: formatWorkerCount(count) })}
-              </Text>
+              {hasCentre && (
+                <Text variant="caption" fontSize={12} textAlign="center" minHeight={18}>
+                  {count !== undefined &&
+                    t("search.nearbyCount", { value: formatWorkerCount(count) })}
+                </Text>
+              )}
             </Card>
           </Touchable>
         );

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { XStack, YStack } from "tamagui";
 import type { Shop } from "../../api/generated/endpoints";
 import { formatShopAddress } from "../../features/shops/formatShop";
@@ -12,17 +11,14 @@ import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 import { ShopOpenStatus } from "./ShopOpenStatus";
-
-/** Below this width, a distance beside the name would split the name's long words. */
-const NARROW_WIDTH = 360;
 
 export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const typeName = t(`shops.types.${shop.type}`);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const distance = shop.distance_km !== null && (
     <Text variant="captionStrong" color="$accent">
       {formatDistance(t, shop.distance_km)}

@@ -6,6 +6,7 @@ import type { Shop } from "../../api/generated/endpoints";
 import { useSearchCentre } from "../../features/location/useSearchCentre";
 import { useShopSearch } from "../../features/shops/useShopSearch";
 import type { TabParams } from "../../routes";
+import { LocationButton } from "../location/LocationButton";
 import { LocationChip } from "../location/LocationChip";
 import { LocationGate } from "../location/LocationGate";
 import { Chip } from "../ui/Chip";
@@ -14,6 +15,7 @@ import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/ScreenHeader";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { CardListSkeleton } from "../ui/Skeleton";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 import { NoShopsState } from "./NoShopsState";
 import { ShopListItem } from "./ShopListItem";
 import { ShopsMap } from "./ShopsMap";
@@ -27,6 +29,7 @@ function renderShop(shop: Shop): ReactElement {
 
 export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const centre = useSearchCentre();
   const linkedType = route.params?.type;
   const search = useShopSearch(linkedType);
@@ -40,7 +43,10 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
       isScrollable={false}
       header={
         <>
-          <TabHeader title={t("tabs.shops")} actions={<LocationChip />} />
+          <TabHeader
+            title={t("tabs.shops")}
+            actions={isNarrow ? <LocationButton /> : <LocationChip />}
+          />
           <ShopTypeChips
             value={search.type}
             isLinked={linkedType !== undefined}

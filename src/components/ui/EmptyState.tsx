@@ -7,6 +7,8 @@ import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";
 
 const SHORT_SCREEN_HEIGHT = 700;
+/** On a shorter screen the rings would push the action under the tab bar. */
+const MIN_HEIGHT_FOR_RINGS = 620;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -27,33 +29,13 @@ export function EmptyState({
   isCompact,
   children,
 }: EmptyStateProps): ReactElement {
-  const isSmall = useWindowDimensions().height < SHORT_SCREEN_HEIGHT || isCompact;
-  const size = isSmall ? 112 : 208;
+  const { height } = useWindowDimensions();
+  const isSmall = height < SHORT_SCREEN_HEIGHT || isCompact;
+  const tile = <IconTile icon={icon} gradient={gradient} size={isSmall ? 46 : 76} />;
 
   return (
     <YStack alignItems="center" gap={8} paddingTop={isSmall ? 8 : 48} paddingBottom={12}>
-      <YStack
-        width={size}
-        height={size}
-        marginBottom={isSmall ? 4 : 14}
-        alignItems="center"
-        justifyContent="center"
-        borderRadius={size / 2}
-        borderWidth={1}
-        borderStyle="dashed"
-        borderColor="$accent"
-      >
-        <YStack
-          width={size * 0.7}
-          height={size * 0.7}
-          alignItems="center"
-          justifyContent="center"
-          borderRadius={size}
-          backgroundColor="$accentSoft"
-        >
-          <IconTile icon={icon} gradient={gradient} size={isSmall ? 46 : 76} />
-        </YStack>
-      </YStack>
+      {height < MIN_HEIGHT_FOR_RINGS ? tile : <Rings size={isSmall ? 112 : 208}>{tile}</Rings>}
       <Heading variant={isSmall ? "subtitle" : "title"} textAlign="center">
         {title}
       </Heading>
@@ -65,6 +47,33 @@ export function EmptyState({
           {children}
         </YStack>
       )}
+    </YStack>
+  );
+}
+
+function Rings({ size, children }: { size: number; children: ReactNode }): ReactElement {
+  return (
+    <YStack
+      width={size}
+      height={size}
+      marginBottom={size / 16}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius={size / 2}
+      borderWidth={1}
+      borderStyle="dashed"
+      borderColor="$accent"
+    >
+      <YStack
+        width={size * 0.7}
+        height={size * 0.7}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius={size}
+        backgroundColor="$accentSoft"
+      >
+        {children}
+      </YStack>
     </YStack>
   );
 }

@@ -3,7 +3,6 @@ import Inbox from "lucide-react-native/icons/inbox";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
 import { getLoadState } from "../../features/queries/getLoadState";
 import { OrderList, OrderListSkeleton } from "../orders/OrderList";
@@ -15,9 +14,9 @@ import { LoadPlaceholder } from "../ui/LoadPlaceholder";
 import { Screen } from "../ui/Screen";
 import { TabHeader } from "../ui/ScreenHeader";
 import { SegmentedControl } from "../ui/SegmentedControl";
+import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
 import { WorkStatus } from "./WorkStatus";
 
-const MIN_LABELLED_ACTION_WIDTH = 355;
 const SECTIONS = ["active", "history", "reviews"] as const;
 
 export function WorkScreen(): ReactElement {
@@ -28,8 +27,7 @@ export function WorkScreen(): ReactElement {
   const profile = profileQuery.data;
   const { data: rating } = useGetOwnRatingQuery();
 
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_LABELLED_ACTION_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const editAction = {
     label: t("work.editProfile"),
     icon: Pencil,
