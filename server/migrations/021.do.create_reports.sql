@@ -13,7 +13,6 @@ CREATE TABLE reports (
   open_flag BOOLEAN AS (IF(state = 'open', TRUE, NULL)) STORED,
   UNIQUE KEY one_open_report (target_id, target_type, open_flag, reporter_id),
   INDEX reports_by_reporter (reporter_id),
-  INDEX reports_by_state (state, target_type, target_id, created_at),
   FOREIGN KEY (reporter_id) REFERENCES users (id),
   FOREIGN KEY (decision_id) REFERENCES moderation_decisions (id)
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -2,7 +2,9 @@ import type { Pool, RowDataPacket } from "mysql2/promise";
 import supertest, { type Test } from "supertest";
 import { expect } from "vitest";
 import { createWorker, type TestUser } from "../factories.ts";
+import { postReport, toTarget } from "../moderationFactories.ts";
 import { uploadReviewPhoto } from "../orderFactories.ts";
+import { expectConsistentReportedTargets } from "../reportInvariants.ts";
 import type { TestServer } from "../testServer.ts";
 
 const CLIENT_COUNT = 12;
@@ -50,6 +52,7 @@ async function* runClient(
   yield "accepted";
   await requireSuccess(worker.api.post(`/orders/${order.id}/complete`));
   yield "completed";
+  await requireSuccess(postReport(client, toTarget("worker", worker)));
   const { photo_url } = await requireSuccess(uploadReviewPhoto(client, new Date()));
   await requireSuccess(client.api.post("/auth/otp/request").send({ phone: client.phone }));
   yield "uploaded";
@@ -62,8 +65,9 @@ async function* runClient(
 }
 
 /**
- * Concurrent clients each order from one worker, review the job and delete their account, against
- * the server at `options.url`. Each has a worker profile too, so that deletion changes the search.
+ * Concurrent clients each order from one worker, report the worker, review the job and delete their
+ * account, against the server at `options.url`. Each has a worker profile too, so that deletion
+ * changes the search.
  */
 export async function runWorkload(fixtureServer: TestServer, options: WorkloadOptions) {
   fixtureServer.clock.setTime(new Date());
@@ -141,4 +145,5 @@ export async function expectConsistentData(pool: Pool) {
     const [rows] = await pool.query(sql);
     expect(rows, name).toEqual([]);
   }
+  await expectConsistentReportedTargets(pool);
 }

@@ -47,6 +47,20 @@ export async function selectReviewedWorkerIds(
   return rows.map((row) => row.worker_id);
 }
 
+/** The targets of the reports that `eraseUserData` deletes, in any state: an undo may reopen them. */
+export async function selectReportTargetIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await selectRows(
+    database,
+    z.object({ target_id: z.string() }),
+    `SELECT target_id FROM reports WHERE reporter_id = :userId
+     UNION SELECT target_id FROM reports WHERE target_id = :userId
+     UNION SELECT target_id FROM reviews JOIN reports ON reports.target_id = reviews.id
+       WHERE reviews.worker_id = :userId`,
+    { userId },
+  );
+  return rows.map((row) => row.target_id);
+}
+
 export async function lockWorkerProfiles(transaction: Database, userIds: string[]): Promise<void> {
   await selectRows(
     transaction,

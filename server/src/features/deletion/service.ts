@@ -9,9 +9,15 @@ import { selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
 import { purgePhotos } from "../photos/service.ts";
+import { syncReportedTargets } from "../reports/reportedTargets.ts";
 import { syncJobPhotos } from "../reviews/repository.ts";
 import { syncSearchEntries } from "../search/searchEntries.ts";
-import { eraseUserData, lockWorkerProfiles, selectReviewedWorkerIds } from "./repository.ts";
+import {
+  eraseUserData,
+  lockWorkerProfiles,
+  selectReportTargetIds,
+  selectReviewedWorkerIds,
+} from "./repository.ts";
 
 const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -43,9 +49,11 @@ async function eraseAccount(
   ];
   // The per-phone code limit stays until it expires, so that deletion does not reset it.
   const rateLimitKeys = Object.keys(settings.rateLimits).map((name) => `${name}:${userId}`);
+  const reportTargetIds = await selectReportTargetIds(transaction, userId);
   await eraseUserData(transaction, { userId, rateLimitKeys, now });
   await syncSearchEntries(transaction, userId);
   for (const workerId of reviewedWorkerIds) await syncJobPhotos(transaction, workerId);
+  await syncReportedTargets(transaction, reportTargetIds);
   return cancelledOrders;
 }
 

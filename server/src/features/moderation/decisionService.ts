@@ -9,6 +9,7 @@ import { cancelOpenOrders } from "../orders/service.ts";
 import { updatePhotoState } from "../photos/repository.ts";
 import { selectPreviews } from "../reports/previewRepository.ts";
 import type { Preview } from "../reports/previewSchemas.ts";
+import { syncReportedTargets } from "../reports/reportedTargets.ts";
 import { hasOpenReports, reopenReports, resolveOpenReports } from "../reports/repository.ts";
 import type { Target } from "../reports/schemas.ts";
 import { lockTarget } from "../reports/service.ts";
@@ -125,6 +126,7 @@ async function recordDecision(
     action === "suspend_profile"
       ? await cancelOpenOrders(transaction, "worker", request.target_id, now)
       : [];
+  await syncReportedTargets(transaction, [request.target_id]);
   return { id, cancelledOrders };
 }
 
@@ -157,6 +159,7 @@ export async function undoDecision(
     await markDecisionUndone(transaction, { id, moderatorId, now: clock.now() });
     await reopenReports(transaction, id);
     await setTargetVisibility(transaction, decision, true);
+    await syncReportedTargets(transaction, [decision.target_id]);
   });
   return getDecision(pool, id, moderatorId);
 }

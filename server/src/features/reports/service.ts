@@ -5,6 +5,7 @@ import { ApiError } from "../../domain/errors.ts";
 import { lockAccountWithUsers } from "../account/userLocks.ts";
 import { lockShop, selectPreviews } from "./previewRepository.ts";
 import type { Preview } from "./previewSchemas.ts";
+import { syncReportedTargets } from "./reportedTargets.ts";
 import { upsertOpenReport } from "./repository.ts";
 import type { Report, ReportInput, Target } from "./schemas.ts";
 
@@ -42,6 +43,8 @@ export async function createReport(
   return runInTransaction(pool, async (transaction) => {
     const preview = await lockTarget(transaction, reporterId, input);
     if (!preview?.is_visible) throw new ApiError("not_found", `${input.target_type} not found`);
-    return upsertOpenReport(transaction, reporterId, input, clock.now());
+    const report = await upsertOpenReport(transaction, reporterId, input, clock.now());
+    await syncReportedTargets(transaction, [input.target_id]);
+    return report;
   });
 }
