@@ -13,6 +13,7 @@ const PERSISTED_KEYS: (keyof RootState)[] = [
   "search",
   "recentCalls",
   "reviewDrafts",
+  "workerDraft",
 ];
 const STORAGE_PREFIX = "state:";
 const PERSIST_THROTTLE_MS = 250;
@@ -94,7 +95,7 @@ export function createPersistenceEnhancer(storage: KeyValueStorage): StoreEnhanc
  * Writes a slice without the usual delay. redux-remember does not see this write, so a later change
  * that restores the slice's earlier value must be flushed too.
  */
-export function flushPersistedSlice(key: "reviewDrafts"): AppThunk {
+export function flushPersistedSlice(key: "reviewDrafts" | "workerDraft"): AppThunk {
   return async (_dispatch, getState, { device }) => {
     await Promise.allSettled([
       device.storage.setItem(STORAGE_PREFIX + key, JSON.stringify(getState()[key])),

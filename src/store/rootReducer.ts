@@ -9,6 +9,7 @@ import { draftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
+import { workerDraftSlice } from "./workerDraftSlice";
 
 const combinedReducer = combineSlices(
   api,
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   recentCallsSlice,
   orderPromptSlice,
   reviewDraftsSlice,
+  workerDraftSlice,
   serverClockSlice,
 );
 

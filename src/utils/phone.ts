@@ -11,7 +11,9 @@ function parseNumber(input: string): string | null {
 
 /** The E.164 form of the field's text, which may be a whole number pasted after the default prefix. */
 export function parsePhoneInput(input: string): string | null {
-  return parseNumber(input) ?? parseNumber(input.replace(/^\+998/, ""));
+  // Text copied from contacts and messages carries direction marks and unusual spaces.
+  const text = input.replace(/[^\d+]/g, "");
+  return parseNumber(text) ?? parseNumber(text.replace(/^\+998/, ""));
 }
 
 export function formatPhone(phone: string): string {

@@ -5,7 +5,7 @@ import { listTradeOptions, TRADES } from "../../features/trades/trades";
 import { useWorkerForm } from "../../features/workerSetup/useWorkerForm";
 import { PROFILE_LIMITS } from "../../features/workerSetup/workerForm";
 import { LANGUAGE_OPTIONS } from "../../i18n/languages";
-import type { Coordinates } from "../../utils/geography";
+import type { RootStackParams } from "../../routes";
 import { ChipsField } from "../form/ChipsField";
 import { SegmentedField } from "../form/SegmentedField";
 import { SwitchField } from "../form/SwitchField";
@@ -22,12 +22,12 @@ import { WorkingHoursField } from "./WorkingHoursField";
 
 interface WorkerSetupFormProps {
   profile: OwnWorkerProfile | undefined;
-  pickedArea: Coordinates | undefined;
+  params: RootStackParams["WorkerSetup"];
 }
 
-export function WorkerSetupForm({ profile, pickedArea }: WorkerSetupFormProps): ReactElement {
+export function WorkerSetupForm({ profile, params }: WorkerSetupFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useWorkerForm(profile, pickedArea);
+  const form = useWorkerForm(profile, params);
   const { control } = form;
 
   return (

@@ -18,8 +18,7 @@ export function WorkerSetupScreen({ route }: RootScreenProps<"WorkerSetup">): Re
   const query = useGetOwnWorkerProfileQuery(undefined, { skip: !isEditing });
   const profile = query.data;
 
-  if (!isEditing || profile)
-    return <WorkerSetupForm profile={profile} pickedArea={route.params?.area} />;
+  if (!isEditing || profile) return <WorkerSetupForm profile={profile} params={route.params} />;
   return (
     <Screen header={<ScreenHeader title={t("workerSetup.editTitle")} />}>
       <LoadPlaceholder state={getLoadState(query)}>

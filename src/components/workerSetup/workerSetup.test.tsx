@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { snapToGrid } from "../../features/workerSetup/workAreaGrid";
+import { createFakeDevice } from "../../test-utils/createFakeDevice";
 import { buildOwnWorkerProfile } from "../../test-utils/factories";
 import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
 import { failWithNetworkError, neverReply, type StubRoutes } from "../../test-utils/stubApi";
@@ -105,4 +106,21 @@ it("links to settings when the camera is denied", async () => {
   await pressButton("Take a photo");
   await pressButton("Open settings");
   expect(device.openSystemSettings).toHaveBeenCalled();
+});
+
+it("reopens with the text and the photo after the app was killed behind the camera", async () => {
+  const { device } = await openSetup();
+  const restartedDevice = createFakeDevice();
+  device.camera.takePhoto.mockImplementation(() => {
+    device.storedValues.forEach((value, key) => restartedDevice.storedValues.set(key, value));
+    return neverReply();
+  });
+  await typeText("About your work", DESCRIPTION);
+  await pressButton("Take a photo");
+  screen.unmount();
+
+  restartedDevice.camera.recoverPhoto.mockResolvedValue({ uri: "file:///recovered.jpg", ageMs: 0 });
+  await renderApp({ device: restartedDevice });
+  expect(await screen.findByRole("button", { name: "Retake" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("About your work")).toHaveDisplayValue(DESCRIPTION);
 });

@@ -1,4 +1,9 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useDevice } from "../../device/DeviceContext";
+import { useAppDispatch } from "../../store/hooks";
+import { flushPersistedSlice } from "../../store/persistence";
+import type { AppThunk } from "../../store/rootReducer";
+import { workerDraftChanged } from "../../store/workerDraftSlice";
 import { useExclusiveAction } from "../forms/useExclusiveAction";
 import { useCamera } from "../photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
@@ -10,7 +15,27 @@ export interface ProfilePhoto {
   retryUpload(): Promise<void>;
 }
 
-export function useProfilePhoto(onUploaded: (photoUrl: string) => void): ProfilePhoto {
+interface ProfilePhotoOptions {
+  /** The app was killed while the camera was open. */
+  wasInterrupted: boolean;
+  getFormValues(): object;
+  onUploaded(photoUrl: string): void;
+}
+
+function storeDraft(values: object | null): AppThunk {
+  return (dispatch) => {
+    dispatch(workerDraftChanged(values));
+    return dispatch(flushPersistedSlice("workerDraft"));
+  };
+}
+
+export function useProfilePhoto({
+  wasInterrupted,
+  getFormValues,
+  onUploaded,
+}: ProfilePhotoOptions): ProfilePhoto {
+  const dispatch = useAppDispatch();
+  const device = useDevice();
   const camera = useCamera("portrait");
   const { status, uploadPhoto } = usePhotoUpload();
   const [lastFileUri, setLastFileUri] = useState<string | null>(null);
@@ -23,9 +48,21 @@ export function useProfilePhoto(onUploaded: (photoUrl: string) => void): Profile
   }
 
   const takePhoto = useExclusiveAction(async () => {
+    await dispatch(storeDraft(getFormValues()));
+    const fileUri = await camera.takePhoto();
+    await dispatch(storeDraft(null));
     // Not awaited, so that a slow upload does not block a retake.
-    void uploadFile(await camera.takePhoto());
+    void uploadFile(fileUri);
   });
+
+  const uploadRecoveredFile = useEffectEvent(uploadFile);
+  useEffect(() => {
+    if (!wasInterrupted) return;
+    device.camera.recoverPhoto().then(
+      (photo) => uploadRecoveredFile(photo?.uri ?? null),
+      () => undefined,
+    );
+  }, [device, wasInterrupted]);
 
   return {
     uploadStatus: status,

@@ -9,7 +9,7 @@ import {
   type WorkerProfileInput,
 } from "../../api/generated/endpoints";
 import { useLanguage } from "../../i18n/languages";
-import type { Coordinates } from "../../utils/geography";
+import type { RootStackParams } from "../../routes";
 import type { FormFlow } from "../forms/types";
 import { useFeedback } from "../toast/useFeedback";
 import { guessLanguage } from "./guessLanguage";
@@ -27,10 +27,9 @@ interface WorkerForm extends FormFlow<WorkerFormValues, WorkerProfileInput> {
   confirmLanguage(): void;
 }
 
-/** `pickedArea` is what the work-area picker returned. */
 export function useWorkerForm(
   profile: OwnWorkerProfile | undefined,
-  pickedArea: Coordinates | undefined,
+  { area: pickedArea, draft }: RootStackParams["WorkerSetup"] = {},
 ): WorkerForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,14 +37,20 @@ export function useWorkerForm(
   const language = useLanguage();
   const { showSuccess } = useFeedback();
   const [saveProfile, { isLoading, isSuccess, error }] = useSaveWorkerProfileMutation();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
     resolver: zodResolver(createWorkerFormSchema(t)),
     defaultValues: toFormValues(profile, language),
   });
-  const photo = useProfilePhoto((photoUrl) =>
-    setValue("photoUrl", photoUrl, { shouldDirty: true }),
-  );
+  const photo = useProfilePhoto({
+    wasInterrupted: draft !== undefined,
+    getFormValues: () => structuredClone(getValues()),
+    onUploaded: (photoUrl) => setValue("photoUrl", photoUrl, { shouldDirty: true }),
+  });
   const isLanguageConfirmedRef = useRef(profile !== undefined);
+
+  useEffect(() => {
+    if (draft) reset(draft, { keepDefaultValues: true });
+  }, [draft, reset]);
 
   useEffect(() => {
     if (pickedArea) setValue("area", pickedArea, { shouldDirty: true, shouldValidate: true });
