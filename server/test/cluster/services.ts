@@ -8,6 +8,7 @@ import { expect, vi } from "vitest";
 import { createTemporaryDirectory, startProcess, WAIT_OPTIONS } from "../faults/serverProcess.ts";
 
 const HOST = "127.0.0.1";
+const WARM_UP_ROUND_COUNT = 3;
 
 async function findFreePorts(count: number) {
   const servers = Array.from({ length: count }, () => net.createServer().listen(0, HOST));
@@ -94,14 +95,23 @@ export async function startS3() {
     service: "s3",
     retries: 0,
   });
-  await vi.waitUntil(
-    () =>
-      client.fetch(bucketUrl, { method: "PUT" }).then(
+  function waitForWrite(url: string, body?: string) {
+    const isWritten = () =>
+      client.fetch(url, { method: "PUT", body }).then(
         ({ ok }) => ok,
         () => false,
-      ),
-    { ...WAIT_OPTIONS, interval: 200 },
-  );
+      );
+    return vi.waitUntil(isWritten, { ...WAIT_OPTIONS, interval: 200 });
+  }
+
+  // SeaweedFS creates volumes on the first writes. Until it has, a concurrent write fails and later
+  // ones stall for about 15 s.
+  await waitForWrite(bucketUrl);
+  for (let round = 0; round < WARM_UP_ROUND_COUNT; round += 1) {
+    await Promise.all(
+      ["first", "second"].map((name) => waitForWrite(`${bucketUrl}/warm-up-${name}`, name)),
+    );
+  }
   return {
     variables: {
       S3_BUCKET_URL: bucketUrl,
