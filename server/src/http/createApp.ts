@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import compression from "compression";
 import express, { type Express, type Request, type RequestHandler } from "express";
 import helmet from "helmet";
 import { pinoHttp } from "pino-http";
@@ -39,7 +38,7 @@ export function createApp(
 
   app.use(createRequestLogger(context));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
-  app.use(compression(), ...middleware);
+  for (const handler of middleware) app.use(handler);
   for (const route of routes) app[route.method](route.path, createRouteHandler(route, context));
   app.use(() => {
     throw new ApiError("not_found", "route not found");
