@@ -30,6 +30,8 @@ export function createServerPool(databaseUrl: string, timeoutMs: number): Pool {
     idleTimeout: timeoutMs / 2,
     maxIdle: CONNECTION_LIMIT - 1,
     gracefulEnd: true,
+    // mysql2 would capture a stack trace before every query. queries.ts does so on failure.
+    trace: false,
   };
   return createConfiguredPool(databaseUrl, options, [
     ...SESSION_SETTINGS,

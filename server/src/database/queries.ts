@@ -17,13 +17,21 @@ export function createJsonColumn<Schema extends z.ZodType>(
   return z.preprocess((text) => (typeof text === "string" ? JSON.parse(text) : text), schema);
 }
 
+/** Replaces the stack of mysql2's packet parser with that of the functions awaiting the query. */
+function rethrowWithCallerStack(error: Error): never {
+  Error.captureStackTrace(error);
+  throw error;
+}
+
 export async function selectRows<Row>(
   database: Database,
   rowSchema: z.ZodType<Row>,
   sql: string,
   parameters: SqlParameters = {},
 ): Promise<Row[]> {
-  const [rows] = await database.query<RowDataPacket[]>(sql, parameters);
+  const [rows] = await database
+    .query<RowDataPacket[]>(sql, parameters)
+    .catch(rethrowWithCallerStack);
   return rows.map((row) => rowSchema.parse(row));
 }
 
@@ -54,6 +62,8 @@ export async function executeStatement(
   sql: string,
   parameters: SqlParameters = {},
 ): Promise<number> {
-  const [result] = await database.query<ResultSetHeader>(sql, parameters);
+  const [result] = await database
+    .query<ResultSetHeader>(sql, parameters)
+    .catch(rethrowWithCallerStack);
   return result.affectedRows;
 }

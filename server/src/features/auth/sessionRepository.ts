@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { executeStatement, selectOptionalRow, type Database } from "../../database/queries.ts";
+import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
 import { roleSchema } from "../account/schemas.ts";
 
 const sessionRowSchema = z.object({
+  token_hash: z.string(),
   user_id: z.string(),
   last_used_at: z.date(),
   role: roleSchema,
@@ -21,18 +22,20 @@ export async function insertSession(
   );
 }
 
-export function selectSession(
+/** The sessions of `tokenHashes` that exist, by token hash. */
+export async function selectSessions(
   database: Database,
-  tokenHash: string,
-): Promise<z.infer<typeof sessionRowSchema> | null> {
-  return selectOptionalRow(
+  tokenHashes: string[],
+): Promise<Map<string, z.infer<typeof sessionRowSchema>>> {
+  const rows = await selectRows(
     database,
     sessionRowSchema,
-    `SELECT user_id, last_used_at, role, ui_lang
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE token_hash = :tokenHash AND deleted_at IS NULL`,
-    { tokenHash },
+    `SELECT token_hash, user_id, last_used_at, role, ui_lang
+     FROM sessions STRAIGHT_JOIN users ON users.id = sessions.user_id
+     WHERE token_hash IN (:tokenHashes) AND deleted_at IS NULL`,
+    { tokenHashes },
   );
+  return new Map(rows.map((row) => [row.token_hash, row]));
 }
 
 export async function updateSessionLastUse(

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
-import type { Context } from "../../context.ts";
+import { defineServerState, type Context } from "../../context.ts";
+import { createBatchLoader } from "../../database/createBatchLoader.ts";
 import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeHash } from "../../domain/hashing.ts";
@@ -12,7 +13,7 @@ import type { SignInResult } from "./schemas.ts";
 import {
   deleteSession,
   insertSession,
-  selectSession,
+  selectSessions,
   updateSessionLastUse,
 } from "./sessionRepository.ts";
 
@@ -26,6 +27,10 @@ export interface Session {
   role: Role;
   language: Language;
 }
+
+const getSessionLoader = defineServerState(({ pool }) =>
+  createBatchLoader((tokenHashes: string[]) => selectSessions(pool, tokenHashes)),
+);
 
 /** Returns the token. Only its hash is stored. */
 export async function createSession(
@@ -56,13 +61,14 @@ export async function signOut({ pool, realtime }: Context, session: Session): Pr
 }
 
 export async function authenticateToken(
-  { pool, clock }: Context,
+  context: Context,
   token: string | undefined,
 ): Promise<Session> {
   if (!token) throw new ApiError("unauthenticated", "session token required");
 
+  const { pool, clock } = context;
   const tokenHash = computeHash(token);
-  const stored = await selectSession(pool, tokenHash);
+  const stored = await getSessionLoader(context)(tokenHash);
   if (!stored) throw new ApiError("unauthenticated", "session not found");
 
   const now = clock.now();
