@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
+import {
+  booleanColumn,
+  executeStatement,
+  selectRows,
+  type Database,
+} from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
 import { roleSchema } from "../account/schemas.ts";
 
@@ -9,6 +14,7 @@ const sessionRowSchema = z.object({
   last_used_at: z.date(),
   role: roleSchema,
   ui_lang: languageSchema,
+  has_hidden_authors: booleanColumn,
 });
 
 export async function insertSession(
@@ -30,7 +36,10 @@ export async function selectSessions(
   const rows = await selectRows(
     database,
     sessionRowSchema,
-    `SELECT token_hash, user_id, last_used_at, role, ui_lang
+    `SELECT token_hash, user_id, last_used_at, role, ui_lang,
+       EXISTS (
+         SELECT 1 FROM hides WHERE hides.user_id = users.id AND target_type = 'review_author'
+       ) AS has_hidden_authors
      FROM sessions STRAIGHT_JOIN users ON users.id = sessions.user_id
      WHERE token_hash IN (:tokenHashes) AND deleted_at IS NULL`,
     { tokenHashes },

@@ -26,6 +26,8 @@ export interface Session {
   userId: string;
   role: Role;
   language: Language;
+  /** Read with the session, so that other users' searches need no query for it. */
+  hasHiddenAuthors: boolean;
 }
 
 const getSessionLoader = defineServerState(({ pool }) =>
@@ -76,5 +78,11 @@ export async function authenticateToken(
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new ApiError("unauthenticated", "session expired");
   if (idleMs >= LAST_USE_RESOLUTION_MS) await updateSessionLastUse(pool, tokenHash, now);
 
-  return { tokenHash, userId: stored.user_id, role: stored.role, language: stored.ui_lang };
+  return {
+    tokenHash,
+    userId: stored.user_id,
+    role: stored.role,
+    language: stored.ui_lang,
+    hasHiddenAuthors: stored.has_hidden_authors,
+  };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { createUser, searchPlumbers } from "../../../test/factories.ts";
+import { createUser, searchPlumbers, TASHKENT } from "../../../test/factories.ts";
 import { toTarget } from "../../../test/moderationFactories.ts";
 import { createParties, createReview, fetchReviews } from "../../../test/orderFactories.ts";
 import { getFailure, getIds } from "../../../test/responses.ts";
@@ -53,6 +53,20 @@ it("filters every review of a hidden author", async () => {
   await viewer.api.post("/hides").send(toTarget("review_author", author)).expect(201);
   expect(getIds(await fetchReviews(viewer, worker))).toEqual([otherReview.id]);
 });
+
+it.each(["/workers", "/saved-workers"])(
+  "omits a hidden author's photos from the cards of %s",
+  async (path) => {
+    const { client: author, worker } = await createParties(server);
+    const viewer = await createUser(server);
+    await createReview(server, { client: author, worker });
+    const otherReview = await createReview(server, { client: viewer, worker });
+    await viewer.api.put(`/saved-workers/${worker.id}`).expect(204);
+    await viewer.api.post("/hides").send(toTarget("review_author", author)).expect(201);
+    const { body } = await viewer.api.get(path).query({ trade: "plumber", ...TASHKENT });
+    expect(body.items[0].job_photo_urls).toEqual([otherReview.thumbnail_url]);
+  },
+);
 
 it.each(["worker", "shop", "review_author"])("refuses an unknown %s", async (type) => {
   const { api } = await createUser(server);

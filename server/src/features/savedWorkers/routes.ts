@@ -6,6 +6,7 @@ import {
   toOptionalCoordinates,
 } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
+import { omitHiddenJobPhotos } from "../hides/omitHiddenJobPhotos.ts";
 import { deleteSavedWorker } from "./repository.ts";
 import { savedWorkerSchema } from "./schemas.ts";
 import { listSavedWorkers, saveWorker } from "./service.ts";
@@ -23,12 +24,14 @@ export const savedWorkerRoutes = [
     rateLimit: "searches",
     query: optionalCoordinatesQuerySchema.safeExtend(pageQuerySchema.shape),
     response: createPageSchema(savedWorkerSchema),
-    handle: ({ query, session }, context) =>
-      listSavedWorkers(context, {
+    async handle({ query, session }, context) {
+      const page = await listSavedWorkers(context, {
         userId: session.userId,
         centre: toOptionalCoordinates(query),
         page: query.page,
-      }),
+      });
+      return omitHiddenJobPhotos(context.pool, session, page);
+    },
   }),
   defineRoute({
     method: "put",

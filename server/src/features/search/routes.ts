@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../domain/paging.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
+import { omitHiddenJobPhotos } from "../hides/omitHiddenJobPhotos.ts";
 import { workerCardSchema } from "../workers/workerCard.ts";
 import {
   searchAreaQuerySchema,
@@ -22,7 +23,10 @@ export const searchRoutes = [
     rateLimit: "searches",
     query: searchQuerySchema,
     response: createPageSchema(workerCardSchema),
-    handle: ({ query, session }, context) => searchWorkers(context, query, session.userId),
+    async handle({ query, session }, context) {
+      const page = await searchWorkers(context, query, session.userId);
+      return omitHiddenJobPhotos(context.pool, session, page);
+    },
   }),
   defineRoute({
     method: "get",
