@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
 import fs from "node:fs";
 import { createRequire } from "node:module";
-import concurrently from "concurrently";
+import concurrently, { type CloseEvent } from "concurrently";
 
 const host = process.env.DEV_HOST || "127.0.0.1";
 const apiPort = process.env.PORT || "4000";
@@ -52,11 +52,9 @@ bundler.on("exit", () => background.commands.forEach((command) => command.kill()
 console.log(`Browser preview: http://localhost:${previewPort}`);
 try {
   await background.result;
-} catch {
-  // A command that was stopped by a signal has no exit code.
-  process.exitCode = background.commands.some((command) => command.exited && !command.killed)
-    ? 1
-    : 0;
+} catch (closeEvents) {
+  // A command that was stopped has the signal's name as its exit code.
+  process.exitCode = (closeEvents as CloseEvent[]).some(({ exitCode }) => exitCode === 1) ? 1 : 0;
 } finally {
   bundler.kill();
 }
