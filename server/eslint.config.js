@@ -1,7 +1,46 @@
+import fs from "node:fs";
+import { URL } from "node:url";
 import js from "@eslint/js";
 import { defineConfig } from "eslint/config";
 import importPlugin from "eslint-plugin-import";
 import typescript from "typescript-eslint";
+
+// A feature may import only the features before it.
+const FEATURE_ORDER = [
+  "health",
+  "support",
+  "hours",
+  "sms",
+  "places",
+  "geocoding",
+  "account",
+  "auth",
+  "photos",
+  "hides",
+  "workers",
+  "translations",
+  "shops",
+  "orders",
+  "reviews",
+  "savedWorkers",
+  "search",
+  "profiles",
+  "reminders",
+  "reports",
+  "moderation",
+  "imports",
+  "deletion",
+];
+
+const featureZones = fs
+  .readdirSync(new URL("src/features", import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => ({
+    target: `./src/features/${name}`,
+    from: "./src/features",
+    except: [name, ...FEATURE_ORDER.slice(0, Math.max(0, FEATURE_ORDER.indexOf(name)))],
+    message: "A feature may import only those before it in FEATURE_ORDER.",
+  }));
 
 export default defineConfig(
   { ignores: ["dist", "storage"] },
@@ -27,6 +66,7 @@ export default defineConfig(
         "error",
         {
           zones: [
+            ...featureZones,
             { target: "./src", from: ["./dev", "./test", "./benchmarks"] },
             {
               target: ["./src/database", "./src/domain", "./src/adapters"],
@@ -38,6 +78,20 @@ export default defineConfig(
               from: ["./src/features/*/routes.ts", "./src/features/*/*[sS]ervice.ts"],
             },
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/features/**/*.ts"],
+    ignores: ["**/*.test.ts", "**/*[rR]epository.ts"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression:matches([callee.name=/^(executeStatement|select(Optional)?Rows?|upsertRows)$/], [callee.property.name='query'])",
+          message: "SQL runs only in repositories.",
         },
       ],
     },

@@ -1,11 +1,9 @@
 import mysql from "mysql2/promise";
-import { describeConnectionFailure } from "../src/database/errors.ts";
-import { getDatabaseName } from "../src/database/pool.ts";
+import { getConnectionOptions, getDatabaseName } from "../src/database/connectionOptions.ts";
+import { describeDatabaseFailure } from "../src/database/describeDatabaseFailure.ts";
 
 export const LOCAL_DATABASE_URL =
   process.env.DATABASE_URL || "mysql://root@127.0.0.1:3306/yaqin_usta";
-
-class DatabaseConnectionError extends Error {}
 
 /** The address of another database on the same server, named `<database>_<suffix>`. */
 export function getSiblingDatabaseUrl(suffix: string): string {
@@ -17,18 +15,12 @@ export function getSiblingDatabaseUrl(suffix: string): string {
 async function executeOnServer(databaseUrl: string, sql: string): Promise<void> {
   const serverUrl = new URL(databaseUrl);
   serverUrl.pathname = "/";
-  const connection = await mysql.createConnection(serverUrl.href).catch((error: unknown) => {
-    throw new DatabaseConnectionError(describeConnectionFailure(databaseUrl, error));
-  });
+  const connection = await mysql.createConnection(getConnectionOptions(serverUrl.href));
   try {
     await connection.query(sql, [getDatabaseName(databaseUrl)]);
   } finally {
     await connection.end();
   }
-}
-
-function checkDatabaseServer(databaseUrl: string): Promise<void> {
-  return executeOnServer(databaseUrl, "SELECT ?");
 }
 
 export function createDatabase(databaseUrl: string): Promise<void> {
@@ -39,12 +31,15 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   return executeOnServer(databaseUrl, "DROP DATABASE IF EXISTS ??");
 }
 
-/** Ends the process with a one-line message when the server is unreachable. */
-export async function requireDatabaseServer(): Promise<void> {
+/** Ends the process with a one-line message when `operation` fails for a cause in MySQL's set-up. */
+export async function exitOnDatabaseFailure(
+  databaseUrl: string,
+  operation: () => Promise<unknown>,
+): Promise<void> {
   try {
-    await checkDatabaseServer(LOCAL_DATABASE_URL);
+    await operation();
   } catch (error) {
-    console.error(error instanceof DatabaseConnectionError ? error.message : error);
+    console.error(describeDatabaseFailure(databaseUrl, error) ?? error);
     process.exit(1);
   }
 }

@@ -6,9 +6,9 @@ import { fileURLToPath } from "node:url";
 import cors from "cors";
 import { createDiskPhotoStorage } from "../src/adapters/diskPhotoStorage.ts";
 import { createServer, type Server } from "../src/createServer.ts";
+import { getDatabaseName } from "../src/database/connectionOptions.ts";
 import { getErrorCode } from "../src/database/errors.ts";
 import { applyMigrations } from "../src/database/migrate.ts";
-import { getDatabaseName } from "../src/database/pool.ts";
 import { systemClock } from "../src/domain/time.ts";
 import { jobs } from "../src/features/index.ts";
 import { startJobs } from "../src/jobs.ts";
@@ -23,7 +23,7 @@ import { createFakeSmsGateway } from "./fakeSmsGateway.ts";
 import { fakeTranslator } from "./fakeTranslator.ts";
 import { forwardLoopback, LOOPBACK_HOST } from "./forwardLoopback.ts";
 import { loadIllustrations, type Illustration } from "./illustrations/loadIllustrations.ts";
-import { createDatabase, dropDatabase, requireDatabaseServer } from "./localDatabase.ts";
+import { createDatabase, dropDatabase, exitOnDatabaseFailure } from "./localDatabase.ts";
 
 export const PORT = Number(process.env.PORT || 4000);
 const HOST = process.env.DEV_HOST || LOOPBACK_HOST;
@@ -43,14 +43,16 @@ export async function runDevServer(options: DevServerOptions): Promise<void> {
   // The port comes first: a server that already uses it may be using the database too.
   await requireAvailablePort(HOST);
   if (NEEDS_FORWARDER) await requireAvailablePort(LOOPBACK_HOST);
-  await requireDatabaseServer();
 
-  // A signal during the start takes effect after it, so no migration is left half applied.
+  // A signal during the start takes effect after it, so that temporary data is always deleted.
   const shutdownSignal = waitForShutdownSignal();
-  if (isTemporary) await deleteData(databaseUrl);
-  try {
+  await exitOnDatabaseFailure(databaseUrl, async () => {
+    if (isTemporary) await deleteData(databaseUrl);
     await createDatabase(databaseUrl);
-    const [illustrations] = await Promise.all([loadIllustrations(), applyMigrations(databaseUrl)]);
+    await applyMigrations(databaseUrl);
+  });
+  try {
+    const illustrations = await loadIllustrations();
     const server = createDevServer(options, illustrations);
     await loadBundledData(server.context.pool);
     await seedDemoData(server.context, illustrations, getPhotoDirectory(databaseUrl));

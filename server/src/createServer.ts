@@ -1,14 +1,15 @@
 import { once } from "node:events";
+import http from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import { Server as SocketServer } from "socket.io";
 import type { SocketAdapter } from "./adapters/redisSocketAdapter.ts";
 import type { Context, Dependencies } from "./context.ts";
-import { createServerPool, getDatabaseName } from "./database/pool.ts";
+import { getDatabaseName } from "./database/connectionOptions.ts";
+import { createServerPool } from "./database/pool.ts";
 import { SECOND_MS } from "./domain/time.ts";
 import { routes } from "./features/index.ts";
 import { createApp } from "./http/createApp.ts";
-import { createHttpServer } from "./http/createHttpServer.ts";
 import { createRateLimiter } from "./rateLimits.ts";
 import { authenticateSockets } from "./realtime/authenticateSockets.ts";
 import { createRealtime } from "./realtime/realtime.ts";
@@ -50,7 +51,7 @@ export function createServer(
     rateLimiter: createRateLimiter(pool, getDatabaseName(databaseUrl), rateLimits),
     realtime: createRealtime(io),
   };
-  const httpServer = createHttpServer(createApp(context, routes, middleware));
+  const httpServer = http.createServer(createApp(context, routes, middleware));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   authenticateSockets(io, context);
   io.attach(httpServer);

@@ -4,7 +4,7 @@ import { createUser } from "../test/factories.ts";
 import { setUpTestServer } from "../test/testServer.ts";
 import { importAddresses, importShops } from "./features/imports/service.ts";
 import { selectAllShops } from "./features/shops/recordRepository.ts";
-import { shopTypeSchema } from "./features/shops/schemas.ts";
+import { shopTypeSchema } from "./domain/shopType.ts";
 import { loadBundledData } from "./loadBundledData.ts";
 
 const server = setUpTestServer();

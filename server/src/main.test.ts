@@ -40,7 +40,7 @@ it("logs no phone number, token, coordinate or password", async () => {
   const server = await startServerProcess(environment.variables);
   const user = await signIn(server, environment, PHONE);
   await user.api.get("/workers").query({ trade: "plumber", radius: 10, ...TASHKENT });
-  await server.stop("SIGTERM");
+  await server.stopProcess("SIGTERM");
 
   expect(server.getOutput()).toContain('"path":"/workers"');
   for (const value of [PHONE.slice(1), user.token, String(TASHKENT.lat), "kannel-password"]) {
@@ -77,7 +77,7 @@ it("refuses to start when it cannot write photos", async () => {
 it("finishes a request in progress before it exits on SIGTERM", async () => {
   const { variables } = await createTestEnvironment();
   const kannel = await startHttpStub(async () => {
-    void server.stop("SIGTERM");
+    void server.stopProcess("SIGTERM");
     await server.waitForOutput(/shutting down/);
     return KANNEL_ACCEPTED;
   });
@@ -98,5 +98,5 @@ it("exits on SIGTERM while the translator hangs", async () => {
   });
   await vi.waitUntil(() => translator.requests.length > 0, WAIT_OPTIONS);
 
-  expect(await server.stop("SIGTERM")).toBe(0);
+  expect(await server.stopProcess("SIGTERM")).toBe(0);
 });

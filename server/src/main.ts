@@ -7,7 +7,8 @@ import { createS3PhotoStorage } from "./adapters/s3PhotoStorage.ts";
 import { ConfigurationError, readConfiguration, type Configuration } from "./configuration.ts";
 import type { Context } from "./context.ts";
 import { createServer } from "./createServer.ts";
-import { describeConnectionFailure, getErrorCode } from "./database/errors.ts";
+import { describeDatabaseFailure } from "./database/describeDatabaseFailure.ts";
+import { getErrorCode } from "./database/errors.ts";
 import { hasPendingMigrations } from "./database/migrate.ts";
 import { SECOND_MS, systemClock } from "./domain/time.ts";
 import { jobs } from "./features/index.ts";
@@ -24,10 +25,11 @@ function createFailureHandler(explanation: string): (error: unknown) => never {
 }
 
 async function checkDatabase({ pool, settings: { databaseUrl } }: Context): Promise<void> {
-  await pool.query("SELECT 1").catch((error: unknown) => {
-    throw new ConfigurationError(describeConnectionFailure(databaseUrl, error));
+  const isOutdated = await hasPendingMigrations(pool, databaseUrl).catch((error: unknown) => {
+    const description = describeDatabaseFailure(databaseUrl, error);
+    throw description ? new ConfigurationError(description) : error;
   });
-  if (await hasPendingMigrations(pool, databaseUrl)) {
+  if (isOutdated) {
     throw new ConfigurationError("The database has pending migrations. Run `npm run migrate`.");
   }
 }

@@ -5,6 +5,7 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from "rate-limiter-flexible";
+import { executeStatement, type Database } from "./database/queries.ts";
 import { ApiError } from "./domain/errors.ts";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "./domain/time.ts";
 
@@ -73,4 +74,11 @@ export function createRateLimiter(
       await counters[name].reward(key);
     },
   };
+}
+
+/** The per-phone code limit stays until it expires, so that deletion does not reset it. */
+export async function deleteUserRateLimits(transaction: Database, userId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM rate_limits WHERE `key` IN (:keys)", {
+    keys: Object.keys(DEFAULT_RATE_LIMITS).map((name) => `${name}:${userId}`),
+  });
 }

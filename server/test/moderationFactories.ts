@@ -1,4 +1,4 @@
-import { updateRole } from "../src/features/moderation/roleRepository.ts";
+import { updateRole } from "../src/features/account/repository.ts";
 import type { Action } from "../src/features/moderation/schemas.ts";
 import type { ReportInput, Target } from "../src/features/reports/schemas.ts";
 import { createUser, type TestUser } from "./factories.ts";

@@ -1,6 +1,7 @@
+import { randomBytes } from "node:crypto";
 import type { Pool, RowDataPacket } from "mysql2/promise";
-import { beforeAll, inject } from "vitest";
-import { createDatabase } from "../dev/localDatabase.ts";
+import { beforeAll, inject, onTestFinished } from "vitest";
+import { createDatabase, dropDatabase, getSiblingDatabaseUrl } from "../dev/localDatabase.ts";
 import { applyMigrations } from "../src/database/migrate.ts";
 
 /** Migrates the database of this Vitest worker and returns its address. It may hold earlier rows. */
@@ -9,9 +10,16 @@ export function setUpTestDatabase(): string {
   const databaseUrl = inject("databaseUrls")[workerId - 1];
   if (!databaseUrl) throw new Error(`No database for VITEST_POOL_ID ${workerId}`);
   beforeAll(async () => {
-    await createDatabase(databaseUrl);
     await applyMigrations(databaseUrl);
   });
+  return databaseUrl;
+}
+
+/** Creates a database without tables that is dropped after the current test. */
+export async function createEmptyDatabase(): Promise<string> {
+  const databaseUrl = getSiblingDatabaseUrl(`test_${randomBytes(6).toString("hex")}`);
+  await createDatabase(databaseUrl);
+  onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
 

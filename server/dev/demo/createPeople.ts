@@ -3,7 +3,7 @@ import { tradeSchema, type Trade } from "../../src/domain/trade.ts";
 import type { WeeklyHours } from "../../src/features/hours/schemas.ts";
 import type { Place } from "../../src/features/places/schemas.ts";
 import { createDescription, DEMO_WORKER_SENTENCES } from "./descriptionSentences.ts";
-import { DEMO_LOGINS } from "./logins.ts";
+import { DEMO_LOGINS, PISKENT_PLUMBERS } from "./logins.ts";
 import { createClientName, createWorkerName, type Locale } from "./names.ts";
 import { movePoint, Random } from "./random.ts";
 import { ALWAYS_OPEN, WORKER_SCHEDULES } from "./schedules.ts";
@@ -119,8 +119,9 @@ export function createPeople(places: Place[]): DemoPeople {
       };
     }),
     otherWorkers: [
-      createPiskentPlumber(random, "Anvar Sobirov", 11, movePoint(piskent, 3, 0)),
-      createPiskentPlumber(random, "Rustam Aliyev", 12, movePoint(piskent, 12, 0)),
+      ...Object.values(PISKENT_PLUMBERS).map((plumber) =>
+        createPiskentPlumber(random, plumber, movePoint(piskent, plumber.distanceKm, 0)),
+      ),
       ...createLocalWorkers(random, places, piskent),
     ],
   };
@@ -134,14 +135,13 @@ function pickLocale(random: Random, englishShare: number): Locale {
 
 function createPiskentPlumber(
   random: Random,
-  displayName: string,
-  phoneNumber: number,
+  { display_name, phone }: Pick<DemoUser, "display_name" | "phone">,
   area: Coordinates,
 ): DemoWorker {
   return {
     id: random.createUuid(),
-    phone: createDemoPhone(phoneNumber),
-    display_name: displayName,
+    phone,
+    display_name,
     locale: "uz",
     trades: ["plumber"],
     description: createDescription(random, ["plumber"], "uz"),

@@ -1,11 +1,7 @@
 import { computeDistanceKm } from "../../src/domain/distance.ts";
 import type { Place } from "../../src/features/places/schemas.ts";
-import {
-  shopTypeSchema,
-  type ShopInput,
-  type ShopRecord,
-  type ShopType,
-} from "../../src/features/shops/schemas.ts";
+import { shopTypeSchema, type ShopType } from "../../src/domain/shopType.ts";
+import { type ShopInput, type ShopRecord } from "../../src/features/shops/schemas.ts";
 import { createDemoPhone } from "./createPeople.ts";
 import { getCyclicItem, Random } from "./random.ts";
 import { SHOP_SCHEDULES } from "./schedules.ts";

@@ -1,6 +1,5 @@
 import type { Database } from "../../src/database/queries.ts";
 import { addMilliseconds, HOUR_MS } from "../../src/domain/time.ts";
-import { syncReportedTargets } from "../../src/features/reports/reportedTargets.ts";
 import { upsertOpenReport } from "../../src/features/reports/repository.ts";
 import type { ReportInput } from "../../src/features/reports/schemas.ts";
 import type { DemoOrder } from "./createOrders.ts";
@@ -34,10 +33,6 @@ export async function insertReports(
     const createdAt = addMilliseconds(now, -(index + 1) * REPORT_INTERVAL_MS);
     await upsertOpenReport(transaction, reporter.id, report, createdAt);
   }
-  await syncReportedTargets(
-    transaction,
-    reports.map((report) => report.target_id),
-  );
 }
 
 function getLastId(items: { id: string }[]): string {

@@ -9,7 +9,7 @@ import { tradeSchema } from "../../src/domain/trade.ts";
 import { createSession } from "../../src/features/auth/sessionService.ts";
 import { orderStateSchema } from "../../src/features/orders/schemas.ts";
 import { sendOrderReminders } from "../../src/features/reminders/service.ts";
-import { shopTypeSchema } from "../../src/features/shops/schemas.ts";
+import { shopTypeSchema } from "../../src/domain/shopType.ts";
 import { localizeDescription } from "../../src/features/translations/service.ts";
 import { loadBundledData } from "../../src/loadBundledData.ts";
 import { clearTables, setUpTestDatabase } from "../../test/testDatabase.ts";

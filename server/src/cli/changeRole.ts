@@ -1,7 +1,7 @@
 import type { Database } from "../database/queries.ts";
 import { parsePhone } from "../domain/phone.ts";
 import type { Role } from "../features/account/schemas.ts";
-import { updateRole } from "../features/moderation/roleRepository.ts";
+import { updateRole } from "../features/account/repository.ts";
 import { CommandError } from "./runCommand.ts";
 
 /** The shell splits a number that is typed with spaces, so `phoneArguments` are joined. */

@@ -40,9 +40,6 @@ export function runImportCommand(
       const text = await readTextFile(path.resolve(process.env.INIT_CWD ?? ".", fileName));
       return formatReport(await importText(pool, text), pluralNoun);
     } catch (error) {
-      if (getErrorCode(error) === "ER_NO_SUCH_TABLE") {
-        throw new CommandError("The database has no tables yet. Run the migrate command first.");
-      }
       if (error instanceof ImportError) {
         throw new CommandError(`${error.message} Nothing was imported.`);
       }

@@ -1,5 +1,5 @@
 import type { Pool } from "mysql2/promise";
-import { describeConnectionFailure } from "../database/errors.ts";
+import { describeDatabaseFailure } from "../database/describeDatabaseFailure.ts";
 import { createPool } from "../database/pool.ts";
 
 /** A failure that the operator can fix. It is printed without a stack trace. */
@@ -32,10 +32,10 @@ async function runWithDatabase(
 
   const pool = createPool(databaseUrl);
   try {
-    await pool.query("SELECT 1").catch((error: unknown) => {
-      throw new CommandError(describeConnectionFailure(databaseUrl, error));
-    });
     return await command({ pool, databaseUrl });
+  } catch (error) {
+    const description = describeDatabaseFailure(databaseUrl, error);
+    throw description ? new CommandError(description) : error;
   } finally {
     await pool.end().catch(() => undefined);
   }

@@ -24,12 +24,3 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   const isFatal = error instanceof Error && "fatal" in error && error.fatal === true;
   return isFatal || UNAVAILABILITY_CODES.has(getErrorCode(error) ?? "");
 }
-
-/** A short explanation of a failed connection, without the password in `databaseUrl`. */
-export function describeConnectionFailure(databaseUrl: string, error: unknown): string {
-  const { host, username } = new URL(databaseUrl);
-  return (
-    `Cannot use MySQL at ${host} as "${username}" (${getErrorCode(error)}). ` +
-    "Start MySQL, or set DATABASE_URL=mysql://user:password@host:3306/database."
-  );
-}

@@ -1,4 +1,5 @@
 import mysql, { type Pool, type PoolOptions } from "mysql2/promise";
+import { getConnectionOptions } from "./connectionOptions.ts";
 import { createSocketFactory } from "./createSocketFactory.ts";
 
 const CONNECTION_LIMIT = 20;
@@ -45,7 +46,7 @@ function createConfiguredPool(
   sessionSettings: string[],
 ): Pool {
   const pool = mysql.createPool({
-    uri: databaseUrl,
+    ...getConnectionOptions(databaseUrl),
     connectionLimit: CONNECTION_LIMIT,
     charset: "utf8mb4",
     timezone: "Z",
@@ -68,6 +69,6 @@ function createConfiguredPool(
   return pool;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+export async function checkConnection(pool: Pool): Promise<void> {
+  await pool.query("SELECT 1");
 }

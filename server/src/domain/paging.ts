@@ -24,8 +24,13 @@ export function getPageBounds(page: number): { limit: number; offset: number } {
   return { limit: PAGE_SIZE + 1, offset: (page - 1) * PAGE_SIZE };
 }
 
+/** Whether `rows`, selected with `getPageBounds`, reach into the next page. */
+export function isPageFull(rows: unknown[]): boolean {
+  return rows.length > PAGE_SIZE;
+}
+
 /** Builds a page from rows that were selected with `getPageBounds(page)`. */
 export function buildPage<Item>(rows: Item[], page: number, maxPage = MAX_PAGE): Page<Item> {
-  const hasNextPage = rows.length > PAGE_SIZE && page < maxPage;
+  const hasNextPage = isPageFull(rows) && page < maxPage;
   return { items: rows.slice(0, PAGE_SIZE), next_page: hasNextPage ? page + 1 : null };
 }

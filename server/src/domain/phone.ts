@@ -1,17 +1,16 @@
 import { parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/max";
 
+function parseNumber(text: string): PhoneNumber | null {
+  const hasTrunkPrefix = /^8\d{9}$/.test(text);
+  const phone = parsePhoneNumberFromString(hasTrunkPrefix ? text.slice(1) : text, "UZ");
+  return phone?.isValid() && !text.includes("+", 1) ? phone : null;
+}
+
 /**
- * Parses a number as people type it, with Uzbekistan as the default country. Returns null when the
- * number is invalid.
+ * Parses a number as people type or paste it, also after a field's own "+998". Null when it is
+ * invalid. The app has the same rules, and test-cases/phones.json tests both.
  */
 export function parsePhone(input: string): PhoneNumber | null {
-  // Text copied from contacts and messages carries direction marks and unusual spaces.
-  const text = input
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/\s+/g, " ");
-  const digits = text.replace(/\D/g, "");
-  const hasTrunkPrefix = !text.includes("+") && digits.length === 10 && digits.startsWith("8");
-  const phone = parsePhoneNumberFromString(hasTrunkPrefix ? digits.slice(1) : text, "UZ");
-  return phone?.isValid() ? phone : null;
+  const text = input.normalize("NFKC").replace(/[^\d+]/g, "");
+  return parseNumber(text) ?? parseNumber(text.replace(/^\+998/, ""));
 }

@@ -12,6 +12,7 @@ import { orderRoutes } from "./orders/routes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { placeRoutes } from "./places/routes.ts";
+import { profileRoutes } from "./profiles/routes.ts";
 import { sendOrderRemindersJob } from "./reminders/jobs.ts";
 import { reportRoutes } from "./reports/routes.ts";
 import { reviewRoutes } from "./reviews/routes.ts";
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...placeRoutes,
   ...photoRoutes,
   ...searchRoutes,
+  ...profileRoutes,
   ...workerRoutes,
   ...orderRoutes,
   ...reviewRoutes,

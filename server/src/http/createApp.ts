@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import compression from "compression";
 import express, { type Express, type Request, type RequestHandler } from "express";
 import helmet from "helmet";
 import { pinoHttp } from "pino-http";
@@ -38,6 +39,7 @@ export function createApp(
 
   app.use(createRequestLogger(context));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
+  app.use(compression());
   for (const handler of middleware) app.use(handler);
   for (const route of routes) app[route.method](route.path, createRouteHandler(route, context));
   app.use(() => {

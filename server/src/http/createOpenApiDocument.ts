@@ -6,6 +6,7 @@ import {
   type ZodOpenApiResponseObject,
 } from "zod-openapi";
 import { ERROR_STATUSES } from "../domain/errors.ts";
+import { orderEventNameSchema, orderEventPayloadSchema } from "../realtime/events.ts";
 import { getSuccessStatus, type Route } from "./defineRoute.ts";
 
 const errorSchema = z
@@ -18,6 +19,8 @@ const errorSchema = z
     }),
   })
   .meta({ id: "ErrorResponse" });
+
+const socketMessageSchema = z.tuple([orderEventNameSchema, orderEventPayloadSchema]);
 
 function describeSuccess({ response }: Route): ZodOpenApiResponseObject {
   if (response === "empty") return { description: "Success" };
@@ -53,5 +56,14 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     info: { title: "Yaqin Usta API", version: "1.0.0" },
     components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     paths,
+    webhooks: {
+      orderEvent: {
+        post: {
+          summary: "A Socket.IO event, sent to the order's client and worker",
+          requestBody: { content: { "application/json": { schema: socketMessageSchema } } },
+          responses: {},
+        },
+      },
+    },
   });
 }

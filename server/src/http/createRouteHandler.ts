@@ -7,7 +7,6 @@ import { languageSchema, type Language } from "../domain/language.ts";
 import { authenticateToken, type Session } from "../features/auth/sessionService.ts";
 import { getSuccessStatus, type FileResponse, type Route } from "./defineRoute.ts";
 import { readJsonBody, readPhotoBody } from "./readBody.ts";
-import { sendJson } from "./sendJson.ts";
 
 /** Authorizes before reading the body, so anonymous callers cannot make the server buffer one. */
 export function createRouteHandler(definition: Route, context: Context): RequestHandler {
@@ -82,6 +81,6 @@ function sendResult(route: Route, response: Response, result: unknown): void {
     const file = result as FileResponse;
     response.type(file.contentType).set("Cache-Control", file.cacheControl).send(file.content);
   } else {
-    sendJson(response.set("Cache-Control", "no-store"), route.response.parse(result));
+    response.set("Cache-Control", "no-store").json(route.response.parse(result));
   }
 }

@@ -1,5 +1,4 @@
 import { expect, it, onTestFinished } from "vitest";
-import { createDatabase } from "../../dev/localDatabase.ts";
 import { applyMigrations } from "../../src/database/migrate.ts";
 import { loadBundledData } from "../../src/loadBundledData.ts";
 import { createEnvironment, startServerProcess } from "../faults/serverProcess.ts";
@@ -17,7 +16,6 @@ it.each(["SIGTERM", "SIGKILL"] as const)(
   { timeout: 180_000 },
   async (signal) => {
     const { databaseUrl, ...mysql } = await startMysql();
-    await createDatabase(databaseUrl);
     await applyMigrations(databaseUrl);
     const fixtureServer = await startTestServer(databaseUrl);
     onTestFinished(fixtureServer.close);
@@ -29,10 +27,10 @@ it.each(["SIGTERM", "SIGKILL"] as const)(
       url,
       getLastCode,
       faultStep: "completed",
-      injectFault: () => mysql.stop(signal),
+      injectFault: () => mysql.stopProcess(signal),
     });
     await api.get("/health").expect(503);
-    await mysql.start();
+    await mysql.restartProcess();
 
     expect(listUnexpectedFailures(journals, 503)).toEqual([]);
     await api.get("/health").expect(200);

@@ -9,6 +9,11 @@ import { createTemporaryDirectory, startProcess, WAIT_OPTIONS } from "../faults/
 
 const HOST = "127.0.0.1";
 const WARM_UP_ROUND_COUNT = 3;
+const CREATE_ACCOUNT_SQL = `
+CREATE DATABASE yaqin_usta CHARACTER SET utf8mb4;
+CREATE USER yaqin@'127.0.0.1' IDENTIFIED BY 'database-password';
+GRANT ALL ON yaqin_usta.* TO yaqin@'127.0.0.1';
+`;
 
 async function findFreePorts(count: number) {
   const servers = Array.from({ length: count }, () => net.createServer().listen(0, HOST));
@@ -21,12 +26,15 @@ async function findFreePorts(count: number) {
 /** Starts a server program that a test can stop, and start again with the same arguments. */
 async function startRestartableProcess(command: string, args: string[], readyPattern: RegExp) {
   let currentProcess: ReturnType<typeof startProcess>;
-  async function start() {
+  async function restartProcess() {
     currentProcess = startProcess(command, args);
     await currentProcess.waitForOutput(readyPattern);
   }
-  await start();
-  return { start, stop: (signal: NodeJS.Signals) => currentProcess.stop(signal) };
+  await restartProcess();
+  return {
+    restartProcess,
+    stopProcess: (signal: NodeJS.Signals) => currentProcess.stopProcess(signal),
+  };
 }
 
 export async function startRedis() {
@@ -37,8 +45,23 @@ export async function startRedis() {
   return { ...redis, url: `redis://${HOST}:${port}` };
 }
 
-/** Starts an empty MySQL server. MYSQLD names the program when `mysqld` is not MySQL's. */
-export async function startMysql() {
+/** A self-signed certificate for `hostname`. */
+export async function createCertificate(hostname: string) {
+  const directory = await createTemporaryDirectory();
+  const paths = { certificatePath: `${directory}/cert.pem`, keyPath: `${directory}/key.pem` };
+  const openssl = startProcess("openssl", [
+    ...["req", "-x509", "-newkey", "rsa:2048", "-nodes", "-subj", `/CN=${hostname}`],
+    ...["-out", paths.certificatePath, "-keyout", paths.keyPath],
+  ]);
+  expect(await openssl.exitCode, openssl.getOutput()).toBe(0);
+  return paths;
+}
+
+/**
+ * Starts a MySQL server with the empty database and the account of docs/deploying.md. MYSQLD names
+ * the program when `mysqld` is not MySQL's.
+ */
+export async function startMysql(extraArgs: string[] = []) {
   const command = process.env.MYSQLD ?? "mysqld";
   const [port] = await findFreePorts(1);
   const directory = await createTemporaryDirectory();
@@ -50,11 +73,22 @@ export async function startMysql() {
     `--bind-address=${HOST}`,
     `--port=${port}`,
     "--mysqlx=OFF",
+    "--skip-name-resolve",
   ];
-  const initialization = startProcess(command, [...args, "--initialize-insecure"]);
+  const initFile = path.join(directory, "init.sql");
+  await fs.writeFile(initFile, CREATE_ACCOUNT_SQL);
+  const initialization = startProcess(command, [
+    ...args,
+    "--initialize-insecure",
+    `--init-file=${initFile}`,
+  ]);
   expect(await initialization.exitCode, initialization.getOutput()).toBe(0);
-  const mysql = await startRestartableProcess(command, args, /ready for connections/);
-  return { ...mysql, databaseUrl: `mysql://root@${HOST}:${port}/yaqin_usta` };
+  const mysql = await startRestartableProcess(
+    command,
+    [...args, ...extraArgs],
+    /ready for connections/,
+  );
+  return { ...mysql, databaseUrl: `mysql://yaqin:database-password@${HOST}:${port}/yaqin_usta` };
 }
 
 /** Starts SeaweedFS with one private bucket, and returns the server's variables for it. */

@@ -15,9 +15,9 @@ it.each(["requested", "completed", "reviewed", "deleted"] as const)(
   async (faultStep) => {
     const { pool, context } = fixtureServer;
     const { variables, getLastCode } = await createEnvironment(context.settings.databaseUrl);
-    const { url, stop } = await startServerProcess(variables);
+    const { url, stopProcess } = await startServerProcess(variables);
 
-    const injectFault = () => stop("SIGKILL");
+    const injectFault = () => stopProcess("SIGKILL");
     const journals = await runWorkload(fixtureServer, { url, getLastCode, faultStep, injectFault });
 
     expect(listUnexpectedFailures(journals, "noResponse")).toEqual([]);

@@ -31,15 +31,15 @@ export function startProcess(command: string, args: string[], variables = {}) {
   child.stderr.on("data", (chunk) => (output += chunk));
   const exitCode = once(child, "close").then(([code]) => code as number | null);
 
-  function stop(signal: NodeJS.Signals) {
+  function stopProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     return exitCode;
   }
 
-  onTestFinished(async () => void (await stop("SIGKILL")));
+  onTestFinished(async () => void (await stopProcess("SIGKILL")));
   return {
     exitCode,
-    stop,
+    stopProcess,
     getOutput: () => output,
     waitForOutput: (pattern: RegExp) =>
       vi.waitFor(() => {

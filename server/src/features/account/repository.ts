@@ -8,7 +8,7 @@ import {
 } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import type { Language } from "../../domain/language.ts";
-import { accountSchema, type Account, type AccountUpdate } from "./schemas.ts";
+import { accountSchema, type Account, type AccountUpdate, type Role } from "./schemas.ts";
 
 const accountRowSchema = accountSchema.extend({
   notifications_enabled: booleanColumn,
@@ -80,5 +80,29 @@ export async function updateAccount(
       language: update.ui_lang ?? null,
       notificationsEnabled: update.notifications_enabled ?? null,
     },
+  );
+}
+
+/** Returns whether an account has `phone` (E.164). */
+export async function updateRole(database: Database, phone: string, role: Role): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    "UPDATE users SET role = :role WHERE phone = :phone",
+    { phone, role },
+  );
+  return rowCount === 1;
+}
+
+/** The row stays, so that orders keep their references. */
+export async function anonymizeAccount(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE users SET phone = NULL, display_name = NULL, role = 'user', deleted_at = :now
+     WHERE id = :userId`,
+    { userId, now },
   );
 }

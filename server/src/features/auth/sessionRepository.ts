@@ -1,20 +1,13 @@
 import { z } from "zod";
-import {
-  booleanColumn,
-  executeStatement,
-  selectRows,
-  type Database,
-} from "../../database/queries.ts";
+import { executeStatement, selectOptionalRow, type Database } from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
 import { roleSchema } from "../account/schemas.ts";
 
 const sessionRowSchema = z.object({
-  token_hash: z.string(),
   user_id: z.string(),
   last_used_at: z.date(),
   role: roleSchema,
   ui_lang: languageSchema,
-  has_hidden_authors: booleanColumn,
 });
 
 export async function insertSession(
@@ -28,23 +21,17 @@ export async function insertSession(
   );
 }
 
-/** The sessions of `tokenHashes` that exist, by token hash. */
-export async function selectSessions(
+export function selectSession(
   database: Database,
-  tokenHashes: string[],
-): Promise<Map<string, z.infer<typeof sessionRowSchema>>> {
-  const rows = await selectRows(
+  tokenHash: string,
+): Promise<z.infer<typeof sessionRowSchema> | null> {
+  return selectOptionalRow(
     database,
     sessionRowSchema,
-    `SELECT token_hash, user_id, last_used_at, role, ui_lang,
-       EXISTS (
-         SELECT 1 FROM hides WHERE hides.user_id = users.id AND target_type = 'review_author'
-       ) AS has_hidden_authors
-     FROM sessions STRAIGHT_JOIN users ON users.id = sessions.user_id
-     WHERE token_hash IN (:tokenHashes) AND deleted_at IS NULL`,
-    { tokenHashes },
+    `SELECT user_id, last_used_at, role, ui_lang FROM sessions JOIN users ON users.id = user_id
+     WHERE token_hash = :tokenHash AND deleted_at IS NULL`,
+    { tokenHash },
   );
-  return new Map(rows.map((row) => [row.token_hash, row]));
 }
 
 export async function updateSessionLastUse(
@@ -69,4 +56,8 @@ export async function deleteIdleSessions(database: Database, cutoff: Date): Prom
   await executeStatement(database, "DELETE FROM sessions WHERE last_used_at <= :cutoff", {
     cutoff,
   });
+}
+
+export async function deleteUserSessions(transaction: Database, userId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM sessions WHERE user_id = :userId", { userId });
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { defineServerState, type Context } from "../../context.ts";
-import { createBatchLoader } from "../../database/createBatchLoader.ts";
+import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeHash } from "../../domain/hashing.ts";
@@ -13,7 +12,7 @@ import type { SignInResult } from "./schemas.ts";
 import {
   deleteSession,
   insertSession,
-  selectSessions,
+  selectSession,
   updateSessionLastUse,
 } from "./sessionRepository.ts";
 
@@ -26,13 +25,7 @@ export interface Session {
   userId: string;
   role: Role;
   language: Language;
-  /** Read with the session, so that other users' searches need no query for it. */
-  hasHiddenAuthors: boolean;
 }
-
-const getSessionLoader = defineServerState(({ pool }) =>
-  createBatchLoader((tokenHashes: string[]) => selectSessions(pool, tokenHashes)),
-);
 
 /** Returns the token. Only its hash is stored. */
 export async function createSession(
@@ -63,14 +56,13 @@ export async function signOut({ pool, realtime }: Context, session: Session): Pr
 }
 
 export async function authenticateToken(
-  context: Context,
+  { pool, clock }: Context,
   token: string | undefined,
 ): Promise<Session> {
   if (!token) throw new ApiError("unauthenticated", "session token required");
 
-  const { pool, clock } = context;
   const tokenHash = computeHash(token);
-  const stored = await getSessionLoader(context)(tokenHash);
+  const stored = await selectSession(pool, tokenHash);
   if (!stored) throw new ApiError("unauthenticated", "session not found");
 
   const now = clock.now();
@@ -83,6 +75,5 @@ export async function authenticateToken(
     userId: stored.user_id,
     role: stored.role,
     language: stored.ui_lang,
-    hasHiddenAuthors: stored.has_hidden_authors,
   };
 }

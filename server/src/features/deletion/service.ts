@@ -2,24 +2,37 @@ import { setTimeout } from "node:timers/promises";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { SECOND_MS } from "../../domain/time.ts";
-import { selectAccount } from "../account/repository.ts";
-import { lockAccountWithUsers } from "../account/userLocks.ts";
+import { deleteUserRateLimits } from "../../rateLimits.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { anonymizeAccount, selectAccount } from "../account/repository.ts";
 import { redeemCode } from "../auth/codeService.ts";
-import { selectOpenOrders } from "../orders/repository.ts";
+import { deleteUserSessions } from "../auth/sessionRepository.ts";
+import { deleteUserHides } from "../hides/repository.ts";
+import { eraseOrderNotes, selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
+import { discardUserPhotos } from "../photos/repository.ts";
 import { purgePhotos } from "../photos/service.ts";
-import { syncReportedTargets } from "../reports/reportedTargets.ts";
-import { syncJobPhotos } from "../reviews/repository.ts";
-import { syncSearchEntries } from "../search/searchEntries.ts";
-import {
-  eraseUserData,
-  lockWorkerProfiles,
-  selectReportTargetIds,
-  selectReviewedWorkerIds,
-} from "./repository.ts";
+import { deleteUserReports } from "../reports/repository.ts";
+import { eraseUserReviews } from "../reviews/removalService.ts";
+import { selectReviewedWorkerIds } from "../reviews/repository.ts";
+import { deleteUserSavedWorkers } from "../savedWorkers/repository.ts";
+import { deleteWorkerProfile, lockWorkerProfiles } from "../workers/repository.ts";
 
 const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** Each feature erases its own rows. Reports precede the reviews by which they are found. */
+const ERASURE_STEPS: ((transaction: Database, userId: string) => Promise<void>)[] = [
+  deleteUserReports,
+  eraseUserReviews,
+  discardUserPhotos,
+  eraseOrderNotes,
+  deleteUserHides,
+  deleteUserSavedWorkers,
+  deleteWorkerProfile,
+  deleteUserSessions,
+  deleteUserRateLimits,
+];
 
 /** The users whose orders or profiles the deletion of `userId` changes. */
 async function selectAffectedUserIds(database: Database, userId: string): Promise<string[]> {
@@ -35,7 +48,7 @@ async function selectAffectedUserIds(database: Database, userId: string): Promis
 /** Returns the orders that it cancelled. */
 async function eraseAccount(
   transaction: Database,
-  { settings, clock }: Context,
+  { clock }: Context,
   userId: string,
 ): Promise<OrderReference[]> {
   await lockAccountWithUsers(transaction, userId, await selectAffectedUserIds(transaction, userId));
@@ -47,13 +60,8 @@ async function eraseAccount(
     ...(await cancelOpenOrders(transaction, "client", userId, now)),
     ...(await cancelOpenOrders(transaction, "worker", userId, now)),
   ];
-  // The per-phone code limit stays until it expires, so that deletion does not reset it.
-  const rateLimitKeys = Object.keys(settings.rateLimits).map((name) => `${name}:${userId}`);
-  const reportTargetIds = await selectReportTargetIds(transaction, userId);
-  await eraseUserData(transaction, { userId, rateLimitKeys, now });
-  await syncSearchEntries(transaction, userId);
-  for (const workerId of reviewedWorkerIds) await syncJobPhotos(transaction, workerId);
-  await syncReportedTargets(transaction, reportTargetIds);
+  for (const eraseData of ERASURE_STEPS) await eraseData(transaction, userId);
+  await anonymizeAccount(transaction, userId, now);
   return cancelledOrders;
 }
 

@@ -15,7 +15,11 @@ beforeEach(async () => {
   client = await createUser(server);
 });
 
-async function geocode(query: string, language = "uz", centre = {}): Promise<GeocodeResult[]> {
+async function fetchLocations(
+  query: string,
+  language = "uz",
+  centre = {},
+): Promise<GeocodeResult[]> {
   const response = await client.api
     .get("/geocode")
     .query({ query, ...centre })
@@ -25,7 +29,7 @@ async function geocode(query: string, language = "uz", centre = {}): Promise<Geo
 }
 
 async function expectBestName(queries: string[], name: string) {
-  for (const query of queries) expect((await geocode(query))[0]?.name, query).toBe(name);
+  for (const query of queries) expect((await fetchLocations(query))[0]?.name, query).toBe(name);
 }
 
 function addAddresses(...rows: string[]) {
@@ -74,7 +78,7 @@ describe("the bundled list", () => {
     ["Chorsu bozori", "bazaar"],
     ["г. Ташкент, Мирабадский р-н, ул. Неизвестная, д. 12", "district"],
   ])("reads %s as a %s", async (query, kind) => {
-    expect((await geocode(query))[0]?.kind).toBe(kind);
+    expect((await fetchLocations(query))[0]?.kind).toBe(kind);
   });
 
   it.each([
@@ -82,7 +86,7 @@ describe("the bundled list", () => {
     ["ru", "метро Новза, Чиланзар"],
     ["en", "Novza metro station, Chilonzor"],
   ])("labels a result in %s with its district", async (language, label) => {
-    expect((await geocode("Novza", language))[0]).toMatchObject({
+    expect((await fetchLocations("Novza", language))[0]).toMatchObject({
       label,
       lat: 41.292,
       lng: 69.224,
@@ -90,7 +94,8 @@ describe("the bundled list", () => {
   });
 
   it("finds nothing for text that names nothing", async () => {
-    for (const query of ["qwrtzp", "12", "%' --", "🙂"]) expect(await geocode(query)).toEqual([]);
+    for (const query of ["qwrtzp", "12", "%' --", "🙂"])
+      expect(await fetchLocations(query)).toEqual([]);
   });
 
   it("refuses an empty or overlong query", async () => {
@@ -101,7 +106,7 @@ describe("the bundled list", () => {
 
 describe("imported addresses", () => {
   it("are found at once by a running server", async () => {
-    expect(await geocode("Muqimiy")).toEqual([]);
+    expect(await fetchLocations("Muqimiy")).toEqual([]);
     await addAddresses("street,Muqimiy koʻchasi,41.29,69.22,chilonzor");
     await expectBestName(["ул. Мукими"], "Muqimiy koʻchasi");
   });
@@ -117,7 +122,7 @@ describe("imported addresses", () => {
 
   it("are narrowed by the district in the query", async () => {
     await addAddresses("street,Bobur,41.29,69.25,yakkasaroy", "street,Bobur,41.23,69.23,sergeli");
-    const [result] = await geocode("Toshkent, Sergeli tumani, Bobur koʻchasi 4");
+    const [result] = await fetchLocations("Toshkent, Sergeli tumani, Bobur koʻchasi 4");
     expect(result?.label).toBe("Bobur, Sergeli");
   });
 
@@ -126,7 +131,7 @@ describe("imported addresses", () => {
       "street,Bobur,41.29,69.25,yakkasaroy",
       "street,Bobur,41.27,69.25,yakkasaroy",
     );
-    expect(await geocode("Bobur")).toHaveLength(1);
+    expect(await fetchLocations("Bobur")).toHaveLength(1);
   });
 
   it("are found by type and number", async () => {
@@ -138,7 +143,7 @@ describe("imported addresses", () => {
     await importCity(server.pool, buildCityFile());
     await addAddresses("street,Bobur,41.29,69.25,", "street,Bobur,39.66,66.97,");
 
-    expect((await geocode("Bobur", "uz", SAMARKAND))[0]?.lat).toBe(39.66);
-    expect((await geocode("Bobur", "uz", TASHKENT))[0]?.lat).toBe(41.29);
+    expect((await fetchLocations("Bobur", "uz", SAMARKAND))[0]?.lat).toBe(39.66);
+    expect((await fetchLocations("Bobur", "uz", TASHKENT))[0]?.lat).toBe(41.29);
   });
 });

@@ -96,7 +96,7 @@ function computeWordsCost(queryWords: QueryWord[], name: IndexedName): number {
   }
 
   const extraCount = name.words.length - matchedIndexes.length;
-  // A query may say more than the index knows, but only about a name that it spells out in full.
+  // Unmatched query words are allowed only when every word of the name matches exactly.
   if (unknownCount > 0 && (extraCount > 0 || matchCost >= COSTS.prefix)) return Infinity;
   return (
     matchCost + otherCost + extraCount * COSTS.extraNameWord + unknownCount * COSTS.unknownQueryWord

@@ -6,6 +6,7 @@ import {
   type Database,
 } from "../../database/queries.ts";
 import { upsertRows } from "../../database/upsertRows.ts";
+import { incrementAddressVersions } from "../places/repository.ts";
 import { addressRecordSchema } from "./schemas.ts";
 
 const READ_BATCH_SIZE = 1000;
@@ -38,11 +39,6 @@ export async function* streamCityAddresses(
   }
 }
 
-/** Makes every running server rebuild its geocoder indexes. */
-export async function incrementAddressVersions(transaction: Database): Promise<void> {
-  await executeStatement(transaction, "UPDATE cities SET address_version = address_version + 1");
-}
-
 export async function upsertAddresses(
   transaction: Database,
   addresses: StoredAddress[],
@@ -54,4 +50,16 @@ export async function upsertAddresses(
     addresses.map((address) => ({ ...address, alt_names: JSON.stringify(address.alt_names) })),
   );
   await incrementAddressVersions(transaction);
+}
+
+export async function updateAddressCities(
+  transaction: Database,
+  ids: string[],
+  cityId: string,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await executeStatement(transaction, "UPDATE addresses SET city_id = :cityId WHERE id IN (:ids)", {
+    cityId,
+    ids,
+  });
 }

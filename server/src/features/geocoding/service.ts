@@ -14,7 +14,7 @@ import type { GeocodeResult } from "./schemas.ts";
 
 const MAX_RESULT_COUNT = 10;
 const MAX_QUERY_WORD_COUNT = 8;
-/** Matches that cost this much more than the best one are noise. */
+/** Matches that cost this much more than the best one are discarded. */
 const MAX_COST_GAP = 0.8;
 const OTHER_CITY_COST = 0.5;
 const MISSING_TRANSLATION_COST = 0.01;

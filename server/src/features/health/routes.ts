@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { checkConnection } from "../../database/pool.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 
 export const healthRoutes = [
@@ -11,7 +12,7 @@ export const healthRoutes = [
     access: "public",
     response: z.object({ status: z.literal("ok") }),
     async handle(_request, { pool }) {
-      await pool.query("SELECT 1");
+      await checkConnection(pool);
       return { status: "ok" as const };
     },
   }),

@@ -8,6 +8,7 @@ import {
 } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
 import { getThumbnailUrl } from "../photos/photoFiles.ts";
+import { formatIsHiddenSql } from "./hideFilter.ts";
 import { hideSchema, type Hide, type HideTarget } from "./schemas.ts";
 
 type UserHide = HideTarget & { userId: string };
@@ -76,4 +77,27 @@ export async function deleteHide(database: Database, hide: UserHide): Promise<vo
      WHERE user_id = :userId AND target_type = :target_type AND target_id = :target_id`,
     hide,
   );
+}
+
+/** Deletes the user's own hides, and other users' hides of the user. */
+export async function deleteUserHides(transaction: Database, userId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM hides WHERE user_id = :userId", { userId });
+  await executeStatement(transaction, "DELETE FROM hides WHERE target_id = :userId", { userId });
+}
+
+/** Those of `photoIds` whose owner the viewer has hidden as a review author. */
+export async function selectHiddenPhotoIds(
+  database: Database,
+  viewerId: string,
+  photoIds: string[],
+): Promise<string[]> {
+  if (photoIds.length === 0) return [];
+  const rows = await selectRows(
+    database,
+    z.object({ id: z.string() }),
+    `SELECT id FROM photos
+     WHERE id IN (:photoIds) AND ${formatIsHiddenSql("review_author", "photos.owner_id")}`,
+    { viewerId, photoIds },
+  );
+  return rows.map((row) => row.id);
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createPageSchema } from "../../domain/paging.ts";
 import { idSchema, timestampSchema } from "../../domain/schemas.ts";
-import { shopTypeSchema } from "../shops/schemas.ts";
+import { shopTypeSchema } from "../../domain/shopType.ts";
 
 const hideTargetTypeSchema = z
   .enum(["worker", "shop", "review_author"])

@@ -1,8 +1,9 @@
 import type { Context } from "../../context.ts";
+import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../account/userLocks.ts";
-import { hasHideTarget, upsertHide } from "./repository.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { hasHideTarget, selectHiddenPhotoIds, upsertHide } from "./repository.ts";
 import type { Hide, HideTarget } from "./schemas.ts";
 
 export async function createHide(
@@ -21,4 +22,18 @@ export async function createHide(
     }
     return upsertHide(transaction, { userId, ...target }, clock.now());
   });
+}
+
+/** Removes from workers' rows the job photos of review authors whom the viewer has hidden. */
+export async function omitHiddenJobPhotos<Row extends { job_photo_ids: string[] }>(
+  database: Database,
+  viewerId: string,
+  rows: Row[],
+): Promise<Row[]> {
+  const photoIds = rows.flatMap((row) => row.job_photo_ids);
+  const hiddenIds = await selectHiddenPhotoIds(database, viewerId, photoIds);
+  return rows.map((row) => ({
+    ...row,
+    job_photo_ids: row.job_photo_ids.filter((id) => !hiddenIds.includes(id)),
+  }));
 }

@@ -11,7 +11,7 @@ import type { Cells } from "./sourceRows.ts";
 const DISTRICT_RADIUS_METRES = 300;
 const STREET_RADIUS_METRES = 150;
 
-/** What the database already knows about where things are. */
+/** The stored cities, places and addresses. */
 export interface Geography {
   cities: CityRow[];
   places: PlaceRow[];

@@ -2,14 +2,23 @@ import type { Pool } from "mysql2/promise";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { computeDistanceKm } from "../../domain/distance.ts";
-import { incrementAddressVersions } from "../geocoding/repository.ts";
-import { lockCities, selectAllPlaces, upsertCity, type PlaceRow } from "../places/repository.ts";
+import { updateAddressCities } from "../geocoding/repository.ts";
+import {
+  incrementAddressVersions,
+  lockCities,
+  selectAllPlaces,
+  upsertCity,
+  type PlaceRow,
+} from "../places/repository.ts";
 import { cityFileSchema, type CityFile } from "../places/schemas.ts";
+import { updateShopCities } from "../shops/recordRepository.ts";
 import { ImportError } from "./errors.ts";
 import { findOwningCityId } from "./geography.ts";
 import { createReport, type ImportReport } from "./report.ts";
-import { selectPositions, updateCityIds } from "./repository.ts";
+import { selectPositions } from "./repository.ts";
 import { parseJsonFile } from "./sourceRows.ts";
+
+const UPDATE_CITIES = { shops: updateShopCities, addresses: updateAddressCities };
 
 function checkPlaces(city: CityFile, storedPlaces: PlaceRow[]): void {
   for (const place of city.places) {
@@ -41,7 +50,7 @@ async function reassignCities(transaction: Database): Promise<void> {
       .filter((row) => row.ownerId !== row.city_id);
     for (const city of cities) {
       const ids = moves.filter((row) => row.ownerId === city.id).map((row) => row.id);
-      await updateCityIds(transaction, tableName, ids, city.id);
+      await UPDATE_CITIES[tableName](transaction, ids, city.id);
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { AddressKind } from "../geocoding/schemas.ts";
-import type { ShopType } from "../shops/schemas.ts";
+import type { ShopType } from "../../domain/shopType.ts";
 import { RowError } from "./errors.ts";
 import type { Cells } from "./sourceRows.ts";
 

@@ -93,7 +93,7 @@ function createNameMatcher<Value extends ImportRecord>(
   };
 }
 
-/** Two files can use one id for different things. Overwriting would lose the first of them. */
+/** Two files can use one id for different records. Overwriting would lose the first of them. */
 function isRefConflict<Value extends ImportRecord>(
   stored: Value,
   record: Value,

@@ -1,8 +1,9 @@
 import { computeHash } from "../../domain/hashing.ts";
+import { shopTypeSchema } from "../../domain/shopType.ts";
 import { computeNameKey, getLocalName } from "../geocoding/names.ts";
 import { parseName } from "../geocoding/parseName.ts";
 import type { LocationNames } from "../geocoding/schemas.ts";
-import { shopRecordSchema, shopTypeSchema, type ShopRecord } from "../shops/schemas.ts";
+import { shopRecordSchema, type ShopRecord } from "../shops/schemas.ts";
 import { findNearStreet, inferDistrictId, parsePosition, type Geography } from "./geography.ts";
 import {
   parseEnumCell,

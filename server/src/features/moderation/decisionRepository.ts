@@ -8,7 +8,7 @@ import {
 } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
 import type { Target } from "../reports/schemas.ts";
-import { decisionSchema, type Action, type DecisionInput } from "./schemas.ts";
+import { decisionSchema, type DecisionInput } from "./schemas.ts";
 
 const decisionRowSchema = decisionSchema
   .omit({ moderator: true, can_undo: true, preview: true })
@@ -18,15 +18,6 @@ export type DecisionRow = z.infer<typeof decisionRowSchema>;
 const SELECT_DECISION_SQL = `
   SELECT decisions.*, users.display_name AS moderator_name
   FROM moderation_decisions AS decisions STRAIGHT_JOIN users ON users.id = decisions.moderator_id`;
-
-const UPDATE_STATUS_SQL: Record<Exclude<Action, "dismiss">, string> = {
-  remove_review: "UPDATE reviews SET status = IF(:isVisible, 'visible', 'removed') WHERE id = :id",
-  remove_reply:
-    "UPDATE review_replies SET status = IF(:isVisible, 'visible', 'removed') WHERE review_id = :id",
-  suspend_profile:
-    "UPDATE worker_profiles SET status = IF(:isVisible, 'active', 'suspended') WHERE user_id = :id",
-  hide_shop: "UPDATE shops SET status = IF(:isVisible, 'visible', 'hidden') WHERE id = :id",
-};
 
 export function selectDecision(database: Database, id: string): Promise<DecisionRow | null> {
   return selectOptionalRow(
@@ -85,13 +76,4 @@ export async function markDecisionUndone(
     "UPDATE moderation_decisions SET undone_by = :moderatorId, undone_at = :now WHERE id = :id",
     undo,
   );
-}
-
-/** Sets the status column that `action` controls. */
-export async function updateTargetStatus(
-  transaction: Database,
-  action: Exclude<Action, "dismiss">,
-  target: { id: string; isVisible: boolean },
-): Promise<void> {
-  await executeStatement(transaction, UPDATE_STATUS_SQL[action], target);
 }

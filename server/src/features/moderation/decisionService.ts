@@ -6,23 +6,21 @@ import { buildPage, type Page } from "../../domain/paging.ts";
 import { selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
-import { updatePhotoState } from "../photos/repository.ts";
 import { selectPreviews } from "../reports/previewRepository.ts";
 import type { Preview } from "../reports/previewSchemas.ts";
-import { syncReportedTargets } from "../reports/reportedTargets.ts";
 import { hasOpenReports, reopenReports, resolveOpenReports } from "../reports/repository.ts";
 import type { Target } from "../reports/schemas.ts";
 import { lockTarget } from "../reports/service.ts";
-import { syncWorkerRating } from "../reviews/ratingService.ts";
-import { selectReview } from "../reviews/repository.ts";
-import { syncSearchEntries } from "../search/searchEntries.ts";
+import { setReviewVisibility } from "../reviews/removalService.ts";
+import { updateReplyStatus } from "../reviews/repository.ts";
+import { updateShopStatus } from "../shops/recordRepository.ts";
+import { updateWorkerProfile } from "../workers/repository.ts";
 import {
   insertDecision,
   markDecisionUndone,
   selectCurrentDecision,
   selectDecision,
   selectDecisions,
-  updateTargetStatus,
   type DecisionRow,
 } from "./decisionRepository.ts";
 import { canUndoDecision, isOwnContent, listAllowedActions } from "./permissions.ts";
@@ -73,21 +71,23 @@ async function lockDecisionTarget(
   return preview;
 }
 
-/** Applies or reverts `action`, with everything that is derived from the target's status. */
+/** Applies or reverts `action`. */
 async function setTargetVisibility(
   transaction: Database,
   { action, target_id: id }: DecisionInput,
   isVisible: boolean,
 ): Promise<void> {
-  if (action === "dismiss") return;
-  await updateTargetStatus(transaction, action, { id, isVisible });
-  if (action === "suspend_profile") await syncSearchEntries(transaction, id);
-
-  const review = action === "remove_review" && (await selectReview(transaction, id));
-  if (!review) return;
-  await syncWorkerRating(transaction, review.worker_id);
-  if (review.photo_id) {
-    await updatePhotoState(transaction, review.photo_id, isVisible ? "attached" : "withheld");
+  switch (action) {
+    case "dismiss":
+      return;
+    case "remove_review":
+      return setReviewVisibility(transaction, id, isVisible);
+    case "remove_reply":
+      return updateReplyStatus(transaction, id, isVisible ? "visible" : "removed");
+    case "suspend_profile":
+      return updateWorkerProfile(transaction, id, { status: isVisible ? "active" : "suspended" });
+    case "hide_shop":
+      return updateShopStatus(transaction, id, isVisible ? "visible" : "hidden");
   }
 }
 
@@ -126,7 +126,6 @@ async function recordDecision(
     action === "suspend_profile"
       ? await cancelOpenOrders(transaction, "worker", request.target_id, now)
       : [];
-  await syncReportedTargets(transaction, [request.target_id]);
   return { id, cancelledOrders };
 }
 
@@ -159,7 +158,6 @@ export async function undoDecision(
     await markDecisionUndone(transaction, { id, moderatorId, now: clock.now() });
     await reopenReports(transaction, id);
     await setTargetVisibility(transaction, decision, true);
-    await syncReportedTargets(transaction, [decision.target_id]);
   });
   return getDecision(pool, id, moderatorId);
 }

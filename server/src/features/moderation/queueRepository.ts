@@ -1,14 +1,10 @@
 import { z } from "zod";
-import {
-  booleanColumn,
-  selectOptionalRow,
-  selectRows,
-  type Database,
-} from "../../database/queries.ts";
+import { booleanColumn, selectRow, selectRows, type Database } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
 import { reportSchema, type Report } from "../reports/schemas.ts";
 import { queueItemSchema, reasonCountSchema } from "./schemas.ts";
 
+const PRIORITY_REPORT_COUNT = 3;
 const MAX_REPORTS_PER_TARGET = 20;
 
 const queueRowSchema = queueItemSchema
@@ -25,20 +21,22 @@ export function selectReportedTargets(
   return selectRows(
     database,
     queueRowSchema,
-    `SELECT target_type, target_id, report_count, last_reported_at, is_priority
-     FROM reported_targets FORCE INDEX (reported_targets_by_priority)
-     ORDER BY is_priority DESC, first_reported_at, target_id LIMIT :limit OFFSET :offset`,
+    `SELECT target_type, target_id, COUNT(*) AS report_count, MAX(created_at) AS last_reported_at,
+       COUNT(*) >= ${PRIORITY_REPORT_COUNT} AS is_priority
+     FROM reports WHERE open_flag = TRUE GROUP BY target_id, target_type
+     ORDER BY is_priority DESC, MIN(created_at), target_id LIMIT :limit OFFSET :offset`,
     getPageBounds(page),
   );
 }
 
 export async function countReportedTargets(database: Database): Promise<number> {
-  const row = await selectOptionalRow(
+  const row = await selectRow(
     database,
     z.object({ target_count: z.int() }),
-    "SELECT target_count FROM reported_target_total",
+    `SELECT COUNT(DISTINCT target_id, target_type) AS target_count FROM reports
+     WHERE open_flag = TRUE`,
   );
-  return row?.target_count ?? 0;
+  return row.target_count;
 }
 
 export function selectReasonCounts(

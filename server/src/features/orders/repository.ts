@@ -177,3 +177,9 @@ export async function markRequestsSeen(
     { workerId, now },
   );
 }
+
+export async function eraseOrderNotes(transaction: Database, clientId: string): Promise<void> {
+  await executeStatement(transaction, "UPDATE orders SET note = '' WHERE client_id = :clientId", {
+    clientId,
+  });
+}

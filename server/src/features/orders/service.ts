@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../account/userLocks.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import {
   insertOrder,

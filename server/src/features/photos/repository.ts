@@ -49,7 +49,7 @@ export async function markPhotoAttached(
   return rowCount === 1;
 }
 
-/** A discarded photo stays discarded, because its files may be gone already. */
+/** A discarded photo stays discarded, because its files may be deleted already. */
 export async function updatePhotoState(
   database: Database,
   id: string,
@@ -81,4 +81,19 @@ export async function selectDiscardedPhotoIds(database: Database): Promise<strin
 
 export async function deletePhoto(database: Database, id: string): Promise<void> {
   await executeStatement(database, "DELETE FROM photos WHERE id = :id", { id });
+}
+
+export async function discardPhotos(transaction: Database, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await executeStatement(transaction, "UPDATE photos SET state = 'discarded' WHERE id IN (:ids)", {
+    ids,
+  });
+}
+
+export async function discardUserPhotos(transaction: Database, ownerId: string): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE photos SET state = 'discarded' WHERE owner_id = :ownerId",
+    { ownerId },
+  );
 }

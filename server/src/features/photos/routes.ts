@@ -4,7 +4,7 @@ import { DAY_MS, SECOND_MS } from "../../domain/time.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { readPhotoFile } from "./service.ts";
 
-// Shared caches keep nothing and phones keep a copy for a day, so a removed photo does not live on.
+// Shared caches keep nothing and phones keep a copy for a day, so a removed photo expires everywhere.
 const CACHE_CONTROL = `private, max-age=${DAY_MS / SECOND_MS}`;
 
 export const photoRoutes = [

@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { booleanColumn, selectRows, type Database } from "../../database/queries.ts";
+import {
+  booleanColumn,
+  executeStatement,
+  selectRows,
+  type Database,
+} from "../../database/queries.ts";
 import { upsertRows } from "../../database/upsertRows.ts";
 import { citySchema, placeSchema, type CityFile, type Place } from "./schemas.ts";
 
@@ -41,4 +46,9 @@ export async function upsertCity(
     "places",
     places.map((place) => ({ ...place, city_id: city.id, osm_id: place.osm_id ?? null })),
   );
+}
+
+/** Makes every running server rebuild its geocoder indexes. */
+export async function incrementAddressVersions(transaction: Database): Promise<void> {
+  await executeStatement(transaction, "UPDATE cities SET address_version = address_version + 1");
 }

@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import type { Language } from "../../domain/language.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
-import { lockUsers } from "../account/userLocks.ts";
+import { lockUsers } from "../account/lockRepository.ts";
 import { getMinuteOfWeek, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { isSmsTimeout, sendSms } from "../sms/service.ts";
@@ -13,7 +13,7 @@ import {
   markRequestsReminded,
   selectRecipients,
   type Recipient,
-} from "./repository.ts";
+} from "../orders/reminderRepository.ts";
 
 const MAX_REMINDERS_PER_DAY = 3;
 const NIGHT_START_MINUTE = 22 * 60;

@@ -68,9 +68,3 @@ export async function selectPreviews(database: Database, targets: Target[]): Pro
   }
   return previews;
 }
-
-export async function lockShop(transaction: Database, id: string): Promise<void> {
-  await selectRows(transaction, z.unknown(), "SELECT id FROM shops WHERE id = :id FOR UPDATE", {
-    id,
-  });
-}

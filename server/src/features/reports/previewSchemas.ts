@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { tradeSchema } from "../../domain/trade.ts";
 import { reviewSchema, userNameSchema } from "../reviews/schemas.ts";
-import { shopTypeSchema } from "../shops/schemas.ts";
+import { shopTypeSchema } from "../../domain/shopType.ts";
 
 const previewFields = {
   id: z.string(),

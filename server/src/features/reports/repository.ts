@@ -63,3 +63,15 @@ export async function reopenReports(transaction: Database, decisionId: string): 
     { decisionId },
   );
 }
+
+/** Deletes the reports by the user, on the user, and on reviews of the user's work. */
+export async function deleteUserReports(transaction: Database, userId: string): Promise<void> {
+  for (const sql of [
+    "DELETE FROM reports WHERE reporter_id = :userId",
+    "DELETE FROM reports WHERE target_id = :userId",
+    `DELETE reports FROM reviews JOIN reports ON reports.target_id = reviews.id
+     WHERE reviews.worker_id = :userId`,
+  ]) {
+    await executeStatement(transaction, sql, { userId });
+  }
+}

@@ -2,10 +2,10 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../account/userLocks.ts";
-import { lockShop, selectPreviews } from "./previewRepository.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { lockShop } from "../shops/recordRepository.ts";
+import { selectPreviews } from "./previewRepository.ts";
 import type { Preview } from "./previewSchemas.ts";
-import { syncReportedTargets } from "./reportedTargets.ts";
 import { upsertOpenReport } from "./repository.ts";
 import type { Report, ReportInput, Target } from "./schemas.ts";
 
@@ -43,8 +43,6 @@ export async function createReport(
   return runInTransaction(pool, async (transaction) => {
     const preview = await lockTarget(transaction, reporterId, input);
     if (!preview?.is_visible) throw new ApiError("not_found", `${input.target_type} not found`);
-    const report = await upsertOpenReport(transaction, reporterId, input, clock.now());
-    await syncReportedTargets(transaction, [input.target_id]);
-    return report;
+    return upsertOpenReport(transaction, reporterId, input, clock.now());
   });
 }

@@ -1,7 +1,6 @@
 import type { Database } from "../../database/queries.ts";
-import { syncSearchEntries } from "../search/searchEntries.ts";
-import { lockWorkerProfile } from "../workers/repository.ts";
-import { selectStarCounts, syncJobPhotos, updateProfileRating } from "./repository.ts";
+import { lockWorkerProfile, updateWorkerProfile } from "../workers/repository.ts";
+import { selectJobPhotoIds, selectStarCounts } from "./repository.ts";
 import type { Rating } from "./schemas.ts";
 
 const STAR_VALUES = [5, 4, 3, 2, 1];
@@ -20,10 +19,13 @@ export async function computeRating(database: Database, workerId: string): Promi
   };
 }
 
-/** Rebuilds the rating, job photos and search rows. Call it wherever a worker's reviews change. */
+/** Stores what the worker's profile derives from their reviews. */
 export async function syncWorkerRating(transaction: Database, workerId: string): Promise<void> {
   await lockWorkerProfile(transaction, workerId);
-  await updateProfileRating(transaction, workerId, await computeRating(transaction, workerId));
-  await syncJobPhotos(transaction, workerId);
-  await syncSearchEntries(transaction, workerId);
+  const { average, count } = await computeRating(transaction, workerId);
+  await updateWorkerProfile(transaction, workerId, {
+    rating_avg: average,
+    rating_count: count,
+    job_photo_ids: await selectJobPhotoIds(transaction, workerId),
+  });
 }

@@ -7,8 +7,14 @@ import {
   type Database,
 } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import { reviewRowSchema, SELECT_REVIEW_SQL, type ReviewRow } from "./reviewRow.ts";
-import { starCountSchema, type Rating, type ReviewInput, type StarCount } from "./schemas.ts";
+import { formatIsHiddenSql } from "../hides/hideFilter.ts";
+import {
+  reviewRowSchema,
+  SELECT_REVIEW_SQL,
+  type ContentStatus,
+  type ReviewRow,
+} from "./reviewRow.ts";
+import { starCountSchema, type ReviewInput, type StarCount } from "./schemas.ts";
 
 const JOB_PHOTO_COUNT = 3;
 
@@ -42,10 +48,7 @@ export function selectWorkerReviews(
      JOIN (
        SELECT id FROM reviews FORCE INDEX (reviews_by_worker)
        WHERE worker_id = :workerId AND status = 'visible'
-         AND NOT EXISTS (
-           SELECT 1 FROM hides
-           WHERE user_id = :viewerId AND target_type = 'review_author' AND target_id = author_id
-         )
+         AND NOT ${formatIsHiddenSql("review_author", "reviews.author_id")}
        ORDER BY created_at DESC, id DESC LIMIT :limit OFFSET :offset
      ) AS page ON page.id = reviews.id
      ORDER BY reviews.created_at DESC, reviews.id DESC`,
@@ -91,32 +94,83 @@ export function selectStarCounts(database: Database, workerId: string): Promise<
   );
 }
 
-/** Copies the photo ids of the latest visible reviews to the worker's profile. */
-export async function syncJobPhotos(transaction: Database, workerId: string): Promise<void> {
+/** The photos of the latest visible reviews. */
+export async function selectJobPhotoIds(database: Database, workerId: string): Promise<string[]> {
   const rows = await selectRows(
-    transaction,
+    database,
     z.object({ photo_id: z.string() }),
     `SELECT photo_id FROM reviews FORCE INDEX (reviews_by_worker)
      WHERE worker_id = :workerId AND status = 'visible' AND photo_id IS NOT NULL
      ORDER BY created_at DESC, id DESC LIMIT :limit`,
     { workerId, limit: JOB_PHOTO_COUNT },
   );
-  await executeStatement(
-    transaction,
-    "UPDATE worker_profiles SET job_photo_ids = :photoIds WHERE user_id = :workerId",
-    { workerId, photoIds: JSON.stringify(rows.map((row) => row.photo_id)) },
-  );
+  return rows.map((row) => row.photo_id);
 }
 
-export async function updateProfileRating(
+export async function updateReviewStatus(
   transaction: Database,
-  workerId: string,
-  { average, count }: Rating,
+  id: string,
+  status: ContentStatus,
+): Promise<void> {
+  await executeStatement(transaction, "UPDATE reviews SET status = :status WHERE id = :id", {
+    id,
+    status,
+  });
+}
+
+export async function updateReplyStatus(
+  transaction: Database,
+  reviewId: string,
+  status: ContentStatus,
 ): Promise<void> {
   await executeStatement(
     transaction,
-    `UPDATE worker_profiles SET rating_avg = :average, rating_count = :count
-     WHERE user_id = :workerId`,
-    { workerId, average, count },
+    "UPDATE review_replies SET status = :status WHERE review_id = :reviewId",
+    { reviewId, status },
+  );
+}
+
+export async function selectReviewedWorkerIds(
+  database: Database,
+  authorId: string,
+): Promise<string[]> {
+  const rows = await selectRows(
+    database,
+    z.object({ worker_id: z.string() }),
+    "SELECT DISTINCT worker_id FROM reviews WHERE author_id = :authorId ORDER BY worker_id",
+    { authorId },
+  );
+  return rows.map((row) => row.worker_id);
+}
+
+export async function selectReceivedPhotoIds(
+  database: Database,
+  workerId: string,
+): Promise<string[]> {
+  const rows = await selectRows(
+    database,
+    z.object({ photo_id: z.string() }),
+    "SELECT photo_id FROM reviews WHERE worker_id = :workerId AND photo_id IS NOT NULL",
+    { workerId },
+  );
+  return rows.map((row) => row.photo_id);
+}
+
+/** Replies cascade. */
+export async function deleteReceivedReviews(
+  transaction: Database,
+  workerId: string,
+): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM reviews WHERE worker_id = :workerId", {
+    workerId,
+  });
+}
+
+export async function anonymizeReviews(transaction: Database, authorId: string): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE reviews SET author_id = NULL, photo_id = NULL, photo_captured_at = NULL
+     WHERE author_id = :authorId`,
+    { authorId },
   );
 }

@@ -4,6 +4,7 @@ import { getPhotoUrl, getThumbnailUrl } from "../photos/photoFiles.ts";
 import { reviewSchema, type Review } from "./schemas.ts";
 
 const contentStatusSchema = z.enum(["visible", "removed"]);
+export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 export const SELECT_REVIEW_SQL = `
   SELECT reviews.id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,

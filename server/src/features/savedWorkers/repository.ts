@@ -1,5 +1,6 @@
 import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
+import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import {
   locatedCardRowSchema,
   WORKER_CARD_COLUMNS_SQL,
@@ -42,13 +43,17 @@ export function selectSavedWorkers(
      FROM saved_workers
      STRAIGHT_JOIN worker_profiles ON worker_profiles.user_id = saved_workers.worker_id
      STRAIGHT_JOIN users ON users.id = saved_workers.worker_id
-     WHERE saved_workers.user_id = :userId AND worker_profiles.status = 'active'
-       AND NOT EXISTS (
-         SELECT 1 FROM hides
-         WHERE hides.user_id = :userId AND target_type = 'worker' AND target_id = saved_workers.worker_id
-       )
+     WHERE saved_workers.user_id = :viewerId AND worker_profiles.status = 'active'
+       AND NOT ${formatIsHiddenSql("worker", "saved_workers.worker_id")}
      ORDER BY saved_workers.created_at DESC, saved_workers.worker_id DESC
      LIMIT :limit OFFSET :offset`,
-    { userId, ...getPageBounds(page) },
+    { viewerId: userId, ...getPageBounds(page) },
   );
+}
+
+/** Other users' rows that name the user cascade from `worker_profiles`. */
+export async function deleteUserSavedWorkers(transaction: Database, userId: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM saved_workers WHERE user_id = :userId", {
+    userId,
+  });
 }

@@ -6,7 +6,6 @@ import {
   toOptionalCoordinates,
 } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { omitHiddenJobPhotos } from "../hides/omitHiddenJobPhotos.ts";
 import { deleteSavedWorker } from "./repository.ts";
 import { savedWorkerSchema } from "./schemas.ts";
 import { listSavedWorkers, saveWorker } from "./service.ts";
@@ -24,14 +23,12 @@ export const savedWorkerRoutes = [
     rateLimit: "searches",
     query: optionalCoordinatesQuerySchema.safeExtend(pageQuerySchema.shape),
     response: createPageSchema(savedWorkerSchema),
-    async handle({ query, session }, context) {
-      const page = await listSavedWorkers(context, {
+    handle: ({ query, session }, context) =>
+      listSavedWorkers(context, {
         userId: session.userId,
         centre: toOptionalCoordinates(query),
         page: query.page,
-      });
-      return omitHiddenJobPhotos(context.pool, session, page);
-    },
+      }),
   }),
   defineRoute({
     method: "put",

@@ -3,7 +3,8 @@ import { runInTransaction } from "../../database/transaction.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
-import { lockAccountWithUsers } from "../account/userLocks.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { omitHiddenJobPhotos } from "../hides/service.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import { toLocatedWorkerCard } from "../workers/workerCard.ts";
@@ -19,7 +20,7 @@ export async function listSavedWorkers(
     selectEnabledCities(pool),
   ]);
   const now = clock.now();
-  const workers = rows.map((row) => ({
+  const workers = (await omitHiddenJobPhotos(pool, userId, rows)).map((row) => ({
     ...toLocatedWorkerCard(row, { centre, cities, now }),
     is_taking_orders: row.is_taking_orders,
   }));

@@ -6,7 +6,7 @@ import { buildWeeklyHours } from "../hours/weekIntervals.ts";
 
 const server = setUpTestServer();
 
-async function request(path: string, query = {}) {
+async function fetchBody(path: string, query = {}) {
   const client = await createUser(server);
   return (await client.api.get(path).query({ ...TASHKENT, radius: 5, ...query })).body;
 }
@@ -14,7 +14,7 @@ async function request(path: string, query = {}) {
 describe("counts", () => {
   it("has every trade, with a worker under each of their trades", async () => {
     await createWorker(server, { trades: ["plumber", "welder"] });
-    expect((await request("/workers/counts")).items).toEqual(
+    expect((await fetchBody("/workers/counts")).items).toEqual(
       tradeSchema.options.map((trade) => ({
         trade,
         count: trade === "plumber" || trade === "welder" ? 1 : 0,
@@ -23,14 +23,14 @@ describe("counts", () => {
   });
 
   it("refuses a centre outside the service area", async () => {
-    const { error } = await request("/workers/counts", { lat: 39.65, lng: 66.96 });
+    const { error } = await fetchBody("/workers/counts", { lat: 39.65, lng: 66.96 });
     expect(error.code).toBe("outside_service_area");
   });
 });
 
 describe("the wider radius", () => {
   const findWiderRadius = (query = {}) =>
-    request("/workers/wider-radius", { trade: "plumber", ...query });
+    fetchBody("/workers/wider-radius", { trade: "plumber", ...query });
 
   it("is the smallest that has workers", async () => {
     for (const distanceKm of [12, 20, 30])

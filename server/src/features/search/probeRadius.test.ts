@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { TASHKENT } from "../../../test/factories.ts";
-import { computeCellKey, KEYS_PER_DENSITY_CELL } from "./cellKeys.ts";
+import { computeCellKey, KEYS_PER_DENSITY_CELL } from "../../domain/cellKeys.ts";
 import { generateProbes } from "./probeRadius.ts";
 
 function listProbes(centreCellCount: number) {

@@ -8,7 +8,7 @@ import {
   computeDensityCellAreaKm2,
   DENSITY_CELLS_PER_BAND,
   KEYS_PER_DENSITY_CELL,
-} from "./cellKeys.ts";
+} from "../../domain/cellKeys.ts";
 import { selectCellCounts } from "./repository.ts";
 
 const CELL_COUNTS_TTL_MS = 10 * MINUTE_MS;

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import { selectRow, selectRows, type Database } from "../../database/queries.ts";
+import { KEYS_PER_DENSITY_CELL } from "../../domain/cellKeys.ts";
 import { DISTANCE_TENTHS_SQL, type Coordinates } from "../../domain/distance.ts";
 import { getPageBounds } from "../../domain/paging.ts";
+import { formatProbeSql } from "../../domain/probeSearch.ts";
 import type { Trade } from "../../domain/trade.ts";
+import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import { WORKER_CARD_COLUMNS_SQL, workerCardRowSchema } from "../workers/workerCard.ts";
-import { computeKeyRanges, formatKeyRangesSql, KEYS_PER_DENSITY_CELL } from "./cellKeys.ts";
 import { MAX_WORKER_COUNT } from "./schemas.ts";
 
 export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
@@ -33,10 +35,8 @@ function formatVisibleWorkersSql(filter: SearchFilter, radiusTenths: number): st
     FROM worker_search_entries AS entries FORCE INDEX (PRIMARY)
     ${filter.minuteOfWeek === null ? "" : WORKING_HOURS_JOIN_SQL}
     WHERE trade = :trade
-      AND (${formatKeyRangesSql(computeKeyRanges(filter, radiusTenths / 10))})
-      AND entries.worker_id NOT IN (
-        SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'worker'
-      )
+      AND ${formatProbeSql(filter, radiusTenths / 10)}
+      AND NOT ${formatIsHiddenSql("worker", "entries.worker_id")}
     HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
 }
 

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../domain/paging.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { omitHiddenJobPhotos } from "../hides/omitHiddenJobPhotos.ts";
 import { workerCardSchema } from "../workers/workerCard.ts";
 import {
   searchAreaQuerySchema,
@@ -23,10 +22,7 @@ export const searchRoutes = [
     rateLimit: "searches",
     query: searchQuerySchema,
     response: createPageSchema(workerCardSchema),
-    async handle({ query, session }, context) {
-      const page = await searchWorkers(context, query, session.userId);
-      return omitHiddenJobPhotos(context.pool, session, page);
-    },
+    handle: ({ query, session }, context) => searchWorkers(context, query, session.userId),
   }),
   defineRoute({
     method: "get",

@@ -5,8 +5,8 @@ import { setUpTestServer } from "../../../test/testServer.ts";
 import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
 import { buildWeeklyHours } from "../hours/weekIntervals.ts";
 import { saveWorkerProfile } from "../workers/ownProfileService.ts";
+import { updateWorkerProfile } from "../workers/repository.ts";
 import { workerProfileInputSchema } from "../workers/schemas.ts";
-import { syncSearchEntries } from "./searchEntries.ts";
 
 const SEED = 20270110;
 const server = setUpTestServer();
@@ -54,11 +54,10 @@ function insertWorkers(viewerId: string) {
         working_hours: range && buildWeeklyHours(() => [range]),
       });
       await saveWorkerProfile(server.context, id, workerProfileInputSchema.parse(profile));
-      await server.pool.query(
-        "UPDATE worker_profiles SET rating_avg = :average, rating_count = :count WHERE user_id = :id",
-        { ...worker.rating, id },
-      );
-      await syncSearchEntries(server.pool, id);
+      await updateWorkerProfile(server.pool, id, {
+        rating_avg: worker.rating.average,
+        rating_count: worker.rating.count,
+      });
       if (worker.isHidden)
         await server.pool.query("INSERT INTO hides VALUES (:viewerId, 'worker', :id, NOW())", {
           viewerId,

@@ -1,16 +1,13 @@
 import type { Context } from "../../context.ts";
-import { buildPage, getPageBounds, type Page } from "../../domain/paging.ts";
+import { buildPage, getPageBounds, isPageFull, type Page } from "../../domain/paging.ts";
+import { searchByProbes } from "../../domain/probeSearch.ts";
 import { tradeSchema } from "../../domain/trade.ts";
+import { omitHiddenJobPhotos } from "../hides/service.ts";
 import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
 import type { LocalTime } from "../workers/availability.ts";
 import { toWorkerCard, type WorkerCard } from "../workers/workerCard.ts";
 import { generateProbes, getCellCounts } from "./probeRadius.ts";
-import {
-  selectNearestWorkers,
-  selectWorkerCount,
-  type SearchFilter,
-  type SearchRow,
-} from "./repository.ts";
+import { selectNearestWorkers, selectWorkerCount, type SearchFilter } from "./repository.ts";
 import {
   MAX_SEARCH_PAGE,
   MAX_WORKER_COUNT,
@@ -48,10 +45,6 @@ async function planProbes(
   return generateProbes(await getCellCounts(context, query.trade), query, rowCount, query.radius);
 }
 
-/**
- * Searches a small probe circle first. Results are ordered by distance, so a page that is full
- * inside the probe is also the right page for the whole radius. Otherwise the probe widens.
- */
 export async function searchWorkers(
   context: Context,
   query: SearchQuery,
@@ -60,28 +53,28 @@ export async function searchWorkers(
   const { filter, localTime } = await resolveFilter(context, query, viewerId);
   const { limit, offset } = getPageBounds(query.page);
 
-  let rows: SearchRow[] = [];
-  for (const probeTenths of await planProbes(context, query, offset + limit)) {
-    rows = await selectNearestWorkers(context.pool, filter, probeTenths, query.page);
-    if (rows.length === limit) break;
-  }
-  const cards = rows.map((row) => toWorkerCard(row, row.distance_tenths / 10, localTime));
+  const rows = await searchByProbes(
+    await planProbes(context, query, offset + limit),
+    (radiusTenths) => selectNearestWorkers(context.pool, filter, radiusTenths, query.page),
+    isPageFull,
+  );
+  const cards = (await omitHiddenJobPhotos(context.pool, viewerId, rows)).map((row) =>
+    toWorkerCard(row, row.distance_tenths / 10, localTime),
+  );
   return buildPage(cards, query.page, MAX_SEARCH_PAGE);
 }
 
-/** A probe that reaches MAX_WORKER_COUNT settles the count for the whole radius. */
 async function countVisibleWorkers(
   context: Context,
   query: SearchFilterQuery,
   viewerId: string,
 ): Promise<number> {
   const { filter } = await resolveFilter(context, query, viewerId);
-  let count = 0;
-  for (const probeTenths of await planProbes(context, query, COUNT_PROBE_SIZE)) {
-    count = await selectWorkerCount(context.pool, filter, probeTenths);
-    if (count === MAX_WORKER_COUNT) break;
-  }
-  return count;
+  return searchByProbes(
+    await planProbes(context, query, COUNT_PROBE_SIZE),
+    (radiusTenths) => selectWorkerCount(context.pool, filter, radiusTenths),
+    (count) => count === MAX_WORKER_COUNT,
+  );
 }
 
 export async function countWorkers(

@@ -1,11 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { createJsonColumn, selectRows, type Database } from "../../database/queries.ts";
+import {
+  createJsonColumn,
+  executeStatement,
+  selectRows,
+  type Database,
+} from "../../database/queries.ts";
 import { upsertRows } from "../../database/upsertRows.ts";
 import { computeHash } from "../../domain/hashing.ts";
 import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { toWeekIntervals } from "../hours/weekIntervals.ts";
-import { computeCellKey } from "../search/cellKeys.ts";
+import { computeCellKey } from "../../domain/cellKeys.ts";
 import { shopRecordSchema, streetNamesSchema, type ShopInput } from "./schemas.ts";
 
 const HOURS_KEY_LENGTH = 24;
@@ -23,13 +28,35 @@ export function selectAllShops(database: Database): Promise<StoredShop[]> {
 }
 
 /** Adds shops, or replaces those with the same `id` or `place_ref`. It never changes `status`. */
-export async function upsertShops(
+export function upsertShops(
   database: Database,
   shops: ShopInput[],
   fetchedAt: Date,
 ): Promise<void> {
+  return writeShops(
+    database,
+    shops.map((shop) => ({ ...shop, fetched_at: fetchedAt })),
+  );
+}
+
+/** Recomputes `cell_key`, `hours_key` and the opening intervals. Returns the number of shops. */
+export async function rebuildShopIndex(transaction: Database): Promise<number> {
+  const shops = await selectRows(
+    transaction,
+    storedShopSchema.extend({ fetched_at: z.date() }),
+    "SELECT * FROM shops FOR UPDATE",
+  );
+  await executeStatement(transaction, "DELETE FROM opening_intervals");
+  await writeShops(transaction, shops);
+  return shops.length;
+}
+
+async function writeShops(
+  database: Database,
+  shops: (ShopInput & { fetched_at: Date })[],
+): Promise<void> {
   const hoursByKey = new Map<string, NonNullable<ShopInput["hours"]>>();
-  const rows = shops.map(({ id = randomUUID(), ...input }) => {
+  const rows = shops.map(({ id = randomUUID(), fetched_at, ...input }) => {
     const shop = shopRecordSchema.parse(input);
     const hours = shop.hours && JSON.stringify(shop.hours);
     const hoursKey = hours && computeHash(hours).slice(0, HOURS_KEY_LENGTH);
@@ -42,7 +69,7 @@ export async function upsertShops(
       cell_key: computeCellKey(shop),
       hours,
       hours_key: hoursKey,
-      fetched_at: fetchedAt,
+      fetched_at,
     };
   });
   const intervalRows = [...hoursByKey].flatMap(([hours_key, hours]) =>
@@ -55,4 +82,33 @@ export async function upsertShops(
 
   await upsertRows(database, "opening_intervals", intervalRows);
   await upsertRows(database, "shops", rows);
+}
+
+export async function lockShop(transaction: Database, id: string): Promise<void> {
+  await selectRows(transaction, z.unknown(), "SELECT id FROM shops WHERE id = :id FOR UPDATE", {
+    id,
+  });
+}
+
+export async function updateShopStatus(
+  transaction: Database,
+  id: string,
+  status: "visible" | "hidden",
+): Promise<void> {
+  await executeStatement(transaction, "UPDATE shops SET status = :status WHERE id = :id", {
+    id,
+    status,
+  });
+}
+
+export async function updateShopCities(
+  transaction: Database,
+  ids: string[],
+  cityId: string,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await executeStatement(transaction, "UPDATE shops SET city_id = :cityId WHERE id IN (:ids)", {
+    cityId,
+    ids,
+  });
 }

@@ -3,7 +3,8 @@ import { selectOptionalRow, selectRow, selectRows, type Database } from "../../d
 import { DISTANCE_TENTHS_SQL } from "../../domain/distance.ts";
 import type { Language } from "../../domain/language.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import { computeKeyRanges, formatKeyRangesSql } from "../search/cellKeys.ts";
+import { formatProbeSql } from "../../domain/probeSearch.ts";
+import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import { storedShopSchema } from "./recordRepository.ts";
 import type { ShopListQuery } from "./schemas.ts";
 
@@ -64,8 +65,8 @@ export function selectNearestShops(
   radiusKm: number | null,
 ): Promise<ShopRow[]> {
   const conditions = [
-    radiusKm && `(${formatKeyRangesSql(computeKeyRanges(search, radiusKm))})`,
-    "id NOT IN (SELECT target_id FROM hides WHERE user_id = :viewerId AND target_type = 'shop')",
+    radiusKm && formatProbeSql(search, radiusKm),
+    `NOT ${formatIsHiddenSql("shop", "shops.id")}`,
   ];
   return selectRows(
     database,

@@ -8,12 +8,8 @@ import {
   longitudeSchema,
   queryBooleanSchema,
 } from "../../domain/schemas.ts";
+import { shopTypeSchema } from "../../domain/shopType.ts";
 import { openStatusSchema, weekdaySchema, weeklyHoursSchema } from "../hours/schemas.ts";
-
-export const shopTypeSchema = z
-  .enum(["plumbing", "electrical", "metal", "electronics", "building_materials", "paint", "tools"])
-  .meta({ id: "ShopType" });
-export type ShopType = z.infer<typeof shopTypeSchema>;
 
 export const shopListQuerySchema = coordinatesQuerySchema.extend({
   type: shopTypeSchema.optional(),

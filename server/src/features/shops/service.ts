@@ -2,14 +2,15 @@ import type { Context } from "../../context.ts";
 import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import type { Language } from "../../domain/language.ts";
-import { buildPage, PAGE_SIZE, type Page } from "../../domain/paging.ts";
+import { buildPage, isPageFull, type Page } from "../../domain/paging.ts";
+import { searchByProbes } from "../../domain/probeSearch.ts";
 import { getOpenStatus } from "../hours/openStatus.ts";
 import { getMinuteOfWeek, getWeekday } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
 import { countShops, selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
 import type { Shop, ShopListQuery } from "./schemas.ts";
 
-/** A page that is full inside a probe circle is the right page. Null is the whole city. */
+/** Null is the whole city. */
 const PROBE_RADII_KM = [0.5, 2, 5, 12, 20, 30, 45, null];
 /** Below this count, sorting every shop is faster than probing. */
 const MIN_PROBED_SHOP_COUNT = 500;
@@ -39,11 +40,11 @@ export async function listShops(
   const shopCount = await countShops(context.pool, search, MIN_PROBED_SHOP_COUNT);
   if (shopCount === 0) return buildPage([], query.page);
 
-  let rows: ShopRow[] = [];
-  for (const radiusKm of shopCount < MIN_PROBED_SHOP_COUNT ? [null] : PROBE_RADII_KM) {
-    rows = await selectNearestShops(context.pool, search, radiusKm);
-    if (rows.length > PAGE_SIZE) break;
-  }
+  const rows = await searchByProbes(
+    shopCount < MIN_PROBED_SHOP_COUNT ? [null] : PROBE_RADII_KM,
+    (radiusKm) => selectNearestShops(context.pool, search, radiusKm),
+    isPageFull,
+  );
   const shops = rows.map((row) => toShop(row, query, language, now));
   return buildPage(shops, query.page);
 }

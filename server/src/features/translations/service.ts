@@ -8,10 +8,9 @@ import {
   computeSourceHash,
   markDescriptionTranslated,
   selectPendingDescriptions,
-  selectTranslation,
-  upsertTranslation,
   type DescriptionSource,
-} from "./repository.ts";
+} from "../workers/translationQueueRepository.ts";
+import { selectTranslation, upsertTranslation } from "./repository.ts";
 import { createTranslationScheduler } from "./translationScheduler.ts";
 
 const READER_TIMEOUT_MS = 2 * SECOND_MS;

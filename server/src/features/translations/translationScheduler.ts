@@ -1,7 +1,15 @@
+import {
+  circuitBreaker,
+  ConsecutiveBreaker,
+  handleWhen,
+  isBrokenCircuitError,
+  type CircuitBreakerPolicy,
+} from "cockatiel";
 import { LRUCache } from "lru-cache";
 import type { Context } from "../../context.ts";
-import { createCircuitBreaker, type CircuitBreaker } from "./circuitBreaker.ts";
+import { SECOND_MS } from "../../domain/time.ts";
 
+export const BREAKER_COOLDOWN_MS = 30 * SECOND_MS;
 export const MAX_CONCURRENT_TRANSLATIONS = 4;
 export const TRANSLATOR_FAILURE_THRESHOLD = 5;
 // Lower, so that readers of one untranslatable text do not open the breaker for all texts.
@@ -17,28 +25,31 @@ export interface TranslationScheduler {
   runTranslation(key: string, translate: () => Promise<string>): Promise<string | null>;
 }
 
-export function createTranslationScheduler({ clock, logger }: Context): TranslationScheduler {
+/** A call that another open breaker refused does not count as a failure. */
+function createBreaker(failureThreshold: number): CircuitBreakerPolicy {
+  return circuitBreaker(
+    handleWhen((error) => !isBrokenCircuitError(error)),
+    { halfOpenAfter: BREAKER_COOLDOWN_MS, breaker: new ConsecutiveBreaker(failureThreshold) },
+  );
+}
+
+export function createTranslationScheduler({ logger }: Context): TranslationScheduler {
   const runs = new Map<string, Promise<string | null>>();
-  const translatorBreaker = createCircuitBreaker(clock, TRANSLATOR_FAILURE_THRESHOLD);
-  const textBreakers = new LRUCache<string, CircuitBreaker>({
+  const translatorBreaker = createBreaker(TRANSLATOR_FAILURE_THRESHOLD);
+  const textBreakers = new LRUCache<string, CircuitBreakerPolicy>({
     max: MAX_TRACKED_TEXTS,
-    memoMethod: () => createCircuitBreaker(clock, TEXT_FAILURE_THRESHOLD),
+    memoMethod: () => createBreaker(TEXT_FAILURE_THRESHOLD),
   });
 
   function hasCapacity(): boolean {
-    return runs.size < MAX_CONCURRENT_TRANSLATIONS && !translatorBreaker.isOpen();
+    return runs.size < MAX_CONCURRENT_TRANSLATIONS;
   }
 
   async function executeRun(key: string, translate: () => Promise<string>): Promise<string | null> {
     try {
-      const text = await translate();
-      translatorBreaker.recordSuccess();
-      textBreakers.delete(key);
-      return text;
+      return await textBreakers.memo(key).execute(() => translatorBreaker.execute(translate));
     } catch (error) {
-      translatorBreaker.recordFailure();
-      textBreakers.memo(key).recordFailure();
-      logger.warn({ err: error }, "translation failed");
+      if (!isBrokenCircuitError(error)) logger.warn({ err: error }, "translation failed");
       return null;
     }
   }
@@ -46,7 +57,7 @@ export function createTranslationScheduler({ clock, logger }: Context): Translat
   return {
     hasCapacity,
     async runTranslation(key, translate) {
-      if (!runs.has(key) && hasCapacity() && !textBreakers.get(key)?.isOpen()) {
+      if (!runs.has(key) && hasCapacity()) {
         runs.set(
           key,
           executeRun(key, translate).finally(() => runs.delete(key)),

@@ -1,16 +1,16 @@
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import { deleteAccount } from "../../../test/accountFactories.ts";
 import { buildWorkerProfile, createWorker, type TestUser } from "../../../test/factories.ts";
 import { waitForever } from "../../../test/faults/httpStub.ts";
 import { setUpTestServer, startTestServer } from "../../../test/testServer.ts";
 import type { Translator } from "../../adapters/translator.ts";
-import { BREAKER_COOLDOWN_MS } from "./circuitBreaker.ts";
 import {
   localizeDescription,
   PENDING_RETRY_DELAY_MS,
   translatePendingDescriptions,
 } from "./service.ts";
 import {
+  BREAKER_COOLDOWN_MS,
   MAX_CONCURRENT_TRANSLATIONS,
   TEXT_FAILURE_THRESHOLD,
   TRANSLATOR_FAILURE_THRESHOLD,
@@ -183,7 +183,8 @@ describe("a failing translator", () => {
   it("is used again after the cooldown", async () => {
     await readManyProfilesDuringOutage();
     translateText.mockResolvedValue("recovered");
-    server.clock.advanceBy(BREAKER_COOLDOWN_MS);
+    vi.setSystemTime(Date.now() + BREAKER_COOLDOWN_MS);
+    onTestFinished(() => void vi.useRealTimers());
     expect((await readProfile()).description).toBe("recovered");
   });
 

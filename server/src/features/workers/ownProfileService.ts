@@ -6,11 +6,10 @@ import { lockAccount } from "../account/repository.ts";
 import { getPhotoIdFromUrl, getPhotoUrl } from "../photos/photoFiles.ts";
 import { updatePhotoState } from "../photos/repository.ts";
 import { attachPhoto } from "../photos/service.ts";
-import { syncSearchEntries } from "../search/searchEntries.ts";
 import {
   lockWorkerProfile,
   selectWorkerProfile,
-  updateTakingOrders,
+  updateWorkerProfile,
   upsertWorkerProfile,
 } from "./repository.ts";
 import {
@@ -59,7 +58,6 @@ export async function saveWorkerProfile(
       price_from: resolveOptionalField(price_from, current?.price_from),
       now: context.clock.now(),
     });
-    await syncSearchEntries(transaction, userId);
   });
   return getOwnWorkerProfile(context, userId);
 }
@@ -69,10 +67,9 @@ export async function updateWorkerAvailability(
   userId: string,
   isTakingOrders: boolean,
 ): Promise<OwnWorkerProfile> {
-  await runInTransaction(context.pool, async (transaction) => {
-    await updateTakingOrders(transaction, userId, isTakingOrders);
-    await syncSearchEntries(transaction, userId);
-  });
+  await runInTransaction(context.pool, (transaction) =>
+    updateWorkerProfile(transaction, userId, { is_taking_orders: isTakingOrders }),
+  );
   return getOwnWorkerProfile(context, userId);
 }
 

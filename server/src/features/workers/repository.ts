@@ -4,15 +4,13 @@ import {
   createJsonColumn,
   executeStatement,
   selectOptionalRow,
-  selectRow,
+  selectRows,
   type Database,
+  type SqlParameters,
 } from "../../database/queries.ts";
 import { ownWorkerProfileSchema, type WorkerProfileInput } from "./schemas.ts";
-import {
-  locatedCardRowSchema,
-  WORKER_CARD_COLUMNS_SQL,
-  workerCardRowSchema,
-} from "./workerCard.ts";
+import { replaceSearchEntries } from "./searchEntryRepository.ts";
+import { workerCardRowSchema } from "./workerCard.ts";
 
 export const workingHoursColumn = createJsonColumn(ownWorkerProfileSchema.shape.working_hours);
 
@@ -25,13 +23,11 @@ const profileRowSchema = ownWorkerProfileSchema.omit({ photo_url: true }).extend
 });
 export type WorkerProfileRow = z.infer<typeof profileRowSchema>;
 
-const detailsRowSchema = locatedCardRowSchema.extend({
-  ...profileRowSchema.pick({ description: true, description_lang: true }).shape,
-  shared_phone: z.string().nullable(),
-  is_saved: booleanColumn,
-});
-
-const jobCountsSchema = z.object({ accepted_job_count: z.int(), completed_job_count: z.int() });
+type ProfileChanges = Partial<
+  Pick<WorkerProfileRow, "is_taking_orders" | "status" | "rating_avg" | "rating_count"> & {
+    job_photo_ids: string[];
+  }
+>;
 
 const SELECT_PROFILE_SQL = "SELECT * FROM worker_profiles WHERE user_id = :userId";
 
@@ -52,6 +48,17 @@ export function lockWorkerProfile(
   });
 }
 
+/** Every change to a profile runs through here, so its search rows follow in the same transaction. */
+async function writeProfile(
+  transaction: Database,
+  sql: string,
+  parameters: SqlParameters & { user_id: string },
+): Promise<void> {
+  await executeStatement(transaction, sql, parameters);
+  const profile = await lockWorkerProfile(transaction, parameters.user_id);
+  await replaceSearchEntries(transaction, parameters.user_id, profile);
+}
+
 export async function upsertWorkerProfile(
   transaction: Database,
   profile: Required<Omit<WorkerProfileInput, "photo_url">> & {
@@ -60,7 +67,7 @@ export async function upsertWorkerProfile(
     now: Date;
   },
 ): Promise<void> {
-  await executeStatement(
+  await writeProfile(
     transaction,
     `INSERT INTO worker_profiles (user_id, trades, description, description_lang, photo_id,
        area_lat, area_lng, area_radius_km, show_phone, working_hours, price_from, created_at)
@@ -78,53 +85,44 @@ export async function upsertWorkerProfile(
   );
 }
 
-export async function updateTakingOrders(
+/** `changes` names columns. */
+export async function updateWorkerProfile(
   transaction: Database,
   userId: string,
-  isTakingOrders: boolean,
+  changes: ProfileChanges,
 ): Promise<void> {
-  await executeStatement(
+  const assignments = Object.keys(changes).map((column) => `${column} = :${column}`);
+  await writeProfile(
     transaction,
-    "UPDATE worker_profiles SET is_taking_orders = :isTakingOrders WHERE user_id = :userId",
-    { userId, isTakingOrders },
+    `UPDATE worker_profiles SET ${assignments.join(", ")} WHERE user_id = :user_id`,
+    { ...changes, user_id: userId, job_photo_ids: JSON.stringify(changes.job_photo_ids ?? []) },
   );
 }
 
-/** `shared_phone` is set once the worker has accepted an order from the viewer. */
-export function selectActiveWorker(
-  database: Database,
-  ids: { workerId: string; viewerId: string },
-): Promise<z.infer<typeof detailsRowSchema> | null> {
-  return selectOptionalRow(
-    database,
-    detailsRowSchema,
-    `SELECT ${WORKER_CARD_COLUMNS_SQL}, description, description_lang, area_lat, area_lng,
-       IF(EXISTS (
-         SELECT 1 FROM orders WHERE client_id = :viewerId AND worker_id = :workerId
-           AND state IN ('accepted', 'completed', 'reviewed')
-       ), users.phone, NULL) AS shared_phone,
-       EXISTS (
-         SELECT 1 FROM saved_workers WHERE user_id = :viewerId AND worker_id = :workerId
-       ) AS is_saved
-     FROM worker_profiles JOIN users ON users.id = worker_profiles.user_id
-     WHERE user_id = :workerId AND status = 'active'`,
-    ids,
+/** Translations and other users' `saved_workers` rows cascade. */
+export async function deleteWorkerProfile(transaction: Database, userId: string): Promise<void> {
+  await writeProfile(transaction, "DELETE FROM worker_profiles WHERE user_id = :user_id", {
+    user_id: userId,
+  });
+}
+
+export async function lockWorkerProfiles(transaction: Database, userIds: string[]): Promise<void> {
+  await selectRows(
+    transaction,
+    z.unknown(),
+    "SELECT user_id FROM worker_profiles WHERE user_id IN (:userIds) ORDER BY user_id FOR UPDATE",
+    { userIds },
   );
 }
 
-/** An unfinished job counts only if it was accepted before `cutoff` and was not cancelled. */
-export function selectJobCounts(
-  database: Database,
-  workerId: string,
-  cutoff: Date,
-): Promise<z.infer<typeof jobCountsSchema>> {
-  return selectRow(
+/** Every id that has a profile or a search row. */
+export async function selectAllWorkerIds(database: Database): Promise<string[]> {
+  const rows = await selectRows(
     database,
-    jobCountsSchema,
-    `SELECT COUNT(*) AS accepted_job_count, COUNT(completed_at) AS completed_job_count
-     FROM orders FORCE INDEX (orders_by_acceptance)
-     WHERE worker_id = :workerId
-       AND (state IN ('completed', 'reviewed') OR (state = 'accepted' AND accepted_at <= :cutoff))`,
-    { workerId, cutoff },
+    z.object({ user_id: z.string() }),
+    `SELECT user_id FROM worker_profiles
+     UNION SELECT worker_id FROM worker_search_entries
+     UNION SELECT worker_id FROM worker_search_intervals`,
   );
+  return rows.map((row) => row.user_id);
 }

@@ -1,9 +1,3 @@
-import { z } from "zod";
-import {
-  idSchema,
-  optionalCoordinatesQuerySchema,
-  toOptionalCoordinates,
-} from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { photoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
 import { storePhoto } from "../photos/service.ts";
@@ -15,31 +9,10 @@ import {
 import {
   ownWorkerProfileSchema,
   workerAvailabilityInputSchema,
-  workerDetailsSchema,
   workerProfileInputSchema,
 } from "./schemas.ts";
-import { getWorkerDetails } from "./workerDetailsService.ts";
 
 export const workerRoutes = [
-  defineRoute({
-    method: "get",
-    path: "/workers/:id",
-    operationId: "getWorker",
-    summary: "A worker's public profile",
-    tags: ["Workers", "SavedWorkers"],
-    access: "user",
-    rateLimit: "searches",
-    params: z.object({ id: idSchema }),
-    query: optionalCoordinatesQuerySchema,
-    response: workerDetailsSchema,
-    handle: ({ params, query, session, language }, context) =>
-      getWorkerDetails(context, {
-        workerId: params.id,
-        viewerId: session.userId,
-        centre: toOptionalCoordinates(query),
-        language,
-      }),
-  }),
   defineRoute({
     method: "get",
     path: "/account/worker-profile",

@@ -4,29 +4,11 @@ import { createTextSchema, latitudeSchema, longitudeSchema } from "../../domain/
 import { tradeSchema } from "../../domain/trade.ts";
 import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
-import { workerCardSchema } from "./workerCard.ts";
 
 export const DEFAULT_AREA_RADIUS_KM = 25;
 export const DEFAULT_SHOW_PHONE = true;
 const MIN_PRICE = 1000;
 const MAX_PRICE = 10_000_000;
-
-export const workerDetailsSchema = workerCardSchema
-  .extend({
-    description: z.string(),
-    original_description: z.string(),
-    description_lang: languageSchema,
-    translation_unavailable: z.boolean(),
-    completed_job_count: z.int(),
-    accepted_job_count: z
-      .int()
-      .meta({ description: "Without unfinished jobs accepted in the last 7 days" }),
-    working_hours: weeklyHoursSchema.nullable(),
-    is_taking_orders: z.boolean(),
-    is_saved: z.boolean(),
-  })
-  .meta({ id: "WorkerDetails" });
-export type WorkerDetails = z.infer<typeof workerDetailsSchema>;
 
 export const workerProfileInputSchema = z
   .object({

@@ -1,11 +1,14 @@
 import { executeStatement, type Database } from "../../database/queries.ts";
+import { computeCellKey } from "../../domain/cellKeys.ts";
 import { toWeekIntervals } from "../hours/weekIntervals.ts";
-import { lockWorkerProfile } from "../workers/repository.ts";
-import { computeCellKey } from "./cellKeys.ts";
+import type { OwnWorkerProfile } from "./schemas.ts";
 
-/** Rebuilds a worker's search rows. Call it in every transaction that changes or deletes the profile. */
-export async function syncSearchEntries(transaction: Database, workerId: string): Promise<void> {
-  const profile = await lockWorkerProfile(transaction, workerId);
+/** Replaces a worker's search rows with those derived from `profile`, which is null when deleted. */
+export async function replaceSearchEntries(
+  transaction: Database,
+  workerId: string,
+  profile: Omit<OwnWorkerProfile, "photo_url"> | null,
+): Promise<void> {
   await executeStatement(
     transaction,
     "DELETE FROM worker_search_entries WHERE worker_id = :workerId",

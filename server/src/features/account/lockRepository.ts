@@ -7,10 +7,9 @@ import type { Account } from "./schemas.ts";
  * Locks the rows of `userIds` in id order. Deletion and suspension take the same lock, so a
  * transaction that holds it sees either all of their effects or none.
  *
- * The lock order is: sign-in code, users, worker profiles, every other row, and last
- * `reported_target_total`. Updating an order also locks both parties through its foreign keys. So
- * an order that commits between a caller's choice of `userIds` and this lock can still cause a
- * deadlock, which `runInTransaction` retries.
+ * The lock order is: sign-in code, users, worker profiles, then every other row. Updating an order
+ * also locks both parties through its foreign keys. So an order that commits between a caller's
+ * choice of `userIds` and this lock can still cause a deadlock, which `runInTransaction` retries.
  */
 export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
   await selectRows(

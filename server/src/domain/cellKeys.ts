@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_KM, toRadians, type Coordinates } from "../../domain/distance.ts";
+import { EARTH_RADIUS_KM, toRadians, type Coordinates } from "./distance.ts";
 
 // A cell key orders points by latitude band of 0.01°, then by longitude in steps of 0.0001°.
 const BANDS_PER_DEGREE = 100;
@@ -58,8 +58,4 @@ function computeLongitudeSpan(centre: Coordinates, angle: number, band: number):
     (Math.sin(angle / 2) ** 2 - Math.sin(toRadians(minLatDifference) / 2) ** 2) /
     (Math.cos(toRadians(centre.lat)) * Math.cos(toRadians(maxAbsoluteLat)));
   return (Math.asin(Math.sqrt(Math.min(1, Math.max(0, haversine)))) * 360) / Math.PI;
-}
-
-export function formatKeyRangesSql(ranges: KeyRange[]): string {
-  return ranges.map(([first, last]) => `cell_key BETWEEN ${first} AND ${last}`).join(" OR ");
 }

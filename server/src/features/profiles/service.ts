@@ -6,9 +6,10 @@ import { addMilliseconds } from "../../domain/time.ts";
 import { OVERDUE_AFTER_MS } from "../orders/orderRow.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { localizeDescription } from "../translations/service.ts";
-import { selectActiveWorker, selectJobCounts, workingHoursColumn } from "./repository.ts";
+import { workingHoursColumn } from "../workers/repository.ts";
+import { toLocatedWorkerCard } from "../workers/workerCard.ts";
+import { selectActiveWorker, selectJobCounts } from "./repository.ts";
 import type { WorkerDetails } from "./schemas.ts";
-import { toLocatedWorkerCard } from "./workerCard.ts";
 
 export async function getWorkerDetails(
   context: Context,

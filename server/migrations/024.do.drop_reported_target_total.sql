@@ -1,0 +1,1 @@
+DROP TABLE reported_target_total;
