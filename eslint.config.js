@@ -1,15 +1,58 @@
-const expoConfig = require("eslint-config-expo/flat");
+const fs = require("node:fs");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 // Each layer may import only from the layers after it.
-const LAYERS = ["navigation", "components", "features", "store", "api", "device"];
+const LAYERS = ["navigation", "components", "features", "hooks", "store", "api", "device"];
 const LEAVES = ["theme", "i18n", "utils"];
+
+// A feature may import only the features before it.
+const FEATURE_ORDER = [
+  "trades",
+  "hours",
+  "session",
+  "account",
+  "auth",
+  "photos",
+  "location",
+  "calls",
+  "notifications",
+  "orders",
+  "reviews",
+  "moderation",
+  "search",
+  "shops",
+  "workers",
+  "work",
+  "workerSetup",
+  "settings",
+  "startup",
+];
+
+const featureZones = fs.readdirSync("src/features").map((name) => ({
+  target: `./src/features/${name}`,
+  from: "./src/features",
+  except: [name, ...FEATURE_ORDER.slice(0, Math.max(0, FEATURE_ORDER.indexOf(name)))],
+  message: "A feature may import only those before it in FEATURE_ORDER.",
+}));
 
 const toPath = (directory) => `./src/${directory}`;
 
 module.exports = defineConfig([
   { ignores: ["server", "**/dist", "**/.expo", "src/api/generated", "test-results"] },
   expoConfig,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ["**/*.{ts,tsx,mts}"],
     ignores: ["**/*.test.*", "src/test-utils/**", "e2e/**"],
@@ -32,17 +75,22 @@ module.exports = defineConfig([
         "error",
         {
           zones: [
+            ...featureZones,
             { target: ["./src", "./index.ts"], from: ["./dev", "./server", "./src/test-utils"] },
             ...LAYERS.slice(1).map((layer, index) => ({
               target: toPath(layer),
               from: LAYERS.slice(0, index + 1).map(toPath),
             })),
-            { target: LEAVES.map(toPath), from: LAYERS.slice(0, 4).map(toPath) },
+            {
+              target: LEAVES.map(toPath),
+              from: LAYERS.slice(0, LAYERS.indexOf("api")).map(toPath),
+            },
             {
               target: ["./src/components/ui", "./src/components/form"],
               from: "./src/components",
               except: ["./ui", "./form"],
             },
+            { target: ["./src/components/ui", "./src/components/form"], from: "./src/features" },
           ],
         },
       ],
@@ -54,6 +102,7 @@ module.exports = defineConfig([
             name,
             allowTypeImports: true,
           })),
+          patterns: [{ group: ["../*"], message: "Import from another directory through @/." }],
         },
       ],
     },

@@ -19,6 +19,7 @@ function defineProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     testMatch: ["**/*.test.{ts,tsx}"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/src/test-utils/setUp.ts"],
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },

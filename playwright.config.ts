@@ -39,7 +39,6 @@ export default defineConfig({
       // A development bundle, so that React's warnings reach the console and fail the tests.
       command: `npx expo export --dev --no-minify --platform web && npx serve dist --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       env: {
-        EXPO_PUBLIC_API_URL: API_URL,
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         NO_UPDATE_CHECK: "1",

@@ -1,7 +1,7 @@
+import { App } from "@/App";
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { SafeAreaInsetsContext, SafeAreaProvider } from "react-native-safe-area-context";
-import { App } from "../src/App";
 import { createPreviewServices } from "./preview/createPreviewServices";
 import { PreviewPanel } from "./preview/PreviewPanel";
 import "./preview/preview.css";

@@ -1,4 +1,4 @@
-import { buildWorkerCard } from "../src/test-utils/factories";
+import { buildWorkerCard } from "@/test-utils/factories";
 import { createUser } from "./support/api";
 import { expect, getButton, getText, launchApp, test } from "./support/app";
 

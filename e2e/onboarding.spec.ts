@@ -77,7 +77,7 @@ test("a revoked session returns to sign-in", async ({ page }) => {
   await launchApp(page, { user });
   await socket;
   await expect(getButton(page, /^Plumber \d+/)).toBeVisible();
-  await user.request("POST", "/auth/sign-out");
+  await user.callApi("POST", "/auth/sign-out");
 
   await expect(getText(page, "Your phone number")).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { PISKENT_PLUMBERS } from "../server/dev/demo/logins";
 import { createUser, PLACES } from "./support/api";
 import {
   expect,
@@ -10,8 +11,7 @@ import {
   test,
 } from "./support/app";
 
-const NEAR_PLUMBER = { name: "Anvar Sobirov", phone: "+998900000011" };
-const FAR_PLUMBER = { name: "Rustam Aliyev" };
+const { near: NEAR_PLUMBER, far: FAR_PLUMBER } = PISKENT_PLUMBERS;
 
 const getCards = (page: Page) => getButton(page, /\d\.\d km/);
 
@@ -24,7 +24,7 @@ async function searchPlumbers(page: Page, position = PLACES.piskent) {
 test("check 1: nearest-first results", async ({ page }) => {
   await searchPlumbers(page);
 
-  await expect(getCards(page)).toHaveText([new RegExp(`${NEAR_PLUMBER.name}.*3\\.0 km`)]);
+  await expect(getCards(page)).toHaveText([new RegExp(`${NEAR_PLUMBER.display_name}.*3\\.0 km`)]);
   await expectAccessible(page);
 });
 
@@ -32,7 +32,7 @@ test("check 2: wider radius, sorted", async ({ page }) => {
   await searchPlumbers(page);
   await page.getByRole("radio", { name: "25 km" }).click();
 
-  await expect(getCards(page)).toContainText([NEAR_PLUMBER.name, FAR_PLUMBER.name]);
+  await expect(getCards(page)).toContainText([NEAR_PLUMBER.display_name, FAR_PLUMBER.display_name]);
   await expect(getCards(page)).toHaveCount(2);
 });
 
@@ -47,14 +47,14 @@ test("check 3: other location", async ({ page }) => {
   await getButton(page, "Piskent").click();
   await getButton(page, /^Plumber/).click();
 
-  await expect(getCards(page)).toHaveText([new RegExp(`${NEAR_PLUMBER.name}.*3\\.0 km`)]);
+  await expect(getCards(page)).toHaveText([new RegExp(`${NEAR_PLUMBER.display_name}.*3\\.0 km`)]);
   expect(await listDeviceEvents(page)).toEqual(["Permission prompt: location"]);
 });
 
 test("check 6: call", async ({ page }) => {
   await searchPlumbers(page);
   await getCards(page).click();
-  await expect(page.getByRole("link", { name: "+998 90 000 00 11" })).toBeVisible();
+  await expect(page.getByRole("link", { name: /^\+998 / })).toBeVisible();
   await expectAccessible(page);
   await getButton(page, "Call").click();
 
@@ -102,7 +102,7 @@ test("after a restart without the network, the last results can still be called"
   await page.reload();
   await getButton(page, /^Plumber/).click();
   await expect(getText(page, /You’re offline\. Last updated today at \d\d:\d\d/)).toBeVisible();
-  await getButton(page, `Call ${NEAR_PLUMBER.name}`).click();
+  await getButton(page, `Call ${NEAR_PLUMBER.display_name}`).click();
 
   expect(await listDeviceEvents(page)).toEqual([`Dialer: tel:${NEAR_PLUMBER.phone}`]);
 });

@@ -19,7 +19,7 @@ async function enterCode(page: Page, phone: string) {
 
 async function deleteAccount(user: TestUser) {
   await sendRequest("POST", "/auth/otp/request", { phone: user.phone });
-  await user.request("DELETE", "/account", { code: await readLastCode(user.phone) });
+  await user.callApi("DELETE", "/account", { code: await readLastCode(user.phone) });
 }
 
 test("check 12: account deletion", async ({ page }) => {
@@ -27,7 +27,7 @@ test("check 12: account deletion", async ({ page }) => {
   const client = await createUser();
   const { lat, lng } = PLACES.gazalkent;
   const searchPainters = async () =>
-    (await client.request("GET", `/workers?trade=painter&lat=${lat}&lng=${lng}`)).items.map(
+    (await client.callApi("GET", `/workers?trade=painter&lat=${lat}&lng=${lng}`)).items.map(
       ({ id }: { id: string }) => id,
     );
   expect(await searchPainters()).toContain(worker.id);
@@ -89,7 +89,7 @@ test("a new name is saved to the account", async ({ page }) => {
   await getButton(page, "Save").click();
 
   await expect(getButton(page, /^Dilnoza/)).toBeVisible();
-  expect(await user.request("GET", "/account")).toMatchObject({ display_name: "Dilnoza" });
+  expect(await user.callApi("GET", "/account")).toMatchObject({ display_name: "Dilnoza" });
 });
 
 for (const [row, expectedText] of [

@@ -18,7 +18,7 @@ async function openPaintShops(page: Page) {
   await page.getByRole("tab", { name: "Shops" }).click();
   await page.getByRole("radio", { name: "Paint" }).click();
   const { lat, lng } = PLACES.chilonzor;
-  const { items } = await user.request("GET", `/shops?lat=${lat}&lng=${lng}&type=paint`);
+  const { items } = await user.callApi("GET", `/shops?lat=${lat}&lng=${lng}&type=paint`);
   await expect(getCards(page).first()).toContainText(items[0].name);
   return items[0];
 }

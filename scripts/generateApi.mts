@@ -1,60 +1,23 @@
+import { createHash } from "node:crypto";
 import fs from "node:fs/promises";
 import { generateEndpoints } from "@rtk-query/codegen-openapi";
 import { format, resolveConfig } from "prettier";
+import { formatConstraints } from "./api/formatConstraints.mts";
+import { formatPagedEndpoints } from "./api/formatPagedEndpoints.mts";
+import { formatSocketEvents } from "./api/formatSocketEvents.mts";
+import type { OpenApiDocument } from "./api/openApi.mts";
 
 const SCHEMA_FILE = "server/openapi.json";
-const CONSTRAINTS_FILE = "src/api/generated/constraints.ts";
-const CONSTRAINT_KEYWORDS = [
-  "minLength",
-  "maxLength",
-  "minItems",
-  "maxItems",
-  "minimum",
-  "maximum",
-  "default",
-  "enum",
-];
 
-interface JsonSchema {
-  enum?: unknown[];
-  anyOf?: JsonSchema[];
-  properties?: Record<string, JsonSchema>;
+async function writeGeneratedFile(fileName: string, source: string): Promise<void> {
+  const filepath = `src/api/generated/${fileName}`;
+  const header = `// Generated from ${SCHEMA_FILE} by \`npm run generate:api\`.\n`;
+  const options = { ...(await resolveConfig(filepath)), filepath };
+  await fs.writeFile(filepath, await format(header + source, options));
 }
 
-function pickConstraints(property: JsonSchema): object {
-  const keywords = Object.entries(property.anyOf?.[0] ?? property);
-  return Object.fromEntries(keywords.filter(([keyword]) => CONSTRAINT_KEYWORDS.includes(keyword)));
-}
-
-function mapValues<Value>(
-  record: Record<string, Value>,
-  transform: (value: Value) => unknown,
-): object {
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, transform(value)]));
-}
-
-/** The enums and the limits of request bodies, so that forms enforce the server's own rules. */
-async function generateConstraints(): Promise<void> {
-  const document = JSON.parse(await fs.readFile(SCHEMA_FILE, "utf8"));
-  const requestBodies = JSON.stringify(
-    Object.values<object>(document.paths).flatMap((operations) =>
-      Object.values(operations).map((operation) => operation.requestBody),
-    ),
-  );
-  const schemas = Object.entries<JsonSchema>(document.components.schemas);
-  const enums = schemas.filter(([, schema]) => schema.enum);
-  const inputs = schemas.filter(([name]) => requestBodies.includes(`/${name}"`));
-
-  const source = `
-    // Generated from ${SCHEMA_FILE} by \`npm run generate:api\`.
-    export const ENUMS = ${JSON.stringify(mapValues(Object.fromEntries(enums), (schema) => schema.enum))} as const;
-
-    export const CONSTRAINTS = ${JSON.stringify(mapValues(Object.fromEntries(inputs), (schema) => mapValues(schema.properties ?? {}, pickConstraints)))} as const;`;
-  await fs.writeFile(
-    CONSTRAINTS_FILE,
-    await format(source, { ...(await resolveConfig(CONSTRAINTS_FILE)), parser: "typescript" }),
-  );
-}
+const document: OpenApiDocument = JSON.parse(await fs.readFile(SCHEMA_FILE, "utf8"));
+const documentHash = createHash("sha256").update(JSON.stringify(document)).digest("hex");
 
 await generateEndpoints({
   schemaFile: SCHEMA_FILE,
@@ -67,4 +30,10 @@ await generateEndpoints({
   useUnknown: true,
   encodePathParams: true,
 });
-await generateConstraints();
+await writeGeneratedFile("constraints.ts", formatConstraints(document));
+await writeGeneratedFile("pagedEndpoints.ts", formatPagedEndpoints(document));
+await writeGeneratedFile("socketEvents.ts", formatSocketEvents(document));
+await writeGeneratedFile(
+  "version.ts",
+  `export const API_VERSION = "${documentHash.slice(0, 16)}";`,
+);

@@ -26,8 +26,8 @@ export type RootStackParams = {
   LocationPicker: undefined;
   /** `card` fills the screen until the profile has loaded. */
   WorkerProfile: { workerId: string; card?: WorkerCard; trade?: Trade };
-  /** `area` comes from the work-area picker, and `draft` from a form that the camera interrupted. */
-  WorkerSetup: { area?: Coordinates; draft?: object } | undefined;
+  /** `area` comes from the work-area picker. */
+  WorkerSetup: { area?: Coordinates; wasInterrupted?: boolean } | undefined;
   WorkAreaPicker: { area: Coordinates | null; radiusKm: number };
   SavedWorkers: undefined;
   Order: { orderId: string };

@@ -1,12 +1,8 @@
+import type { MapViewProps } from "@/device/types";
+import { useColors } from "@/theme/useColors";
+import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "@/utils/geography";
 import { useId, useState, type MouseEvent, type ReactElement, type WheelEvent } from "react";
 import { StyleSheet, View } from "react-native";
-import type { MapViewProps } from "../../src/device/types";
-import { useColors } from "../../src/theme/useColors";
-import {
-  getKmPerLongitudeDegree,
-  KM_PER_DEGREE,
-  type Coordinates,
-} from "../../src/utils/geography";
 
 const PIN_PATH = "M0 0C-3 -7 -11 -12 -11 -20a11 11 0 0 1 22 0C11 -12 3 -7 0 0Z";
 const STREETS_PATH =

@@ -1,10 +1,10 @@
-import packageJson from "../../package.json";
 import type {
   DeviceServices,
   PermissionService,
   PermissionState,
   UploadRequest,
-} from "../../src/device/types";
+} from "@/device/types";
+import packageJson from "../../package.json";
 import {
   addWindowListener,
   API_URL,

@@ -1,6 +1,10 @@
-import type { Coordinates } from "../../src/utils/geography";
+import type { Coordinates } from "@/utils/geography";
 
-export const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:4000";
+// End-to-end tests set the address at run time, because Metro caches inlined variables.
+export const API_URL =
+  localStorage.getItem("preview:apiUrl") ??
+  process.env.EXPO_PUBLIC_API_URL ??
+  "http://127.0.0.1:4000";
 
 /** "allows" and "denies" are how the user will answer the system prompt. */
 export const PERMISSION_SETTINGS = ["allows", "denies", "granted", "blocked"] as const;

@@ -1,4 +1,4 @@
-import type { OrderNotification } from "../../src/device/types";
+import type { OrderNotification } from "@/device/types";
 import { recordEvent, setForeground } from "./previewDevice";
 
 const NOTIFICATION_DURATION_MS = 5000;

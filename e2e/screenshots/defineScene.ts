@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
-import type { Language } from "../../src/api/generated/endpoints";
-import { createI18n } from "../../src/i18n/createI18n";
+import type { Language } from "@/api/generated/endpoints";
+import { createI18n } from "@/i18n/createI18n";
 import { createUser, type TestUser } from "../support/api";
 import { expect, getButton, launchApp, test, type LaunchOptions } from "../support/app";
 
@@ -26,7 +26,7 @@ interface Scene {
   capture(name: string): Promise<void>;
 }
 
-/** A walk through the app that captures screens, run once in each language. */
+/** A sequence of steps that captures screens, run once in each language. */
 export function defineScene(title: string, runScene: (scene: Scene) => Promise<void>) {
   for (const language of LANGUAGES) {
     test(`${title} (${language})`, async ({ page }) => {

@@ -41,8 +41,8 @@ defineScene("report and hide", async ({ page, t, launch, press, capture }) => {
   await capture("hide-undo");
 
   const { lat, lng } = PLACES.chilonzor;
-  const { items: shops } = await user.request("GET", `/shops?lat=${lat}&lng=${lng}`);
-  await user.request("POST", "/hides", { target_type: "shop", target_id: shops[0].id });
+  const { items: shops } = await user.callApi("GET", `/shops?lat=${lat}&lng=${lng}`);
+  await user.callApi("POST", "/hides", { target_type: "shop", target_id: shops[0].id });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("moderation.hidden.title"));
   await getText(page, shops[0].name).waitFor();
@@ -65,10 +65,10 @@ defineScene("hidden states", async ({ page, t, launch, press, capture }) => {
 defineScene("moderator console", async ({ page, t, launch, press, capture }) => {
   const [author, worker] = [await createUser("Rustam"), await createWorker()];
   const review = await createReview(author, worker, "Unga qoʻngʻiroq qilmang, men arzon qilaman.");
-  await worker.request("POST", `/reviews/${review.id}/reply`, { text: "Bu sharh emas, reklama." });
+  await worker.callApi("POST", `/reviews/${review.id}/reply`, { text: "Bu sharh emas, reklama." });
   const report = { target_type: "review", target_id: review.id, reason: "spam", text: "Reklama" };
   for (const reporter of [worker, await createUser(), await createUser()])
-    await reporter.request("POST", "/reports", report);
+    await reporter.callApi("POST", "/reports", report);
 
   await launch({ user: await getModerator() });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();

@@ -1,4 +1,4 @@
-import { LANGUAGE_NAMES } from "../../src/i18n/languages";
+import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { createPhone, readLastCode } from "../support/api";
 import { getText } from "../support/app";
 import { defineScene, scrollBy } from "./defineScene";

@@ -87,7 +87,7 @@ defineScene("dashboard", async ({ page, t, launch, press, capture }) => {
   await getText(page, t("work.empty.active.title")).waitFor();
   await capture("work-empty");
 
-  await worker.request("PATCH", "/account", { notifications_enabled: false });
+  await worker.callApi("PATCH", "/account", { notifications_enabled: false });
   await createReview(await createUser("Dilnoza"), worker);
   await createOrder(await createUser("Timur"), worker, ["accept"]);
   await createOrder(await createUser("Madina"), worker);

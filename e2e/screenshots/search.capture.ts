@@ -82,7 +82,7 @@ defineScene("long content", async ({ page, t, launch, press, capture }) => {
     show_phone: false,
     price_from: 10_000_000,
   });
-  await worker.request("PATCH", "/account", { display_name: name });
+  await worker.callApi("PATCH", "/account", { display_name: name });
   await launch({ device: { position: PLACES.gazalkent } });
   await press(t("trades.name.air_conditioning"));
   await getText(page, name).first().waitFor();

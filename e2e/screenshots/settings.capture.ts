@@ -31,7 +31,7 @@ defineScene("settings", async ({ page, t, launch, press, capture }) => {
 
 defineScene("account deletion", async ({ page, language, t, launch, press, capture }) => {
   const worker = await createWorker();
-  await worker.request("PATCH", "/account", {
+  await worker.callApi("PATCH", "/account", {
     display_name: "Abdurahmon Muhammadyusufxoʻjayev oʻgʻli",
     ui_lang: language,
   });

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { buildShop } from "../../src/test-utils/shopFactories";
+import { buildShop } from "@/test-utils/shopFactories";
 import { getButton, getText } from "../support/app";
 import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
 

@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import type { Language, WorkerProfileInput } from "../../src/api/generated/endpoints";
+import type { Language, WorkerProfileInput } from "@/api/generated/endpoints";
 import { API_URL } from "./addresses";
 
 export const PLACES = {
@@ -43,26 +43,26 @@ export async function signIn(phone: string) {
   });
 
   /** Resolves to the response's body, and throws when the request fails. */
-  async function request(method: string, path: string, requestBody?: object) {
+  async function callApi(method: string, path: string, requestBody?: object) {
     const response = await sendRequest(method, path, requestBody, body.token);
     if (response.status >= 400)
       throw new Error(`${method} ${path}: ${JSON.stringify(response.body)}`);
     return response.body;
   }
 
-  return { id: body.user.id as string, token: body.token as string, phone, request };
+  return { id: body.user.id as string, token: body.token as string, phone, callApi };
 }
 
 export async function createUser(name = "Madina", language: Language = "en") {
   const user = await signIn(createPhone());
-  await user.request("PATCH", "/account", { display_name: name, ui_lang: language });
+  await user.callApi("PATCH", "/account", { display_name: name, ui_lang: language });
   return { ...user, name };
 }
 
 /** A plumber at the centre of Gazalkent, whose name no other worker has. */
 export async function createWorker(profile: Partial<WorkerProfileInput> = {}) {
   const worker = await createUser(`Usta ${randomInt(100_000, 1_000_000)}`);
-  await worker.request("PUT", "/account/worker-profile", {
+  await worker.callApi("PUT", "/account/worker-profile", {
     trades: ["plumber"],
     description: "I fix leaks and replace pipes and taps.",
     description_lang: "en",
@@ -79,13 +79,13 @@ export async function createOrder(
   worker: TestUser,
   transitions: ("accept" | "complete")[] = [],
 ) {
-  const order = await client.request("POST", "/orders", {
+  const order = await client.callApi("POST", "/orders", {
     worker_id: worker.id,
     trade: "plumber",
     note: "Pipe leaks under the kitchen sink",
   });
   for (const transition of transitions)
-    await worker.request("POST", `/orders/${order.id}/${transition}`);
+    await worker.callApi("POST", `/orders/${order.id}/${transition}`);
   return order;
 }
 
@@ -102,6 +102,6 @@ export async function createReview(
     await (await fetch(`${API_URL}/dev/camera?trade=plumber`)).blob(),
     "photo.jpg",
   );
-  const { photo_url } = await client.request("POST", "/reviews/photo", form);
-  return client.request("POST", "/reviews", { order_id: order.id, stars: 5, comment, photo_url });
+  const { photo_url } = await client.callApi("POST", "/reviews/photo", form);
+  return client.callApi("POST", "/reviews", { order_id: order.id, stars: 5, comment, photo_url });
 }

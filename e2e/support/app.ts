@@ -1,8 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
+import type { Language } from "@/api/generated/endpoints";
+import { TOUCH_TARGET } from "@/theme/metrics";
 import type { PreviewDevice } from "../../dev/preview/previewDevice";
-import type { Language } from "../../src/api/generated/endpoints";
-import { TOUCH_TARGET } from "../../src/theme/metrics";
+import { API_URL } from "./addresses";
 import { PLACES } from "./api";
 
 // The browser reports failed requests itself, and tests cause some on purpose. The rest are
@@ -41,6 +42,7 @@ export interface LaunchOptions {
 /** Opens the app on a simulated phone in Chilonzor, with location granted. */
 export async function launchApp(page: Page, { user, language = "en", device }: LaunchOptions = {}) {
   const storage = {
+    "preview:apiUrl": API_URL,
     "preview:device": JSON.stringify({
       location: "granted",
       position: PLACES.chilonzor,

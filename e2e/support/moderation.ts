@@ -1,14 +1,13 @@
 import type { Page } from "@playwright/test";
+import { DEMO_LOGINS } from "../../server/dev/demo/logins";
 import { signIn } from "./api";
 import { getButton } from "./app";
-
-const DEMO_MODERATOR_PHONE = "+998900000003";
 
 let moderator: ReturnType<typeof signIn> | undefined;
 
 /** One session per test process, because a phone gets only five codes an hour. */
 export function getModerator() {
-  moderator ??= signIn(DEMO_MODERATOR_PHONE);
+  moderator ??= signIn(DEMO_LOGINS.moderator.phone);
   return moderator;
 }
 

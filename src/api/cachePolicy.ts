@@ -12,8 +12,10 @@ function keepCacheWhenOffline(definition: { invalidatesTags?: unknown }): void {
     hasFailureCode(error, "network") ? [] : tags;
 }
 
-api.enhanceEndpoints({
-  endpoints: Object.fromEntries(
-    Object.keys(api.endpoints).map((name) => [name, keepCacheWhenOffline]),
-  ),
-});
+export function applyCachePolicy(): void {
+  api.enhanceEndpoints({
+    endpoints: Object.fromEntries(
+      Object.keys(api.endpoints).map((name) => [name, keepCacheWhenOffline]),
+    ),
+  });
+}

@@ -1,21 +1,11 @@
 import { io } from "socket.io-client";
+import { ENUMS } from "./generated/constraints";
+import type { OrderEventPayload } from "./generated/socketEvents";
 
 const RECONNECT_DELAY_MS = 5000;
 
-const ORDER_EVENT_STATES = [
-  "requested",
-  "accepted",
-  "declined",
-  "completed",
-  "cancelled",
-  "reviewed",
-] as const;
-
-export interface OrderEvent {
-  state: (typeof ORDER_EVENT_STATES)[number];
-  order_id: string;
-  client_id: string;
-  worker_id: string;
+export interface OrderEvent extends OrderEventPayload {
+  name: (typeof ENUMS.OrderEventName)[number];
 }
 
 interface OrderSocketListeners {
@@ -51,8 +41,8 @@ export function openOrderSocket(
 
   socket.on("connect", onConnect).on("connect_error", handleDisconnection);
   socket.on("disconnect", (reason) => reason === "io server disconnect" && handleDisconnection());
-  for (const state of ORDER_EVENT_STATES)
-    socket.on(`order:${state}`, (payload) => onEvent({ ...payload, state }));
+  for (const name of ENUMS.OrderEventName)
+    socket.on(name, (payload) => onEvent({ ...payload, name }));
 
   return {
     reconnectNow() {

@@ -1,4 +1,4 @@
-import type { DeviceServices } from "../device/types";
+import type { DeviceServices } from "@/device/types";
 
 /** The store's thunk argument: what requests need from outside the API layer. */
 export interface RequestContext {

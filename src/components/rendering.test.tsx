@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import * as formatters from "../i18n/formatters";
-import { buildPage, buildWorkerCard } from "../test-utils/factories";
-import { getSocket } from "../test-utils/fakeSocket";
-import { buildOrder } from "../test-utils/orderFactories";
-import { pressButton, pressControl, renderApp, typeText } from "../test-utils/renderApp";
-import { neverReply } from "../test-utils/stubApi";
+import * as formatters from "@/i18n/formatters";
+import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { getSocket } from "@/test-utils/fakeSocket";
+import { buildOrder } from "@/test-utils/orderFactories";
+import { pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import { neverReply } from "@/test-utils/stubApi";
 
 // A worker's card formats its distance, and an order's card its time, on every render.
 const formatDistance = jest.spyOn(formatters, "formatDistance");

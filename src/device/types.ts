@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import type { Coordinates } from "../utils/geography";
+import type { Coordinates } from "@/utils/geography";
 
 type Unsubscribe = () => void;
 

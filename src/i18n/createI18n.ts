@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, without which i18next picks wrong Russian plurals.
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
-import type { Language } from "../api/generated/endpoints";
+import type { Language } from "@/api/generated/endpoints";
 import { en } from "./locales/en";
 import { ru } from "./locales/ru";
 import { uz } from "./locales/uz";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { ENUMS } from "../api/generated/constraints";
-import type { Language } from "../api/generated/endpoints";
+import { ENUMS } from "@/api/generated/constraints";
+import type { Language } from "@/api/generated/endpoints";
 
 export const LANGUAGES = ENUMS.Language;
 

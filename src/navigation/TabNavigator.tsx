@@ -11,18 +11,18 @@ import Settings from "lucide-react-native/icons/settings";
 import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OrderPromptSheet } from "../components/orders/OrderPromptSheet";
-import { OrdersScreen } from "../components/orders/OrdersScreen";
-import { HomeScreen } from "../components/search/HomeScreen";
-import { ResultsScreen } from "../components/search/ResultsScreen";
-import { SettingsScreen } from "../components/settings/SettingsScreen";
-import { ShopsScreen } from "../components/shops/ShopsScreen";
-import { TabBar } from "../components/ui/TabBar";
-import { WorkScreen } from "../components/work/WorkScreen";
-import { useAccount } from "../features/account/useAccount";
-import { useOrderBadges } from "../features/orders/useOrderSummary";
-import { useSessionEffects } from "../features/session/useSessionEffects";
-import type { SearchStackParams, TabParams } from "../routes";
+import { OrderPromptSheet } from "@/components/orders/OrderPromptSheet";
+import { OrdersScreen } from "@/components/orders/OrdersScreen";
+import { HomeScreen } from "@/components/search/HomeScreen";
+import { ResultsScreen } from "@/components/search/ResultsScreen";
+import { SettingsScreen } from "@/components/settings/SettingsScreen";
+import { ShopsScreen } from "@/components/shops/ShopsScreen";
+import { TabBar } from "@/components/ui/TabBar";
+import { WorkScreen } from "@/components/work/WorkScreen";
+import { useAccount } from "@/features/account/useAccount";
+import { useOrderBadges } from "@/features/orders/useOrderSummary";
+import { useSessionEffects } from "@/features/startup/useSessionEffects";
+import type { SearchStackParams, TabParams } from "@/routes";
 
 const Tab = createBottomTabNavigator<TabParams>();
 const SearchStack = createNativeStackNavigator<SearchStackParams>();
@@ -38,12 +38,12 @@ function SearchNavigator(): ReactElement {
 
 function buildTabOptions(
   title: string,
-  Glyph: LucideIcon,
+  IconComponent: LucideIcon,
   badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+    tabBarIcon: ({ color, size }) => <IconComponent color={color} size={size} />,
     tabBarBadge: badgeCount || undefined,
   };
 }

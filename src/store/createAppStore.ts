@@ -5,11 +5,11 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { rememberReducer } from "redux-remember";
-import { api } from "../api/generated/endpoints";
-import "../api/cachePolicy";
-import type { RequestContext } from "../api/requestContext";
-import type { DeviceServices } from "../device/types";
-import { selectDefaultLanguage } from "../i18n/languages";
+import { applyCachePolicy } from "@/api/cachePolicy";
+import { api } from "@/api/generated/endpoints";
+import type { RequestContext } from "@/api/requestContext";
+import type { DeviceServices } from "@/device/types";
+import { selectDefaultLanguage } from "@/i18n/languages";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { clockOffsetMeasured } from "./serverClockSlice";
@@ -20,6 +20,7 @@ type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
 /** Starts restoring stored state at once; `session.isRestored` tells when it is done. */
 export function createAppStore(device: DeviceServices): AppStore {
+  applyCachePolicy();
   const requestContext: RequestContext = {
     device,
     getToken: () => store.getState().session.token,

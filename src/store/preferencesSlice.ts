@@ -1,13 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Language } from "../api/generated/endpoints";
+import { z } from "zod";
+import { ENUMS } from "@/api/generated/constraints";
+import type { Language } from "@/api/generated/endpoints";
 
-export type Appearance = "system" | "light" | "dark";
-
-interface PreferencesState {
+export const preferencesSchema = z.object({
   /** Null until the language picker has been completed. */
-  language: Language | null;
-  appearance: Appearance;
-}
+  language: z.enum(ENUMS.Language).nullable(),
+  appearance: z.enum(["system", "light", "dark"]),
+});
+type PreferencesState = z.infer<typeof preferencesSchema>;
+export type Appearance = PreferencesState["appearance"];
 
 const initialState: PreferencesState = { language: null, appearance: "system" };
 

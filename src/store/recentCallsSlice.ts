@@ -1,21 +1,26 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { api, type Trade, type WorkerCard } from "../api/generated/endpoints";
+import { z } from "zod";
+import { ENUMS } from "@/api/generated/constraints";
+import { api } from "@/api/generated/endpoints";
 
 const MAX_RECENT_CALLS = 20;
 
-/** Enough of a worker to call them or record an order. */
-export type WorkerContact = Pick<
-  WorkerCard,
-  "id" | "display_name" | "photo_url" | "phone" | "trades"
-> & {
+/** The fields that calling a worker and recording an order need. */
+const workerContactSchema = z.object({
+  id: z.string(),
+  display_name: z.string(),
+  photo_url: z.string().nullable(),
+  phone: z.string().nullable(),
+  trades: z.array(z.enum(ENUMS.Trade)),
   /** The trade that the user searched for. */
-  trade?: Trade;
-};
+  trade: z.enum(ENUMS.Trade).optional(),
+});
+export type WorkerContact = z.infer<typeof workerContactSchema>;
 
-export interface RecentCall extends WorkerContact {
-  calledAt: number;
-  hasOrder: boolean;
-}
+export const recentCallsSchema = z.array(
+  workerContactSchema.extend({ calledAt: z.number(), hasOrder: z.boolean() }),
+);
+export type RecentCall = z.infer<typeof recentCallsSchema>[number];
 
 /** The latest call to each worker, newest first. It never leaves the device. */
 export const recentCallsSlice = createSlice({

@@ -1,28 +1,27 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
 
-export interface DraftPhoto {
-  fileUri: string;
+const draftPhotoSchema = z.object({
+  fileUri: z.string(),
   /** By the server's clock. */
-  capturedAt: string;
+  capturedAt: z.string(),
   /** Null until the upload has succeeded. */
-  photoUrl: string | null;
-}
+  photoUrl: z.string().nullable(),
+});
+export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
-interface ReviewDraft {
-  stars: number;
-  comment: string;
-  photo: DraftPhoto | null;
-}
+const reviewDraftSchema = z.object({
+  stars: z.number(),
+  comment: z.string(),
+  photo: draftPhotoSchema.nullable(),
+});
+type ReviewDraft = z.infer<typeof reviewDraftSchema>;
 
-interface ReviewDraftsState {
-  byOrderId: Record<string, ReviewDraft>;
-  /** Set while the camera is open. At start-up it means that Android killed the app meanwhile. */
-  capturingOrderId: string | null;
-}
+export const reviewDraftsSchema = z.object({ byOrderId: z.record(z.string(), reviewDraftSchema) });
 
 export const EMPTY_DRAFT: ReviewDraft = { stars: 0, comment: "", photo: null };
 
-const initialState: ReviewDraftsState = { byOrderId: {}, capturingOrderId: null };
+const initialState: z.infer<typeof reviewDraftsSchema> = { byOrderId: {} };
 
 export const reviewDraftsSlice = createSlice({
   name: "reviewDrafts",
@@ -46,11 +45,7 @@ export const reviewDraftsSlice = createSlice({
     draftDeleted({ byOrderId }, { payload: orderId }: PayloadAction<string>) {
       delete byOrderId[orderId];
     },
-    capturingOrderChanged(state, action: PayloadAction<string | null>) {
-      state.capturingOrderId = action.payload;
-    },
   },
 });
 
-export const { draftChanged, draftPhotoUploaded, draftDeleted, capturingOrderChanged } =
-  reviewDraftsSlice.actions;
+export const { draftChanged, draftPhotoUploaded, draftDeleted } = reviewDraftsSlice.actions;

@@ -1,6 +1,7 @@
 import { combineSlices, isAnyOf, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
-import { api } from "../api/generated/endpoints";
-import type { RequestContext } from "../api/requestContext";
+import { api } from "@/api/generated/endpoints";
+import type { RequestContext } from "@/api/requestContext";
+import { captureSlice } from "./captureSlice";
 import { locationSlice } from "./locationSlice";
 import { orderPromptOpened, orderPromptSlice } from "./orderPromptSlice";
 import { preferencesSlice } from "./preferencesSlice";
@@ -21,6 +22,7 @@ const combinedReducer = combineSlices(
   orderPromptSlice,
   reviewDraftsSlice,
   workerDraftSlice,
+  captureSlice,
   serverClockSlice,
 );
 

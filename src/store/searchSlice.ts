@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Language } from "../api/generated/endpoints";
-import { estimateDistanceKm, type Coordinates } from "../utils/geography";
+import { z } from "zod";
+import { ENUMS } from "@/api/generated/constraints";
+import { coordinatesSchema, estimateDistanceKm, type Coordinates } from "@/utils/geography";
 
 export const SEARCH_RADII_KM = [5, 10, 25, 50] as const;
 export type SearchRadius = (typeof SEARCH_RADII_KM)[number];
@@ -8,17 +9,22 @@ export type SearchRadius = (typeof SEARCH_RADII_KM)[number];
 /** Smaller moves keep the centre, and with it the cached results. */
 const MIN_MOVE_KM = 0.1;
 
-export type SearchCentre = Coordinates &
-  (
-    | { mode: "gps" }
-    | { mode: "place"; placeId: string; names: Record<Language, string> }
-    | { mode: "address"; label: string }
-  );
+const searchCentreSchema = z.discriminatedUnion("mode", [
+  coordinatesSchema.extend({ mode: z.literal("gps") }),
+  coordinatesSchema.extend({
+    mode: z.literal("place"),
+    placeId: z.string(),
+    names: z.record(z.enum(ENUMS.Language), z.string()),
+  }),
+  coordinatesSchema.extend({ mode: z.literal("address"), label: z.string() }),
+]);
+export type SearchCentre = z.infer<typeof searchCentreSchema>;
 
-interface SearchState {
-  centre: SearchCentre | null;
-  radiusKm: SearchRadius;
-}
+export const searchStateSchema = z.object({
+  centre: searchCentreSchema.nullable(),
+  radiusKm: z.literal(SEARCH_RADII_KM),
+});
+type SearchState = z.infer<typeof searchStateSchema>;
 
 const initialState: SearchState = { centre: null, radiusKm: 10 };
 

@@ -1,4 +1,4 @@
-import { api, type SignInResult } from "../api/generated/endpoints";
+import { api, type SignInResult } from "@/api/generated/endpoints";
 import type { AppThunk } from "./rootReducer";
 import { sessionEnded, sessionStarted } from "./sessionSlice";
 

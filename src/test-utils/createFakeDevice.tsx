@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { Pressable, View } from "react-native";
-import type { DeviceServices, MapViewProps, PermissionState } from "../device/types";
+import type { DeviceServices, MapViewProps, PermissionState } from "@/device/types";
 import { CHILONZOR } from "./factories";
 import { API_URL } from "./stubApi";
 

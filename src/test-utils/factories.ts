@@ -5,7 +5,7 @@ import type {
   Place,
   WorkerCard,
   WorkerDetails,
-} from "../api/generated/endpoints";
+} from "@/api/generated/endpoints";
 
 export const CHILONZOR = { lat: 41.275, lng: 69.204 };
 

@@ -5,7 +5,7 @@ import type {
   Report,
   ReviewPreview,
   WorkerPreview,
-} from "../api/generated/endpoints";
+} from "@/api/generated/endpoints";
 
 const CREATED_AT = "2027-01-05T09:00:00.000Z";
 const REVIEW_TARGET = { target_type: "review", target_id: "review-1" } as const;

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import type { Order, Review } from "../api/generated/endpoints";
+import type { Order, Review } from "@/api/generated/endpoints";
 
 /** An order from the signed-in test user to Bahodir. */
 export function buildOrder(overrides: Partial<Order> = {}): Order {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import type { Account, Language } from "../api/generated/endpoints";
-import { App } from "../App";
+import type { Account, Language } from "@/api/generated/endpoints";
+import { App } from "@/App";
 import { createFakeDevice, type FakeDevice } from "./createFakeDevice";
 import { buildAccount, buildPage, buildPlace, TASHKENT } from "./factories";
 import { stubApi, type StubRoutes } from "./stubApi";

@@ -1,4 +1,4 @@
-import type { Shop } from "../api/generated/endpoints";
+import type { Shop } from "@/api/generated/endpoints";
 import { CHILONZOR } from "./factories";
 
 export function buildShop(overrides: Partial<Shop> = {}): Shop {

@@ -1,6 +1,6 @@
-import { InterTight_700Bold } from "@expo-google-fonts/inter-tight/700Bold";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { InterTight_700Bold } from "@expo-google-fonts/inter-tight/700Bold";
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, InterTight_700Bold };
 

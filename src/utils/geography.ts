@@ -1,7 +1,7 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import { z } from "zod";
+
+export const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });
+export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const KM_PER_DEGREE = 111.195;
 

@@ -1,18 +1,19 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 
 export const DEFAULT_PHONE_PREFIX = "+998 ";
 
-function parseNumber(input: string): string | null {
-  const digits = input.replace(/\D/g, "");
-  const hasTrunkPrefix = !input.includes("+") && digits.length === 10 && digits.startsWith("8");
-  const phone = parsePhoneNumberFromString(hasTrunkPrefix ? digits.slice(1) : input, "UZ");
-  return phone?.isValid() ? phone.number : null;
+function parseNumber(text: string): string | null {
+  const hasTrunkPrefix = /^8\d{9}$/.test(text);
+  const phone = parsePhoneNumberFromString(hasTrunkPrefix ? text.slice(1) : text, "UZ");
+  return phone?.isValid() && !text.includes("+", 1) ? phone.number : null;
 }
 
-/** The E.164 form of the field's text, which may be a whole number pasted after the default prefix. */
+/**
+ * The E.164 form of a number as people type or paste it, also after the default prefix. The server
+ * has the same rules, and test-cases/phones.json tests both.
+ */
 export function parsePhoneInput(input: string): string | null {
-  // Text copied from contacts and messages carries direction marks and unusual spaces.
-  const text = input.replace(/[^\d+]/g, "");
+  const text = input.normalize("NFKC").replace(/[^\d+]/g, "");
   return parseNumber(text) ?? parseNumber(text.replace(/^\+998/, ""));
 }
 

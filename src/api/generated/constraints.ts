@@ -28,6 +28,14 @@ export const ENUMS = {
     "paint",
     "tools",
   ],
+  OrderEventName: [
+    "order:requested",
+    "order:accepted",
+    "order:declined",
+    "order:completed",
+    "order:cancelled",
+    "order:reviewed",
+  ],
   ErrorCode: [
     "malformed_request",
     "unauthenticated",

@@ -7,7 +7,7 @@ import {
   type FieldValues,
 } from "react-hook-form";
 import { XStack } from "tamagui";
-import { Chip } from "../ui/Chip";
+import { Chip } from "@/components/ui/Chip";
 import { FieldFrame } from "./FieldFrame";
 
 interface ChipsFieldProps<Values extends FieldValues, Output> {

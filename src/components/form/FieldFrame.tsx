@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
-import { Text } from "../ui/Text";
-import { useAnnouncement } from "../ui/useAnnouncement";
+import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 
 interface FieldFrameProps {
   label: string;

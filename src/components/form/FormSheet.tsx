@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import type { SheetFormFlow } from "../../features/forms/types";
-import { useExclusiveAction } from "../../features/forms/useExclusiveAction";
-import { FailureBanner } from "../ui/Banner";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
+import { FailureBanner } from "@/components/ui/Banner";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 
 interface FormSheetProps extends SheetControlProps {
   form: Omit<SheetFormFlow<FieldValues>, "control">;

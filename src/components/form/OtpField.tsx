@@ -2,10 +2,10 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native";
 import OtpTextInput from "react-native-otp-textinput";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { FONT_FAMILIES } from "../../theme/fonts";
-import { FIELD_RADIUS } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { FONT_FAMILIES } from "@/theme/fonts";
+import { FIELD_RADIUS } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
 
 const CODE_LENGTH = CONSTRAINTS.CodeVerification.code.maxLength;
 

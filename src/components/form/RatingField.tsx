@@ -9,9 +9,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import StarRating from "react-native-star-rating-widget";
 import { YStack } from "tamagui";
-import { useColors } from "../../theme/useColors";
-import { Text } from "../ui/Text";
-import { useAnnouncement } from "../ui/useAnnouncement";
+import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { useColors } from "@/theme/useColors";
 
 const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
-import { SegmentedControl, type Option } from "../ui/SegmentedControl";
+import { SegmentedControl, type Option } from "@/components/ui/SegmentedControl";
 import { FieldFrame } from "./FieldFrame";
 
 interface SegmentedFieldProps<Values extends FieldValues, Output> {

@@ -6,11 +6,11 @@ import { useController, type Control, type FieldPath, type FieldValues } from "r
 import { Keyboard, StyleSheet } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { XStack } from "tamagui";
-import { FONT_FAMILIES } from "../../theme/fonts";
-import { CARD_RADIUS, FIELD_HEIGHT, FIELD_RADIUS, FLOATING_SHADOW } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { FONT_FAMILIES } from "@/theme/fonts";
+import { CARD_RADIUS, FIELD_HEIGHT, FIELD_RADIUS, FLOATING_SHADOW } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
 import { FieldFrame } from "./FieldFrame";
 
 interface SelectOption {

@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
-import { SwitchRow, type SwitchRowProps } from "../ui/SwitchRow";
+import { SwitchRow, type SwitchRowProps } from "@/components/ui/SwitchRow";
 
 interface SwitchFieldProps<Values extends FieldValues, Output> extends Pick<
   SwitchRowProps,

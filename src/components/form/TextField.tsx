@@ -6,10 +6,10 @@ import {
   type FieldValues,
 } from "react-hook-form";
 import { StyleSheet, type TextInputProps } from "react-native";
-import { FIELD_HEIGHT, FIELD_RADIUS } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
-import { countCharacters } from "../../utils/text";
-import { Input } from "../ui/Input";
+import { Input } from "@/components/ui/Input";
+import { FIELD_HEIGHT, FIELD_RADIUS } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
+import { countCharacters } from "@/utils/text";
 import { FieldFrame } from "./FieldFrame";
 
 interface TextFieldProps<Values extends FieldValues, Output> extends Omit<

@@ -1,13 +1,13 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { GeocodeResult } from "../../api/generated/endpoints";
-import { LOCATION_ICONS } from "../../features/location/locationIcons";
-import type { AddressSearch } from "../../features/location/useAddressSearch";
-import { Banner } from "../ui/Banner";
-import { ListGroup, ListRow } from "../ui/ListGroup";
-import { CardListSkeleton } from "../ui/Skeleton";
-import { Heading } from "../ui/Text";
+import type { GeocodeResult } from "@/api/generated/endpoints";
+import { Banner } from "@/components/ui/Banner";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { Heading } from "@/components/ui/Text";
+import { LOCATION_ICONS } from "@/features/location/locationIcons";
+import type { AddressSearch } from "@/features/location/useAddressSearch";
 import { OpenStreetMapCredit } from "./OpenStreetMapCredit";
 
 interface AddressResultsProps {

@@ -4,14 +4,14 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { useLocationRequest } from "../../features/location/useLocationRequest";
-import { useSearchCentre } from "../../features/location/useSearchCentre";
-import { GAP } from "../../theme/metrics";
-import { Button } from "../ui/Button";
-import { ButtonRow } from "../ui/ButtonRow";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Heading, Text } from "../ui/Text";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Heading, Text } from "@/components/ui/Text";
+import { useLocationRequest } from "@/features/location/useLocationRequest";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { GAP } from "@/theme/metrics";
 
 /** Asks for a search centre while there is none, or while it is outside the service area. */
 export function LocationBanner({

@@ -4,11 +4,11 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { useSearchCentreLabel } from "../../features/location/useSearchCentre";
-import { PILL_RADIUS } from "../../theme/metrics";
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
+import { PILL_RADIUS } from "@/theme/metrics";
 
 /** Shows the search centre and opens the location picker. */
 export function LocationChip({ isOnBrand = false }: { isOnBrand?: boolean }): ReactElement {

@@ -4,13 +4,13 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { hasFailureCode } from "../../api/failures";
-import { useLocationRequest } from "../../features/location/useLocationRequest";
-import { useSearchCentre } from "../../features/location/useSearchCentre";
-import { GUTTER } from "../../theme/metrics";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
-import { useBottomInset } from "../ui/useBottomInset";
+import { hasFailureCode } from "@/api/failures";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useBottomInset } from "@/components/ui/useBottomInset";
+import { useLocationRequest } from "@/features/location/useLocationRequest";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { GUTTER } from "@/theme/metrics";
 
 interface LocationGateProps {
   /** The failure of the request that uses the search centre. */
@@ -18,7 +18,7 @@ interface LocationGateProps {
   children: ReactNode;
 }
 
-/** Stands in for a list of nearby things until there is a search centre that the service covers. */
+/** Replaces a list of nearby results until there is a search centre that the service covers. */
 export function LocationGate({ error, children }: LocationGateProps): ReactNode {
   const centre = useSearchCentre();
   const bottomInset = useBottomInset();

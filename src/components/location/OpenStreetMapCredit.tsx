@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text } from "../ui/Text";
+import { Text } from "@/components/ui/Text";
 
 export function OpenStreetMapCredit(): ReactElement {
   const { t } = useTranslation();

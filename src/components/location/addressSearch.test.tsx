@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { buildPage, CHILONZOR } from "../../test-utils/factories";
-import { advanceTime, pressButton, renderApp, typeText } from "../../test-utils/renderApp";
-import { failWithNetworkError, neverReply, type StubRoutes } from "../../test-utils/stubApi";
+import { buildPage, CHILONZOR } from "@/test-utils/factories";
+import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
+import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
 
 const SEARCH_LABEL = "District, town or address";
 const BLOCK = {

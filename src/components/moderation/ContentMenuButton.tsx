@@ -2,9 +2,9 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsCurrentUser } from "../../features/account/useAccount";
-import type { MenuTarget } from "../../features/moderation/targets";
-import { IconButton } from "../ui/IconButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { useIsCurrentUser } from "@/features/account/useAccount";
+import type { MenuTarget } from "@/features/moderation/targets";
 import { ContentMenuSheet } from "./ContentMenuSheet";
 import { ReportSheet } from "./ReportSheet";
 

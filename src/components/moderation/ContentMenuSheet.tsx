@@ -2,13 +2,13 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatUserName } from "../../features/account/formatUserName";
-import { useAccount } from "../../features/account/useAccount";
-import { getHideTarget, type MenuTarget } from "../../features/moderation/targets";
-import { useHideActions } from "../../features/moderation/useHideActions";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
-import { ListGroup, ListRow } from "../ui/ListGroup";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { formatUserName } from "@/features/account/formatUserName";
+import { useAccount } from "@/features/account/useAccount";
+import { getHideTarget, type MenuTarget } from "@/features/moderation/targets";
+import { useHideActions } from "@/features/moderation/useHideActions";
 
 interface ContentMenuSheetProps extends SheetControlProps {
   target: MenuTarget;

@@ -1,13 +1,13 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ModerationDecision } from "../../api/generated/endpoints";
-import { formatUserName } from "../../features/account/formatUserName";
-import { useUndoDecision } from "../../features/moderation/useDecisionActions";
-import { formatDateTime } from "../../i18n/formatters";
-import { Button } from "../ui/Button";
-import { Pill } from "../ui/Pill";
-import { Text } from "../ui/Text";
+import type { ModerationDecision } from "@/api/generated/endpoints";
+import { Button } from "@/components/ui/Button";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { formatUserName } from "@/features/account/formatUserName";
+import { useUndoDecision } from "@/features/moderation/useDecisionActions";
+import { formatDateTime } from "@/i18n/formatters";
 import { TargetCard } from "./TargetCard";
 
 export const DecisionCard = memo(function DecisionCard({

@@ -2,24 +2,24 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { Hide } from "../../api/generated/endpoints";
-import { useHidePagesInfiniteQuery } from "../../api/pagedEndpoints";
-import { usePagedList } from "../../features/lists/usePagedList";
-import { getTargetKey } from "../../features/moderation/targets";
-import { useHideActions } from "../../features/moderation/useHideActions";
-import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
-import { GAP } from "../../theme/metrics";
-import { FindWorkerButton } from "../search/FindWorkerButton";
-import { Avatar } from "../ui/Avatar";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { EmptyState } from "../ui/EmptyState";
-import { IconTile } from "../ui/IconTile";
-import { PagedList } from "../ui/PagedList";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { CardListSkeleton } from "../ui/Skeleton";
-import { Text } from "../ui/Text";
+import type { Hide } from "@/api/generated/endpoints";
+import { useListHidesPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { FindWorkerButton } from "@/components/search/FindWorkerButton";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconTile } from "@/components/ui/IconTile";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { getTargetKey } from "@/features/moderation/targets";
+import { useHideActions } from "@/features/moderation/useHideActions";
+import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { usePagedList } from "@/hooks/usePagedList";
+import { GAP } from "@/theme/metrics";
 
 const HiddenListItem = memo(function HiddenListItem({ hide }: { hide: Hide }): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ function renderHide(hide: Hide): ReactElement {
 
 export function HiddenScreen(): ReactElement {
   const { t } = useTranslation();
-  const list = usePagedList<Hide>(useHidePagesInfiniteQuery(), getTargetKey);
+  const list = usePagedList<Hide>(useListHidesPagesInfiniteQuery(), getTargetKey);
 
   return (
     <Screen

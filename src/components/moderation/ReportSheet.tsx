@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CONSTRAINTS, ENUMS } from "../../api/generated/constraints";
-import type { MenuTarget } from "../../features/moderation/targets";
-import { useReportForm } from "../../features/moderation/useReportForm";
-import { FormSheet } from "../form/FormSheet";
-import { SelectField } from "../form/SelectField";
-import { TextField } from "../form/TextField";
-import { type SheetControlProps } from "../ui/BottomSheet";
+import { CONSTRAINTS, ENUMS } from "@/api/generated/constraints";
+import { FormSheet } from "@/components/form/FormSheet";
+import { SelectField } from "@/components/form/SelectField";
+import { TextField } from "@/components/form/TextField";
+import { type SheetControlProps } from "@/components/ui/BottomSheet";
+import type { MenuTarget } from "@/features/moderation/targets";
+import { useReportForm } from "@/features/moderation/useReportForm";
 
 export function ReportSheet({
   target,

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import type { ModerationQueueItem } from "../../api/generated/endpoints";
-import { useRelativeTime } from "../../features/session/useRelativeTime";
-import { Card } from "../ui/Card";
-import { Pill } from "../ui/Pill";
-import { Text } from "../ui/Text";
+import type { ModerationQueueItem } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { TargetPreviewPanel } from "./TargetPreviewPanel";
 
 interface TargetCardProps {

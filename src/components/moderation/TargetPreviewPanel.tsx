@@ -7,18 +7,18 @@ import type {
   ShopPreview,
   TargetPreview,
   WorkerPreview,
-} from "../../api/generated/endpoints";
-import { formatUserName } from "../../features/account/formatUserName";
-import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
-import { formatTradeNames } from "../../features/trades/trades";
-import { FIELD_RADIUS, GAP } from "../../theme/metrics";
-import { Avatar } from "../ui/Avatar";
-import { IconTile } from "../ui/IconTile";
-import { Divider } from "../ui/ListGroup";
-import { Photo } from "../ui/Photo";
-import { Stars } from "../ui/Stars";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+} from "@/api/generated/endpoints";
+import { Avatar } from "@/components/ui/Avatar";
+import { IconTile } from "@/components/ui/IconTile";
+import { Divider } from "@/components/ui/ListGroup";
+import { Photo } from "@/components/ui/Photo";
+import { Stars } from "@/components/ui/Stars";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { formatUserName } from "@/features/account/formatUserName";
+import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { formatTradeNames } from "@/features/trades/trades";
+import { FIELD_RADIUS, GAP } from "@/theme/metrics";
 
 const PHOTO_SIZE = 72;
 

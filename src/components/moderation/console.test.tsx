@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import type { ModerationQueueItem } from "../../api/generated/endpoints";
-import { buildAccount, buildPage } from "../../test-utils/factories";
+import type { ModerationQueueItem } from "@/api/generated/endpoints";
+import { buildAccount, buildPage } from "@/test-utils/factories";
 import {
   buildDecision,
   buildQueueItem,
   buildReport,
   REVIEW_PREVIEW,
   WORKER_PREVIEW,
-} from "../../test-utils/moderationFactories";
-import { pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
-import { replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+} from "@/test-utils/moderationFactories";
+import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const QUEUE_ROUTE = "GET /moderation/reports";
 const DECIDE_ROUTE = "POST /moderation/decisions";

@@ -1,19 +1,19 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { buildPage, buildWorkerCard, buildWorkerDetails } from "../../test-utils/factories";
-import { buildHide, buildReport } from "../../test-utils/moderationFactories";
+import { buildPage, buildWorkerCard, buildWorkerDetails } from "@/test-utils/factories";
+import { buildHide, buildReport } from "@/test-utils/moderationFactories";
 import {
   advanceTime,
   pressButton,
   pressControl,
   renderApp,
   typeText,
-} from "../../test-utils/renderApp";
+} from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
   replyWithError,
   type StubRoutes,
-} from "../../test-utils/stubApi";
+} from "@/test-utils/stubApi";
 
 const WORKER_CARD = { name: /^Bahodir Karimov/ };
 const DELETE_HIDE_ROUTE = "DELETE /hides/worker/worker-1";
@@ -48,8 +48,8 @@ describe("hide", () => {
     const { device } = await openWorkerMenu({ "POST /hides": neverReply });
     await pressButton(/^Hide/);
     await advanceTime(1000);
-    const { queries } = JSON.parse(device.storedValues.get("state:api")!);
-    const cacheKey = Object.keys(queries).find((key) => key.startsWith("workerPages"))!;
+    const { queries } = JSON.parse(device.storedValues.get("state:api")!).state;
+    const cacheKey = Object.keys(queries).find((key) => key.startsWith("searchWorkersPages"))!;
     expect(queries[cacheKey].data.pages[0].items).toMatchObject([{ id: "worker-2" }]);
   });
 

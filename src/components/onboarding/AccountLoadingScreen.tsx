@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useGetAccountQuery } from "../../api/generated/endpoints";
-import { getLoadState } from "../../features/queries/getLoadState";
-import { LoadPlaceholder } from "../ui/LoadPlaceholder";
-import { Screen } from "../ui/Screen";
-import { CardListSkeleton } from "../ui/Skeleton";
+import { useGetAccountQuery } from "@/api/generated/endpoints";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { getLoadState } from "@/hooks/getLoadState";
 
 /** Shown when there is a session but no cached account. */
 export function AccountLoadingScreen(): ReactElement {

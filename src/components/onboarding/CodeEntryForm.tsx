@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { XStack } from "tamagui";
-import type { CodeEntry } from "../../features/auth/useCodeEntry";
-import { TOUCH_TARGET } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
-import { formatPhone } from "../../utils/phone";
-import { OtpField } from "../form/OtpField";
-import { FailureBanner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { PageIntro } from "../ui/PageIntro";
-import { Text } from "../ui/Text";
+import { OtpField } from "@/components/form/OtpField";
+import { FailureBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { PageIntro } from "@/components/ui/PageIntro";
+import { Text } from "@/components/ui/Text";
+import type { CodeEntry } from "@/features/auth/useCodeEntry";
+import { TOUCH_TARGET } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
+import { formatPhone } from "@/utils/phone";
 
 interface CodeEntryFormProps {
   phone: string;

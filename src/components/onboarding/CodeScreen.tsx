@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useSignInCode } from "../../features/auth/useSignInCode";
-import type { RootScreenProps } from "../../routes";
-import { Button } from "../ui/Button";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useSignInCode } from "@/features/auth/useSignInCode";
+import type { RootScreenProps } from "@/routes";
 import { CodeEntryForm } from "./CodeEntryForm";
 
 export function CodeScreen({ navigation, route }: RootScreenProps<"Code">): ReactElement {

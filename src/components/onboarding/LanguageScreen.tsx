@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
-import { LANGUAGE_OPTIONS, useLanguage } from "../../i18n/languages";
-import { useAppDispatch } from "../../store/hooks";
-import { languageSelected } from "../../store/preferencesSlice";
-import { Button } from "../ui/Button";
-import { HeroScreen } from "../ui/HeroScreen";
-import { OptionList } from "../ui/OptionList";
-import { Heading, Text } from "../ui/Text";
+import { Button } from "@/components/ui/Button";
+import { HeroScreen } from "@/components/ui/HeroScreen";
+import { OptionList } from "@/components/ui/OptionList";
+import { Heading, Text } from "@/components/ui/Text";
+import { LANGUAGE_OPTIONS, useLanguage } from "@/i18n/languages";
+import { useAppDispatch } from "@/store/hooks";
+import { languageSelected } from "@/store/preferencesSlice";
 
 /** The height of everything on the screen but the hero's padding and the logo. */
 const FIXED_CONTENT_HEIGHT = 620;

@@ -2,17 +2,17 @@ import Languages from "lucide-react-native/icons/languages";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { usePhoneForm } from "../../features/auth/usePhoneForm";
-import { LANGUAGE_NAMES, useLanguage } from "../../i18n/languages";
-import type { RootScreenProps } from "../../routes";
-import { FONT_FAMILIES } from "../../theme/fonts";
-import { TextField } from "../form/TextField";
-import { LanguageSheet } from "../settings/LanguageSheet";
-import { FailureBanner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { PageIntro } from "../ui/PageIntro";
-import { Screen } from "../ui/Screen";
-import { Text } from "../ui/Text";
+import { TextField } from "@/components/form/TextField";
+import { LanguageSheet } from "@/components/settings/LanguageSheet";
+import { FailureBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { PageIntro } from "@/components/ui/PageIntro";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { usePhoneForm } from "@/features/auth/usePhoneForm";
+import { LANGUAGE_NAMES, useLanguage } from "@/i18n/languages";
+import type { RootScreenProps } from "@/routes";
+import { FONT_FAMILIES } from "@/theme/fonts";
 
 export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElement {
   const { t } = useTranslation();

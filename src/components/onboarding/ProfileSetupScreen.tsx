@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { useProfileSetupForm } from "../../features/account/useProfileSetupForm";
-import { useSignOut } from "../../features/session/useSignOut";
-import { SwitchField } from "../form/SwitchField";
-import { TextField } from "../form/TextField";
-import { FailureBanner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { PageIntro } from "../ui/PageIntro";
-import { Screen } from "../ui/Screen";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { FailureBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { PageIntro } from "@/components/ui/PageIntro";
+import { Screen } from "@/components/ui/Screen";
+import { useProfileSetupForm } from "@/features/account/useProfileSetupForm";
+import { useSignOut } from "@/features/session/useSignOut";
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();

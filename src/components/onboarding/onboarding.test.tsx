@@ -1,19 +1,19 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildAccount } from "../../test-utils/factories";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildAccount } from "@/test-utils/factories";
 import {
   advanceTime,
   pressButton,
   pressControl,
   renderApp,
   typeText,
-} from "../../test-utils/renderApp";
+} from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
   replyWithError,
   type StubRoutes,
-} from "../../test-utils/stubApi";
+} from "@/test-utils/stubApi";
 
 const SIGN_IN_RESULT = { token: "new-token", user: buildAccount() };
 

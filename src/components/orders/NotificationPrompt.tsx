@@ -1,10 +1,10 @@
 import Bell from "lucide-react-native/icons/bell";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import { useAccount } from "../../features/account/useAccount";
-import { usePermission } from "../../features/permissions/usePermission";
-import { Banner } from "../ui/Banner";
+import { Banner } from "@/components/ui/Banner";
+import { useDevice } from "@/device/DeviceContext";
+import { useAccount } from "@/features/account/useAccount";
+import { usePermission } from "@/hooks/usePermission";
 
 /** Explains notifications before the system prompt, for as long as that prompt can be shown. */
 export function NotificationPrompt(): ReactElement | null {

@@ -3,17 +3,14 @@ import Camera from "lucide-react-native/icons/camera";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Order, ParticipantRole } from "../../api/generated/endpoints";
-import { countReviewDaysLeft } from "../../features/orders/orderRules";
-import {
-  useOrderTransitions,
-  type OrderTransition,
-} from "../../features/orders/useOrderTransitions";
-import { useServerClock } from "../../features/session/useServerClock";
-import { Button, type ButtonProps } from "../ui/Button";
-import { ButtonRow } from "../ui/ButtonRow";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
-import { Text } from "../ui/Text";
+import type { Order, ParticipantRole } from "@/api/generated/endpoints";
+import { Button, type ButtonProps } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { Text } from "@/components/ui/Text";
+import { countReviewDaysLeft } from "@/features/orders/orderRules";
+import { useOrderTransitions, type OrderTransition } from "@/features/orders/useOrderTransitions";
+import { useServerClock } from "@/hooks/useServerClock";
 
 const TRANSITION_BUTTONS: Record<OrderTransition, Pick<ButtonProps, "variant" | "icon">> = {
   accept: { variant: "primary" },
@@ -37,7 +34,7 @@ export function OrderActions({
   const transitions = listTransitions(order, role);
   if (role === "client" && order.review_deadline)
     return <ReviewAction orderId={order.id} deadline={order.review_deadline} />;
-  // The key resets the confirmation when the list recycles this row or the order moves on.
+  // The key resets the confirmation when the list recycles this row or the order changes state.
   return transitions.length > 0 ? (
     <TransitionButtons
       key={`${order.id}:${order.state}`}

@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement, type ReactNode } from "react";
-import type { Order, OrderGroup, ParticipantRole } from "../../api/generated/endpoints";
-import { useOrderPagesInfiniteQuery } from "../../api/pagedEndpoints";
-import { getItemId, usePagedList } from "../../features/lists/usePagedList";
-import { useSeenRequests } from "../../features/work/useSeenRequests";
-import { PagedList } from "../ui/PagedList";
-import { CardListSkeleton, SkeletonBlock } from "../ui/Skeleton";
+import type { Order, OrderGroup, ParticipantRole } from "@/api/generated/endpoints";
+import { useListOrdersPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { PagedList } from "@/components/ui/PagedList";
+import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useSeenRequests } from "@/features/work/useSeenRequests";
+import { getItemId, usePagedList } from "@/hooks/usePagedList";
 import { OrderCard } from "./OrderCard";
 
 interface OrderListProps {
@@ -16,7 +16,7 @@ interface OrderListProps {
 
 export function OrderList({ role, group, header, emptyState }: OrderListProps): ReactElement {
   const list = usePagedList(
-    useOrderPagesInfiniteQuery({ participantRole: role, group }),
+    useListOrdersPagesInfiniteQuery({ participantRole: role, group }),
     getItemId,
   );
   const renderOrder = useCallback(

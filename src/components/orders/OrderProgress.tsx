@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { OrderState } from "../../api/generated/endpoints";
-import { PROGRESS_STATES } from "../../features/orders/orderRules";
-import { Text } from "../ui/Text";
+import type { OrderState } from "@/api/generated/endpoints";
+import { Text } from "@/components/ui/Text";
+import { PROGRESS_STATES } from "@/features/orders/orderRules";
 
 /** Renders nothing for a declined or cancelled order. */
 export function OrderProgress({ state }: { state: OrderState }): ReactElement | null {

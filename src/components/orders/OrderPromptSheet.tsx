@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NOTE_LIMITS, useOrderForm } from "../../features/orders/useOrderForm";
-import { listTradeOptions } from "../../features/trades/trades";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
-import { FormSheet } from "../form/FormSheet";
-import { SelectField } from "../form/SelectField";
-import { TextField } from "../form/TextField";
+import { FormSheet } from "@/components/form/FormSheet";
+import { SelectField } from "@/components/form/SelectField";
+import { TextField } from "@/components/form/TextField";
+import { NOTE_LIMITS, useOrderForm } from "@/features/orders/useOrderForm";
+import { listTradeOptions } from "@/features/trades/trades";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
 
 /** The one sheet that records an order, over whichever screen asked for it. */
 export function OrderPromptSheet(): ReactElement | null {

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import type { Order } from "../../api/generated/endpoints";
-import { buildAccount, buildPage } from "../../test-utils/factories";
-import { getSocket } from "../../test-utils/fakeSocket";
-import { buildCompletedOrder, buildOrder } from "../../test-utils/orderFactories";
-import { advanceTime, pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
-import { replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+import type { Order } from "@/api/generated/endpoints";
+import { buildAccount, buildPage } from "@/test-utils/factories";
+import { getSocket } from "@/test-utils/fakeSocket";
+import { buildCompletedOrder, buildOrder } from "@/test-utils/orderFactories";
+import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const EVENT = { order_id: "order-1", client_id: "client-1", worker_id: "worker-1" };
 

@@ -1,10 +1,10 @@
 import Reply from "lucide-react-native/icons/reply";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { REPLY_LIMITS, useReplyForm } from "../../features/reviews/useReplyForm";
-import { FormSheet } from "../form/FormSheet";
-import { TextField } from "../form/TextField";
-import { Button } from "../ui/Button";
+import { FormSheet } from "@/components/form/FormSheet";
+import { TextField } from "@/components/form/TextField";
+import { Button } from "@/components/ui/Button";
+import { REPLY_LIMITS, useReplyForm } from "@/features/reviews/useReplyForm";
 
 export function ReplyButton({ reviewId }: { reviewId: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,17 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { Review } from "../../api/generated/endpoints";
-import { formatUserName } from "../../features/account/formatUserName";
-import { useRelativeTime } from "../../features/session/useRelativeTime";
-import { FIELD_RADIUS } from "../../theme/metrics";
-import { ContentMenuButton } from "../moderation/ContentMenuButton";
-import { Avatar } from "../ui/Avatar";
-import { Card } from "../ui/Card";
-import { Photo } from "../ui/Photo";
-import { Stars } from "../ui/Stars";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import type { Review } from "@/api/generated/endpoints";
+import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
+import { Avatar } from "@/components/ui/Avatar";
+import { Card } from "@/components/ui/Card";
+import { Photo } from "@/components/ui/Photo";
+import { Stars } from "@/components/ui/Stars";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { formatUserName } from "@/features/account/formatUserName";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
+import { FIELD_RADIUS } from "@/theme/metrics";
 import { ReplyButton } from "./ReplyButton";
 
 export function ReviewCard({ review }: { review: Review }): ReactElement {

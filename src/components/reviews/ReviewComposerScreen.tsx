@@ -1,20 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetOrderQuery, type Order } from "../../api/generated/endpoints";
-import { formatUserName } from "../../features/account/formatUserName";
-import { getLoadState } from "../../features/queries/getLoadState";
-import { REVIEW_LIMITS, useReviewComposer } from "../../features/reviews/useReviewComposer";
-import { useReviewPhoto } from "../../features/reviews/useReviewPhoto";
-import type { RootScreenProps } from "../../routes";
-import { RatingField } from "../form/RatingField";
-import { TextField } from "../form/TextField";
-import { FailureBanner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { LoadPlaceholder } from "../ui/LoadPlaceholder";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
+import { useGetOrderQuery, type Order } from "@/api/generated/endpoints";
+import { RatingField } from "@/components/form/RatingField";
+import { TextField } from "@/components/form/TextField";
+import { FailureBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { formatUserName } from "@/features/account/formatUserName";
+import { REVIEW_LIMITS, useReviewComposer } from "@/features/reviews/useReviewComposer";
+import { useReviewPhoto } from "@/features/reviews/useReviewPhoto";
+import { getLoadState } from "@/hooks/getLoadState";
+import type { RootScreenProps } from "@/routes";
 import { ReviewPhotoField } from "./ReviewPhotoField";
 
 /** The form waits for the order, whose response also sets the clock that stamps the photo. */

@@ -1,13 +1,13 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Review } from "../../api/generated/endpoints";
-import { useReviewPagesInfiniteQuery } from "../../api/pagedEndpoints";
-import { getItemId, usePagedList } from "../../features/lists/usePagedList";
-import { TILE_GRADIENTS } from "../../theme/colors";
-import { EmptyState } from "../ui/EmptyState";
-import { PagedList } from "../ui/PagedList";
-import { CardListSkeleton, SkeletonBlock } from "../ui/Skeleton";
+import type { Review } from "@/api/generated/endpoints";
+import { useListWorkerReviewsPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PagedList } from "@/components/ui/PagedList";
+import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { getItemId, usePagedList } from "@/hooks/usePagedList";
+import { TILE_GRADIENTS } from "@/theme/colors";
 import { ReviewCard } from "./ReviewCard";
 
 function renderReview(review: Review): ReactElement {
@@ -23,7 +23,7 @@ export function ReviewList({
   header: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const list = usePagedList(useReviewPagesInfiniteQuery({ id: workerId }), getItemId);
+  const list = usePagedList(useListWorkerReviewsPagesInfiniteQuery({ id: workerId }), getItemId);
 
   return (
     <PagedList

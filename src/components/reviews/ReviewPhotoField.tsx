@@ -2,16 +2,16 @@ import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { ReviewPhoto } from "../../features/reviews/useReviewPhoto";
-import { CARD_RADIUS, GAP } from "../../theme/metrics";
-import { Button } from "../ui/Button";
-import { CameraDeniedBanner } from "../ui/CameraDeniedBanner";
-import { GradientFill } from "../ui/GradientFill";
-import { Icon } from "../ui/Icon";
-import { Photo } from "../ui/Photo";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
-import { UploadFeedback } from "../ui/UploadFeedback";
+import { Button } from "@/components/ui/Button";
+import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
+import { GradientFill } from "@/components/ui/GradientFill";
+import { Icon } from "@/components/ui/Icon";
+import { Photo } from "@/components/ui/Photo";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { UploadFeedback } from "@/components/ui/UploadFeedback";
+import type { ReviewPhoto } from "@/features/reviews/useReviewPhoto";
+import { CARD_RADIUS, GAP } from "@/theme/metrics";
 
 export function ReviewPhotoField({
   photo,

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildPage } from "../../test-utils/factories";
-import { buildCompletedOrder, buildReview } from "../../test-utils/orderFactories";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildPage } from "@/test-utils/factories";
+import { buildCompletedOrder, buildReview } from "@/test-utils/orderFactories";
 import {
   advanceTime,
   pressButton,
   pressControl,
   renderApp,
   typeText,
-} from "../../test-utils/renderApp";
-import { neverReply, replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+} from "@/test-utils/renderApp";
+import { neverReply, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,10 +1,10 @@
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDialer } from "../../features/calls/useDialer";
-import { EMERGENCY_NUMBERS, type Emergency } from "../../features/search/detectEmergency";
-import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { useDialer } from "@/features/calls/useDialer";
+import { EMERGENCY_NUMBERS, type Emergency } from "@/features/search/detectEmergency";
 
 export function EmergencyNotice({ emergency }: { emergency: Emergency }): ReactElement {
   const { t } = useTranslation();

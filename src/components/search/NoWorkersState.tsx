@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Trade } from "../../api/generated/endpoints";
-import { formatWorkerCount } from "../../features/search/useTradeCounts";
-import type { WorkerSearch } from "../../features/search/useWorkerSearch";
-import { TRADE_STYLES } from "../../features/trades/trades";
-import { useAppDispatch } from "../../store/hooks";
-import { radiusSelected } from "../../store/searchSlice";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
+import type { Trade } from "@/api/generated/endpoints";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { formatWorkerCount } from "@/features/search/useTradeCounts";
+import type { WorkerSearch } from "@/features/search/useWorkerSearch";
+import { TRADE_STYLES } from "@/features/trades/trades";
+import { useAppDispatch } from "@/store/hooks";
+import { radiusSelected } from "@/store/searchSlice";
 
 export function NoWorkersState({
   trade,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { radiusSelected, SEARCH_RADII_KM } from "../../store/searchSlice";
-import { SegmentedControl } from "../ui/SegmentedControl";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { radiusSelected, SEARCH_RADII_KM } from "@/store/searchSlice";
 
 export function RadiusSelector(): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { XStack } from "tamagui";
-import type { Trade } from "../../api/generated/endpoints";
-import { useSearchCentre } from "../../features/location/useSearchCentre";
-import { formatWorkerCount } from "../../features/search/useTradeCounts";
-import { TRADE_STYLES, TRADES } from "../../features/trades/trades";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
-import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
+import type { Trade } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { formatWorkerCount } from "@/features/search/useTradeCounts";
+import { TRADE_STYLES, TRADES } from "@/features/trades/trades";
 
 /** Below this width the longest name needs a smaller font to fit in a third of a row. */
 const COMPACT_TEXT_WIDTH = 385;

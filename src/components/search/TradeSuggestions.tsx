@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Trade } from "../../api/generated/endpoints";
-import { formatWorkerCount } from "../../features/search/useTradeCounts";
-import { TRADE_STYLES } from "../../features/trades/trades";
-import { IconTile } from "../ui/IconTile";
-import { ListGroup, ListRow } from "../ui/ListGroup";
-import { useAnnouncement } from "../ui/useAnnouncement";
+import type { Trade } from "@/api/generated/endpoints";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { formatWorkerCount } from "@/features/search/useTradeCounts";
+import { TRADE_STYLES } from "@/features/trades/trades";
 
 interface TradeSuggestionsProps {
   trades: Trade[];

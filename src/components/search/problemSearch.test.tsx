@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildPage, buildWorkerCard } from "../../test-utils/factories";
-import { pressButton, renderApp, typeText } from "../../test-utils/renderApp";
+import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { TradeGrid } from "./TradeGrid";
 
 jest.mock("./TradeGrid", () => ({

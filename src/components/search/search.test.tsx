@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildPage, buildWorkerCard, CHILONZOR } from "../../test-utils/factories";
-import { advanceTime, pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildPage, buildWorkerCard, CHILONZOR } from "@/test-utils/factories";
+import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
   replyWithError,
   type StubRoutes,
-} from "../../test-utils/stubApi";
+} from "@/test-utils/stubApi";
 
 async function openResults(
   workers: StubRoutes[string],

@@ -3,14 +3,14 @@ import Globe from "lucide-react-native/icons/globe";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import { useOpenLink } from "../../features/settings/useOpenLink";
-import { CARD_RADIUS } from "../../theme/metrics";
-import { BrandSurface } from "../ui/BrandSurface";
-import { ListGroup, ListRow } from "../ui/ListGroup";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { Heading, Text } from "../ui/Text";
+import { BrandSurface } from "@/components/ui/BrandSurface";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Heading, Text } from "@/components/ui/Text";
+import { useDevice } from "@/device/DeviceContext";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { CARD_RADIUS } from "@/theme/metrics";
 
 const DATA_SOURCES = [
   { name: "openStreetMap", icon: MapIcon, url: "https://www.openstreetmap.org/copyright" },

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { appearanceSelected, type Appearance } from "../../store/preferencesSlice";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { OptionList } from "../ui/OptionList";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { OptionList } from "@/components/ui/OptionList";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { appearanceSelected, type Appearance } from "@/store/preferencesSlice";
 
 const APPEARANCES: Appearance[] = ["system", "light", "dark"];
 

@@ -5,20 +5,20 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import type { Account } from "../../api/generated/endpoints";
-import { useAccount } from "../../features/account/useAccount";
-import { useDeletionCode, useDeletionWordForm } from "../../features/settings/useAccountDeletion";
-import { GAP } from "../../theme/metrics";
-import { TextField } from "../form/TextField";
-import { CodeEntryForm } from "../onboarding/CodeEntryForm";
-import { FailureBanner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { Text } from "../ui/Text";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import type { Account } from "@/api/generated/endpoints";
+import { TextField } from "@/components/form/TextField";
+import { CodeEntryForm } from "@/components/onboarding/CodeEntryForm";
+import { FailureBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/features/account/useAccount";
+import { useDeletionCode, useDeletionWordForm } from "@/features/settings/useAccountDeletion";
+import { GAP } from "@/theme/metrics";
 
 const CONSEQUENCES = [
   { name: "account", icon: UserRoundX },

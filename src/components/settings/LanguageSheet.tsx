@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LANGUAGE_OPTIONS, useLanguage } from "../../i18n/languages";
-import { useAppDispatch } from "../../store/hooks";
-import { languageSelected } from "../../store/preferencesSlice";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { OptionList } from "../ui/OptionList";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { OptionList } from "@/components/ui/OptionList";
+import { LANGUAGE_OPTIONS, useLanguage } from "@/i18n/languages";
+import { useAppDispatch } from "@/store/hooks";
+import { languageSelected } from "@/store/preferencesSlice";
 
 export function LanguageSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
   const { t } = useTranslation();

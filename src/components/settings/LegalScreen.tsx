@@ -9,13 +9,13 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { GAP } from "../../theme/metrics";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { Heading, Text } from "../ui/Text";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Heading, Text } from "@/components/ui/Text";
+import { GAP } from "@/theme/metrics";
 import { SupportSheet } from "./SupportSheet";
 
 // These texts state the same facts as docs/privacy.md.

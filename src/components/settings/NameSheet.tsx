@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNameForm } from "../../features/settings/useNameForm";
-import { FormSheet } from "../form/FormSheet";
-import { TextField } from "../form/TextField";
-import { type SheetControlProps } from "../ui/BottomSheet";
+import { FormSheet } from "@/components/form/FormSheet";
+import { TextField } from "@/components/form/TextField";
+import { type SheetControlProps } from "@/components/ui/BottomSheet";
+import { useNameForm } from "@/features/settings/useNameForm";
 
 export function NameSheet({ isOpen, onClose }: SheetControlProps): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { NotificationSetting } from "../../features/settings/useNotificationSetting";
-import { Banner, FailureBanner } from "../ui/Banner";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { SwitchRow } from "../ui/SwitchRow";
-import { Text } from "../ui/Text";
+import { Banner, FailureBanner } from "@/components/ui/Banner";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
+import type { NotificationSetting } from "@/features/settings/useNotificationSetting";
 
 export function NotificationSheet({
   setting,

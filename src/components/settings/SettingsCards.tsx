@@ -3,15 +3,15 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import type { Account } from "../../api/generated/endpoints";
-import { CARD_RADIUS, GAP } from "../../theme/metrics";
-import { formatPhone } from "../../utils/phone";
-import { Avatar } from "../ui/Avatar";
-import { BrandSurface } from "../ui/BrandSurface";
-import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import type { Account } from "@/api/generated/endpoints";
+import { Avatar } from "@/components/ui/Avatar";
+import { BrandSurface } from "@/components/ui/BrandSurface";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { CARD_RADIUS, GAP } from "@/theme/metrics";
+import { formatPhone } from "@/utils/phone";
 
 interface AccountCardProps {
   account: Account;

@@ -1,19 +1,19 @@
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetSupportQuery } from "../../api/generated/endpoints";
-import { describeFailure } from "../../features/errors/describeFailure";
-import { getLoadState } from "../../features/queries/getLoadState";
-import { getContactUrl } from "../../features/settings/getContactUrl";
-import { useOpenLink } from "../../features/settings/useOpenLink";
-import { useCopyText } from "../../features/toast/useCopyText";
-import { Banner } from "../ui/Banner";
-import { BottomSheet, type SheetControlProps } from "../ui/BottomSheet";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
-import { Text } from "../ui/Text";
+import { describeFailure } from "@/api/describeFailure";
+import { useGetSupportQuery } from "@/api/generated/endpoints";
+import { Banner } from "@/components/ui/Banner";
+import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { getContactUrl } from "@/features/settings/getContactUrl";
+import { getLoadState } from "@/hooks/getLoadState";
+import { useCopyText } from "@/hooks/useCopyText";
+import { useOpenLink } from "@/hooks/useOpenLink";
 
 function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();

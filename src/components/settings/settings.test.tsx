@@ -1,20 +1,20 @@
 import { screen } from "@testing-library/react-native";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildAccount } from "../../test-utils/factories";
-import { getSocket } from "../../test-utils/fakeSocket";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildAccount } from "@/test-utils/factories";
+import { getSocket } from "@/test-utils/fakeSocket";
 import {
   advanceTime,
   pressButton,
   pressControl,
   renderApp,
   typeText,
-} from "../../test-utils/renderApp";
+} from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
   replyWithError,
   type StubRoutes,
-} from "../../test-utils/stubApi";
+} from "@/test-utils/stubApi";
 
 async function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
@@ -33,7 +33,7 @@ it("stores the chosen appearance", async () => {
   await pressButton(/^Appearance/);
   await pressControl("radio", "Dark");
   await advanceTime(1000);
-  expect(JSON.parse(device.storedValues.get("state:preferences")!).appearance).toBe("dark");
+  expect(JSON.parse(device.storedValues.get("state:preferences")!).state.appearance).toBe("dark");
 });
 
 it.each(["Version 1.0.0", "© OpenStreetMap contributors"])("shows %s under About", async (text) => {

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
-import type { ShopSearch } from "../../features/shops/useShopSearch";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import type { ShopSearch } from "@/features/shops/useShopSearch";
 
 /** Offers to remove the narrowest filter. */
 export function NoShopsState({ search }: { search: ShopSearch }): ReactElement {

@@ -1,16 +1,16 @@
 import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useShopDetails } from "../../features/shops/useShopDetails";
-import type { RootScreenProps } from "../../routes";
-import { TILE_GRADIENTS } from "../../theme/colors";
-import { ContentMenuButton } from "../moderation/ContentMenuButton";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
-import { LoadPlaceholder } from "../ui/LoadPlaceholder";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { CardListSkeleton } from "../ui/Skeleton";
+import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { useShopDetails } from "@/features/shops/useShopDetails";
+import type { RootScreenProps } from "@/routes";
+import { TILE_GRADIENTS } from "@/theme/colors";
 import { ShopDetails } from "./ShopDetails";
 
 export function ShopDetailScreen({
@@ -18,10 +18,10 @@ export function ShopDetailScreen({
   route,
 }: RootScreenProps<"ShopDetail">): ReactElement {
   const { t } = useTranslation();
-  const { shop, isGone, loadState } = useShopDetails(route.params.shopId, route.params.shop);
+  const { shop, isNotFound, loadState } = useShopDetails(route.params.shopId, route.params.shop);
   const goBack = () => navigation.goBack();
 
-  if (shop && !isGone) {
+  if (shop && !isNotFound) {
     const menu = (
       <ContentMenuButton
         target={{ type: "shop", id: shop.id, name: shop.name }}
@@ -33,7 +33,7 @@ export function ShopDetailScreen({
 
   return (
     <Screen header={<ScreenHeader />}>
-      {isGone && (
+      {isNotFound && (
         <EmptyState
           icon={Store}
           gradient={TILE_GRADIENTS.slate}
@@ -43,7 +43,7 @@ export function ShopDetailScreen({
           <Button label={t("common.back")} onPress={goBack} />
         </EmptyState>
       )}
-      {!isGone && (
+      {!isNotFound && (
         <LoadPlaceholder state={loadState}>
           <CardListSkeleton count={3} />
         </LoadPlaceholder>

@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { Shop } from "../../api/generated/endpoints";
-import { formatShopAddress } from "../../features/shops/formatShop";
-import { SHOP_TYPE_STYLES } from "../../features/shops/shopTypes";
-import { formatDistance } from "../../i18n/formatters";
-import { GAP } from "../../theme/metrics";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
-import { useIsNarrowScreen } from "../ui/useIsNarrowScreen";
+import type { Shop } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
+import { formatShopAddress } from "@/features/shops/formatShop";
+import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { formatDistance } from "@/i18n/formatters";
+import { GAP } from "@/theme/metrics";
 import { ShopOpenStatus } from "./ShopOpenStatus";
 
 export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop }): ReactElement {

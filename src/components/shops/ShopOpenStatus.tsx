@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import type { OpenStatus, Shop } from "../../api/generated/endpoints";
-import { formatShopHours } from "../../features/shops/formatShop";
-import type { Tone } from "../../theme/colors";
-import { Pill } from "../ui/Pill";
-import { Text } from "../ui/Text";
+import type { OpenStatus, Shop } from "@/api/generated/endpoints";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { formatShopHours } from "@/features/shops/formatShop";
+import type { Tone } from "@/theme/colors";
 
 const STATE_TONES: Record<OpenStatus["state"], Tone> = {
   open: "success",

@@ -2,10 +2,10 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { XStack } from "tamagui";
-import type { ShopType } from "../../api/generated/endpoints";
-import { SHOP_TYPES } from "../../features/shops/shopTypes";
-import { GUTTER } from "../../theme/metrics";
-import { Chip } from "../ui/Chip";
+import type { ShopType } from "@/api/generated/endpoints";
+import { Chip } from "@/components/ui/Chip";
+import { SHOP_TYPES } from "@/features/shops/shopTypes";
+import { GUTTER } from "@/theme/metrics";
 
 /** Keeps a part of the previous chip visible, which shows that the row scrolls. */
 const LEADING_INSET = 56;

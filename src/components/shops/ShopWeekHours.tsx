@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { Weekday, WeeklyHours } from "../../api/generated/endpoints";
-import { formatDayHours, WEEKDAYS } from "../../features/hours/weeklyHours";
-import { GAP } from "../../theme/metrics";
-import { Card } from "../ui/Card";
-import { Heading, Text } from "../ui/Text";
+import type { Weekday, WeeklyHours } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { Heading, Text } from "@/components/ui/Text";
+import { formatDayHours, WEEKDAYS } from "@/features/hours/weeklyHours";
+import { GAP } from "@/theme/metrics";
 
 interface ShopWeekHoursProps {
   hours: WeeklyHours;

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
-import type { Shop } from "../../api/generated/endpoints";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildAccount, buildPage, CHILONZOR } from "../../test-utils/factories";
-import { advanceTime, pressButton, pressControl, renderApp } from "../../test-utils/renderApp";
-import { buildShop } from "../../test-utils/shopFactories";
-import { neverReply, replyWithError, type StubRoutes } from "../../test-utils/stubApi";
+import type { Shop } from "@/api/generated/endpoints";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildAccount, buildPage, CHILONZOR } from "@/test-utils/factories";
+import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { buildShop } from "@/test-utils/shopFactories";
+import { neverReply, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 import { ShopsScreen } from "./ShopsScreen";
 
 const MINUTE_MS = 60_000;

@@ -1,7 +1,7 @@
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { YStack } from "tamagui";
-import { getInitials } from "../../utils/text";
+import { getInitials } from "@/utils/text";
 import { Icon } from "./Icon";
 import { Photo } from "./Photo";
 import { Text } from "./Text";

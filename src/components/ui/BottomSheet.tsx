@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet, YStack } from "tamagui";
-import { GAP, GUTTER } from "../../theme/metrics";
+import { GAP, GUTTER } from "@/theme/metrics";
 import { useSheetRegistration } from "./SheetBoundary";
 import { Heading, Text } from "./Text";
 

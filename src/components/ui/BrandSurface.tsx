@@ -2,7 +2,7 @@ import { useId, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 import { YStack, type YStackProps } from "tamagui";
-import { BRAND_GRADIENT } from "../../theme/colors";
+import { BRAND_GRADIENT } from "@/theme/colors";
 import { GradientFill } from "./GradientFill";
 
 const STAR_TILE_SIZE = 56;

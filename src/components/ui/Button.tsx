@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { BRAND_GRADIENT, type ColorName } from "../../theme/colors";
-import { PILL_RADIUS, TOUCH_TARGET } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
+import { BRAND_GRADIENT, type ColorName } from "@/theme/colors";
+import { PILL_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
 import { GradientFill } from "./GradientFill";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

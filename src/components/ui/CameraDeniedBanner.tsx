@@ -1,7 +1,7 @@
 import CameraOff from "lucide-react-native/icons/camera-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
+import { useDevice } from "@/device/DeviceContext";
 import { Banner } from "./Banner";
 
 export function CameraDeniedBanner({ message }: { message: string }): ReactElement {

@@ -1,5 +1,5 @@
 import { styled, YStack } from "tamagui";
-import { CARD_RADIUS } from "../../theme/metrics";
+import { CARD_RADIUS } from "@/theme/metrics";
 
 export const Card = styled(YStack, {
   backgroundColor: "$card",

@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { XStack } from "tamagui";
-import { BRAND_GRADIENT } from "../../theme/colors";
-import { PILL_RADIUS } from "../../theme/metrics";
+import { BRAND_GRADIENT } from "@/theme/colors";
+import { PILL_RADIUS } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useExclusiveAction } from "../../features/forms/useExclusiveAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { BottomSheet, type SheetControlProps } from "./BottomSheet";
 import { Button } from "./Button";
 

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { BRAND_GRADIENT, type Gradient } from "../../theme/colors";
+import { BRAND_GRADIENT, type Gradient } from "@/theme/colors";
 
 /** Fills its parent, which clips it with `overflow: "hidden"`. */
 export function GradientFill({ colors = BRAND_GRADIENT }: { colors?: Gradient }): ReactElement {

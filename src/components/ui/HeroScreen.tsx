@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
-import { GAP, GUTTER } from "../../theme/metrics";
+import { GAP, GUTTER } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
 import { ScreenFooter } from "./Screen";
 import { useBottomInset } from "./useBottomInset";

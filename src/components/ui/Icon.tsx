@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { ColorName } from "../../theme/colors";
-import { useColors } from "../../theme/useColors";
+import type { ColorName } from "@/theme/colors";
+import { useColors } from "@/theme/useColors";
 
 interface IconProps {
   icon: LucideIcon;
@@ -13,7 +13,7 @@ interface IconProps {
 
 /** Decorative: the control around it carries the label. */
 export function Icon({
-  icon: Glyph,
+  icon: IconComponent,
   size = 20,
   color = "textPrimary",
   isFilled,
@@ -21,7 +21,7 @@ export function Icon({
   const value = useColors()[color];
   return (
     <View aria-hidden>
-      <Glyph size={size} color={value} fill={isFilled ? value : "none"} />
+      <IconComponent size={size} color={value} fill={isFilled ? value : "none"} />
     </View>
   );
 }

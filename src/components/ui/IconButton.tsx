@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { ColorName } from "../../theme/colors";
-import { TOUCH_TARGET } from "../../theme/metrics";
-import { useColors } from "../../theme/useColors";
+import type { ColorName } from "@/theme/colors";
+import { TOUCH_TARGET } from "@/theme/metrics";
+import { useColors } from "@/theme/useColors";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 

@@ -1,7 +1,7 @@
 import { useContext, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { FONT_FAMILIES } from "../../theme/fonts";
-import { ThemeNameContext, useColors } from "../../theme/useColors";
+import { FONT_FAMILIES } from "@/theme/fonts";
+import { ThemeNameContext, useColors } from "@/theme/useColors";
 
 /** A text input in the theme's font and colours, without a frame. */
 export function Input({

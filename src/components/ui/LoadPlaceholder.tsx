@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { LoadState } from "../../features/queries/getLoadState";
+import type { LoadState } from "@/hooks/getLoadState";
 import { ErrorState } from "./ErrorState";
 
 interface LoadPlaceholderProps {
@@ -9,7 +9,7 @@ interface LoadPlaceholderProps {
   children: ReactElement;
 }
 
-/** Stands in for data that has not arrived: a skeleton, or the failure with a retry. */
+/** The placeholder for data that has not loaded: a skeleton, or the failure with a retry. */
 export function LoadPlaceholder({
   state: { error, reloadData },
   isCompact,

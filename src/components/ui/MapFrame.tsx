@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { YStack } from "tamagui";
-import { useDevice } from "../../device/DeviceContext";
-import type { MapViewProps } from "../../device/types";
-import { FIELD_RADIUS } from "../../theme/metrics";
+import { useDevice } from "@/device/DeviceContext";
+import type { MapViewProps } from "@/device/types";
+import { FIELD_RADIUS } from "@/theme/metrics";
 
 /** The device's map, as a rounded picture of `height`, or filling its parent without one. */
 export function MapFrame({ height, ...map }: MapViewProps & { height?: number }): ReactElement {

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { Image, type ImageStyle } from "expo-image";
 import type { ReactElement } from "react";
-import { useDevice } from "../../device/DeviceContext";
-import { useColors } from "../../theme/useColors";
+import { useDevice } from "@/device/DeviceContext";
+import { useColors } from "@/theme/useColors";
 
 interface PhotoProps {
   /** A path on the API, or the URI of a local file. */
@@ -15,7 +15,7 @@ interface PhotoProps {
   fit?: "cover" | "contain";
 }
 
-// expo-image ignores Cache-Control. A key that changes daily keeps removed photos from living on.
+// expo-image ignores Cache-Control. A key that changes daily expires the cached copy of a removed photo.
 function getCacheKey(url: string): string {
   return `${url}:${Math.floor(Date.now() / millisecondsInDay)}`;
 }

@@ -12,8 +12,8 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack, YStack } from "tamagui";
-import type { RootScreenProps } from "../../routes";
-import { GAP, GUTTER } from "../../theme/metrics";
+import type { RootScreenProps } from "@/routes";
+import { GAP, GUTTER } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Photo } from "./Photo";
 import { Text } from "./Text";

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { XStack } from "tamagui";
-import { TONES, type Tone } from "../../theme/colors";
+import { TONES, type Tone } from "@/theme/colors";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
-import { GAP, GUTTER } from "../../theme/metrics";
+import { GAP, GUTTER } from "@/theme/metrics";
 import { useBottomInset, useSafeBottom } from "./useBottomInset";
 
 /** Room under the focused field for its error and counter. */

@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { GAP, TOUCH_TARGET } from "../../theme/metrics";
+import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Heading, Text } from "./Text";
 

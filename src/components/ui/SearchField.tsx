@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { FIELD_HEIGHT, PILL_RADIUS } from "../../theme/metrics";
+import { FIELD_HEIGHT, PILL_RADIUS } from "@/theme/metrics";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";

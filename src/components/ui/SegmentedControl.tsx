@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { XStack, YStack } from "tamagui";
-import { PILL_RADIUS, TOUCH_TARGET } from "../../theme/metrics";
+import { PILL_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { styled, XStack, YStack } from "tamagui";
-import { GAP } from "../../theme/metrics";
+import { GAP } from "@/theme/metrics";
 import { Card } from "./Card";
 
 export const SkeletonBlock = styled(YStack, {

@@ -1,9 +1,9 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { hasFailureCode } from "../../api/failures";
-import { useIsOnline } from "../../features/session/deviceStatus";
-import { formatDateTime } from "../../i18n/formatters";
+import { hasFailureCode } from "@/api/failures";
+import { useIsOnline } from "@/hooks/deviceStatus";
+import { formatDateTime } from "@/i18n/formatters";
 import { Banner } from "./Banner";
 
 interface StaleDataBannerProps {

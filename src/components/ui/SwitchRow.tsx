@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { YStack } from "tamagui";
-import { GAP, TOUCH_TARGET } from "../../theme/metrics";
+import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

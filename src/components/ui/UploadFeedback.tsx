@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import { describeFailure } from "../../features/errors/describeFailure";
-import type { UploadStatus } from "../../features/photos/usePhotoUpload";
+import { describeFailure } from "@/api/describeFailure";
+import type { UploadStatus } from "@/hooks/usePhotoUpload";
 import { Banner } from "./Banner";
 import { Text } from "./Text";
 

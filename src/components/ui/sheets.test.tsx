@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
-import { buildPage, buildWorkerCard } from "../../test-utils/factories";
-import { getSocket } from "../../test-utils/fakeSocket";
-import { advanceTime, pressButton, renderApp, typeText } from "../../test-utils/renderApp";
-import { neverReply } from "../../test-utils/stubApi";
+import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { getSocket } from "@/test-utils/fakeSocket";
+import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
+import { neverReply } from "@/test-utils/stubApi";
 
 const SHEET_TITLE = "Record an order?";
 const NOTE_LABEL = "What needs doing?";

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { GAP, TAB_BAR_HEIGHT } from "../../theme/metrics";
+import { GAP, TAB_BAR_HEIGHT } from "@/theme/metrics";
 
 /** The space to leave under a control at the bottom of the screen. */
 export function useSafeBottom(): number {

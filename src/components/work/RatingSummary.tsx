@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { Rating } from "../../api/generated/endpoints";
-import { formatDecimal } from "../../i18n/formatters";
-import { Stars } from "../ui/Stars";
-import { Text } from "../ui/Text";
+import type { Rating } from "@/api/generated/endpoints";
+import { Stars } from "@/components/ui/Stars";
+import { Text } from "@/components/ui/Text";
+import { formatDecimal } from "@/i18n/formatters";
 
 export function RatingSummary({
   rating: { average, count, distribution },

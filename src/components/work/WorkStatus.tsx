@@ -2,18 +2,14 @@ import Clock from "lucide-react-native/icons/clock";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  useGetSupportQuery,
-  type OwnWorkerProfile,
-  type Rating,
-} from "../../api/generated/endpoints";
-import { useOrderSummary } from "../../features/orders/useOrderSummary";
-import { useTakingOrders } from "../../features/work/useTakingOrders";
-import { NotificationPrompt } from "../orders/NotificationPrompt";
-import { Banner } from "../ui/Banner";
-import { Card } from "../ui/Card";
-import { Divider } from "../ui/ListGroup";
-import { SwitchRow } from "../ui/SwitchRow";
+import { useGetSupportQuery, type OwnWorkerProfile, type Rating } from "@/api/generated/endpoints";
+import { NotificationPrompt } from "@/components/orders/NotificationPrompt";
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { Divider } from "@/components/ui/ListGroup";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useOrderSummary } from "@/features/orders/useOrderSummary";
+import { useTakingOrders } from "@/features/work/useTakingOrders";
 import { RatingSummary } from "./RatingSummary";
 
 /** The top of the dashboard: whether clients can find the worker, the rating, and reminders. */

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import type { OwnWorkerProfile } from "../../api/generated/endpoints";
-import { buildAccount, buildOwnWorkerProfile, buildPage } from "../../test-utils/factories";
-import { buildOrder, buildReview } from "../../test-utils/orderFactories";
-import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
-import { failWithNetworkError, type StubRoutes } from "../../test-utils/stubApi";
+import type { OwnWorkerProfile } from "@/api/generated/endpoints";
+import { buildAccount, buildOwnWorkerProfile, buildPage } from "@/test-utils/factories";
+import { buildOrder, buildReview } from "@/test-utils/orderFactories";
+import { pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
 
 const ACCEPT_ROUTE = "POST /orders/order-1/accept";
 

@@ -3,16 +3,16 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { useAccount } from "../../features/account/useAccount";
-import type { ProfilePhoto } from "../../features/workerSetup/useProfilePhoto";
-import type { WorkerFormControl } from "../../features/workerSetup/useWorkerForm";
-import { Avatar } from "../ui/Avatar";
-import { Button } from "../ui/Button";
-import { ButtonRow } from "../ui/ButtonRow";
-import { CameraDeniedBanner } from "../ui/CameraDeniedBanner";
-import { Card } from "../ui/Card";
-import { Text } from "../ui/Text";
-import { UploadFeedback } from "../ui/UploadFeedback";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { UploadFeedback } from "@/components/ui/UploadFeedback";
+import { useAccount } from "@/features/account/useAccount";
+import type { ProfilePhoto } from "@/features/workerSetup/useProfilePhoto";
+import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
 
 export function ProfilePhotoField({
   control,

@@ -2,16 +2,16 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import { useWorkAreaPicker } from "../../features/workerSetup/useWorkAreaPicker";
-import { getCellCorners, getGridLines } from "../../features/workerSetup/workAreaGrid";
-import type { RootScreenProps } from "../../routes";
-import { GAP, GUTTER } from "../../theme/metrics";
-import { Button } from "../ui/Button";
-import { IconButton } from "../ui/IconButton";
-import { MapFrame } from "../ui/MapFrame";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { Text } from "../ui/Text";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { MapFrame } from "@/components/ui/MapFrame";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Text } from "@/components/ui/Text";
+import { useWorkAreaPicker } from "@/features/workerSetup/useWorkAreaPicker";
+import { getCellCorners, getGridLines } from "@/features/workerSetup/workAreaGrid";
+import type { RootScreenProps } from "@/routes";
+import { GAP, GUTTER } from "@/theme/metrics";
 
 const MAP_SPAN_KM = 4;
 

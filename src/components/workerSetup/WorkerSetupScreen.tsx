@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetOwnWorkerProfileQuery } from "../../api/generated/endpoints";
-import { useAccount } from "../../features/account/useAccount";
-import { getLoadState } from "../../features/queries/getLoadState";
-import type { RootScreenProps } from "../../routes";
-import { LoadPlaceholder } from "../ui/LoadPlaceholder";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { CardListSkeleton } from "../ui/Skeleton";
+import { useGetOwnWorkerProfileQuery } from "@/api/generated/endpoints";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { useAccount } from "@/features/account/useAccount";
+import { getLoadState } from "@/hooks/getLoadState";
+import type { RootScreenProps } from "@/routes";
 import { WorkerSetupForm } from "./WorkerSetupForm";
 
 export function WorkerSetupScreen({ route }: RootScreenProps<"WorkerSetup">): ReactElement {

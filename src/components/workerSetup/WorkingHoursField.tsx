@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { WEEKDAYS } from "../../features/hours/weeklyHours";
-import type { WorkerFormControl } from "../../features/workerSetup/useWorkerForm";
-import { HOURS_MODES } from "../../features/workerSetup/workerForm";
-import { GAP } from "../../theme/metrics";
-import { ChipsField } from "../form/ChipsField";
-import { SegmentedField } from "../form/SegmentedField";
-import { SelectField } from "../form/SelectField";
-import { Card } from "../ui/Card";
+import { ChipsField } from "@/components/form/ChipsField";
+import { SegmentedField } from "@/components/form/SegmentedField";
+import { SelectField } from "@/components/form/SelectField";
+import { Card } from "@/components/ui/Card";
+import { WEEKDAYS } from "@/features/hours/weeklyHours";
+import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
+import { HOURS_MODES } from "@/store/workerDraftSlice";
+import { GAP } from "@/theme/metrics";
 
 function listHourOptions(firstHour: number): { value: string; label: string }[] {
   return Array.from({ length: 24 }, (_, index) => {

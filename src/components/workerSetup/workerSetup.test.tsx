@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { snapToGrid } from "../../features/workerSetup/workAreaGrid";
-import { createFakeDevice } from "../../test-utils/createFakeDevice";
-import { buildOwnWorkerProfile } from "../../test-utils/factories";
-import { pressButton, pressControl, renderApp, typeText } from "../../test-utils/renderApp";
-import { failWithNetworkError, neverReply, type StubRoutes } from "../../test-utils/stubApi";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildOwnWorkerProfile } from "@/test-utils/factories";
+import { pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
 
 const SAVE_ROUTE = "PUT /account/worker-profile";
 const DESCRIPTION = "Устраняю течи, меняю трубы и смесители.";
@@ -34,12 +33,13 @@ async function publishProfile(api: Awaited<ReturnType<typeof openSetup>>["api"])
 it("sends the centre of the tapped grid cell, not the tapped point", async () => {
   const { api } = await openSetup();
   await fillRequiredFields();
-  const { lat, lng } = snapToGrid(TAPPED_POINT);
-  expect(await publishProfile(api)).toMatchObject({
-    area_lat: lat,
-    area_lng: lng,
-    area_radius_km: 25,
-  });
+  expect(await publishProfile(api)).toMatchObject({ area_lat: 41.28108, area_lng: 69.21181 });
+});
+
+it("sends a service radius of 25 km by default", async () => {
+  const { api } = await openSetup();
+  await fillRequiredFields();
+  expect(await publishProfile(api)).toMatchObject({ area_radius_km: 25 });
 });
 
 it("preselects the description's language from its script", async () => {

@@ -1,15 +1,15 @@
 import Heart from "lucide-react-native/icons/heart";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { WorkerCard } from "../../api/generated/endpoints";
-import { useSavedWorkerPagesInfiniteQuery } from "../../api/pagedEndpoints";
-import { getItemId, usePagedList } from "../../features/lists/usePagedList";
-import { useSearchCentre } from "../../features/location/useSearchCentre";
-import { FindWorkerButton } from "../search/FindWorkerButton";
-import { EmptyState } from "../ui/EmptyState";
-import { PagedList } from "../ui/PagedList";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
+import type { WorkerCard } from "@/api/generated/endpoints";
+import { useListSavedWorkersPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { FindWorkerButton } from "@/components/search/FindWorkerButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { getItemId, usePagedList } from "@/hooks/usePagedList";
 import { WorkerListItem, WorkerListSkeleton } from "./WorkerListItem";
 
 function renderWorker(worker: WorkerCard): ReactElement {
@@ -19,7 +19,10 @@ function renderWorker(worker: WorkerCard): ReactElement {
 export function SavedWorkersScreen(): ReactElement {
   const { t } = useTranslation();
   const centre = useSearchCentre();
-  const list = usePagedList<WorkerCard>(useSavedWorkerPagesInfiniteQuery(centre ?? {}), getItemId);
+  const list = usePagedList<WorkerCard>(
+    useListSavedWorkersPagesInfiniteQuery(centre ?? {}),
+    getItemId,
+  );
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t("workers.saved.title")} />}>

@@ -2,13 +2,13 @@ import Languages from "lucide-react-native/icons/languages";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import type { WorkerDetails } from "../../api/generated/endpoints";
-import { useLanguage } from "../../i18n/languages";
-import { TOUCH_TARGET } from "../../theme/metrics";
-import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import type { WorkerDetails } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useLanguage } from "@/i18n/languages";
+import { TOUCH_TARGET } from "@/theme/metrics";
 
 export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { useWorkerCall } from "../../features/calls/useWorkerCall";
-import { useAppDispatch } from "../../store/hooks";
-import { orderPromptOpened } from "../../store/orderPromptSlice";
-import type { WorkerContact } from "../../store/recentCallsSlice";
-import { Button } from "../ui/Button";
+import { Button } from "@/components/ui/Button";
+import { useWorkerCall } from "@/features/calls/useWorkerCall";
+import { useAppDispatch } from "@/store/hooks";
+import { orderPromptOpened } from "@/store/orderPromptSlice";
+import type { WorkerContact } from "@/store/recentCallsSlice";
 
 export function WorkerProfileFooter({
   worker,

@@ -4,22 +4,22 @@ import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import { useIsCurrentUser } from "../../features/account/useAccount";
-import { useWorkerCall } from "../../features/calls/useWorkerCall";
-import { useWorkerProfile } from "../../features/workers/useWorkerProfile";
-import type { RootScreenProps } from "../../routes";
-import { ContentMenuButton } from "../moderation/ContentMenuButton";
-import { ReviewList } from "../reviews/ReviewList";
-import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { EmptyState } from "../ui/EmptyState";
-import { LoadPlaceholder } from "../ui/LoadPlaceholder";
-import { Pill } from "../ui/Pill";
-import { Screen } from "../ui/Screen";
-import { ScreenHeader } from "../ui/ScreenHeader";
-import { CardListSkeleton, Skeleton, SkeletonBlock } from "../ui/Skeleton";
-import { Heading } from "../ui/Text";
+import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
+import { ReviewList } from "@/components/reviews/ReviewList";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Pill } from "@/components/ui/Pill";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { CardListSkeleton, Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { Heading } from "@/components/ui/Text";
+import { useIsCurrentUser } from "@/features/account/useAccount";
+import { useWorkerCall } from "@/features/calls/useWorkerCall";
+import { useWorkerProfile } from "@/features/workers/useWorkerProfile";
+import type { RootScreenProps } from "@/routes";
 import { SaveWorkerButton } from "./SaveWorkerButton";
 import { WorkerDescription } from "./WorkerDescription";
 import { WorkerProfileFooter } from "./WorkerProfileFooter";
@@ -32,11 +32,11 @@ export function WorkerProfileScreen({
 }: RootScreenProps<"WorkerProfile">): ReactElement {
   const { t } = useTranslation();
   const { workerId, card, trade } = route.params;
-  const { worker, details, isGone, loadState } = useWorkerProfile(workerId, card);
+  const { worker, details, isNotFound, loadState } = useWorkerProfile(workerId, card);
   const isSelf = useIsCurrentUser(workerId);
   const callWorker = useWorkerCall();
 
-  if (isGone) {
+  if (isNotFound) {
     return (
       <Screen header={<ScreenHeader />}>
         <EmptyState

@@ -4,15 +4,15 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import type { WorkerDetails } from "../../api/generated/endpoints";
-import { formatWeeklyHours } from "../../features/hours/weeklyHours";
-import { useIsAvailableNow } from "../../features/workers/useIsAvailableNow";
-import { formatInteger } from "../../i18n/formatters";
-import type { Tone } from "../../theme/colors";
-import { GAP } from "../../theme/metrics";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Text } from "../ui/Text";
+import type { WorkerDetails } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Text } from "@/components/ui/Text";
+import { formatWeeklyHours } from "@/features/hours/weeklyHours";
+import { useIsAvailableNow } from "@/features/workers/useIsAvailableNow";
+import { formatInteger } from "@/i18n/formatters";
+import type { Tone } from "@/theme/colors";
+import { GAP } from "@/theme/metrics";
 
 /** Working hours and the call-out price, where the worker lists them. */
 export function WorkerTerms({ worker }: { worker: WorkerDetails }): ReactElement | null {

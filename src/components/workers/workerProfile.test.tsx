@@ -1,26 +1,26 @@
 import { screen } from "@testing-library/react-native";
-import type { WorkerDetails } from "../../api/generated/endpoints";
+import type { WorkerDetails } from "@/api/generated/endpoints";
 import {
   buildAccount,
   buildPage,
   buildWorkerCard,
   buildWorkerDetails,
-} from "../../test-utils/factories";
-import { buildHide } from "../../test-utils/moderationFactories";
-import { buildOrder, buildReview } from "../../test-utils/orderFactories";
+} from "@/test-utils/factories";
+import { buildHide } from "@/test-utils/moderationFactories";
+import { buildOrder, buildReview } from "@/test-utils/orderFactories";
 import {
   advanceTime,
   pressButton,
   pressControl,
   renderApp,
   typeText,
-} from "../../test-utils/renderApp";
+} from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
   replyWithError,
   type StubRoutes,
-} from "../../test-utils/stubApi";
+} from "@/test-utils/stubApi";
 
 const PROFILE_ROUTE = "GET /workers/worker-1";
 const REVIEWS_ROUTE = "GET /workers/worker-1/reviews";

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { ThemeNameContext } from "../../theme/useColors";
+import { ThemeNameContext } from "@/theme/useColors";
 import { NativeMapView } from "./NativeMapView";
 
 const mockAnimateToRegion = jest.fn();

@@ -1,9 +1,9 @@
 import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, Polygon, Polyline, type LatLng } from "react-native-maps";
-import { ThemeNameContext, useColors } from "../../theme/useColors";
-import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "../../utils/geography";
-import type { MapViewProps } from "../types";
+import type { MapViewProps } from "@/device/types";
+import { ThemeNameContext, useColors } from "@/theme/useColors";
+import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "@/utils/geography";
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import type { CameraService } from "../types";
+import type { CameraService } from "@/device/types";
 import { createPermissionService } from "./permissions";
 
 const MAX_DIMENSION_PX = 1600;

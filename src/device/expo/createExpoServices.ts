@@ -9,7 +9,7 @@ import { getLocales } from "expo-localization";
 import { dismissAllNotificationsAsync } from "expo-notifications";
 import * as SplashScreen from "expo-splash-screen";
 import { AppState } from "react-native";
-import type { DeviceServices } from "../types";
+import type { DeviceServices } from "@/device/types";
 import { camera, deleteCapturedPhotos } from "./camera";
 import { openDialer, openMaps, openUrl } from "./links";
 import { location } from "./location";

@@ -1,6 +1,6 @@
 import * as Linking from "expo-linking";
 import { AppState, Platform } from "react-native";
-import type { Coordinates } from "../../utils/geography";
+import type { Coordinates } from "@/utils/geography";
 
 export async function openUrl(url: string): Promise<void> {
   await Linking.openURL(url);

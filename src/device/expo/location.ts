@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
-import type { Coordinates } from "../../utils/geography";
-import type { LocationService } from "../types";
+import type { LocationService } from "@/device/types";
+import type { Coordinates } from "@/utils/geography";
 import { createPermissionService } from "./permissions";
 
 function toCoordinates({ coords }: Location.LocationObject): Coordinates {

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { NotificationService } from "../types";
+import type { NotificationService } from "@/device/types";
 import { createPermissionService } from "./permissions";
 
 const CHANNEL_ID = "orders";

@@ -1,4 +1,4 @@
-import type { PermissionService, PermissionState } from "../types";
+import type { PermissionService, PermissionState } from "@/device/types";
 
 type PermissionCall = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
 

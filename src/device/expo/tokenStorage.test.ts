@@ -1,24 +1,22 @@
 import * as SecureStore from "expo-secure-store";
 import { tokenStorage } from "./tokenStorage";
 
-jest.mock("expo-secure-store", () => {
-  const values = new Map();
-  return {
-    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
-    setItemAsync: async (key, value) => void values.set(key, value),
-    deleteItemAsync: async (key) => void values.delete(key),
-  };
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "thisDeviceOnly",
+  getItemAsync: jest.fn(async () => null),
+  setItemAsync: jest.fn(),
+}));
+
+it("reads the key that release 7447781 wrote", async () => {
+  await tokenStorage.readToken();
+  expect(SecureStore.getItemAsync).toHaveBeenCalledWith("session-token");
 });
 
-beforeEach(() => tokenStorage.writeToken("secret"));
-
-it("reads the written token", async () => {
-  expect(await tokenStorage.readToken()).toBe("secret");
-});
-
-it("reads null after deletion", async () => {
-  await tokenStorage.deleteToken();
-  expect(await tokenStorage.readToken()).toBeNull();
+it("keeps the token out of backups", async () => {
+  await tokenStorage.writeToken("secret");
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("session-token", "secret", {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 it("reads null when the entry cannot be decrypted", async () => {

@@ -1,5 +1,5 @@
 import * as SecureStore from "expo-secure-store";
-import type { DeviceServices } from "../types";
+import type { DeviceServices } from "@/device/types";
 
 const TOKEN_KEY = "session-token";
 

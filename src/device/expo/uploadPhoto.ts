@@ -1,5 +1,5 @@
 import { File, UploadType } from "expo-file-system";
-import type { DeviceServices } from "../types";
+import type { DeviceServices } from "@/device/types";
 
 export const uploadPhoto: DeviceServices["uploadPhoto"] = (request) =>
   new File(request.fileUri).upload(request.url, {

@@ -1,5 +1,5 @@
-import { api, type Account } from "../../api/generated/endpoints";
-import { useAppSelector } from "../../store/hooks";
+import { api, type Account } from "@/api/generated/endpoints";
+import { useAppSelector } from "@/store/hooks";
 
 const selectAccountQuery = api.endpoints.getAccount.select();
 

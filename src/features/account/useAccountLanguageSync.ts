@@ -1,7 +1,7 @@
 import { useEffect } from "react";
-import { useUpdateAccountMutation } from "../../api/generated/endpoints";
-import { useLanguage } from "../../i18n/languages";
-import { useIsOnline } from "../session/deviceStatus";
+import { useUpdateAccountMutation } from "@/api/generated/endpoints";
+import { useIsOnline } from "@/hooks/deviceStatus";
+import { useLanguage } from "@/i18n/languages";
 import { useAccount } from "./useAccount";
 
 /** Copies the interface language to the account, which the server uses for SMS. */

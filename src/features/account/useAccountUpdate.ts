@@ -1,5 +1,5 @@
-import { api, useUpdateAccountMutation, type AccountUpdate } from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
+import { api, useUpdateAccountMutation, type AccountUpdate } from "@/api/generated/endpoints";
+import { useAppDispatch } from "@/store/hooks";
 
 interface AccountUpdater {
   /** Resolves to true once the update is saved. */

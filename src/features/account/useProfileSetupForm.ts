@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { useAppDispatch } from "../../store/hooks";
-import { workerSetupPendingChanged } from "../../store/sessionSlice";
-import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import type { FormFlow } from "@/hooks/formFlow";
+import { useAppDispatch } from "@/store/hooks";
+import { workerSetupPendingChanged } from "@/store/sessionSlice";
 import { useAccountUpdate } from "./useAccountUpdate";
 
 export function useProfileSetupForm(): FormFlow<{ displayName: string; offersServices: boolean }> {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { hasFailureCode } from "../../api/failures";
-import { useRequestCodeMutation } from "../../api/generated/endpoints";
-import { useShowToast } from "../toast/ToastProvider";
-import { useCountdown } from "./useCountdown";
+import { hasFailureCode } from "@/api/failures";
+import { useRequestCodeMutation } from "@/api/generated/endpoints";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useCountdown } from "@/hooks/useCountdown";
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -13,7 +13,7 @@ export interface CodeEntry {
   submitCode(code: string): Promise<void>;
   isSubmitting: boolean;
   error: unknown;
-  /** The code was not judged, so the same digits can be sent again. */
+  /** The request failed before the code was checked, so the same digits can be sent again. */
   canRetry: boolean;
   resendSecondsLeft: number;
   resendCode(): Promise<void>;

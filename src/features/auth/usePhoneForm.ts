@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useRequestCodeMutation } from "../../api/generated/endpoints";
-import { DEFAULT_PHONE_PREFIX, parsePhoneInput } from "../../utils/phone";
-import type { FormFlow } from "../forms/types";
+import { useRequestCodeMutation } from "@/api/generated/endpoints";
+import type { FormFlow } from "@/hooks/formFlow";
+import { DEFAULT_PHONE_PREFIX, parsePhoneInput } from "@/utils/phone";
 
 export function usePhoneForm(): FormFlow<{ phone: string }> {
   const { t } = useTranslation();

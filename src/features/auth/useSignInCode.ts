@@ -1,6 +1,6 @@
-import { useVerifyCodeMutation } from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { startSession } from "../../store/sessionThunks";
+import { useVerifyCodeMutation } from "@/api/generated/endpoints";
+import { useAppDispatch } from "@/store/hooks";
+import { startSession } from "@/store/sessionThunks";
 import { useCodeEntry, type CodeEntry } from "./useCodeEntry";
 
 export function useSignInCode(phone: string): CodeEntry {

@@ -1,9 +1,9 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import { formatPhone } from "../../utils/phone";
-import { useShowToast } from "../toast/ToastProvider";
-import { useCopyText } from "../toast/useCopyText";
+import { useDevice } from "@/device/DeviceContext";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useCopyText } from "@/hooks/useCopyText";
+import { formatPhone } from "@/utils/phone";
 
 /** Opens the dialer, and resolves to true once the user is back. If it does not open, offers the number to copy. */
 export function useDialer(): (phone: string) => Promise<boolean> {

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
-import { useAppDispatch } from "../../store/hooks";
-import { orderPromptOpened } from "../../store/orderPromptSlice";
-import { callStarted, type WorkerContact } from "../../store/recentCallsSlice";
+import { useAppDispatch } from "@/store/hooks";
+import { orderPromptOpened } from "@/store/orderPromptSlice";
+import { callStarted, type WorkerContact } from "@/store/recentCallsSlice";
 import { useDialer } from "./useDialer";
 
 /** Calls a worker, keeps the call among the recent ones, and afterwards offers to record an order. */

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import { ENUMS } from "../../api/generated/constraints";
-import type { TimeRange, Weekday, WeeklyHours } from "../../api/generated/endpoints";
+import { ENUMS } from "@/api/generated/constraints";
+import type { TimeRange, Weekday, WeeklyHours } from "@/api/generated/endpoints";
 
 export const WEEKDAYS = ENUMS.Weekday;
 

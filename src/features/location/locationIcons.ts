@@ -19,7 +19,7 @@ import Store from "lucide-react-native/icons/store";
 import TrainFront from "lucide-react-native/icons/train-front";
 import TrainFrontTunnel from "lucide-react-native/icons/train-front-tunnel";
 import Trees from "lucide-react-native/icons/trees";
-import type { LocationKind } from "../../api/generated/endpoints";
+import type { LocationKind } from "@/api/generated/endpoints";
 
 export const LOCATION_ICONS: Record<LocationKind, LucideIcon> = {
   city: Building2,

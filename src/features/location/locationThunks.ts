@@ -1,8 +1,8 @@
-import { locationStatusChanged } from "../../store/locationSlice";
-import type { AppThunk, RootState } from "../../store/rootReducer";
-import { centreSelected, positionReceived } from "../../store/searchSlice";
-import type { Coordinates } from "../../utils/geography";
-import { withTimeout } from "../../utils/withTimeout";
+import { locationStatusChanged } from "@/store/locationSlice";
+import type { AppThunk, RootState } from "@/store/rootReducer";
+import { centreSelected, positionReceived } from "@/store/searchSlice";
+import type { Coordinates } from "@/utils/geography";
+import { withTimeout } from "@/utils/withTimeout";
 
 const POSITION_TIMEOUT_MS = 8000;
 

@@ -1,10 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect, useState } from "react";
-import {
-  useGeocodeAddressQuery,
-  type GeocodeResult,
-  type Place,
-} from "../../api/generated/endpoints";
+import { useGeocodeAddressQuery, type GeocodeResult, type Place } from "@/api/generated/endpoints";
 import { useSearchCentre } from "./useSearchCentre";
 
 const DEBOUNCE_MS = 300;

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { GeocodeResult, Place } from "../../api/generated/endpoints";
-import { useLanguage } from "../../i18n/languages";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { centreSelected, type SearchCentre } from "../../store/searchSlice";
-import type { LoadState } from "../queries/getLoadState";
+import type { GeocodeResult, Place } from "@/api/generated/endpoints";
+import type { LoadState } from "@/hooks/getLoadState";
+import { useLanguage } from "@/i18n/languages";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { centreSelected, type SearchCentre } from "@/store/searchSlice";
 import { filterPlaces } from "./filterPlaces";
 import { useAddressSearch, type AddressSearch } from "./useAddressSearch";
 import { useLocationRequest } from "./useLocationRequest";

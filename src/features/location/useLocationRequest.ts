@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { followDeviceLocation } from "./locationThunks";
 
 interface LocationRequest {

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { useAppDispatch } from "../../store/hooks";
-import { useIsForeground, useIsOnline } from "../session/deviceStatus";
+import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
+import { useAppDispatch } from "@/store/hooks";
 import { refreshLocation } from "./locationThunks";
 
 /** Refreshes the position on each return to the foreground or the network. */

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useLanguage } from "../../i18n/languages";
-import { useAppSelector } from "../../store/hooks";
-import type { Coordinates } from "../../utils/geography";
+import { useLanguage } from "@/i18n/languages";
+import { useAppSelector } from "@/store/hooks";
+import type { Coordinates } from "@/utils/geography";
 
 /** The coordinates of the search centre, as request parameters. Null until there is one. */
 export function useSearchCentre(): Coordinates | null {

@@ -3,9 +3,9 @@ import {
   useListPlacesQuery,
   type City,
   type Place,
-} from "../../api/generated/endpoints";
-import { estimateDistanceKm, type Coordinates } from "../../utils/geography";
-import { getLoadState, type LoadState } from "../queries/getLoadState";
+} from "@/api/generated/endpoints";
+import { getLoadState, type LoadState } from "@/hooks/getLoadState";
+import { estimateDistanceKm, type Coordinates } from "@/utils/geography";
 
 const RARELY_CHANGING = { refetchOnMountOrArgChange: 300, refetchOnFocus: false };
 

@@ -1,6 +1,6 @@
-import { api, type HideInput } from "../../api/generated/endpoints";
-import type { AppThunk } from "../../store/rootReducer";
-import { removeCachedItems } from "./removeCachedItems";
+import { api, type HideInput } from "@/api/generated/endpoints";
+import { removeCachedItems } from "@/store/removeCachedItems";
+import type { AppThunk } from "@/store/rootReducer";
 import { getTargetKey } from "./targets";
 
 function listRemovals({ target_type: type, target_id: id }: HideInput): AppThunk<() => void>[] {
@@ -8,13 +8,13 @@ function listRemovals({ target_type: type, target_id: id }: HideInput): AppThunk
   switch (type) {
     case "worker":
       return [
-        removeCachedItems("workerPages", isTarget),
-        removeCachedItems("savedWorkerPages", isTarget),
+        removeCachedItems("searchWorkersPages", isTarget),
+        removeCachedItems("listSavedWorkersPages", isTarget),
       ];
     case "shop":
-      return [removeCachedItems("shopPages", isTarget)];
+      return [removeCachedItems("listShopsPages", isTarget)];
     case "review_author":
-      return [removeCachedItems("reviewPages", (review) => review.author?.id === id)];
+      return [removeCachedItems("listWorkerReviewsPages", (review) => review.author?.id === id)];
   }
 }
 
@@ -35,7 +35,7 @@ export function deleteHide(hideInput: HideInput): AppThunk<Promise<unknown>> {
   const { target_type: targetType, target_id: targetId } = hideInput;
   return async (dispatch) => {
     const restore = dispatch(
-      removeCachedItems("hidePages", (hide) => getTargetKey(hide) === getTargetKey(hideInput)),
+      removeCachedItems("listHidesPages", (hide) => getTargetKey(hide) === getTargetKey(hideInput)),
     );
     const { error } = await dispatch(
       api.endpoints.deleteHide.initiate({ targetType, targetId }, { track: false }),

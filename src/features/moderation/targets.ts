@@ -1,4 +1,4 @@
-import type { HideInput, UserName } from "../../api/generated/endpoints";
+import type { HideInput, UserName } from "@/api/generated/endpoints";
 
 export type MenuTarget =
   | { type: "worker" | "shop"; id: string; name: string }

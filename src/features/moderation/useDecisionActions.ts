@@ -5,10 +5,10 @@ import {
   type ModerationAction,
   type ModerationDecisionInput,
   type ModerationQueueItem,
-} from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { useFeedback } from "../toast/useFeedback";
-import { removeCachedItems } from "./removeCachedItems";
+} from "@/api/generated/endpoints";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
+import { removeCachedItems } from "@/store/removeCachedItems";
 import { getTargetKey } from "./targets";
 
 interface UndoAction {
@@ -58,7 +58,7 @@ export function useCreateDecision(item: ModerationQueueItem): DecisionAction {
     setPendingInput(null);
     if (!decision) return showFailure(error);
 
-    dispatch(removeCachedItems("moderationQueuePages", isSameTarget));
+    dispatch(removeCachedItems("listModerationQueuePages", isSameTarget));
     const undoAction = { label: t("moderation.undo"), onPress: () => undoDecision(decision.id) };
     showSuccess(t(`moderation.outcomes.${action}`), decision.can_undo ? undoAction : undefined);
   }

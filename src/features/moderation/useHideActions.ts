@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../store/hooks";
-import { describeFailure } from "../errors/describeFailure";
-import { useShowToast } from "../toast/ToastProvider";
-import { useFeedback } from "../toast/useFeedback";
+import { describeFailure } from "@/api/describeFailure";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
 import { createHide, deleteHide } from "./hideThunks";
 import type { HideTarget } from "./targets";
 

@@ -1,17 +1,13 @@
 import { useEffect, useState } from "react";
-import { hasFailureCode } from "../../api/failures";
+import { hasFailureCode } from "@/api/failures";
+import { api, type ModerationDecision, type ModerationQueueItem } from "@/api/generated/endpoints";
 import {
-  api,
-  type ModerationDecision,
-  type ModerationQueueItem,
-} from "../../api/generated/endpoints";
-import {
-  useDecisionPagesInfiniteQuery,
-  useModerationQueuePagesInfiniteQuery,
-} from "../../api/pagedEndpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { useAccount } from "../account/useAccount";
-import { getItemId, usePagedList, type PagedListState } from "../lists/usePagedList";
+  useListDecisionsPagesInfiniteQuery,
+  useListModerationQueuePagesInfiniteQuery,
+} from "@/api/generated/pagedEndpoints";
+import { useAccount } from "@/features/account/useAccount";
+import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
+import { useAppDispatch } from "@/store/hooks";
 import { getTargetKey } from "./targets";
 
 export const CONSOLE_TABS = ["open", "resolved"] as const;
@@ -31,8 +27,8 @@ export function useModerationConsole(): ModerationConsole {
   const dispatch = useAppDispatch();
   const isModerator = useAccount()?.role === "moderator";
   const [tab, setTab] = useState<ConsoleTab>("open");
-  const queueQuery = useModerationQueuePagesInfiniteQuery();
-  const decisionQuery = useDecisionPagesInfiniteQuery(undefined, { skip: tab !== "resolved" });
+  const queueQuery = useListModerationQueuePagesInfiniteQuery();
+  const decisionQuery = useListDecisionsPagesInfiniteQuery(undefined, { skip: tab !== "resolved" });
 
   const isForbidden = [queueQuery, decisionQuery].some(
     ({ error, isFetching }) => !isFetching && hasFailureCode(error, "forbidden"),

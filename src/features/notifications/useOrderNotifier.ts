@@ -1,23 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { api, type ParticipantRole } from "../../api/generated/endpoints";
-import type { OrderEvent } from "../../api/orderSocket";
-import { useDevice } from "../../device/DeviceContext";
-import { useAppDispatch } from "../../store/hooks";
-import { formatUserName } from "../account/formatUserName";
-import { useAccount } from "../account/useAccount";
-import { useShowToast } from "../toast/ToastProvider";
+import { api, type ParticipantRole } from "@/api/generated/endpoints";
+import type { OrderEvent } from "@/api/orderSocket";
+import { useDevice } from "@/device/DeviceContext";
+import { formatUserName } from "@/features/account/formatUserName";
+import { useAccount } from "@/features/account/useAccount";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useAppDispatch } from "@/store/hooks";
 
-/** Each event is news to the party that did not cause it. */
-const RECIPIENTS: Record<OrderEvent["state"], ParticipantRole> = {
-  requested: "worker",
-  cancelled: "worker",
-  reviewed: "worker",
-  accepted: "client",
-  declined: "client",
-  completed: "client",
-};
+/** The recipient is the party that did not cause the event. */
+const ANNOUNCEMENTS = {
+  "order:requested": { recipient: "worker", titleKey: "requested" },
+  "order:cancelled": { recipient: "worker", titleKey: "cancelled" },
+  "order:reviewed": { recipient: "worker", titleKey: "reviewed" },
+  "order:accepted": { recipient: "client", titleKey: "accepted" },
+  "order:declined": { recipient: "client", titleKey: "declined" },
+  "order:completed": { recipient: "client", titleKey: "completed" },
+} as const satisfies Record<OrderEvent["name"], { recipient: ParticipantRole; titleKey: string }>;
 
 /** Returns the function that announces an event, and opens the order when a notification is tapped. */
 export function useOrderNotifier(): (event: OrderEvent) => Promise<void> {
@@ -34,11 +34,11 @@ export function useOrderNotifier(): (event: OrderEvent) => Promise<void> {
   );
 
   return async (event) => {
-    const recipient = RECIPIENTS[event.state];
+    const { recipient, titleKey } = ANNOUNCEMENTS[event.name];
     if (!account?.notifications_enabled || event[`${recipient}_id`] !== account.id) return;
 
     const orderId = event.order_id;
-    const title = t(`orders.events.${event.state}`);
+    const title = t(`orders.events.${titleKey}`);
     if ((await notifications.getPermission()) !== "granted") {
       showToast({
         message: title,

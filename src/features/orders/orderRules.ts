@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import type { Order } from "../../api/generated/endpoints";
+import type { Order } from "@/api/generated/endpoints";
 
 export const PROGRESS_STATES = ["requested", "accepted", "completed", "reviewed"] as const;
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { api } from "../../api/generated/endpoints";
-import { openOrderSocket, type OrderEvent, type OrderSocket } from "../../api/orderSocket";
-import { useDevice } from "../../device/DeviceContext";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { useOrderNotifier } from "../notifications/useOrderNotifier";
-import { useIsForeground, useIsOnline } from "../session/deviceStatus";
+import { api } from "@/api/generated/endpoints";
+import { openOrderSocket, type OrderEvent, type OrderSocket } from "@/api/orderSocket";
+import { useDevice } from "@/device/DeviceContext";
+import { useOrderNotifier } from "@/features/notifications/useOrderNotifier";
+import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 /** Keeps the socket open. Its events only invalidate cached data and raise notifications. */
 export function useOrderEvents(): void {
@@ -19,8 +19,8 @@ export function useOrderEvents(): void {
   const handleEvent = useEffectEvent((event: OrderEvent) => {
     dispatch(api.util.invalidateTags(["Orders"]));
     // A review changes the rating, and a cancellation can come from a suspension.
-    if (event.state === "reviewed") dispatch(api.util.invalidateTags(["Reviews"]));
-    if (event.state === "cancelled") dispatch(api.util.invalidateTags(["OwnWorkerProfile"]));
+    if (event.name === "order:reviewed") dispatch(api.util.invalidateTags(["Reviews"]));
+    if (event.name === "order:cancelled") dispatch(api.util.invalidateTags(["OwnWorkerProfile"]));
     void notifyOfEvent(event);
   });
 

@@ -4,14 +4,14 @@ import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { useCreateOrderMutation, type Trade } from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { orderPromptClosed, type OrderPrompt } from "../../store/orderPromptSlice";
-import { createTextSchema } from "../forms/createTextSchema";
-import type { SheetFormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
-import { TRADES } from "../trades/trades";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { useCreateOrderMutation, type Trade } from "@/api/generated/endpoints";
+import { TRADES } from "@/features/trades/trades";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
+import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
 
 export const NOTE_LIMITS = CONSTRAINTS.OrderInput.note;
 

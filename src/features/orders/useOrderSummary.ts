@@ -1,10 +1,10 @@
-import { api, useGetOrderSummaryQuery, type OrderSummary } from "../../api/generated/endpoints";
+import { api, useGetOrderSummaryQuery, type OrderSummary } from "@/api/generated/endpoints";
 
 export function useOrderSummary(): OrderSummary | undefined {
   return api.endpoints.getOrderSummary.useQueryState().data;
 }
 
-/** What needs the user, per tab. It also keeps the summary up to date. */
+/** The number of orders awaiting an action, per tab. It subscribes to the summary query. */
 export function useOrderBadges(): { orders: number; work: number } {
   const { data } = useGetOrderSummaryQuery();
   return {

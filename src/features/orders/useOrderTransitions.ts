@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "../../api/generated/endpoints";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { useFeedback } from "../toast/useFeedback";
+import { api } from "@/api/generated/endpoints";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 const ENDPOINTS = {
   accept: api.endpoints.acceptOrder,

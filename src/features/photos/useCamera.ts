@@ -1,25 +1,44 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import type { CameraSubject } from "../../device/types";
-import { usePermission } from "../permissions/usePermission";
-import { useShowToast } from "../toast/ToastProvider";
+import { useDevice } from "@/device/DeviceContext";
+import type { CameraSubject } from "@/device/types";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { usePermission } from "@/hooks/usePermission";
+import { captureRouteChanged, type CaptureRoute } from "@/store/captureSlice";
+import { useAppDispatch } from "@/store/hooks";
+import { flushPersistedSlices } from "@/store/persistence";
 
-interface Camera {
-  /** The user has refused the permission, now or for good. */
-  isDenied: boolean;
-  /** Resolves to the photo's local URI, or to null when none was taken. */
-  takePhoto(): Promise<string | null>;
+interface CameraOptions {
+  subject: CameraSubject;
+  /** The screen to reopen if Android kills the app behind the camera. */
+  route: CaptureRoute;
+  /** The screen was reopened that way, so the camera may hold a photo. */
+  wasInterrupted: boolean;
+  onPhoto(photo: { uri: string; ageMs: number }): void;
 }
 
-export function useCamera(subject: CameraSubject): Camera {
+interface Camera {
+  /** The user has refused the permission, now or permanently. */
+  isDenied: boolean;
+  /** Stores the drafts, then opens the camera. Resolves when the camera has closed. */
+  takePhoto(): Promise<void>;
+}
+
+export function useCamera({ subject, route, wasInterrupted, onPhoto }: CameraOptions): Camera {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { camera } = useDevice();
   const showToast = useShowToast();
   const permission = usePermission(camera);
   const [hasAsked, setHasAsked] = useState(false);
 
-  async function takePhoto(): Promise<string | null> {
+  function storeCaptureRoute(captureRoute: CaptureRoute | null): Promise<void> {
+    dispatch(captureRouteChanged(captureRoute));
+    return dispatch(flushPersistedSlices("capture", "reviewDrafts", "workerDraft"));
+  }
+
+  async function capturePhoto(): Promise<string | null> {
     try {
       const state = await permission.requestPermission();
       setHasAsked(true);
@@ -29,6 +48,21 @@ export function useCamera(subject: CameraSubject): Camera {
       return null;
     }
   }
+
+  const takePhoto = useExclusiveAction(async () => {
+    await storeCaptureRoute(route);
+    const uri = await capturePhoto();
+    if (uri) onPhoto({ uri, ageMs: 0 });
+    await storeCaptureRoute(null);
+  });
+
+  const recoverPhoto = useEffectEvent(async () => {
+    const photo = await camera.recoverPhoto().catch(() => null);
+    if (photo) onPhoto(photo);
+  });
+  useEffect(() => {
+    if (wasInterrupted) void recoverPhoto();
+  }, [wasInterrupted]);
 
   return {
     isDenied: permission.state === "blocked" || (hasAsked && permission.state !== "granted"),

@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { useReplyToReviewMutation } from "../../api/generated/endpoints";
-import { createTextSchema } from "../forms/createTextSchema";
-import type { SheetFormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { useReplyToReviewMutation } from "@/api/generated/endpoints";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
 
 export const REPLY_LIMITS = CONSTRAINTS.ReviewReplyInput.text;
 

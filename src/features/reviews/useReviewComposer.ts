@@ -4,15 +4,15 @@ import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { hasFailureCode } from "../../api/failures";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { useCreateReviewMutation } from "../../api/generated/endpoints";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { flushPersistedSlice } from "../../store/persistence";
-import { draftChanged, draftDeleted, EMPTY_DRAFT } from "../../store/reviewDraftsSlice";
-import { createTextSchema } from "../forms/createTextSchema";
-import type { FormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
+import { hasFailureCode } from "@/api/failures";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { useCreateReviewMutation } from "@/api/generated/endpoints";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import type { FormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { flushPersistedSlices } from "@/store/persistence";
+import { draftChanged, draftDeleted, EMPTY_DRAFT } from "@/store/reviewDraftsSlice";
 
 export const REVIEW_LIMITS = CONSTRAINTS.ReviewInput;
 
@@ -57,7 +57,7 @@ export function useReviewComposer(
     if (result.error) return;
     if (navigation.isFocused()) navigation.goBack();
     dispatch(draftDeleted(orderId));
-    void dispatch(flushPersistedSlice("reviewDrafts"));
+    void dispatch(flushPersistedSlices("reviewDrafts"));
     showSuccess(t("reviews.composer.published"));
   });
 

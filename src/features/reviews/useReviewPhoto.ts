@@ -1,17 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
-import { useDevice } from "../../device/DeviceContext";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { flushPersistedSlice } from "../../store/persistence";
-import {
-  capturingOrderChanged,
-  draftChanged,
-  draftPhotoUploaded,
-  type DraftPhoto,
-} from "../../store/reviewDraftsSlice";
-import { useExclusiveAction } from "../forms/useExclusiveAction";
-import { useCamera } from "../photos/useCamera";
-import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
-import { useServerClock } from "../session/useServerClock";
+import { useCamera } from "@/features/photos/useCamera";
+import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
+import { useServerClock } from "@/hooks/useServerClock";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { draftChanged, draftPhotoUploaded, type DraftPhoto } from "@/store/reviewDraftsSlice";
 
 export interface ReviewPhoto {
   photo: DraftPhoto | null;
@@ -24,13 +16,11 @@ export interface ReviewPhoto {
 /** Takes the review's photo and uploads it at once, while the comment is being typed. */
 export function useReviewPhoto(orderId: string, wasInterrupted: boolean): ReviewPhoto {
   const dispatch = useAppDispatch();
-  const device = useDevice();
   const serverClock = useServerClock();
-  const camera = useCamera("job");
   const { status, uploadPhoto } = usePhotoUpload();
   const photo = useAppSelector((state) => state.reviewDrafts.byOrderId[orderId]?.photo ?? null);
 
-  function stampPhoto(fileUri: string, ageMs = 0): DraftPhoto {
+  function stampPhoto(fileUri: string, ageMs: number): DraftPhoto {
     const capturedAt = new Date(serverClock.now().getTime() - ageMs).toISOString();
     return { fileUri, capturedAt, photoUrl: null };
   }
@@ -45,28 +35,23 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
     if (photoUrl) dispatch(draftPhotoUploaded({ orderId, fileUri: newPhoto.fileUri, photoUrl }));
   }
 
-  const takePhoto = useExclusiveAction(async () => {
-    dispatch(capturingOrderChanged(orderId));
-    await dispatch(flushPersistedSlice("reviewDrafts"));
-    const fileUri = await camera.takePhoto();
-    dispatch(capturingOrderChanged(null));
-    void dispatch(flushPersistedSlice("reviewDrafts"));
-    // Not awaited, so that a slow upload does not block a retake.
-    if (fileUri) void uploadDraftPhoto(stampPhoto(fileUri));
+  const camera = useCamera({
+    subject: "job",
+    route: { name: "ReviewComposer", params: { orderId } },
+    wasInterrupted,
+    onPhoto: ({ uri, ageMs }) => void uploadDraftPhoto(stampPhoto(uri, ageMs)),
   });
 
-  const resumeUpload = useEffectEvent(async () => {
-    const recovered = wasInterrupted ? await device.camera.recoverPhoto().catch(() => null) : null;
-    const pendingPhoto = recovered ? stampPhoto(recovered.uri, recovered.ageMs) : photo;
-    if (pendingPhoto?.photoUrl === null) await uploadDraftPhoto(pendingPhoto);
+  const resumeUpload = useEffectEvent(() => {
+    if (photo?.photoUrl === null) void uploadDraftPhoto(photo);
   });
-  useEffect(() => void resumeUpload(), []);
+  useEffect(() => resumeUpload(), []);
 
   return {
     photo,
     uploadStatus: status,
     isCameraDenied: camera.isDenied,
-    takePhoto,
+    takePhoto: camera.takePhoto,
     retryUpload: () => photo && void uploadDraftPhoto(photo),
   };
 }

@@ -1,4 +1,4 @@
-import { getPrefixDistance } from "../../utils/searchText";
+import { getPrefixDistance } from "@/utils/searchText";
 
 /** A shorter stem matches only with a grammatical ending: "tap" must not match "tapestry". */
 const MIN_OPEN_STEM_LENGTH = 6;

@@ -48,7 +48,7 @@ const HARMLESS_FIRE = createPattern(
   "g",
 );
 
-/** The emergency that `query` describes, if any. A false alarm is preferred to a miss. */
+/** The emergency that `query` describes, if any. A false positive is preferred to a false negative. */
 export function detectEmergency(query: string): Emergency | null {
   const text = tokenizeProblem(query).join(" ");
   const fireText = text.replace(HARMLESS_FIRE, "");

@@ -1,6 +1,6 @@
-import { HELD_OUT_SET } from "../../test-utils/problemPhrases/heldOutSet";
-import { SECOND_SET } from "../../test-utils/problemPhrases/secondSet";
-import { TUNING_SET } from "../../test-utils/problemPhrases/tuningSet";
+import { HELD_OUT_SET } from "@/test-utils/problemPhrases/heldOutSet";
+import { SECOND_SET } from "@/test-utils/problemPhrases/secondSet";
+import { TUNING_SET } from "@/test-utils/problemPhrases/tuningSet";
 import { matchTrades } from "./matchTrades";
 
 function splitPhrases(text: string) {

@@ -1,4 +1,4 @@
-import type { Trade } from "../../api/generated/endpoints";
+import type { Trade } from "@/api/generated/endpoints";
 import { tokenizeProblem } from "./tokenizeProblem";
 import { getVocabularyIndex, type Term } from "./vocabularyIndex";
 

@@ -1,4 +1,4 @@
-import { tokenizeSearchText } from "../../utils/searchText";
+import { tokenizeSearchText } from "@/utils/searchText";
 
 /** Applied in order. Each merges spellings that differ only by keyboard or transliteration. */
 const SPELLING_RULES: [RegExp, string][] = [

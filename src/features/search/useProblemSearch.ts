@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
-import type { Trade } from "../../api/generated/endpoints";
+import type { Trade } from "@/api/generated/endpoints";
 import { detectEmergency, type Emergency } from "./detectEmergency";
 import { matchTrades } from "./matchTrades";
 
-/** A shorter query is too early to call a miss. */
+/** A shorter query may be unfinished, so it is not reported as unmatched. */
 const MIN_UNMATCHED_QUERY_LENGTH = 4;
 
 interface ProblemSearch {

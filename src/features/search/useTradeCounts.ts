@@ -1,8 +1,8 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import { hasFailureCode } from "../../api/failures";
-import { useCountWorkersQuery, type Trade } from "../../api/generated/endpoints";
-import { useAppSelector } from "../../store/hooks";
-import { useSearchCentre } from "../location/useSearchCentre";
+import { hasFailureCode } from "@/api/failures";
+import { useCountWorkersQuery, type Trade } from "@/api/generated/endpoints";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { useAppSelector } from "@/store/hooks";
 
 const MAX_SHOWN_COUNT = 99;
 

@@ -1,15 +1,11 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
-import {
-  useFindWiderRadiusQuery,
-  type Trade,
-  type WorkerCard,
-} from "../../api/generated/endpoints";
-import { useWorkerPagesInfiniteQuery } from "../../api/pagedEndpoints";
-import { useAppSelector } from "../../store/hooks";
-import { SEARCH_RADII_KM, type SearchRadius } from "../../store/searchSlice";
-import { getItemId, usePagedList, type PagedListState } from "../lists/usePagedList";
-import { useSearchCentre } from "../location/useSearchCentre";
+import { useFindWiderRadiusQuery, type Trade, type WorkerCard } from "@/api/generated/endpoints";
+import { useSearchWorkersPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
+import { useAppSelector } from "@/store/hooks";
+import { SEARCH_RADII_KM, type SearchRadius } from "@/store/searchSlice";
 
 export interface WorkerSearch {
   list: PagedListState<WorkerCard>;
@@ -30,7 +26,7 @@ export function useWorkerSearch(trade: Trade): WorkerSearch {
     ? { ...centre, trade, radius, availableNow: isAvailableOnly || undefined }
     : skipToken;
 
-  const list = usePagedList(useWorkerPagesInfiniteQuery(filters), getItemId);
+  const list = usePagedList(useSearchWorkersPagesInfiniteQuery(filters), getItemId);
   const nextRadius = SEARCH_RADII_KM.find((candidate) => candidate > radius);
   const canWiden = list.status === "loaded" && list.items.length === 0 && nextRadius !== undefined;
   const { currentData: wider } = useFindWiderRadiusQuery(canWiden ? filters : skipToken);

@@ -1,4 +1,4 @@
-import type { Trade } from "../../api/generated/endpoints";
+import type { Trade } from "@/api/generated/endpoints";
 import { StemIndex } from "./StemIndex";
 import { tokenizeProblem } from "./tokenizeProblem";
 import { ENGLISH_VOCABULARY } from "./vocabulary/english";

@@ -1,5 +1,5 @@
-import { useGetAccountQuery } from "../../api/generated/endpoints";
-import { useAppSelector } from "../../store/hooks";
+import { useGetAccountQuery } from "@/api/generated/endpoints";
+import { useAppSelector } from "@/store/hooks";
 
 type AppStage = "language" | "signIn" | "accountLoading" | "profileSetup" | "main";
 

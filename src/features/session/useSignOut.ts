@@ -1,7 +1,7 @@
-import { useSignOutMutation } from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { endSession } from "../../store/sessionThunks";
-import { withTimeout } from "../../utils/withTimeout";
+import { useSignOutMutation } from "@/api/generated/endpoints";
+import { useAppDispatch } from "@/store/hooks";
+import { endSession } from "@/store/sessionThunks";
+import { withTimeout } from "@/utils/withTimeout";
 
 const REVOCATION_TIMEOUT_MS = 3000;
 

@@ -1,4 +1,4 @@
-import { tokenizeSearchText } from "../../utils/searchText";
+import { tokenizeSearchText } from "@/utils/searchText";
 
 /** Ignores case, surrounding spaces, apostrophes, and Latin against Cyrillic. */
 export function matchesConfirmationWord(input: string, word: string): boolean {

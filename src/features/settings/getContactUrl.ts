@@ -1,4 +1,4 @@
-import { parsePhoneInput } from "../../utils/phone";
+import { parsePhoneInput } from "@/utils/phone";
 
 /** The URL that reaches a support contact. Null for text that can only be read and copied. */
 export function getContactUrl(contact: string): string | null {

@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useDeleteAccountMutation, useRequestCodeMutation } from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { endSession } from "../../store/sessionThunks";
-import { useCodeEntry, type CodeEntry } from "../auth/useCodeEntry";
-import type { FormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
+import { useDeleteAccountMutation, useRequestCodeMutation } from "@/api/generated/endpoints";
+import { useCodeEntry, type CodeEntry } from "@/features/auth/useCodeEntry";
+import type { FormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
+import { endSession } from "@/store/sessionThunks";
 import { matchesConfirmationWord } from "./confirmationWord";
 
 /** The first step: the confirmation word, after which a code is sent to `phone`. */

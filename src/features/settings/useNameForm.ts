@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { CONSTRAINTS } from "../../api/generated/constraints";
-import { useAccount } from "../account/useAccount";
-import { useAccountUpdate } from "../account/useAccountUpdate";
-import { createTextSchema } from "../forms/createTextSchema";
-import type { SheetFormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
+import { CONSTRAINTS } from "@/api/generated/constraints";
+import { useAccount } from "@/features/account/useAccount";
+import { useAccountUpdate } from "@/features/account/useAccountUpdate";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
 
 export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: string }> {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useDevice } from "../../device/DeviceContext";
-import type { PermissionState } from "../../device/types";
-import { useAccount } from "../account/useAccount";
-import { useAccountUpdate } from "../account/useAccountUpdate";
-import { usePermission } from "../permissions/usePermission";
+import { useDevice } from "@/device/DeviceContext";
+import type { PermissionState } from "@/device/types";
+import { useAccount } from "@/features/account/useAccount";
+import { useAccountUpdate } from "@/features/account/useAccountUpdate";
+import { usePermission } from "@/hooks/usePermission";
 
 export interface NotificationSetting {
   /** The account's setting. It also governs reminder SMS, which need no permission. */

@@ -1,4 +1,4 @@
-import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "../../utils/geography";
+import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "@/utils/geography";
 
 const MIN_SPAN_KM = 1;
 /** Leaves room for the pins at the edges. */

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
-import type { Shop } from "../../api/generated/endpoints";
-import { formatDayHours, formatWeeklyHours } from "../hours/weeklyHours";
+import type { Shop } from "@/api/generated/endpoints";
+import { formatDayHours, formatWeeklyHours } from "@/features/hours/weeklyHours";
 
 /** The address, or else "Chilonzor, near Muqimiy Street". Null when nothing is known. */
 export function formatShopAddress(t: TFunction, shop: Shop): string | null {

@@ -6,9 +6,9 @@ import Droplets from "lucide-react-native/icons/droplets";
 import PaintBucket from "lucide-react-native/icons/paint-bucket";
 import Plug from "lucide-react-native/icons/plug";
 import Wrench from "lucide-react-native/icons/wrench";
-import { ENUMS } from "../../api/generated/constraints";
-import type { ShopType, Trade } from "../../api/generated/endpoints";
-import { TILE_GRADIENTS, type Gradient } from "../../theme/colors";
+import { ENUMS } from "@/api/generated/constraints";
+import type { ShopType, Trade } from "@/api/generated/endpoints";
+import { TILE_GRADIENTS, type Gradient } from "@/theme/colors";
 
 export const SHOP_TYPES = ENUMS.ShopType;
 

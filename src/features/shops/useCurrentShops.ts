@@ -1,15 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useRef } from "react";
-import type { Shop } from "../../api/generated/endpoints";
-import { useLanguage } from "../../i18n/languages";
-import { useIsForeground, useIsOnline } from "../session/deviceStatus";
-import { useServerClock } from "../session/useServerClock";
+import type { Shop } from "@/api/generated/endpoints";
+import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
+import { useServerClock } from "@/hooks/useServerClock";
+import { useLanguage } from "@/i18n/languages";
 
 /** `today` changes at the city's midnight, which is on a UTC quarter hour in every time zone. */
 const QUARTER_HOUR_MS = 15 * 60_000;
 /** Prevents a request loop when a response has already expired on arrival. */
 const MIN_REFETCH_INTERVAL_MS = 5_000;
-/** Keeps the badges from blinking while the refetch at expiry is in flight. */
+/** Keeps the badges rendered while the refetch at expiry is in flight. */
 const GRACE_PERIOD_MS = 15_000;
 
 interface ShopQueryState {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import type { Shop } from "../../api/generated/endpoints";
-import { useDevice } from "../../device/DeviceContext";
-import { useShowToast } from "../toast/ToastProvider";
-import { useCopyText } from "../toast/useCopyText";
+import type { Shop } from "@/api/generated/endpoints";
+import { useDevice } from "@/device/DeviceContext";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useCopyText } from "@/hooks/useCopyText";
 import { formatShopAddress } from "./formatShop";
 
 interface ShopActions {

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { hasFailureCode } from "../../api/failures";
-import { useGetShopQuery, type Shop } from "../../api/generated/endpoints";
-import { useSearchCentre } from "../location/useSearchCentre";
-import { getLoadState, type LoadState } from "../queries/getLoadState";
+import { hasFailureCode } from "@/api/failures";
+import { useGetShopQuery, type Shop } from "@/api/generated/endpoints";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { getLoadState, type LoadState } from "@/hooks/getLoadState";
 import { useCurrentShops } from "./useCurrentShops";
 
 interface ShopDetails {
   shop: Shop | undefined;
   /** A moderator has hidden the shop. */
-  isGone: boolean;
+  isNotFound: boolean;
   loadState: LoadState;
 }
 
@@ -30,7 +30,7 @@ export function useShopDetails(shopId: string, listedShop: Shop | undefined): Sh
 
   return {
     shop,
-    isGone: hasFailureCode(error, "not_found"),
+    isNotFound: hasFailureCode(error, "not_found"),
     loadState: getLoadState(query),
   };
 }

@@ -1,12 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect, useState } from "react";
-import type { Shop, ShopType } from "../../api/generated/endpoints";
-import { useShopPagesInfiniteQuery } from "../../api/pagedEndpoints";
-import type { TabParams } from "../../routes";
-import { getItemId, usePagedList, type PagedListState } from "../lists/usePagedList";
-import { useSearchCentre } from "../location/useSearchCentre";
+import type { Shop, ShopType } from "@/api/generated/endpoints";
+import { useListShopsPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
+import type { TabParams } from "@/routes";
 import { useCurrentShops } from "./useCurrentShops";
 
 export interface ShopSearch {
@@ -34,7 +34,7 @@ export function useShopSearch(linkedType: ShopType | undefined): ShopSearch {
   }, [linkedType, navigation]);
 
   const filters = centre && { ...centre, type, openNow: isOpenOnly || undefined };
-  const query = useShopPagesInfiniteQuery(filters ?? skipToken);
+  const query = useListShopsPagesInfiniteQuery(filters ?? skipToken);
   const list = usePagedList(query, getItemId);
   const items = useCurrentShops(list.items, {
     updatedAt: list.updatedAt,

@@ -9,9 +9,9 @@ import PaintRoller from "lucide-react-native/icons/paint-roller";
 import Shovel from "lucide-react-native/icons/shovel";
 import WashingMachine from "lucide-react-native/icons/washing-machine";
 import Zap from "lucide-react-native/icons/zap";
-import { ENUMS } from "../../api/generated/constraints";
-import type { Trade } from "../../api/generated/endpoints";
-import { TILE_GRADIENTS, type Gradient } from "../../theme/colors";
+import { ENUMS } from "@/api/generated/constraints";
+import type { Trade } from "@/api/generated/endpoints";
+import { TILE_GRADIENTS, type Gradient } from "@/theme/colors";
 
 export const TRADES = ENUMS.Trade;
 

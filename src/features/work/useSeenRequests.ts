@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useMarkOrdersSeenMutation, type Order } from "../../api/generated/endpoints";
-import { useIsForeground } from "../session/deviceStatus";
+import { useMarkOrdersSeenMutation, type Order } from "@/api/generated/endpoints";
+import { useIsForeground } from "@/hooks/deviceStatus";
 
 /** Tells the server that the worker has the requests among `orders` on screen, so that no reminder SMS follows. */
 export function useSeenRequests(orders: readonly Order[]): void {

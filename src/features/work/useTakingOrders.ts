@@ -2,11 +2,11 @@ import {
   api,
   useUpdateWorkerAvailabilityMutation,
   type OwnWorkerProfile,
-} from "../../api/generated/endpoints";
-import { useAppDispatch } from "../../store/hooks";
-import { useFeedback } from "../toast/useFeedback";
+} from "@/api/generated/endpoints";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
 
-/** Shows the worker's choice at once, and takes it back if the request fails. */
+/** Shows the worker's choice optimistically, and reverts it if the request fails. */
 export function useTakingOrders(
   profile: OwnWorkerProfile,
 ): [isTakingOrders: boolean, setTakingOrders: (isOn: boolean) => Promise<void>] {

@@ -1,4 +1,4 @@
-import type { Language } from "../../api/generated/endpoints";
+import type { Language } from "@/api/generated/endpoints";
 
 /** A description's likely language, from its script and then the interface language. */
 export function guessLanguage(text: string, interfaceLanguage: Language): Language {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { workerSetupPendingChanged } from "../../store/sessionSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { workerSetupPendingChanged } from "@/store/sessionSlice";
 
 /** Opens Worker setup once, for a new user who chose "I offer services". */
 export function usePendingWorkerSetup(): void {

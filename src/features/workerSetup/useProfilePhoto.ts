@@ -1,12 +1,10 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { useDevice } from "../../device/DeviceContext";
-import { useAppDispatch } from "../../store/hooks";
-import { flushPersistedSlice } from "../../store/persistence";
-import type { AppThunk } from "../../store/rootReducer";
-import { workerDraftChanged } from "../../store/workerDraftSlice";
-import { useExclusiveAction } from "../forms/useExclusiveAction";
-import { useCamera } from "../photos/useCamera";
-import { usePhotoUpload, type UploadStatus } from "../photos/usePhotoUpload";
+import { useState } from "react";
+import { useCamera } from "@/features/photos/useCamera";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
+import { useAppDispatch } from "@/store/hooks";
+import { flushPersistedSlices } from "@/store/persistence";
+import { workerDraftChanged, type WorkerFormValues } from "@/store/workerDraftSlice";
 
 export interface ProfilePhoto {
   uploadStatus: UploadStatus;
@@ -18,15 +16,8 @@ export interface ProfilePhoto {
 interface ProfilePhotoOptions {
   /** The app was killed while the camera was open. */
   wasInterrupted: boolean;
-  getFormValues(): object;
+  getFormValues(): WorkerFormValues;
   onUploaded(photoUrl: string): void;
-}
-
-function storeDraft(values: object | null): AppThunk {
-  return (dispatch) => {
-    dispatch(workerDraftChanged(values));
-    return dispatch(flushPersistedSlice("workerDraft"));
-  };
 }
 
 export function useProfilePhoto({
@@ -35,8 +26,6 @@ export function useProfilePhoto({
   onUploaded,
 }: ProfilePhotoOptions): ProfilePhoto {
   const dispatch = useAppDispatch();
-  const device = useDevice();
-  const camera = useCamera("portrait");
   const { status, uploadPhoto } = usePhotoUpload();
   const [lastFileUri, setLastFileUri] = useState<string | null>(null);
 
@@ -47,22 +36,19 @@ export function useProfilePhoto({
     if (photoUrl) onUploaded(photoUrl);
   }
 
-  const takePhoto = useExclusiveAction(async () => {
-    await dispatch(storeDraft(getFormValues()));
-    const fileUri = await camera.takePhoto();
-    await dispatch(storeDraft(null));
-    // Not awaited, so that a slow upload does not block a retake.
-    void uploadFile(fileUri);
+  const camera = useCamera({
+    subject: "portrait",
+    route: { name: "WorkerSetup" },
+    wasInterrupted,
+    onPhoto: ({ uri }) => void uploadFile(uri),
   });
 
-  const uploadRecoveredFile = useEffectEvent(uploadFile);
-  useEffect(() => {
-    if (!wasInterrupted) return;
-    device.camera.recoverPhoto().then(
-      (photo) => uploadRecoveredFile(photo?.uri ?? null),
-      () => undefined,
-    );
-  }, [device, wasInterrupted]);
+  const takePhoto = useExclusiveAction(async () => {
+    dispatch(workerDraftChanged(getFormValues()));
+    await camera.takePhoto();
+    dispatch(workerDraftChanged(null));
+    await dispatch(flushPersistedSlices("workerDraft"));
+  });
 
   return {
     uploadStatus: status,

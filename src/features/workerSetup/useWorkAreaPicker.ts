@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import type { Coordinates } from "../../utils/geography";
-import { requestPosition } from "../location/locationThunks";
-import { useSearchCentre } from "../location/useSearchCentre";
-import { useCities } from "../location/useServiceArea";
-import { useShowToast } from "../toast/ToastProvider";
+import { requestPosition } from "@/features/location/locationThunks";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { useCities } from "@/features/location/useServiceArea";
+import { useShowToast } from "@/hooks/ToastProvider";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import type { Coordinates } from "@/utils/geography";
 import { snapToGrid } from "./workAreaGrid";
 
 const TASHKENT_CENTRE = { lat: 41.312, lng: 69.279 };

@@ -1,20 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import {
   useSaveWorkerProfileMutation,
   type OwnWorkerProfile,
   type WorkerProfileInput,
-} from "../../api/generated/endpoints";
-import { useLanguage } from "../../i18n/languages";
-import type { RootStackParams } from "../../routes";
-import type { FormFlow } from "../forms/types";
-import { useFeedback } from "../toast/useFeedback";
+} from "@/api/generated/endpoints";
+import type { FormFlow } from "@/hooks/formFlow";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useLanguage } from "@/i18n/languages";
+import type { RootStackParams } from "@/routes";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { workerDraftChanged, type WorkerFormValues } from "@/store/workerDraftSlice";
 import { guessLanguage } from "./guessLanguage";
 import { useProfilePhoto, type ProfilePhoto } from "./useProfilePhoto";
-import { createWorkerFormSchema, toFormValues, type WorkerFormValues } from "./workerForm";
+import { createWorkerFormSchema, toFormValues } from "./workerForm";
 
 export type WorkerFormControl = Control<WorkerFormValues, unknown, WorkerProfileInput>;
 
@@ -29,10 +31,12 @@ interface WorkerForm extends FormFlow<WorkerFormValues, WorkerProfileInput> {
 
 export function useWorkerForm(
   profile: OwnWorkerProfile | undefined,
-  { area: pickedArea, draft }: RootStackParams["WorkerSetup"] = {},
+  { area: pickedArea, wasInterrupted = false }: RootStackParams["WorkerSetup"] = {},
 ): WorkerForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [draft] = useState(useAppSelector((state) => state.workerDraft.values));
   const isFocused = useIsFocused();
   const language = useLanguage();
   const { showSuccess } = useFeedback();
@@ -42,15 +46,17 @@ export function useWorkerForm(
     defaultValues: toFormValues(profile, language),
   });
   const photo = useProfilePhoto({
-    wasInterrupted: draft !== undefined,
+    wasInterrupted,
     getFormValues: () => structuredClone(getValues()),
     onUploaded: (photoUrl) => setValue("photoUrl", photoUrl, { shouldDirty: true }),
   });
   const isLanguageConfirmedRef = useRef(profile !== undefined);
 
   useEffect(() => {
-    if (draft) reset(draft, { keepDefaultValues: true });
-  }, [draft, reset]);
+    if (!draft) return;
+    reset(draft, { keepDefaultValues: true });
+    dispatch(workerDraftChanged(null));
+  }, [dispatch, draft, reset]);
 
   useEffect(() => {
     if (pickedArea) setValue("area", pickedArea, { shouldDirty: true, shouldValidate: true });

@@ -1,4 +1,4 @@
-import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "../../utils/geography";
+import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "@/utils/geography";
 
 // Distances from a few search centres locate a stored point, so only a cell's centre is ever sent.
 const CELL_SIZE_KM = 0.5;

@@ -1,38 +1,22 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
-import { CONSTRAINTS } from "../../api/generated/constraints";
+import { CONSTRAINTS } from "@/api/generated/constraints";
 import type {
   Language,
   OwnWorkerProfile,
-  Trade,
   Weekday,
   WeeklyHours,
   WorkerProfileInput,
-} from "../../api/generated/endpoints";
-import { formatInteger } from "../../i18n/formatters";
-import { LANGUAGES } from "../../i18n/languages";
-import type { Coordinates } from "../../utils/geography";
-import { createTextSchema } from "../forms/createTextSchema";
-import { isAlwaysOpen, WEEKDAYS, WHOLE_DAY } from "../hours/weeklyHours";
-import { TRADES } from "../trades/trades";
+} from "@/api/generated/endpoints";
+import { isAlwaysOpen, WEEKDAYS, WHOLE_DAY } from "@/features/hours/weeklyHours";
+import { TRADES } from "@/features/trades/trades";
+import { createTextSchema } from "@/hooks/createTextSchema";
+import { formatInteger } from "@/i18n/formatters";
+import { LANGUAGES } from "@/i18n/languages";
+import { HOURS_MODES, type WorkerFormValues } from "@/store/workerDraftSlice";
+import type { Coordinates } from "@/utils/geography";
 
 export const PROFILE_LIMITS = CONSTRAINTS.WorkerProfileInput;
-export const HOURS_MODES = ["unlisted", "schedule", "always"] as const;
-
-export interface WorkerFormValues {
-  photoUrl: string | null;
-  trades: Trade[];
-  description: string;
-  descriptionLanguage: Language;
-  area: Coordinates | null;
-  radiusKm: number;
-  hoursMode: (typeof HOURS_MODES)[number];
-  workDays: Weekday[];
-  opensAt: string;
-  closesAt: string;
-  price: string;
-  showPhone: boolean;
-}
 
 export function toFormValues(
   profile: OwnWorkerProfile | undefined,

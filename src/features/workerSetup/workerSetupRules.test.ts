@@ -1,4 +1,4 @@
-import { estimateDistanceKm } from "../../utils/geography";
+import { estimateDistanceKm } from "@/utils/geography";
 import { guessLanguage } from "./guessLanguage";
 import { snapToGrid } from "./workAreaGrid";
 import { parsePrice } from "./workerForm";

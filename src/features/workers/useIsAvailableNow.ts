@@ -1,5 +1,5 @@
-import type { WorkerCard } from "../../api/generated/endpoints";
-import { useServerClock } from "../session/useServerClock";
+import type { WorkerCard } from "@/api/generated/endpoints";
+import { useServerClock } from "@/hooks/useServerClock";
 
 /** A cached card stops being available when its working hours end. */
 export function useIsAvailableNow({ is_available_now, available_until }: WorkerCard): boolean {

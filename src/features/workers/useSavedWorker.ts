@@ -4,10 +4,10 @@ import {
   useSaveWorkerMutation,
   useUnsaveWorkerMutation,
   type WorkerDetails,
-} from "../../api/generated/endpoints";
-import { useFeedback } from "../toast/useFeedback";
+} from "@/api/generated/endpoints";
+import { useFeedback } from "@/hooks/useFeedback";
 
-/** Shows the user's choice at once, and takes it back if the request fails. */
+/** Shows the user's choice optimistically, and reverts it if the request fails. */
 export function useSavedWorker(worker: WorkerDetails): {
   isSaved: boolean;
   toggleSaved(): Promise<void>;

@@ -1,18 +1,14 @@
-import { hasFailureCode } from "../../api/failures";
-import {
-  useGetWorkerQuery,
-  type WorkerCard,
-  type WorkerDetails,
-} from "../../api/generated/endpoints";
-import { useSearchCentre } from "../location/useSearchCentre";
-import { getLoadState, type LoadState } from "../queries/getLoadState";
+import { hasFailureCode } from "@/api/failures";
+import { useGetWorkerQuery, type WorkerCard, type WorkerDetails } from "@/api/generated/endpoints";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { getLoadState, type LoadState } from "@/hooks/getLoadState";
 
 interface WorkerProfile {
   /** The details once they have loaded, and until then the card that the profile was opened from. */
   worker: WorkerCard | undefined;
   details: WorkerDetails | undefined;
   /** The worker was suspended or deleted. */
-  isGone: boolean;
+  isNotFound: boolean;
   loadState: LoadState;
 }
 
@@ -24,7 +20,7 @@ export function useWorkerProfile(workerId: string, card: WorkerCard | undefined)
   return {
     worker: details ?? card,
     details,
-    isGone: hasFailureCode(error, "not_found"),
+    isNotFound: hasFailureCode(error, "not_found"),
     loadState: getLoadState(query),
   };
 }

@@ -1,4 +1,4 @@
-import type { Trade } from "../../../api/generated/endpoints";
+import type { Trade } from "@/api/generated/endpoints";
 
 export const TERM_WEIGHTS = {
   /** The trade's name, or an action that decides the trade whatever its object: "paint the gate". */

@@ -16,8 +16,8 @@ import shops from "./shops.json";
 import tabs from "./tabs.json";
 import trades from "./trades.json";
 import work from "./work.json";
-import workerSetup from "./workerSetup.json";
 import workers from "./workers.json";
+import workerSetup from "./workerSetup.json";
 
 export const en = {
   auth,

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
-import type { Page } from "../../api/pagedEndpoints";
-import { useIsOnline } from "../session/deviceStatus";
+import type { Page } from "@/api/paging";
+import { useIsOnline } from "./deviceStatus";
 
 /** The part of an infinite query's result that a list needs. */
 interface PagedQuery<Item> {

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
+import { useDevice } from "@/device/DeviceContext";
 import { useFeedback } from "./useFeedback";
 
 /** Copies `text` to the clipboard and confirms it with a toast. */

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import type { ApiFailure } from "../../api/failures";
-import { sendPhoto, type PhotoUpload } from "../../api/photoUpload";
-import { useAppDispatch } from "../../store/hooks";
+import type { ApiFailure } from "@/api/failures";
+import { sendPhoto, type PhotoUpload } from "@/api/photoUpload";
+import { useAppDispatch } from "@/store/hooks";
 
 export interface UploadStatus {
   /** From 0 to 1 while an upload runs. */

@@ -1,4 +1,4 @@
-import { useAppSelector } from "../../store/hooks";
+import { useAppSelector } from "@/store/hooks";
 
 export function useIsOnline(): boolean {
   return useAppSelector((state) => state.api.config.online);

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatRelativeTime } from "../../i18n/formatters";
+import { formatRelativeTime } from "@/i18n/formatters";
 import { useServerClock } from "./useServerClock";
 
 /** Formats a time from the server as "5 min ago", whatever the phone's clock says. */

@@ -1,7 +1,7 @@
 import { setupListeners } from "@reduxjs/toolkit/query";
 import { useEffect } from "react";
-import { useDevice } from "../../device/DeviceContext";
-import { useAppDispatch } from "../../store/hooks";
+import { useDevice } from "@/device/DeviceContext";
+import { useAppDispatch } from "@/store/hooks";
 
 /** Tells RTK Query when the app returns to the foreground or the network, so that it refetches. */
 export function useDeviceStatusSync(): void {

@@ -1,6 +1,7 @@
 import { current } from "@reduxjs/toolkit";
-import { pagedApi, type Page } from "../../api/pagedEndpoints";
-import type { AppThunk } from "../../store/rootReducer";
+import { pagedApi } from "@/api/generated/pagedEndpoints";
+import type { Page } from "@/api/paging";
+import type { AppThunk } from "./rootReducer";
 
 type ListName = Extract<keyof typeof pagedApi.endpoints, `${string}Pages`>;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import { useShowToast } from "../toast/ToastProvider";
-import { useCopyText } from "../toast/useCopyText";
+import { useDevice } from "@/device/DeviceContext";
+import { useShowToast } from "./ToastProvider";
+import { useCopyText } from "./useCopyText";
 
 /** Opens `url` in another app. If none can open it, offers `fallbackText` to copy. */
 export function useOpenLink(): (url: string, fallbackText?: string) => Promise<void> {

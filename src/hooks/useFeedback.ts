@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useDevice } from "../../device/DeviceContext";
-import { describeFailure } from "../errors/describeFailure";
+import { describeFailure } from "@/api/describeFailure";
+import { useDevice } from "@/device/DeviceContext";
 import { useShowToast, type Toast } from "./ToastProvider";
 
 interface Feedback {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import type { PermissionService, PermissionState } from "../../device/types";
-import { useIsForeground } from "../session/deviceStatus";
+import type { PermissionService, PermissionState } from "@/device/types";
+import { useIsForeground } from "./deviceStatus";
 
 interface Permission {
   /** Null until it has been read. */

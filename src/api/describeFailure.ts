@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { toFailure } from "../../api/failures";
+import { toFailure } from "./failures";
 
 /** The user-facing text for the `error` of a request. */
 export function describeFailure(t: TFunction, error: unknown): string {

@@ -1,0 +1,124 @@
+// Generated from server/openapi.json by `npm run generate:api`.
+import { infiniteQueryOptions } from "@/api/paging";
+import type * as Api from "./endpoints";
+import { api } from "./endpoints";
+
+export const pagedApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    searchWorkersPages: build.infiniteQuery<
+      Api.SearchWorkersApiResponse,
+      Omit<Api.SearchWorkersApiArg, "page">,
+      number
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/workers`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          radius: queryArg.radius,
+          trade: queryArg.trade,
+          available_now: queryArg.availableNow,
+          page: pageParam,
+        },
+      }),
+      providesTags: ["Workers"],
+    }),
+    listOrdersPages: build.infiniteQuery<
+      Api.ListOrdersApiResponse,
+      Omit<Api.ListOrdersApiArg, "page">,
+      number
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/orders`,
+        params: {
+          participant_role: queryArg.participantRole,
+          state: queryArg.state,
+          group: queryArg.group,
+          page: pageParam,
+        },
+      }),
+      providesTags: ["Orders"],
+    }),
+    listWorkerReviewsPages: build.infiniteQuery<
+      Api.ListWorkerReviewsApiResponse,
+      Omit<Api.ListWorkerReviewsApiArg, "page">,
+      number
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/workers/${encodeURIComponent(queryArg.id)}/reviews`,
+        params: { page: pageParam },
+      }),
+      providesTags: ["Reviews"],
+    }),
+    listHidesPages: build.infiniteQuery<Api.ListHidesApiResponse, void, number>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => ({
+        url: `/hides`,
+        params: { page: pageParam },
+      }),
+      providesTags: ["Hides"],
+    }),
+    listModerationQueuePages: build.infiniteQuery<Api.ListModerationQueueApiResponse, void, number>(
+      {
+        infiniteQueryOptions,
+        query: ({ pageParam }) => ({
+          url: `/moderation/reports`,
+          params: { page: pageParam },
+        }),
+        providesTags: ["Reports"],
+      },
+    ),
+    listDecisionsPages: build.infiniteQuery<Api.ListDecisionsApiResponse, void, number>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => ({
+        url: `/moderation/decisions`,
+        params: { page: pageParam },
+      }),
+      providesTags: ["Reports"],
+    }),
+    listShopsPages: build.infiniteQuery<
+      Api.ListShopsApiResponse,
+      Omit<Api.ListShopsApiArg, "page">,
+      number
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/shops`,
+        params: {
+          lat: queryArg.lat,
+          lng: queryArg.lng,
+          type: queryArg.type,
+          open_now: queryArg.openNow,
+          page: pageParam,
+        },
+      }),
+      providesTags: ["Shops"],
+    }),
+    listSavedWorkersPages: build.infiniteQuery<
+      Api.ListSavedWorkersApiResponse,
+      Omit<Api.ListSavedWorkersApiArg, "page">,
+      number
+    >({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/saved-workers`,
+        params: { lat: queryArg.lat, lng: queryArg.lng, page: pageParam },
+      }),
+      providesTags: ["SavedWorkers", "Workers"],
+    }),
+  }),
+});
+
+export const {
+  useSearchWorkersPagesInfiniteQuery,
+  useListOrdersPagesInfiniteQuery,
+  useListWorkerReviewsPagesInfiniteQuery,
+  useListHidesPagesInfiniteQuery,
+  useListModerationQueuePagesInfiniteQuery,
+  useListDecisionsPagesInfiniteQuery,
+  useListShopsPagesInfiniteQuery,
+  useListSavedWorkersPagesInfiniteQuery,
+} = pagedApi;

@@ -1,0 +1,14 @@
+import { useAccountLanguageSync } from "@/features/account/useAccountLanguageSync";
+import { useLocationSync } from "@/features/location/useLocationSync";
+import { useOrderEvents } from "@/features/orders/useOrderEvents";
+import { useInterruptedCapture } from "@/features/photos/useInterruptedCapture";
+import { usePendingWorkerSetup } from "@/features/workerSetup/usePendingWorkerSetup";
+
+/** The effects that run while a user is signed in. */
+export function useSessionEffects(): void {
+  useLocationSync();
+  useAccountLanguageSync();
+  useOrderEvents();
+  usePendingWorkerSetup();
+  useInterruptedCapture();
+}
