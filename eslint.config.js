@@ -15,6 +15,8 @@ const FEATURE_ORDER = [
   "auth",
   "photos",
   "location",
+  "sharing",
+  "statistics",
   "calls",
   "notifications",
   "orders",

@@ -16,6 +16,8 @@ const FEATURE_ORDER = [
   "account",
   "auth",
   "photos",
+  "notices",
+  "blocks",
   "hides",
   "workers",
   "translations",
@@ -24,12 +26,15 @@ const FEATURE_ORDER = [
   "reviews",
   "savedWorkers",
   "search",
+  "statistics",
   "profiles",
   "reminders",
   "reports",
+  "shopSuggestions",
   "moderation",
   "imports",
   "deletion",
+  "pages",
 ];
 
 const featureZones = fs
