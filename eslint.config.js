@@ -78,7 +78,8 @@ module.exports = defineConfig([
         {
           zones: [
             ...featureZones,
-            { target: ["./src", "./index.ts"], from: ["./dev", "./server", "./src/test-utils"] },
+            { target: ["./src", "./index.ts"], from: ["./dev", "./src/test-utils"] },
+            { target: ["./src", "./index.ts"], from: "./server", except: ["./src/legal"] },
             ...LAYERS.slice(1).map((layer, index) => ({
               target: toPath(layer),
               from: LAYERS.slice(0, index + 1).map(toPath),
@@ -104,7 +105,12 @@ module.exports = defineConfig([
             name,
             allowTypeImports: true,
           })),
-          patterns: [{ group: ["../*"], message: "Import from another directory through @/." }],
+          patterns: [
+            {
+              regex: "^\\.\\./(?!.*server/src/legal/)",
+              message: "Import from another directory through @/.",
+            },
+          ],
         },
       ],
     },
