@@ -4,22 +4,23 @@ import type { Context } from "./context.ts";
 export interface Job {
   name: string;
   intervalMs: number;
-  run(context: Context): Promise<void>;
+  /** `signal` aborts at shutdown. A job that loops checks it before each item. */
+  run(context: Context, signal: AbortSignal): Promise<void>;
 }
 
 /** Runs each job now and again `intervalMs` after it ends. The result stops them and waits. */
 export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
   const timers = new Map<Job, NodeJS.Timeout>();
   const executions = new Map<Job, Promise<void>>();
-  let isStopped = false;
+  const controller = new AbortController();
 
   async function executeJob(job: Job): Promise<void> {
     try {
-      await job.run(context);
+      await job.run(context, controller.signal);
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, "job failed");
     }
-    if (isStopped) return;
+    if (controller.signal.aborted) return;
     const timer = setTimeout(() => startJob(job), job.intervalMs);
     timers.set(job, timer);
   }
@@ -30,7 +31,7 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
 
   jobs.forEach(startJob);
   return async () => {
-    isStopped = true;
+    controller.abort();
     timers.forEach((timer) => clearTimeout(timer));
     await Promise.all(executions.values());
   };

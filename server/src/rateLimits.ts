@@ -16,10 +16,23 @@ export interface RateLimit {
   isPerProcess?: boolean;
 }
 
+const ORDER_SMS_BUDGET_SHARE = 0.2;
+
+/** Order messages count against both limits, so the rest of `dailyBudget` is left for codes. */
+export function createSmsBudgets(
+  dailyBudget: number,
+): Record<"smsBudget" | "orderSmsBudget", RateLimit> {
+  return {
+    smsBudget: { points: dailyBudget, windowMs: DAY_MS },
+    orderSmsBudget: { points: Math.floor(dailyBudget * ORDER_SMS_BUDGET_SHARE), windowMs: DAY_MS },
+  };
+}
+
 export const DEFAULT_RATE_LIMITS = {
   codesPerPhone: { points: 5, windowMs: HOUR_MS },
   codesPerAddress: { points: 120, windowMs: HOUR_MS },
-  smsBudget: { points: 5000, windowMs: DAY_MS },
+  ...createSmsBudgets(5000),
+  orderSmsPerUser: { points: 10, windowMs: DAY_MS },
   searches: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
   uploads: { points: 60, windowMs: HOUR_MS },
   orders: { points: 100, windowMs: DAY_MS },
@@ -30,11 +43,12 @@ export const DEFAULT_RATE_LIMITS = {
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
 export type RateLimits = Record<RateLimitName, RateLimit>;
 
-/** Both methods take a connection from the pool, so call them outside transactions. */
+/** Each method takes a connection from the pool, so call it outside transactions. */
 export interface RateLimiter {
   /** Throws `rate_limited` when `key` has no points left. */
   consumePoint(name: RateLimitName, key: string): Promise<void>;
   refundPoint(name: RateLimitName, key: string): Promise<void>;
+  getRemainingPoints(name: RateLimitName, key: string): Promise<number>;
 }
 
 export function createRateLimiter(
@@ -72,6 +86,9 @@ export function createRateLimiter(
     },
     async refundPoint(name, key) {
       await counters[name].reward(key);
+    },
+    async getRemainingPoints(name, key) {
+      return (await counters[name].get(key))?.remainingPoints ?? limits[name].points;
     },
   };
 }

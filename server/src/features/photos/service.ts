@@ -99,9 +99,13 @@ export async function readPhotoFile(
 }
 
 /** A row outlives its files, so a removal that fails is retried by the next call. */
-export async function purgePhotos({ pool, clock, photoStorage, logger }: Context): Promise<void> {
+export async function purgePhotos(
+  { pool, clock, photoStorage, logger }: Context,
+  signal?: AbortSignal,
+): Promise<void> {
   await discardUnusedPhotos(pool, addMilliseconds(clock.now(), -UNUSED_PHOTO_LIFETIME_MS));
   for (const id of await selectDiscardedPhotoIds(pool)) {
+    if (signal?.aborted) return;
     try {
       await deletePhotoFiles(photoStorage, id);
       await deletePhoto(pool, id);

@@ -1,14 +1,17 @@
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../domain/errors.ts";
 
-const BUDGET_KEY = "all";
+export const BUDGET_KEY = "all";
 
 /** After a timeout, unlike a refusal, the gateway may still send the message. */
 export function isSmsTimeout(error: unknown): boolean {
   return error instanceof Error && (error.name === "TimeoutError" || isSmsTimeout(error.cause));
 }
 
-/** Sends an SMS within the daily budget. Throws `sms_unavailable` unless the gateway accepts it. */
+/**
+ * Sends an SMS within the daily budget. Throws `sms_unavailable` unless the gateway accepts it.
+ * Only codes may use the whole budget: any other message goes through `sendOrderSms`.
+ */
 export async function sendSms(
   { rateLimiter, smsGateway }: Context,
   phone: string,

@@ -49,13 +49,16 @@ export async function localizeDescription(
 }
 
 /** Translates new and edited descriptions ahead of their readers, and stops at the first failure. */
-export async function translatePendingDescriptions(context: Context): Promise<void> {
+export async function translatePendingDescriptions(
+  context: Context,
+  signal?: AbortSignal,
+): Promise<void> {
   const { pool, clock, translator } = context;
   if (!translator) return;
 
   const options = { now: clock.now(), limit: PENDING_BATCH_SIZE };
   for (const source of await selectPendingDescriptions(pool, options)) {
-    if (!getScheduler(context).hasCapacity()) return;
+    if (signal?.aborted || !getScheduler(context).hasCapacity()) return;
 
     const now = clock.now();
     const retryAt = addMilliseconds(now, PENDING_RETRY_DELAY_MS);
