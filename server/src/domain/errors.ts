@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   payload_too_large: 413,
   photo_too_large: 413,
   invalid_value: 422,
+  objectionable_text: 422,
   invalid_phone: 422,
   country_not_supported: 422,
   wrong_code: 422,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Coordinates } from "./distance.ts";
+import { isObjectionable } from "./textFilter.ts";
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -51,4 +52,14 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .min(minLength)
     .max(maxLength)
     .refine((text) => !CONTROL_CHARACTER.test(text), "must not contain control characters");
+}
+
+export const OBJECTIONABLE_TEXT_MESSAGE = "must not contain obscenity";
+
+/** Text that other users read. Obscenity in it is refused with `objectionable_text`. */
+export function createPublicTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return createTextSchema(minLength, maxLength).refine(
+    (text) => !isObjectionable(text),
+    OBJECTIONABLE_TEXT_MESSAGE,
+  );
 }

@@ -52,6 +52,7 @@ export const ENUMS = {
     "payload_too_large",
     "photo_too_large",
     "invalid_value",
+    "objectionable_text",
     "invalid_phone",
     "country_not_supported",
     "wrong_code",

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "065e059186628b00";
+export const API_VERSION = "d1ec57331a27af4c";

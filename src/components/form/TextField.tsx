@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInputProps } from "react-native";
+import { hasFailureCode } from "@/api/failures";
 import { Input } from "@/components/ui/Input";
 import { FIELD_HEIGHT, FIELD_RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
@@ -22,6 +24,8 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   hint?: string;
   /** Shows a counter. Longer text gets an error rather than being cut off. */
   characterLimit?: number;
+  /** The form's last failure, for a public text. A refusal by the text filter shows here. */
+  submitError?: unknown;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -30,10 +34,12 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   characterLimit,
+  submitError,
   style,
   onChangeText,
   ...input
 }: TextFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const {
     field: { ref, value, onChange, onBlur },
@@ -41,6 +47,11 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.accent : colors.input;
+
+  useEffect(() => {
+    if (hasFailureCode(submitError, "objectionable_text"))
+      control.setError(name, { message: t("errors.objectionable_text") }, { shouldFocus: true });
+  }, [control, name, submitError, t]);
 
   return (
     <FieldFrame

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import { describeFailure } from "@/api/describeFailure";
+import { hasFailureCode } from "@/api/failures";
 import { TONES, type Tone } from "@/theme/colors";
 import { FIELD_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 import { Icon } from "./Icon";
@@ -66,5 +67,7 @@ export function Banner({
 /** Explains the `error` of a request, and renders nothing without one. */
 export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
   const { t } = useTranslation();
-  return error ? <Banner message={describeFailure(t, error)} /> : null;
+  // TextField shows a refusal by the text filter.
+  if (!error || hasFailureCode(error, "objectionable_text")) return null;
+  return <Banner message={describeFailure(t, error)} />;
 }

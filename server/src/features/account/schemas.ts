@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { languageSchema } from "../../domain/language.ts";
-import { createTextSchema, idSchema } from "../../domain/schemas.ts";
+import { createPublicTextSchema, idSchema } from "../../domain/schemas.ts";
 
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
@@ -22,7 +22,7 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const accountUpdateSchema = z
   .object({
-    display_name: createTextSchema(2, 40)
+    display_name: createPublicTextSchema(2, 40)
       .regex(/^[^\t\n\r]*$/, "must be one line")
       .refine((name) => VISIBLE_CHARACTER.test(name), "must contain a visible character")
       .optional(),

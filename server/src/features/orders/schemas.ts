@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../domain/paging.ts";
-import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
+import { createPublicTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
 
 export const orderStateSchema = z
@@ -47,7 +47,11 @@ export type OrderReference = Pick<Order, "id" | "client_id" | "worker_id">;
 export const orderPageSchema = createPageSchema(orderSchema).meta({ id: "OrderPage" });
 
 export const orderInputSchema = z
-  .object({ worker_id: idSchema, trade: tradeSchema, note: createTextSchema(0, 500).default("") })
+  .object({
+    worker_id: idSchema,
+    trade: tradeSchema,
+    note: createPublicTextSchema(0, 500).default(""),
+  })
   .meta({ id: "OrderInput" });
 export type OrderInput = z.infer<typeof orderInputSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../domain/paging.ts";
-import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
+import { createPublicTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
 import { photoUploadSchema, photoUrlSchema } from "../photos/schemas.ts";
 
@@ -12,14 +12,14 @@ export const reviewInputSchema = z
   .object({
     order_id: idSchema,
     stars: z.int().min(1).max(5),
-    comment: createTextSchema(0, 1000).default(""),
+    comment: createPublicTextSchema(0, 1000).default(""),
     photo_url: photoUrlSchema,
   })
   .meta({ id: "ReviewInput" });
 export type ReviewInput = z.infer<typeof reviewInputSchema>;
 
 export const replyInputSchema = z
-  .object({ text: createTextSchema(1, 500) })
+  .object({ text: createPublicTextSchema(1, 500) })
   .meta({ id: "ReviewReplyInput" });
 
 const replySchema = z

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { languageSchema } from "../../domain/language.ts";
-import { createTextSchema, latitudeSchema, longitudeSchema } from "../../domain/schemas.ts";
+import { createPublicTextSchema, latitudeSchema, longitudeSchema } from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
 import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
@@ -17,7 +17,7 @@ export const workerProfileInputSchema = z
       .min(1)
       .max(5)
       .refine((trades) => new Set(trades).size === trades.length, "must not repeat a trade"),
-    description: createTextSchema(20, 2000),
+    description: createPublicTextSchema(20, 2000),
     description_lang: languageSchema,
     area_lat: latitudeSchema,
     area_lng: longitudeSchema,
