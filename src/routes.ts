@@ -24,6 +24,8 @@ export type RootStackParams = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPicker: undefined;
+  /** Open it with `usePointPicker`, which returns the point. */
+  PointPicker: { title: string; initialPoint: Coordinates | null; note?: string };
   /** `card` fills the screen until the profile has loaded. */
   WorkerProfile: { workerId: string; card?: WorkerCard; trade?: Trade };
   /** `area` comes from the work-area picker. */

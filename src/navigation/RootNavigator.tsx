@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { LocationPickerScreen } from "@/components/location/LocationPickerScreen";
+import { PointPickerScreen } from "@/components/location/PointPickerScreen";
 import { HiddenScreen } from "@/components/moderation/HiddenScreen";
 import { ModerationScreen } from "@/components/moderation/ModerationScreen";
 import { AccountLoadingScreen } from "@/components/onboarding/AccountLoadingScreen";
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
+            <Stack.Screen name="PointPicker" component={PointPickerScreen} />
             <Stack.Screen name="WorkerProfile" component={WorkerProfileScreen} />
             <Stack.Screen name="SavedWorkers" component={SavedWorkersScreen} />
             <Stack.Screen name="WorkerSetup" component={WorkerSetupScreen} />

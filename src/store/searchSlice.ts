@@ -9,14 +9,22 @@ export type SearchRadius = (typeof SEARCH_RADII_KM)[number];
 /** Smaller moves keep the centre, and with it the cached results. */
 const MIN_MOVE_KM = 0.1;
 
+const namesSchema = z.record(z.enum(ENUMS.Language), z.string());
+
 const searchCentreSchema = z.discriminatedUnion("mode", [
   coordinatesSchema.extend({ mode: z.literal("gps") }),
   coordinatesSchema.extend({
     mode: z.literal("place"),
     placeId: z.string(),
-    names: z.record(z.enum(ENUMS.Language), z.string()),
+    names: namesSchema,
   }),
-  coordinatesSchema.extend({ mode: z.literal("address"), label: z.string() }),
+  coordinatesSchema.extend({
+    mode: z.literal("address"),
+    /** The name in the language of the search. State version 1 has no `names`. */
+    label: z.string(),
+    names: namesSchema.optional(),
+  }),
+  coordinatesSchema.extend({ mode: z.literal("point") }),
 ]);
 export type SearchCentre = z.infer<typeof searchCentreSchema>;
 

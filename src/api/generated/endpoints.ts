@@ -1226,6 +1226,9 @@ export type LocationKind =
 export type GeocodeResult = {
   label: string;
   name: string;
+  name_uz: string;
+  name_ru: string;
+  name_en: string;
   district: string | null;
   kind: LocationKind;
   lat: number;

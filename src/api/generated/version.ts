@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "d1ec57331a27af4c";
+export const API_VERSION = "accdfeb7934d8397";

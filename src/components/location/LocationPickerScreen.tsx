@@ -1,10 +1,9 @@
 import Check from "lucide-react-native/icons/check";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import SearchX from "lucide-react-native/icons/search-x";
+import MapIcon from "lucide-react-native/icons/map";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
@@ -17,6 +16,7 @@ import { useLocationPicker } from "@/features/location/useLocationPicker";
 import { useLocationRequest } from "@/features/location/useLocationRequest";
 import { useLanguage } from "@/i18n/languages";
 import { AddressResults } from "./AddressResults";
+import { NoAddressState } from "./NoAddressState";
 
 export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,8 +28,18 @@ export function LocationPickerScreen(): ReactElement {
   const hasNoMatch =
     groups?.length === 0 &&
     addressSearch.status !== "loading" &&
+    addressSearch.status !== "unavailable" &&
     addressSearch.addresses.length === 0;
   const addressResults = <AddressResults search={addressSearch} onSelect={picker.selectAddress} />;
+  const mapRow = (
+    <ListRow
+      icon={MapIcon}
+      label={t("location.map.choose")}
+      description={t("location.map.chooseHint")}
+      trailingIcon={centre?.mode === "point" ? Check : undefined}
+      onPress={picker.selectOnMap}
+    />
+  );
 
   return (
     <Screen
@@ -54,6 +64,7 @@ export function LocationPickerScreen(): ReactElement {
             trailingIcon={centre?.mode === "gps" ? Check : null}
             onPress={picker.selectDeviceLocation}
           />
+          {mapRow}
         </ListGroup>
       )}
       {hasAddressesFirst && addressResults}
@@ -80,20 +91,16 @@ export function LocationPickerScreen(): ReactElement {
       ))}
       {!hasAddressesFirst && addressResults}
       {hasNoMatch && (
-        <EmptyState
-          icon={SearchX}
-          title={t("location.noMatch.title")}
-          message={t("location.noMatch.message")}
-          isCompact
-        >
+        <NoAddressState onChooseOnMap={picker.selectOnMap}>
           <Button
             label={t("location.showAllPlaces")}
-            variant="soft"
+            variant="plain"
             size="small"
             onPress={() => setQuery("")}
           />
-        </EmptyState>
+        </NoAddressState>
       )}
+      {query !== "" && !hasNoMatch && <ListGroup>{mapRow}</ListGroup>}
     </Screen>
   );
 }

@@ -1,17 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { buildPage, CHILONZOR } from "@/test-utils/factories";
+import { buildGeocodeResult } from "@/test-utils/buildGeocodeResult";
+import { buildAccount, buildPage, CHILONZOR } from "@/test-utils/factories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
 
 const SEARCH_LABEL = "District, town or address";
-const BLOCK = {
-  label: "Chilonzor 9, Chilonzor",
-  name: "Chilonzor 9",
-  district: "Chilonzor",
-  kind: "neighborhood",
-  lat: 41.281,
-  lng: 69.197,
-};
+const BLOCK = buildGeocodeResult();
 
 async function openPicker(reply: StubRoutes[string] = buildPage([BLOCK])) {
   const app = await renderApp({ routes: { "GET /geocode": reply } });
@@ -78,5 +72,15 @@ it("keeps the place list usable while the geocoder is unreachable", async () => 
 it("does not report an empty search before the response arrives", async () => {
   await openPicker(neverReply);
   await searchAddress("Muqimiy");
-  expect(screen.queryByText("Nothing found")).not.toBeOnTheScreen();
+  expect(screen.queryByText("We don’t have this address yet")).not.toBeOnTheScreen();
+});
+
+it("names the selected address in the current language", async () => {
+  const { device } = await openPicker();
+  await searchAddress("Chilonzor 9");
+  await pressButton(/^Chilonzor 9/);
+  await advanceTime(2000);
+  screen.unmount();
+  await renderApp({ device, language: "ru", account: buildAccount({ ui_lang: "ru" }) });
+  expect(await screen.findByRole("button", { name: "Место: Чиланзар-9" })).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ function isSamePlace(address: GeocodeResult, place: Place): boolean {
 }
 
 /** Geocodes `text`, without `listedPlaces`. The previous outcome stays until the next one arrives. */
-export function useAddressSearch(text: string, listedPlaces: Place[]): AddressSearch {
+export function useAddressSearch(text: string, listedPlaces: Place[] = []): AddressSearch {
   const centre = useSearchCentre();
   const query = text.trim().length >= MIN_QUERY_LENGTH ? text.trim() : "";
   const [debouncedQuery, setDebouncedQuery] = useState("");

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import type { GeocodeResult, Place } from "@/api/generated/endpoints";
+import { useTranslation } from "react-i18next";
+import type { GeocodeResult, Language, Place } from "@/api/generated/endpoints";
 import type { LoadState } from "@/hooks/getLoadState";
 import { useLanguage } from "@/i18n/languages";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -8,6 +9,8 @@ import { centreSelected, type SearchCentre } from "@/store/searchSlice";
 import { filterPlaces } from "./filterPlaces";
 import { useAddressSearch, type AddressSearch } from "./useAddressSearch";
 import { useLocationRequest } from "./useLocationRequest";
+import { usePointPicker } from "./usePointPicker";
+import type { PickedPoint } from "./usePointSelection";
 import { useCities, usePlaces } from "./useServiceArea";
 
 interface PlaceGroup {
@@ -30,11 +33,23 @@ interface LocationPicker {
   loadState: LoadState;
   selectPlace(place: Place): void;
   selectAddress(address: GeocodeResult): void;
+  selectOnMap(): Promise<void>;
   selectDeviceLocation(): Promise<void>;
 }
 
+function getNames({ name_uz, name_ru, name_en }: Place | GeocodeResult): Record<Language, string> {
+  return { uz: name_uz, ru: name_ru, en: name_en };
+}
+
+function toCentre({ point: { lat, lng }, address }: PickedPoint): SearchCentre {
+  if (!address) return { mode: "point", lat, lng };
+  return { mode: "address", lat, lng, label: address.name, names: getNames(address) };
+}
+
 export function useLocationPicker(): LocationPicker {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const pickPoint = usePointPicker();
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const centre = useAppSelector((state) => state.search.centre);
@@ -67,22 +82,26 @@ export function useLocationPicker(): LocationPicker {
     return [...groupsByKey.values()];
   }
 
-  function selectPlace({ id, lat, lng, name_uz, name_ru, name_en }: Place): void {
-    dispatch(
-      centreSelected({
-        mode: "place",
-        placeId: id,
-        lat,
-        lng,
-        names: { uz: name_uz, ru: name_ru, en: name_en },
-      }),
-    );
-    navigation.goBack();
+  function selectCentre(selectedCentre: SearchCentre): void {
+    dispatch(centreSelected(selectedCentre));
+    if (navigation.isFocused()) navigation.goBack();
   }
 
-  function selectAddress({ name, lat, lng }: GeocodeResult): void {
-    dispatch(centreSelected({ mode: "address", label: name, lat, lng }));
-    navigation.goBack();
+  function selectPlace(place: Place): void {
+    const { id, lat, lng } = place;
+    selectCentre({ mode: "place", placeId: id, lat, lng, names: getNames(place) });
+  }
+
+  function selectAddress(address: GeocodeResult): void {
+    selectCentre(toCentre({ point: address, address }));
+  }
+
+  async function selectOnMap(): Promise<void> {
+    const picked = await pickPoint({
+      title: t("location.map.title"),
+      initialPoint: centre && { lat: centre.lat, lng: centre.lng },
+    });
+    if (picked) selectCentre(toCentre(picked));
   }
 
   async function selectDeviceLocation(): Promise<void> {
@@ -99,6 +118,7 @@ export function useLocationPicker(): LocationPicker {
     loadState,
     selectPlace,
     selectAddress,
+    selectOnMap,
     selectDeviceLocation,
   };
 }

@@ -17,5 +17,7 @@ export function useSearchCentreLabel(): string {
 
   if (!centre) return t("location.choose");
   if (centre.mode === "gps") return t("location.mine");
-  return centre.mode === "place" ? centre.names[language] : centre.label;
+  if (centre.mode === "point") return t("location.map.point");
+  if (centre.mode === "place") return centre.names[language];
+  return centre.names?.[language] ?? centre.label;
 }

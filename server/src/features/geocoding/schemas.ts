@@ -58,6 +58,10 @@ export const geocodeResultSchema = z
     /** `name` and `district` on one line. */
     label: z.string(),
     name: z.string(),
+    /** `name` in each language, for a client that stores the result. */
+    name_uz: z.string(),
+    name_ru: z.string(),
+    name_en: z.string(),
     /** The city, if no district is known. Null for the city itself and for a town. */
     district: z.string().nullable(),
     kind: z

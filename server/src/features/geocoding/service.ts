@@ -63,7 +63,17 @@ function toResult(location: Location, language: Language): GeocodeResult {
   const name = formatName(location, language);
   const district = location.area?.[`name_${language}`] ?? null;
   const { kind, lat, lng } = location;
-  return { label: district ? `${name}, ${district}` : name, name, district, kind, lat, lng };
+  return {
+    label: district ? `${name}, ${district}` : name,
+    name,
+    name_uz: formatName(location, "uz"),
+    name_ru: formatName(location, "ru"),
+    name_en: formatName(location, "en"),
+    district,
+    kind,
+    lat,
+    lng,
+  };
 }
 
 /** Sources list one location under several spellings, and a street once per section. */

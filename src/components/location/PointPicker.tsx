@@ -1,0 +1,132 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import MapIcon from "lucide-react-native/icons/map";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { YStack } from "tamagui";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { MapFrame } from "@/components/ui/MapFrame";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { SearchField } from "@/components/ui/SearchField";
+import { Text } from "@/components/ui/Text";
+import { useBottomInset } from "@/components/ui/useBottomInset";
+import type { MapViewProps } from "@/device/types";
+import { usePointSelection, type PickedPoint } from "@/features/location/usePointSelection";
+import { BRAND_GRADIENT } from "@/theme/colors";
+import { GAP, GUTTER } from "@/theme/metrics";
+import type { Coordinates } from "@/utils/geography";
+import { AddressResults } from "./AddressResults";
+import { NoAddressState } from "./NoAddressState";
+
+interface PointPickerProps {
+  title: string;
+  /** Null opens the map at the search centre, with nothing marked. */
+  initialPoint: Coordinates | null;
+  /** Shown above the button, such as who will see the point. */
+  note?: string;
+  confirmLabel?: string;
+  spanKm?: number;
+  /** Draws the marked point in place of the pin. */
+  getShapes?(point: Coordinates): Pick<MapViewProps, "markers" | "circle" | "area" | "lines">;
+  onConfirm(picked: PickedPoint): void;
+}
+
+/** A whole screen that marks a point by a tap, an address search or the device's position. */
+export function PointPicker({
+  title,
+  initialPoint,
+  note,
+  confirmLabel,
+  spanKm = 1.5,
+  getShapes,
+  onConfirm,
+}: PointPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const selection = usePointSelection(initialPoint);
+  const { picked, query, setQuery, addressSearch } = selection;
+  const isSearching = addressSearch.status !== "idle";
+  const pin = { id: "point", label: t("location.map.point"), color: BRAND_GRADIENT[1] };
+  const shapes =
+    picked && (getShapes?.(picked.point) ?? { markers: [{ ...picked.point, ...pin }] });
+
+  function closeSearch(): void {
+    setQuery("");
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <ScreenHeader title={title} />
+          <SearchField
+            label={t("location.map.searchLabel")}
+            placeholder={t("location.map.searchLabel")}
+            value={query}
+            onChange={setQuery}
+          />
+        </>
+      }
+      footer={
+        !isSearching && (
+          <>
+            <Text variant="bodyStrong" numberOfLines={2} aria-live="polite">
+              {picked?.address?.label ?? t(picked ? "location.map.move" : "location.map.mark")}
+            </Text>
+            {note && <Text variant="caption">{note}</Text>}
+            <Button
+              label={confirmLabel ?? t("location.map.confirm")}
+              isDisabled={!picked}
+              onPress={() => (picked ? onConfirm(picked) : undefined)}
+            />
+          </>
+        )
+      }
+    >
+      {/* The map stays mounted under the results, so that it keeps its zoom and its tiles. */}
+      <YStack flex={1} aria-hidden={isSearching}>
+        <MapFrame
+          label={t("location.map.label")}
+          centre={selection.mapCentre}
+          spanKm={spanKm}
+          onPress={selection.selectPoint}
+          {...shapes}
+        />
+        <YStack position="absolute" top={GAP} right={GUTTER}>
+          <IconButton
+            icon={LocateFixed}
+            color="accent"
+            label={t("location.useMine")}
+            isDisabled={selection.isLocating}
+            onPress={selection.selectDevicePosition}
+          />
+        </YStack>
+      </YStack>
+      {isSearching && (
+        <YStack position="absolute" inset={0} backgroundColor="$background">
+          <KeyboardAwareScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              gap: GAP,
+              paddingHorizontal: GUTTER,
+              paddingBottom: bottomInset,
+            }}
+          >
+            <AddressResults search={addressSearch} onSelect={selection.selectAddress} />
+            {addressSearch.status === "loaded" && addressSearch.addresses.length === 0 && (
+              <NoAddressState onChooseOnMap={closeSearch} />
+            )}
+            {addressSearch.status === "unavailable" && (
+              <Button label={t("location.map.choose")} icon={MapIcon} onPress={closeSearch} />
+            )}
+          </KeyboardAwareScrollView>
+        </YStack>
+      )}
+    </Screen>
+  );
+}

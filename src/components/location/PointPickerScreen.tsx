@@ -1,0 +1,21 @@
+import { useEffect, type ReactElement } from "react";
+import { resolvePointRequest } from "@/features/location/usePointPicker";
+import type { PickedPoint } from "@/features/location/usePointSelection";
+import type { RootScreenProps } from "@/routes";
+import { PointPicker } from "./PointPicker";
+
+/** Opened by `usePointPicker`. */
+export function PointPickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<"PointPicker">): ReactElement {
+  useEffect(() => () => resolvePointRequest(null), []);
+
+  function confirmPoint(picked: PickedPoint): void {
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    resolvePointRequest(picked);
+  }
+
+  return <PointPicker {...route.params} onConfirm={confirmPoint} />;
+}
