@@ -10,5 +10,12 @@ export function createDevSettings(databaseUrl: string): Settings {
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxyCount: 0,
     supportContact: "support@yaqin-usta.example",
+    publicUrl: null,
+    mobileApp: {
+      playStoreUrl: "https://play.yaqin-usta.example/app",
+      appStoreUrl: "https://apps.yaqin-usta.example/app",
+      androidCertificateFingerprints: [],
+      appleTeamId: null,
+    },
   };
 }

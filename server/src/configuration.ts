@@ -42,6 +42,8 @@ function createUrlSchema(pattern: RegExp, example: string): z.ZodString {
 // fetch refuses an address with credentials, and quotes it in the error.
 const httpUrlSchema = createUrlSchema(/^https?:\/\/[^@?#]+$/, "http(s)://host:port/path");
 
+const storeUrlSchema = createUrlSchema(/^https:\/\//, "https://host/path");
+
 const requiredVariablesSchema = z.object({
   DATABASE_URL: createUrlSchema(
     /^mysql:\/\/[^/]+\/[^/?]/,
@@ -60,6 +62,23 @@ const optionalVariablesSchema = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
   TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
   SUPPORT_CONTACT: z.string().optional(),
+  PUBLIC_URL: createUrlSchema(/^https?:\/\/[^@?#/]+\/?$/, "https://host")
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  PLAY_STORE_URL: storeUrlSchema.optional(),
+  APP_STORE_URL: storeUrlSchema.optional(),
+  ANDROID_CERTIFICATE_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      (fingerprints) => fingerprints.every((value) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(value)),
+      "must list fingerprints of 32 hexadecimal bytes, such as 14:6D:E9:...",
+    )
+    .default([]),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must have 10 capital letters or digits")
+    .optional(),
   SMS_COUNTRIES: z
     .string()
     .transform((list) => list.toUpperCase().split(/\s*,\s*/))
@@ -144,6 +163,13 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
       },
       trustedProxyCount: optional.TRUSTED_PROXY_COUNT,
       supportContact: optional.SUPPORT_CONTACT ?? null,
+      publicUrl: optional.PUBLIC_URL ?? null,
+      mobileApp: {
+        playStoreUrl: optional.PLAY_STORE_URL ?? null,
+        appStoreUrl: optional.APP_STORE_URL ?? null,
+        androidCertificateFingerprints: optional.ANDROID_CERTIFICATE_SHA256,
+        appleTeamId: optional.APPLE_TEAM_ID ?? null,
+      },
     },
     kannel: {
       url: required.KANNEL_URL,

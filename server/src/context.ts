@@ -18,6 +18,17 @@ export interface Settings {
   trustedProxyCount: number;
   /** The phone number, email address or link that users contact for support. */
   supportContact: string | null;
+  /** The origin of shared links, without a trailing slash. Null makes them relative. */
+  publicUrl: string | null;
+  /** What the stores and the operating systems know the app by. Null until it is published. */
+  mobileApp: {
+    playStoreUrl: string | null;
+    appStoreUrl: string | null;
+    /** SHA-256 fingerprints of the Android signing certificates, for App Links. */
+    androidCertificateFingerprints: readonly string[];
+    /** For Universal Links. */
+    appleTeamId: string | null;
+  };
 }
 
 /** What an entry point passes to `createServer`. */

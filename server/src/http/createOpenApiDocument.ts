@@ -23,7 +23,7 @@ const errorSchema = z
 const socketMessageSchema = z.tuple([orderEventNameSchema, orderEventPayloadSchema]);
 
 function describeSuccess({ response }: Route): ZodOpenApiResponseObject {
-  if (response === "empty") return { description: "Success" };
+  if (response === "empty" || response === "page") return { description: "Success" };
   if (response === "file") return { description: "Success", content: { "image/*": {} } };
   return { description: "Success", content: { "application/json": { schema: response } } };
 }
@@ -45,9 +45,14 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
+/** Pages and well-known files are read by browsers and operating systems, not by the app. */
+function isApiRoute({ response, path }: Route): boolean {
+  return response !== "page" && !path.startsWith("/.well-known/");
+}
+
 export function createOpenApiDocument(routes: Route[]): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
-  for (const route of routes) {
+  for (const route of routes.filter(isApiRoute)) {
     const path = route.path.replace(/:(\w+)/g, "{$1}");
     paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
   }

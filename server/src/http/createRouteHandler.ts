@@ -5,15 +5,21 @@ import { ApiError } from "../domain/errors.ts";
 import { formatIssues } from "../domain/formatIssues.ts";
 import { languageSchema, type Language } from "../domain/language.ts";
 import { authenticateToken, type Session } from "../features/auth/sessionService.ts";
-import { getSuccessStatus, type FileResponse, type Route } from "./defineRoute.ts";
-import { readJsonBody, readPhotoBody } from "./readBody.ts";
+import {
+  getSuccessStatus,
+  type FileResponse,
+  type PageResponse,
+  type Route,
+} from "./defineRoute.ts";
+import { readFormBody, readJsonBody, readPhotoBody } from "./readBody.ts";
 
 /** Authorizes before reading the body, so anonymous callers cannot make the server buffer one. */
 export function createRouteHandler(definition: Route, context: Context): RequestHandler {
   const route = compileSchemas(definition);
-  const readBody = route.isPhotoUpload ? readPhotoBody : readJsonBody;
+  const readBody = getBodyReader(route);
 
   return async (request, response) => {
+    if (route.response === "page") response.locals.pageLanguage = getLanguage(request, null);
     const session = await authorizeRequest(route, context, request);
     const result = await route.handle(
       {
@@ -28,6 +34,11 @@ export function createRouteHandler(definition: Route, context: Context): Request
     );
     sendResult(route, response, result);
   };
+}
+
+function getBodyReader(route: Route): typeof readJsonBody {
+  if (route.response === "page") return readFormBody;
+  return route.isPhotoUpload ? readPhotoBody : readJsonBody;
 }
 
 /** A compiled schema gives the same result several times faster. */
@@ -80,6 +91,12 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   } else if (route.response === "file") {
     const file = result as FileResponse;
     response.type(file.contentType).set("Cache-Control", file.cacheControl).send(file.content);
+  } else if (route.response === "page") {
+    const page = result as PageResponse;
+    response
+      .status(page.status ?? 200)
+      .set("Cache-Control", "no-store")
+      .send(page.html);
   } else {
     response.set("Cache-Control", "no-store").json(route.response.parse(result));
   }

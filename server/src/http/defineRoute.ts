@@ -12,6 +12,15 @@ export interface FileResponse {
   cacheControl: string;
 }
 
+export interface PageResponse {
+  html: string;
+  /** Defaults to 200. */
+  status?: number;
+}
+
+/** A JSON body's schema, or the kind of any other body. */
+type ResponseKind = z.ZodType | "file" | "page" | "empty";
+
 export interface RouteRequest<Params, Query, Body, SessionType> {
   params: Params;
   query: Query;
@@ -26,14 +35,16 @@ type RouteResult<Response> = Response extends z.ZodType
   ? z.input<Response>
   : Response extends "file"
     ? FileResponse
-    : unknown;
+    : Response extends "page"
+      ? PageResponse
+      : unknown;
 
 export interface Route<
   RouteAccess extends Access = Access,
   Params extends z.ZodObject = z.ZodObject,
   Query extends z.ZodObject = z.ZodObject,
   Body extends z.ZodType = z.ZodType,
-  Response extends z.ZodType | "file" | "empty" = z.ZodType | "file" | "empty",
+  Response extends ResponseKind = ResponseKind,
 > {
   method: "get" | "post" | "put" | "patch" | "delete";
   path: string;
@@ -50,7 +61,10 @@ export interface Route<
   body?: Body;
   /** The body is multipart/form-data, and its `photo` part arrives as a Buffer. */
   isPhotoUpload?: boolean;
-  /** The handler's result is parsed through this schema, which drops undeclared fields. */
+  /**
+   * The handler's result is parsed through this schema, which drops undeclared fields. A "page" is
+   * for browsers: its body is a URL-encoded form, its failures are HTML, and it is not in the API.
+   */
   response: Response;
   /** Defaults to 200, or to 204 for an empty response. */
   status?: 201;
@@ -71,7 +85,7 @@ export function defineRoute<
   Params extends z.ZodObject,
   Query extends z.ZodObject,
   Body extends z.ZodType,
-  Response extends z.ZodType | "file" | "empty",
+  Response extends ResponseKind,
 >(route: Route<RouteAccess, Params, Query, Body, Response>): Route {
   return route as unknown as Route;
 }

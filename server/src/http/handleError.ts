@@ -1,6 +1,7 @@
 import type { NextFunction, Request, Response } from "express";
 import { isDatabaseUnavailable } from "../database/errors.ts";
 import { ApiError, ERROR_STATUSES } from "../domain/errors.ts";
+import { renderErrorPage } from "./pages/renderErrorPage.ts";
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -24,6 +25,10 @@ export function handleError(
   const status = ERROR_STATUSES[code];
   if (status >= 500) request.log.error({ err: error }, "request failed");
   if (options.retryAfterSeconds) response.set("Retry-After", String(options.retryAfterSeconds));
+  if (response.locals.pageLanguage) {
+    response.status(status).send(renderErrorPage(status, response.locals.pageLanguage));
+    return;
+  }
   response.status(status).json({
     error: {
       code,

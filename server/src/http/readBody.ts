@@ -4,9 +4,11 @@ import multer from "multer";
 import { ApiError } from "../domain/errors.ts";
 
 const MAX_JSON_BYTES = 64 * 1024;
+const MAX_FORM_BYTES = 4 * 1024;
 const MAX_PHOTO_BYTES = 1024 * 1024;
 
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
+const parseForm = promisify(express.urlencoded({ limit: MAX_FORM_BYTES }));
 const parseMultipart = promisify(
   multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 256 } }).single(
     "photo",
@@ -22,6 +24,18 @@ export async function readJsonBody(request: Request, response: Response): Promis
       throw new ApiError("payload_too_large", `body exceeds ${MAX_JSON_BYTES} bytes`);
     }
     throw new ApiError("malformed_request", "body is not valid JSON");
+  }
+}
+
+export async function readFormBody(request: Request, response: Response): Promise<unknown> {
+  try {
+    await parseForm(request, response);
+    return request.body;
+  } catch {
+    throw new ApiError(
+      "malformed_request",
+      `body is not a form of at most ${MAX_FORM_BYTES} bytes`,
+    );
   }
 }
 

@@ -1,0 +1,78 @@
+import type { Language } from "../../domain/language.ts";
+import { defineTemplate } from "./defineTemplate.ts";
+
+export interface Page {
+  language: Language;
+  title: string;
+  /** The markup of `<main>`, from `defineTemplate`. */
+  content: string;
+  /** CSS that only this page needs. */
+  styles?: string;
+  /** Lets search engines list the page. */
+  isIndexed?: boolean;
+  /** What a messenger shows under a link to the page. */
+  preview?: { description: string; url: string; imageUrl: string | null };
+}
+
+// The colours are those of the app's src/theme/colors.ts.
+const BASE_STYLES = `
+:root { color-scheme: light dark; --accent: #08708F; --accent-soft: #E3F3F7; --background: #F5F7FA;
+  --card: #FFFFFF; --border: #E3E8EF; --control-border: #7F8AA0; --text: #131B2B; --secondary: #566176;
+  --star: #F5A300; --danger: #BE2430; --brand: linear-gradient(135deg, #087F8C, #0B5CAD); }
+@media (prefers-color-scheme: dark) {
+  :root { --accent: #5CCBE3; --accent-soft: #12333F; --background: #0C111B; --card: #171E2C;
+    --border: #273143; --control-border: #6B7891; --text: #F1F4F9; --secondary: #A2ADC0;
+    --star: #FFBE3D; --danger: #FF9197; }
+}
+* { box-sizing: border-box; }
+body { margin: 0; background: var(--background); color: var(--text); overflow-wrap: anywhere;
+  font: 16px/1.45 Inter, system-ui, -apple-system, Roboto, sans-serif; }
+body > header { padding: 14px 20px; background: var(--brand); color: #FFFFFF; font-size: 18px;
+  font-weight: 700; text-align: center; }
+main { max-width: 560px; margin: 0 auto; padding: 24px 20px 40px; }
+h1 { margin: 0 0 12px; font-size: 28px; line-height: 1.2; letter-spacing: -0.02em; }
+h2 { margin: 28px 0 8px; font-size: 19px; line-height: 1.3; }
+p { margin: 0 0 12px; }
+a { color: var(--accent); }
+label { display: block; margin: 16px 0 6px; font-weight: 600; }
+input { width: 100%; min-height: 52px; padding: 0 14px; border: 1px solid var(--control-border);
+  border-radius: 14px; background: var(--card); color: inherit; font: inherit; }
+.button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 56px;
+  margin-top: 12px; padding: 8px 20px; border: 0; border-radius: 28px; background: var(--brand);
+  color: #FFFFFF; font: inherit; font-weight: 600; text-align: center; text-decoration: none;
+  cursor: pointer; }
+.button.secondary { background: var(--accent-soft); color: var(--accent); }
+.button.danger { background: #BE2430; }
+.muted { color: var(--secondary); }
+.error { color: var(--danger); }`;
+
+const renderLayout = defineTemplate<Page & { baseStyles: string }>(`<!doctype html>
+<html lang="<%= it.language %>">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title><%= it.title %></title>
+  <link rel="icon" href="data:,">
+  <% if (!it.isIndexed) { %><meta name="robots" content="noindex, nofollow"><% } %>
+  <% if (it.preview) { %>
+    <meta property="og:type" content="website">
+    <meta property="og:site_name" content="Yaqin Usta">
+    <meta property="og:title" content="<%= it.title %>">
+    <meta property="og:description" content="<%= it.preview.description %>">
+    <meta property="og:url" content="<%= it.preview.url %>">
+    <% if (it.preview.imageUrl) { %>
+      <meta property="og:image" content="<%= it.preview.imageUrl %>">
+    <% } %>
+  <% } %>
+  <style><%~ it.baseStyles %><%~ it.styles ?? "" %></style>
+</head>
+<body>
+  <header>Yaqin Usta</header>
+  <main><%~ it.content %></main>
+</body>
+</html>`);
+
+/** A whole document. It loads no script, font or style sheet. */
+export function renderPage(page: Page): string {
+  return renderLayout({ ...page, baseStyles: BASE_STYLES });
+}
