@@ -5,7 +5,7 @@ import { useColorScheme } from "react-native";
 import { TamaguiProvider } from "tamagui";
 import { useDevice } from "./device/DeviceContext";
 import { createI18n } from "./i18n/createI18n";
-import { selectDefaultLanguage } from "./i18n/languages";
+import { selectDefaultLanguage, toLocale } from "./i18n/languages";
 import { useAppSelector } from "./store/hooks";
 import { tamaguiConfig } from "./theme/tamaguiConfig";
 import { ThemeNameContext } from "./theme/useColors";
@@ -13,14 +13,15 @@ import { ThemeNameContext } from "./theme/useColors";
 /** Applies the chosen language and appearance. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
   const device = useDevice();
-  const { language, appearance } = useAppSelector((state) => state.preferences);
+  const { language, script, appearance } = useAppSelector((state) => state.preferences);
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
   const themeName = appearance === "system" ? systemTheme : appearance;
-  const [i18n] = useState(() => createI18n(language ?? selectDefaultLanguage(device.languages)));
+  const locale = language && toLocale({ language, script });
+  const [i18n] = useState(() => createI18n(locale ?? selectDefaultLanguage(device.languages)));
 
   useEffect(() => {
-    if (language && language !== i18n.language) void i18n.changeLanguage(language);
-  }, [i18n, language]);
+    if (locale && locale !== i18n.language) void i18n.changeLanguage(locale);
+  }, [i18n, locale]);
 
   // Sheets render in Tamagui's portal, which sees only the contexts above TamaguiProvider.
   return (

@@ -1,7 +1,8 @@
 // Hermes has no Intl.PluralRules, without which i18next picks wrong Russian plurals.
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
-import type { Language } from "@/api/generated/endpoints";
+import uzCyrillic from "./generated/uz-Cyrl.json";
+import { UZBEK_CYRILLIC, type Locale } from "./languages";
 import { en } from "./locales/en";
 import { ru } from "./locales/ru";
 import { uz } from "./locales/uz";
@@ -12,12 +13,17 @@ declare module "i18next" {
   }
 }
 
-export function createI18n(language: Language): i18n {
+export function createI18n(locale: Locale): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng: locale,
     fallbackLng: "en",
-    resources: { uz: { translation: uz }, ru: { translation: ru }, en: { translation: en } },
+    resources: {
+      uz: { translation: uz },
+      [UZBEK_CYRILLIC]: { translation: uzCyrillic },
+      ru: { translation: ru },
+      en: { translation: en },
+    },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -43,6 +43,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     phone: "+998901234567",
     display_name: "Madina",
     ui_lang: "en",
+    ui_script: "latin",
     role: "user",
     notifications_enabled: true,
     has_worker_profile: false,

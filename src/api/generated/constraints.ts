@@ -1,6 +1,7 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const ENUMS = {
   Language: ["uz", "ru", "en"],
+  Script: ["latin", "cyrillic"],
   Trade: [
     "plumber",
     "electrician",
@@ -108,6 +109,7 @@ export const CONSTRAINTS = {
   AccountUpdate: {
     display_name: { minLength: 2, maxLength: 40 },
     ui_lang: {},
+    ui_script: {},
     notifications_enabled: {},
   },
   AccountDeletion: { code: { minLength: 6, maxLength: 6 } },

@@ -748,11 +748,13 @@ export type CodeRequest = {
   phone: string;
 };
 export type Language = "uz" | "ru" | "en";
+export type Script = "latin" | "cyrillic";
 export type Account = {
   id: string;
   phone: string;
   display_name: string | null;
   ui_lang: Language;
+  ui_script: Script;
   role: "user" | "moderator";
   notifications_enabled: boolean;
   has_worker_profile: boolean;
@@ -768,6 +770,7 @@ export type CodeVerification = {
 export type AccountUpdate = {
   display_name?: string;
   ui_lang?: Language;
+  ui_script?: Script;
   notifications_enabled?: boolean;
 };
 export type AccountDeletion = {

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "accdfeb7934d8397";
+export const API_VERSION = "eaa78df7bc1769a3";

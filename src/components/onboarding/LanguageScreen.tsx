@@ -5,19 +5,19 @@ import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { HeroScreen } from "@/components/ui/HeroScreen";
-import { OptionList } from "@/components/ui/OptionList";
 import { Heading, Text } from "@/components/ui/Text";
-import { LANGUAGE_OPTIONS, useLanguage } from "@/i18n/languages";
+import { toLocale, useLanguageChoice } from "@/i18n/languages";
 import { useAppDispatch } from "@/store/hooks";
 import { languageSelected } from "@/store/preferencesSlice";
+import { LanguageOptions } from "./LanguageOptions";
 
 /** The height of everything on the screen but the hero's padding and the logo. */
-const FIXED_CONTENT_HEIGHT = 620;
+const FIXED_CONTENT_HEIGHT = 676;
 
 export function LanguageScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const choice = useLanguageChoice();
   const spareHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
   const logoSize = spareHeight > 88 ? 88 : 52;
 
@@ -43,15 +43,13 @@ export function LanguageScreen(): ReactElement {
         </YStack>
       }
       footer={
-        <Button label={t("common.continue")} onPress={() => dispatch(languageSelected(language))} />
+        <Button label={t("common.continue")} onPress={() => dispatch(languageSelected(choice))} />
       }
     >
       <Heading marginTop={spareHeight > 0 ? 12 : 0}>{t("auth.chooseLanguage")}</Heading>
-      <OptionList
+      <LanguageOptions
         label={t("auth.chooseLanguage")}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(value) => void i18n.changeLanguage(value)}
+        onChange={(newChoice) => void i18n.changeLanguage(toLocale(newChoice))}
       />
     </HeroScreen>
   );

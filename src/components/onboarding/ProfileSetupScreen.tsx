@@ -35,6 +35,7 @@ export function ProfileSetupScreen(): ReactElement {
       <TextField
         control={control}
         name="displayName"
+        submitError={error}
         label={t("auth.profile.name")}
         autoComplete="name"
         autoCapitalize="words"

@@ -21,6 +21,7 @@ export function NameSheet({ isOpen, onClose }: SheetControlProps): ReactElement 
       <TextField
         control={form.control}
         name="displayName"
+        submitError={form.error}
         label={t("auth.profile.name")}
         autoComplete="name"
         autoCapitalize="words"

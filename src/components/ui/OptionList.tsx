@@ -1,6 +1,6 @@
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { YStack } from "tamagui";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -13,6 +13,8 @@ interface OptionListProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Rendered under the selected option. */
+  selectedDetail?: ReactNode;
 }
 
 export function OptionList<Value extends string>({
@@ -20,39 +22,42 @@ export function OptionList<Value extends string>({
   options,
   value,
   onChange,
+  selectedDetail,
 }: OptionListProps<Value>): ReactElement {
   return (
     <YStack role="radiogroup" aria-label={label} gap={10}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-          >
-            <Card
-              minHeight={60}
-              flexDirection="row"
-              alignItems="center"
-              {...(isSelected && {
-                borderWidth: 2,
-                paddingHorizontal: 15,
-                borderColor: "$accent",
-                backgroundColor: "$accentSoft",
-              })}
+          <Fragment key={option.value}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
             >
-              <Text variant="subtitle" flex={1}>
-                {option.label}
-              </Text>
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                size={22}
-                color={isSelected ? "accent" : "controlBorder"}
-              />
-            </Card>
-          </Touchable>
+              <Card
+                minHeight={60}
+                flexDirection="row"
+                alignItems="center"
+                {...(isSelected && {
+                  borderWidth: 2,
+                  paddingHorizontal: 15,
+                  borderColor: "$accent",
+                  backgroundColor: "$accentSoft",
+                })}
+              >
+                <Text variant="subtitle" flex={1}>
+                  {option.label}
+                </Text>
+                <Icon
+                  icon={isSelected ? CircleCheck : Circle}
+                  size={22}
+                  color={isSelected ? "accent" : "controlBorder"}
+                />
+              </Card>
+            </Touchable>
+            {isSelected && selectedDetail}
+          </Fragment>
         );
       })}
     </YStack>

@@ -16,7 +16,7 @@ const accountRowSchema = accountSchema.extend({
 });
 
 const SELECT_ACCOUNT_SQL = `
-  SELECT id, phone, display_name, ui_lang, role, notifications_enabled,
+  SELECT id, phone, display_name, ui_lang, ui_script, role, notifications_enabled,
     EXISTS (SELECT 1 FROM worker_profiles WHERE user_id = users.id) AS has_worker_profile
   FROM users WHERE deleted_at IS NULL`;
 
@@ -72,12 +72,14 @@ export async function updateAccount(
     `UPDATE users SET
        display_name = COALESCE(:displayName, display_name),
        ui_lang = COALESCE(:language, ui_lang),
+       ui_script = COALESCE(:script, ui_script),
        notifications_enabled = COALESCE(:notificationsEnabled, notifications_enabled)
      WHERE id = :userId AND deleted_at IS NULL`,
     {
       userId,
       displayName: update.display_name ?? null,
       language: update.ui_lang ?? null,
+      script: update.ui_script ?? null,
       notificationsEnabled: update.notifications_enabled ?? null,
     },
   );

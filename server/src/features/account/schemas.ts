@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { languageSchema } from "../../domain/language.ts";
+import { languageSchema, scriptSchema } from "../../domain/language.ts";
 import { createPublicTextSchema, idSchema } from "../../domain/schemas.ts";
 
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
@@ -13,6 +13,7 @@ export const accountSchema = z
     phone: z.string(),
     display_name: z.string().nullable(),
     ui_lang: languageSchema,
+    ui_script: scriptSchema,
     role: roleSchema,
     notifications_enabled: z.boolean(),
     has_worker_profile: z.boolean(),
@@ -27,6 +28,7 @@ export const accountUpdateSchema = z
       .refine((name) => VISIBLE_CHARACTER.test(name), "must contain a visible character")
       .optional(),
     ui_lang: languageSchema.optional(),
+    ui_script: scriptSchema.optional(),
     notifications_enabled: z.boolean().optional(),
   })
   .meta({ id: "AccountUpdate" });

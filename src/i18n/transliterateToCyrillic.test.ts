@@ -1,0 +1,33 @@
+import { transliterateToCyrillic } from "./transliterateToCyrillic";
+
+it.each([
+  ["Oʻzbekiston", "Ўзбекистон"],
+  ["yoʻq", "йўқ"],
+  ["Yordam va eʼlon", "Ёрдам ва эълон"],
+  ["aeroport yerda", "аэропорт ерда"],
+  ["Isʼhoq", "Исҳоқ"],
+  ["stansiya, militsiya", "станция, милиция"],
+  ["OʻCHIRISH", "ЎЧИРИШ"],
+])("converts %s by rule", (latin, expected) => {
+  expect(transliterateToCyrillic(latin)).toBe(expected);
+});
+
+it.each(["bog'", "bog‘", "bog`", "bogʻ"])("reads the apostrophe of %s", (latin) => {
+  expect(transliterateToCyrillic(latin)).toBe("боғ");
+});
+
+it.each([
+  ["sentabr", "сентябрь"],
+  ["Konditsionerlar", "Кондиционерлар"],
+  ["profilni", "профильни"],
+  ["profilingiz", "профилингиз"],
+])("converts %s by exception", (latin, expected) => {
+  expect(transliterateToCyrillic(latin)).toBe(expected);
+});
+
+it.each(["{{count}}", "Yaqin Usta", "https://usta.example/w/1", "@usta_aziz", "Whirlpool", "Кран"])(
+  "keeps %s",
+  (text) => {
+    expect(transliterateToCyrillic(`${text} bor`)).toBe(`${text} бор`);
+  },
+);
