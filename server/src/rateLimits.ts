@@ -34,6 +34,7 @@ export const DEFAULT_RATE_LIMITS = {
   ...createSmsBudgets(5000),
   orderSmsPerUser: { points: 10, windowMs: DAY_MS },
   searches: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
+  interactions: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
   uploads: { points: 60, windowMs: HOUR_MS },
   orders: { points: 100, windowMs: DAY_MS },
   reports: { points: 100, windowMs: DAY_MS },

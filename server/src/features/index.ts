@@ -19,6 +19,8 @@ import { reviewRoutes } from "./reviews/routes.ts";
 import { savedWorkerRoutes } from "./savedWorkers/routes.ts";
 import { searchRoutes } from "./search/routes.ts";
 import { shopRoutes } from "./shops/routes.ts";
+import { purgeInteractionsJob } from "./statistics/jobs.ts";
+import { statisticsRoutes } from "./statistics/routes.ts";
 import { supportRoutes } from "./support/routes.ts";
 import { translatePendingDescriptionsJob } from "./translations/jobs.ts";
 import { workerRoutes } from "./workers/routes.ts";
@@ -42,10 +44,12 @@ export const routes: Route[] = [
   ...shopRoutes,
   ...geocodingRoutes,
   ...savedWorkerRoutes,
+  ...statisticsRoutes,
 ];
 
 export const jobs: Job[] = [
   purgeExpiredCredentialsJob,
+  purgeInteractionsJob,
   purgePhotosJob,
   sendOrderRemindersJob,
   translatePendingDescriptionsJob,

@@ -81,6 +81,8 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   },
   getOwnWorkerProfile: callAsWorker,
   updateWorkerAvailability: callAsWorker,
+  getWorkerStatistics: callAsWorker,
+  recordInteraction: async () => ({ kind: "view" }),
   listOrders: addOrder("client", "requested"),
   getOrder: addOrder("client", "requested"),
   cancelOrder: addOrder("client", "requested"),

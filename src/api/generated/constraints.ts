@@ -29,6 +29,7 @@ export const ENUMS = {
     "paint",
     "tools",
   ],
+  InteractionKind: ["view", "call"],
   OrderEventName: [
     "order:requested",
     "order:accepted",
@@ -143,4 +144,5 @@ export const CONSTRAINTS = {
     text: { minLength: 0, maxLength: 500 },
   },
   ModerationDecisionInput: { target_type: {}, target_id: {}, action: {} },
+  InteractionInput: { kind: {} },
 } as const;

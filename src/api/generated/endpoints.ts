@@ -466,6 +466,24 @@ const injectedRtkApi = api
           invalidatesTags: ["SavedWorkers"],
         },
       ),
+      recordInteraction: build.mutation<
+        RecordInteractionApiResponse,
+        RecordInteractionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workers/${encodeURIComponent(String(queryArg.id))}/interactions`,
+          method: "POST",
+          body: queryArg.interactionInput,
+        }),
+        invalidatesTags: [],
+      }),
+      getWorkerStatistics: build.query<
+        GetWorkerStatisticsApiResponse,
+        GetWorkerStatisticsApiArg
+      >({
+        query: () => ({ url: `/account/worker-statistics` }),
+        providesTags: ["Orders"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -700,6 +718,14 @@ export type UnsaveWorkerApiResponse = unknown;
 export type UnsaveWorkerApiArg = {
   id: string;
 };
+export type RecordInteractionApiResponse = unknown;
+export type RecordInteractionApiArg = {
+  id: string;
+  interactionInput: InteractionInput;
+};
+export type GetWorkerStatisticsApiResponse =
+  /** status 200 Success */ WorkerStatistics;
+export type GetWorkerStatisticsApiArg = void;
 export type ErrorCode =
   | "malformed_request"
   | "unauthenticated"
@@ -1258,6 +1284,24 @@ export type SavedWorker = {
   available_until: string | null;
   is_taking_orders: boolean;
 };
+export type InteractionKind = "view" | "call";
+export type InteractionInput = {
+  kind: InteractionKind;
+};
+export type DailyStatistics = {
+  /** In the time zone of the worker's city */
+  date: string;
+  /** People who opened the profile */
+  view_count: number;
+  /** People who tapped Call */
+  call_count: number;
+  /** Orders recorded, whatever their state is now */
+  order_count: number;
+};
+export type WorkerStatistics = {
+  /** Seven days, ending today */
+  days: DailyStatistics[];
+};
 export const {
   useGetHealthQuery,
   useRequestCodeMutation,
@@ -1306,4 +1350,6 @@ export const {
   useListSavedWorkersQuery,
   useSaveWorkerMutation,
   useUnsaveWorkerMutation,
+  useRecordInteractionMutation,
+  useGetWorkerStatisticsQuery,
 } = injectedRtkApi;

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "eaa78df7bc1769a3";
+export const API_VERSION = "115abc74c02b63d8";

@@ -6,7 +6,7 @@ export const WEEKDAYS = ENUMS.Weekday;
 
 export const WHOLE_DAY: TimeRange = { opens_at: "00:00", closes_at: "24:00" };
 
-function isWholeDay(ranges: TimeRange[]): boolean {
+export function isWholeDay(ranges: TimeRange[]): boolean {
   return ranges.some(
     (range) => range.opens_at === WHOLE_DAY.opens_at && range.closes_at === WHOLE_DAY.closes_at,
   );

@@ -17,6 +17,7 @@ import { deleteUserReports } from "../reports/repository.ts";
 import { eraseUserReviews } from "../reviews/removalService.ts";
 import { selectReviewedWorkerIds } from "../reviews/repository.ts";
 import { deleteUserSavedWorkers } from "../savedWorkers/repository.ts";
+import { deleteUserInteractions } from "../statistics/repository.ts";
 import { deleteWorkerProfile, lockWorkerProfiles } from "../workers/repository.ts";
 
 const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
@@ -29,6 +30,7 @@ const ERASURE_STEPS: ((transaction: Database, userId: string) => Promise<void>)[
   eraseOrderNotes,
   deleteUserHides,
   deleteUserSavedWorkers,
+  deleteUserInteractions,
   deleteWorkerProfile,
   deleteUserSessions,
   deleteUserRateLimits,
