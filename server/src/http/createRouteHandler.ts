@@ -4,6 +4,7 @@ import type { Context } from "../context.ts";
 import { ApiError } from "../domain/errors.ts";
 import { formatIssues } from "../domain/formatIssues.ts";
 import { languageSchema, type Language } from "../domain/language.ts";
+import { OBJECTIONABLE_TEXT_MESSAGE } from "../domain/schemas.ts";
 import { authenticateToken, type Session } from "../features/auth/sessionService.ts";
 import {
   getSuccessStatus,
@@ -76,7 +77,13 @@ function parseParams<Params>(schema: z.ZodType<Params>, params: unknown): Params
 function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw new ApiError("invalid_value", formatIssues(result.error, "request"));
+  const isObjectionable = result.error.issues.some(
+    ({ message }) => message === OBJECTIONABLE_TEXT_MESSAGE,
+  );
+  throw new ApiError(
+    isObjectionable ? "objectionable_text" : "invalid_value",
+    formatIssues(result.error, "request"),
+  );
 }
 
 function getLanguage(request: Request, session: Session | null): Language {
