@@ -14,6 +14,7 @@ const FEATURE_ORDER = [
   "places",
   "geocoding",
   "account",
+  "suspensions",
   "auth",
   "photos",
   "notices",

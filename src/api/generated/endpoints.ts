@@ -731,6 +731,7 @@ export type ErrorCode =
   | "unauthenticated"
   | "forbidden"
   | "own_content"
+  | "account_suspended"
   | "not_found"
   | "display_name_required"
   | "order_state_conflict"
@@ -739,6 +740,9 @@ export type ErrorCode =
   | "review_window_closed"
   | "reply_already_exists"
   | "decision_conflict"
+  | "user_blocked"
+  | "order_unavailable"
+  | "report_limit_reached"
   | "payload_too_large"
   | "photo_too_large"
   | "invalid_value"
@@ -906,6 +910,8 @@ export type WorkerDetails = {
   is_taking_orders: boolean;
   is_saved: boolean;
 };
+export type WorkerProfileStatus =
+  "active" | "suspended" | "edit_required" | "pending_approval";
 export type OwnWorkerProfile = {
   user_id: string;
   trades: Trade[];
@@ -919,7 +925,7 @@ export type OwnWorkerProfile = {
   working_hours: WeeklyHoursOutput | null;
   price_from: number | null;
   is_taking_orders: boolean;
-  status: "active" | "suspended";
+  status: WorkerProfileStatus;
   rating_avg: number | null;
   rating_count: number;
 };

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "115abc74c02b63d8";
+export const API_VERSION = "7afdf1b11f739dc3";

@@ -1,13 +1,9 @@
 import { z } from "zod";
 import { createPageSchema } from "../../domain/paging.ts";
+import { reportReasonSchema } from "../../domain/reportReason.ts";
 import { timestampSchema } from "../../domain/schemas.ts";
 import { previewSchema } from "../reports/previewSchemas.ts";
-import {
-  reportReasonSchema,
-  reportSchema,
-  targetSchema,
-  type TargetType,
-} from "../reports/schemas.ts";
+import { reportSchema, targetSchema, type TargetType } from "../reports/schemas.ts";
 import { userNameSchema } from "../reviews/schemas.ts";
 
 const actionSchema = z

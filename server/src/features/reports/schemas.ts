@@ -1,12 +1,9 @@
 import { z } from "zod";
+import { reportReasonSchema } from "../../domain/reportReason.ts";
 import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 
 const targetTypeSchema = z.enum(["worker", "shop", "review"]).meta({ id: "ReportTargetType" });
 export type TargetType = z.infer<typeof targetTypeSchema>;
-
-export const reportReasonSchema = z
-  .enum(["fake", "abusive", "wrong_info", "spam", "other"])
-  .meta({ id: "ReportReason" });
 
 export const targetSchema = z.object({ target_type: targetTypeSchema, target_id: idSchema });
 export type Target = z.infer<typeof targetSchema>;

@@ -6,6 +6,7 @@ import { lockAccount } from "../account/repository.ts";
 import { getPhotoIdFromUrl, getPhotoUrl } from "../photos/photoFiles.ts";
 import { updatePhotoState } from "../photos/repository.ts";
 import { attachPhoto } from "../photos/service.ts";
+import { syncProfileStatus } from "./profileStatus.ts";
 import {
   lockWorkerProfile,
   selectWorkerProfile,
@@ -58,6 +59,7 @@ export async function saveWorkerProfile(
       price_from: resolveOptionalField(price_from, current?.price_from),
       now: context.clock.now(),
     });
+    await syncProfileStatus(transaction, { userId, previous: current, now: context.clock.now() });
   });
   return getOwnWorkerProfile(context, userId);
 }

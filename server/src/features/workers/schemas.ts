@@ -54,6 +54,11 @@ export const workerAvailabilityInputSchema = z
   .object({ is_taking_orders: z.boolean() })
   .meta({ id: "WorkerAvailabilityInput" });
 
+export const profileStatusSchema = z
+  .enum(["active", "suspended", "edit_required", "pending_approval"])
+  .meta({ id: "WorkerProfileStatus" });
+export type ProfileStatus = z.infer<typeof profileStatusSchema>;
+
 /** The only response with a worker's coordinates. */
 export const ownWorkerProfileSchema = z
   .object({
@@ -69,7 +74,7 @@ export const ownWorkerProfileSchema = z
     working_hours: weeklyHoursSchema.nullable(),
     price_from: z.int().nullable(),
     is_taking_orders: z.boolean(),
-    status: z.enum(["active", "suspended"]),
+    status: profileStatusSchema,
     rating_avg: z.number().nullable(),
     rating_count: z.int(),
   })
