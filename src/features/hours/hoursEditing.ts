@@ -70,6 +70,6 @@ export function insertBreak(ranges: TimeRange[]): TimeRange[] | null {
 
 /** Joins the range at `index` to the one before it. */
 export function removeBreak(ranges: TimeRange[], index: number): TimeRange[] {
-  const joined = { opens_at: ranges[index - 1].opens_at, closes_at: ranges[index].closes_at };
+  const joined = { opens_at: ranges[index - 1]!.opens_at, closes_at: ranges[index]!.closes_at };
   return [...ranges.slice(0, index - 1), joined, ...ranges.slice(index + 1)];
 }
