@@ -1,6 +1,7 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import {
   withAndroidManifest,
+  withAppBuildGradle,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
@@ -13,6 +14,10 @@ const BRAND_COLOR = "#08708F";
 const APPLICATION_ID = "uz.yaqinusta.app";
 const API_URL = process.env.API_URL;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+/** The stores need a higher number with each upload. Version 1.2.3 is 1002003. */
+const BUILD_NUMBER = packageJson.version
+  .split(".")
+  .reduce((buildNumber, part) => buildNumber * 1000 + Number(part), 0);
 
 /** Added by Expo's template or by libraries, for features that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -23,7 +28,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
     "READ_MEDIA_IMAGES",
     "READ_MEDIA_VIDEO",
     "READ_MEDIA_VISUAL_USER_SELECTED",
-    "RECEIVE_BOOT_COMPLETED",
     "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",
     "USE_BIOMETRIC",
@@ -79,6 +83,15 @@ const withCappedStoragePermission: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+/** Replaces the template's debug key. Gradle reads the settings, so no file holds a password. */
+const withReleaseSigning: ConfigPlugin = (config) =>
+  withAppBuildGradle(config, (modConfig) => {
+    const statement = 'apply from: "../../scripts/releaseSigning.gradle"';
+    if (!modConfig.modResults.contents.includes(statement))
+      modConfig.modResults.contents += `\n${statement}\n`;
+    return modConfig;
+  });
+
 /** Notifications are local, so the app needs no remote-push capability. */
 const withoutPushEntitlement: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (modConfig) => {
@@ -102,6 +115,8 @@ const APP_CONFIG: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -109,6 +124,7 @@ const APP_CONFIG: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -118,6 +134,9 @@ const APP_CONFIG: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    // iOS 27 terminates an app from Xcode 27 that has no scene lifecycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "expo-background-task",
     [
       "expo-splash-screen",
       { image: "./assets/logo.png", imageWidth: 112, backgroundColor: BRAND_COLOR },
@@ -126,7 +145,8 @@ const APP_CONFIG: ExpoConfig = {
       "expo-image-picker",
       {
         cameraPermission: englishPermissionTexts.ios.NSCameraUsageDescription,
-        photosPermission: false,
+        // App Store Connect requires a purpose string for linked code, even if it never runs.
+        photosPermission: englishPermissionTexts.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -136,7 +156,7 @@ const APP_CONFIG: ExpoConfig = {
         locationWhenInUsePermission: englishPermissionTexts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: englishPermissionTexts.ios.NSMotionUsageDescription,
       },
     ],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
@@ -151,6 +171,7 @@ const APP_CONFIG: ExpoConfig = {
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   return withPlugins({ ...config, ...APP_CONFIG }, [
     withCappedStoragePermission,
+    withReleaseSigning,
     withoutPushEntitlement,
     [withRequiredSettings, { platform: "android", settings: { API_URL, GOOGLE_MAPS_API_KEY } }],
     [withRequiredSettings, { platform: "ios", settings: { API_URL } }],

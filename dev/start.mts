@@ -8,7 +8,8 @@ const apiPort = process.env.PORT || "4000";
 const previewPort = process.env.PREVIEW_PORT || "8082";
 const bundlerPort = process.env.BUNDLER_PORT || "8081";
 const isLoopback = host === "127.0.0.1";
-const expoEnvironment = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", BROWSER: "none" };
+const expoEnvironment = { EXPO_NO_TELEMETRY: "1", BROWSER: "none" };
+const offlineEnvironment = { ...expoEnvironment, EXPO_OFFLINE: "1" };
 
 if (!fs.existsSync("server/node_modules")) {
   console.error("The server's packages are missing. Run: npm ci --prefix server");
@@ -21,7 +22,7 @@ const background = concurrently(
     {
       name: "preview",
       command: `expo start dev --web --localhost --port ${previewPort}`,
-      env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: `http://127.0.0.1:${apiPort}` },
+      env: { ...offlineEnvironment, EXPO_PUBLIC_API_URL: `http://127.0.0.1:${apiPort}` },
     },
   ],
   { killOthersOn: ["failure", "success"], prefixColors: "auto" },
@@ -41,7 +42,8 @@ const bundler = spawn(
     stdio: "inherit",
     env: {
       ...process.env,
-      ...expoEnvironment,
+      // Expo Go on an iPhone opens a project only if the CLI is signed in to the same account.
+      ...(isLoopback ? offlineEnvironment : expoEnvironment),
       API_URL: `http://${host}:${apiPort}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },

@@ -78,6 +78,7 @@ export function createPreviewServices(): DeviceServices {
     },
     location: {
       ...createPermissionService("location"),
+      enableServices: async () => undefined,
       getLastKnownPosition: async () => readDevice().position,
       getCurrentPosition: () =>
         new Promise((resolve) => {

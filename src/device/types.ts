@@ -3,7 +3,10 @@ import type { Coordinates } from "@/utils/geography";
 
 type Unsubscribe = () => void;
 
-/** "askable": the system prompt can still be shown. "blocked": only system settings can grant it. */
+/**
+ * "askable": the system prompt can still be shown. "blocked": only system settings can grant it.
+ * Android also reports "blocked" after Back on the first prompt, so request before opening settings.
+ */
 export type PermissionState = "granted" | "askable" | "blocked";
 
 export interface PermissionService {
@@ -12,6 +15,9 @@ export interface PermissionService {
 }
 
 export interface LocationService extends PermissionService {
+  /** Shows Android's "turn on location" dialog if it is off. Call it only after a tap. */
+  enableServices(): Promise<void>;
+  /** Null unless the phone has a recent fix. */
   getLastKnownPosition(): Promise<Coordinates | null>;
   getCurrentPosition(): Promise<Coordinates>;
 }

@@ -57,6 +57,7 @@ export function createFakeDevice() {
     },
     location: {
       ...createPermission(),
+      enableServices: jest.fn(async () => undefined),
       getLastKnownPosition: jest.fn(async (): Promise<typeof CHILONZOR | null> => CHILONZOR),
       getCurrentPosition: jest.fn(async () => CHILONZOR),
     },

@@ -1,6 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import type { ReactTestInstance } from "react-test-renderer";
 import type { Account, Language } from "@/api/generated/endpoints";
 import { App } from "@/App";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/DoubleTapGuard";
 import { createFakeDevice, type FakeDevice } from "./createFakeDevice";
 import { buildAccount, buildPage, buildPlace, TASHKENT } from "./factories";
 import { stubApi, type StubRoutes } from "./stubApi";
@@ -53,12 +56,20 @@ export async function advanceTime(milliseconds: number) {
   });
 }
 
+function isIgnoringTouches(node: ReactTestInstance | null): boolean {
+  if (!node) return false;
+  return (
+    StyleSheet.flatten(node.props.style)?.pointerEvents === "none" || isIgnoringTouches(node.parent)
+  );
+}
+
 /** Waits for the control, presses it, and lets the immediate effects finish. */
 export async function pressControl(
   role: "button" | "radio" | "checkbox" | "switch" | "tab" | "link",
   name: string | RegExp,
 ) {
   const control = await screen.findByRole(role, { name });
+  if (isIgnoringTouches(control)) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await act(async () => void fireEvent.press(control));
   await advanceTime(0);
 }

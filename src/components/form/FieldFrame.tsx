@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
+import { XStack } from "tamagui";
+import { ErrorAnchor } from "@/components/ui/errorScroll";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 
@@ -23,7 +24,7 @@ export function FieldFrame({
   const note = error ?? hint;
 
   return (
-    <YStack gap={6}>
+    <ErrorAnchor error={error} style={{ gap: 6 }}>
       <Text variant="label">{label}</Text>
       {children}
       {(note !== undefined || counter !== undefined) && (
@@ -39,6 +40,6 @@ export function FieldFrame({
           {counter && <Text variant="caption">{counter}</Text>}
         </XStack>
       )}
-    </YStack>
+    </ErrorAnchor>
   );
 }

@@ -5,7 +5,9 @@ import { Keyboard } from "react-native";
 import { FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
+import { SubmitArea } from "@/components/ui/errorScroll";
 import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useOpenSheets } from "@/hooks/openSheets";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 
 interface FormSheetProps extends SheetControlProps {
@@ -30,6 +32,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { cancelPendingAction } = useOpenSheets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [wasOpen, setWasOpen] = useState(isOpen);
   // The portal renders in a transition, so the button is disabled later than a second tap arrives.
@@ -52,12 +55,17 @@ export function FormSheet({
     setIsConfirmingDiscard(true);
   }
 
+  function resumeEditing(): void {
+    cancelPendingAction();
+    setIsConfirmingDiscard(false);
+  }
+
   if (isConfirmingDiscard) {
-    const resumeEditing = () => setIsConfirmingDiscard(false);
     return (
       <BottomSheet
         isOpen={isOpen}
         onClose={resumeEditing}
+        onInterrupt={requestClose}
         isDismissLocked
         title={t("common.discard.title")}
         description={t("common.discard.description")}
@@ -83,7 +91,9 @@ export function FormSheet({
     >
       {children}
       <FailureBanner error={form.error} />
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitOnce} />
+      <SubmitArea>
+        <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitOnce} />
+      </SubmitArea>
       <Button
         label={cancelLabel ?? t("common.cancel")}
         variant="plain"

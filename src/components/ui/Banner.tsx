@@ -7,6 +7,7 @@ import { describeFailure } from "@/api/describeFailure";
 import { hasFailureCode } from "@/api/failures";
 import { TONES, type Tone } from "@/theme/colors";
 import { FIELD_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
+import { ErrorAnchor } from "./errorScroll";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -30,37 +31,39 @@ export function Banner({
   useAnnouncement(isAlert ? message : undefined);
 
   return (
-    <XStack
-      role={isAlert ? "alert" : undefined}
-      gap={10}
-      paddingHorizontal={14}
-      paddingVertical={10}
-      borderRadius={FIELD_RADIUS}
-      backgroundColor={`$${background}`}
-    >
-      <Icon icon={icon} size={18} color={foreground} />
-      <YStack flex={1} alignItems="flex-start">
-        <Text variant="caption" color={`$${foreground}`}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            onPress={action.onPress}
-            style={{
-              minHeight: TOUCH_TARGET,
-              minWidth: TOUCH_TARGET,
-              justifyContent: "center",
-              marginTop: -6,
-              marginBottom: -10,
-            }}
-          >
-            <Text variant="label" color={`$${foreground}`} textDecorationLine="underline">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </YStack>
-    </XStack>
+    <ErrorAnchor error={tone === "danger" ? message : undefined}>
+      <XStack
+        role={isAlert ? "alert" : undefined}
+        gap={10}
+        paddingHorizontal={14}
+        paddingVertical={10}
+        borderRadius={FIELD_RADIUS}
+        backgroundColor={`$${background}`}
+      >
+        <Icon icon={icon} size={18} color={foreground} />
+        <YStack flex={1} alignItems="flex-start">
+          <Text variant="caption" color={`$${foreground}`}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              onPress={action.onPress}
+              style={{
+                minHeight: TOUCH_TARGET,
+                minWidth: TOUCH_TARGET,
+                justifyContent: "center",
+                marginTop: -6,
+                marginBottom: -10,
+              }}
+            >
+              <Text variant="label" color={`$${foreground}`} textDecorationLine="underline">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </YStack>
+      </XStack>
+    </ErrorAnchor>
   );
 }
 

@@ -1,13 +1,20 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet, YStack } from "tamagui";
+import { useOpenSheets } from "@/hooks/openSheets";
 import { GAP, GUTTER } from "@/theme/metrics";
-import { useSheetRegistration } from "./SheetBoundary";
+import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { Heading, Text } from "./Text";
 
 const CLOSE_ANIMATION_MS = 300;
 const HANDLE_AREA_HEIGHT = 24;
+/** `Sheet.ScrollView` ignores `disableDrag`: once it is the responder, it drags the sheet. */
+const LOCKED_SCROLL_PROPS = {
+  onMoveShouldSetResponder: () => false,
+  onResponderMove: () => undefined,
+  bounces: false,
+};
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -19,6 +26,8 @@ interface BottomSheetProps extends SheetControlProps {
   description?: string;
   /** Ignores drags and taps outside the sheet. Android back still calls `onClose`. */
   isDismissLocked?: boolean;
+  /** Replaces `onClose` when a notification or a link is about to open another screen. */
+  onInterrupt?(): void;
   /** Rendered in a portal above the navigators, so navigation hooks do not work inside. */
   children: ReactNode;
 }
@@ -30,12 +39,14 @@ export function BottomSheet({
   title,
   description,
   isDismissLocked = false,
+  onInterrupt = onClose,
   children,
 }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - HANDLE_AREA_HEIGHT - GAP;
   const isMounted = useDelayedUnmount(isOpen);
-  useSheetRegistration(isOpen);
+  const { errorScroll, scrollProps } = useErrorScroll();
+  useSheetRegistration(isOpen, onInterrupt);
   useAndroidBack(isOpen, onClose);
 
   // Tamagui's sheet moves only for a keyboard that opens after it, and would sit behind an open one.
@@ -68,7 +79,12 @@ export function BottomSheet({
         <YStack height={HANDLE_AREA_HEIGHT} alignItems="center" justifyContent="center">
           <YStack width={40} height={5} borderRadius={3} backgroundColor="$border" />
         </YStack>
-        <Sheet.ScrollView maxHeight={maxHeight} keyboardShouldPersistTaps="handled">
+        <Sheet.ScrollView
+          {...scrollProps}
+          {...(isDismissLocked && LOCKED_SCROLL_PROPS)}
+          maxHeight={maxHeight}
+          keyboardShouldPersistTaps="handled"
+        >
           <View
             role="dialog"
             aria-modal
@@ -81,12 +97,20 @@ export function BottomSheet({
               <Heading variant="title">{title}</Heading>
               {description && <Text color="$textSecondary">{description}</Text>}
             </YStack>
-            {children}
+            <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>
           </View>
         </Sheet.ScrollView>
       </Sheet.Frame>
     </Sheet>
   );
+}
+
+function useSheetRegistration(isOpen: boolean, onInterrupt: () => void): void {
+  const { registerSheet } = useOpenSheets();
+  const requestClose = useEffectEvent(onInterrupt);
+  useEffect(() => {
+    if (isOpen) return registerSheet(() => requestClose());
+  }, [isOpen, registerSheet]);
 }
 
 function useDelayedUnmount(isOpen: boolean): boolean {

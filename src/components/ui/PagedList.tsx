@@ -8,6 +8,7 @@ import type { PagedListState } from "@/hooks/usePagedList";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 import { Banner } from "./Banner";
+import { DoubleTapGuard, GuardedRow } from "./DoubleTapGuard";
 import { ErrorState } from "./ErrorState";
 import { StaleDataBanner } from "./StaleDataBanner";
 import { useBottomInset } from "./useBottomInset";
@@ -32,7 +33,7 @@ interface RowProps {
 // A refetch that reorders the list gives unchanged items new identities, so rows compare content.
 const Row = memo(
   function Row({ item, renderItem }: RowProps): ReactElement {
-    return <YStack paddingBottom={GAP}>{renderItem(item)}</YStack>;
+    return <GuardedRow style={{ paddingBottom: GAP }}>{renderItem(item)}</GuardedRow>;
   },
   (previous, next) =>
     previous.renderItem === next.renderItem &&
@@ -64,54 +65,56 @@ export function PagedList<Item>({
   };
 
   return (
-    <FlashList
-      data={list.items}
-      renderItem={renderRow}
-      keyExtractor={list.getKey}
-      // A new first row, such as a new order, must be seen rather than scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
-      onEndReached={list.loadNextPage}
-      onEndReachedThreshold={1.5}
-      refreshControl={
-        <RefreshControl
-          refreshing={list.isRefreshing}
-          onRefresh={list.refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.card}
-        />
-      }
-      ListHeaderComponent={
-        <YStack gap={GAP}>
-          {list.isStale && (
-            <StaleDataBanner
-              error={list.error}
-              updatedAt={list.updatedAt}
-              offlineHint={offlineHint}
-              onRetry={list.reloadData}
-            />
-          )}
-          {header}
-          {/* Ends the header with a gap, but only when something precedes it. */}
-          <YStack />
-        </YStack>
-      }
-      ListEmptyComponent={placeholders[list.status]}
-      ListFooterComponent={
-        <>
-          {list.isLoadingNextPage && (
-            <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
-          )}
-          {list.nextPageError !== undefined && (
-            <Banner
-              message={describeFailure(t, list.nextPageError)}
-              action={{ label: t("common.retry"), onPress: list.retryNextPage }}
-            />
-          )}
-        </>
-      }
-    />
+    <DoubleTapGuard>
+      <FlashList
+        data={list.items}
+        renderItem={renderRow}
+        keyExtractor={list.getKey}
+        // A new first row, such as a new order, must be seen rather than scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
+        onEndReached={list.loadNextPage}
+        onEndReachedThreshold={1.5}
+        refreshControl={
+          <RefreshControl
+            refreshing={list.isRefreshing}
+            onRefresh={list.refreshList}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
+          />
+        }
+        ListHeaderComponent={
+          <YStack gap={GAP}>
+            {list.isStale && (
+              <StaleDataBanner
+                error={list.error}
+                updatedAt={list.updatedAt}
+                offlineHint={offlineHint}
+                onRetry={list.reloadData}
+              />
+            )}
+            {header}
+            {/* Ends the header with a gap, but only when something precedes it. */}
+            <YStack />
+          </YStack>
+        }
+        ListEmptyComponent={placeholders[list.status]}
+        ListFooterComponent={
+          <>
+            {list.isLoadingNextPage && (
+              <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
+            )}
+            {list.nextPageError !== undefined && (
+              <Banner
+                message={describeFailure(t, list.nextPageError)}
+                action={{ label: t("common.retry"), onPress: list.retryNextPage }}
+              />
+            )}
+          </>
+        }
+      />
+    </DoubleTapGuard>
   );
 }

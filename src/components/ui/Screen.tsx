@@ -3,6 +3,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
 import { GAP, GUTTER } from "@/theme/metrics";
+import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
+import { PressListenerContext } from "./Touchable";
 import { useBottomInset, useSafeBottom } from "./useBottomInset";
 
 /** Room under the focused field for its error and counter. */
@@ -27,6 +29,7 @@ export function Screen({
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { errorScroll, scrollProps } = useErrorScroll();
 
   return (
     <YStack flex={1} paddingTop={topInset} backgroundColor="$background">
@@ -35,6 +38,7 @@ export function Screen({
       </YStack>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          {...scrollProps}
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
@@ -43,12 +47,16 @@ export function Screen({
             paddingBottom: footer ? GUTTER : bottomInset,
           }}
         >
-          {children}
+          <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>
         </KeyboardAwareScrollView>
       ) : (
         <YStack flex={1}>{children}</YStack>
       )}
-      {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
+      {footer && (
+        <ScreenFooter onHeightChange={setFooterHeight}>
+          <PressListenerContext value={errorScroll.revealErrors}>{footer}</PressListenerContext>
+        </ScreenFooter>
+      )}
     </YStack>
   );
 }

@@ -1,16 +1,6 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-  type SetStateAction,
-} from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-
-const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+import { OpenSheetsContext, useSheetRegistry } from "@/hooks/openSheets";
 
 interface SheetBoundaryProps {
   /** Renders what stays usable above a sheet. */
@@ -18,26 +8,17 @@ interface SheetBoundaryProps {
   children: ReactNode;
 }
 
-/** Hides its children from screen readers while a sheet covers them. */
+/** Tracks the open sheets, and hides its children from screen readers while one covers them. */
 export function SheetBoundary({ renderOverlay, children }: SheetBoundaryProps): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const hasOpenSheet = openSheetCount > 0;
+  const { openSheets, hasOpenSheet } = useSheetRegistry();
 
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
-      <View aria-hidden={hasOpenSheet} style={{ flex: 1 }}>
+    <OpenSheetsContext value={openSheets}>
+      {/* Fabric would flatten this view unless it is aria-hidden, and so reparent the navigator. */}
+      <View collapsable={false} aria-hidden={hasOpenSheet} style={{ flex: 1 }}>
         {children}
       </View>
       {renderOverlay(hasOpenSheet)}
-    </OpenSheetCountContext>
+    </OpenSheetsContext>
   );
-}
-
-export function useSheetRegistration(isOpen: boolean): void {
-  const setOpenSheetCount = useContext(OpenSheetCountContext);
-  useEffect(() => {
-    if (!isOpen) return;
-    setOpenSheetCount?.((count) => count + 1);
-    return () => setOpenSheetCount?.((count) => count - 1);
-  }, [isOpen, setOpenSheetCount]);
 }

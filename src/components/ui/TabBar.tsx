@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { YStack } from "tamagui";
 import { BRAND_GRADIENT } from "@/theme/colors";
@@ -14,14 +14,17 @@ import { useSafeBottom } from "./useBottomInset";
 
 const BAR_PADDING = 4;
 const SPRING = { damping: 26, stiffness: 300, mass: 0.8 };
-/** Below this width a label does not fit, and tabs show only their icon. */
-const MIN_LABELLED_TAB_WIDTH = 60;
+/** The bar's margins shrink until each tab has this width, which the longest label needs. */
+const MIN_TAB_WIDTH = 64;
+const MIN_MARGIN = 4;
 const NARROW_TAB_WIDTH = 72;
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const safeBottom = useSafeBottom();
   const [barWidth, setBarWidth] = useState(0);
+  const spareWidth = useWindowDimensions().width - state.routes.length * MIN_TAB_WIDTH;
+  const margin = Math.min(GUTTER, Math.max(MIN_MARGIN, spareWidth / 2));
   const tabWidth = barWidth / state.routes.length;
   const indicatorOffset = state.index * tabWidth;
   const indicatorStyle = useAnimatedStyle(
@@ -30,7 +33,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   );
 
   return (
-    <View style={[styles.container, { paddingBottom: safeBottom }]}>
+    <View style={[styles.container, { paddingHorizontal: margin, paddingBottom: safeBottom }]}>
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         locations={[0, 0.55]}
@@ -72,18 +75,17 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   {tabBarIcon?.({ focused: isFocused, color, size: 20 })}
                   {tabBarBadge !== undefined && <TabBadge value={tabBarBadge} />}
                 </View>
-                {tabWidth >= MIN_LABELLED_TAB_WIDTH && (
-                  <Text
-                    variant="micro"
-                    fontSize={tabWidth < NARROW_TAB_WIDTH ? 10 : 11}
-                    letterSpacing={-0.2}
-                    color={isFocused ? "$onBrand" : "$textSecondary"}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1}
-                  >
-                    {title}
-                  </Text>
-                )}
+
+                <Text
+                  variant="micro"
+                  fontSize={tabWidth < NARROW_TAB_WIDTH ? 10 : 11}
+                  letterSpacing={-0.2}
+                  color={isFocused ? "$onBrand" : "$textSecondary"}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1}
+                >
+                  {title}
+                </Text>
               </Touchable>
             );
           })}
@@ -120,7 +122,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    paddingHorizontal: GUTTER,
     pointerEvents: "box-none",
   },
   fade: { position: "absolute", top: -20, right: 0, bottom: 0, left: 0, pointerEvents: "none" },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { createContext, useContext, type ReactElement } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -11,12 +11,20 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Called before the `onPress` of each `Touchable` below the provider. */
+export const PressListenerContext = createContext<(() => void) | null>(null);
+
 /** A button with press feedback. Every tappable element is built on it. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const notifyListener = useContext(PressListenerContext);
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={(event) => {
+        notifyListener?.();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

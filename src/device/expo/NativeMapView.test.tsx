@@ -88,3 +88,33 @@ it("lets touches through a map without a press handler", () => {
   render(buildMap({ onPress: undefined }));
   expect(screen.root).toHaveProp("pointerEvents", "none");
 });
+
+it("reports a press on a place's label as a pressed point", () => {
+  const onPress = jest.fn();
+  render(buildMap({ onPress }));
+  fireEvent(getMap(), "poiClick", { nativeEvent: { name: "Chorsu", coordinate } });
+  expect(onPress).toHaveBeenCalledWith({ lat: 41.5, lng: 69.5 });
+});
+
+describe("a change of the markers", () => {
+  function listRetainedIds(previousIds: string[], nextIds: string[]) {
+    const buildMarkers = (ids: string[]) =>
+      ids.map((id) => ({ id, label: id, color: "red", lat: 41, lng: 69 }));
+    render(buildMap({ markers: buildMarkers(previousIds) }));
+    const previousMarkers = previousIds.map((id) => screen.getByLabelText(id));
+    screen.rerender(buildMap({ markers: buildMarkers(nextIds) }));
+    return nextIds.filter((id) => previousMarkers.includes(screen.getByLabelText(id)));
+  }
+
+  it("keeps the mounted ones when it appends", () => {
+    expect(listRetainedIds(["a", "b"], ["a", "b", "c"])).toEqual(["a", "b"]);
+  });
+
+  it("remounts those after an inserted one", () => {
+    expect(listRetainedIds(["a", "c"], ["a", "b", "c"])).toEqual(["a"]);
+  });
+
+  it("remounts those after a replaced one", () => {
+    expect(listRetainedIds(["a", "b", "c"], ["a", "d", "c"])).toEqual(["a"]);
+  });
+});

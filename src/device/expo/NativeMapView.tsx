@@ -1,4 +1,12 @@
-import { useContext, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import {
+  Fragment,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, Polygon, Polyline, type LatLng } from "react-native-maps";
 import type { MapViewProps } from "@/device/types";
@@ -7,6 +15,22 @@ import { getKmPerLongitudeDegree, KM_PER_DEGREE, type Coordinates } from "@/util
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
+}
+
+/**
+ * Android's map overwrites the feature at an index instead of inserting one, so only appending is
+ * safe. Nested under each other's keys, all features after a changed one are mounted again.
+ */
+function nestFeatures(features: ReactElement[]): ReactElement | null {
+  return features.reduceRight<ReactElement | null>(
+    (laterFeatures, feature) => (
+      <Fragment key={feature.key}>
+        {feature}
+        {laterFeatures}
+      </Fragment>
+    ),
+    null,
+  );
 }
 
 export function NativeMapView(props: MapViewProps): ReactElement {
@@ -55,6 +79,51 @@ function ThemedMap({
     mapRef.current?.animateToRegion(region);
   }, [isReady, region]);
 
+  const features = [
+    ...(lines ?? []).map((line, index) => (
+      <Polyline
+        key={`line:${index}`}
+        coordinates={line.map(toLatLng)}
+        strokeColor={`${accent}66`}
+      />
+    )),
+    circle && (
+      <Circle
+        key="circle"
+        center={toLatLng(circle)}
+        radius={circle.radiusKm * 1000}
+        strokeColor={accent}
+        strokeWidth={2}
+        fillColor={`${accent}1A`}
+      />
+    ),
+    area && (
+      <Polygon
+        key="area"
+        coordinates={area.map(toLatLng)}
+        strokeColor={accent}
+        strokeWidth={2}
+        fillColor={`${accent}55`}
+      />
+    ),
+    ...(markers ?? []).map((marker, index) => (
+      <Marker
+        // Android ignores a change of pinColor on a mounted marker.
+        key={`${marker.id}:${marker.color}`}
+        coordinate={toLatLng(marker)}
+        accessibilityLabel={marker.label}
+        pinColor={marker.color}
+        zIndex={index}
+        stopPropagation
+        onPress={() => onMarkerPress?.(marker.id)}
+      />
+    )),
+  ].filter((feature) => feature !== undefined);
+
+  function reportPress({ latitude, longitude }: LatLng): void {
+    onPress?.({ lat: latitude, lng: longitude });
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -71,41 +140,12 @@ function ThemedMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onPress={({ nativeEvent: { action, coordinate } }) => {
-        if (action !== "marker-press")
-          onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+        if (action !== "marker-press") reportPress(coordinate);
       }}
+      // Android sends a tap on a place's label here, and not to onPress.
+      onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
     >
-      {lines?.map((line, index) => (
-        <Polyline key={index} coordinates={line.map(toLatLng)} strokeColor={`${accent}66`} />
-      ))}
-      {circle && (
-        <Circle
-          center={toLatLng(circle)}
-          radius={circle.radiusKm * 1000}
-          strokeColor={accent}
-          strokeWidth={2}
-          fillColor={`${accent}1A`}
-        />
-      )}
-      {area && (
-        <Polygon
-          coordinates={area.map(toLatLng)}
-          strokeColor={accent}
-          strokeWidth={2}
-          fillColor={`${accent}55`}
-        />
-      )}
-      {markers?.map((marker) => (
-        <Marker
-          // Android ignores a change of pinColor on a mounted marker.
-          key={`${marker.id}:${marker.color}`}
-          coordinate={toLatLng(marker)}
-          accessibilityLabel={marker.label}
-          pinColor={marker.color}
-          stopPropagation
-          onPress={() => onMarkerPress?.(marker.id)}
-        />
-      ))}
+      {nestFeatures(features)}
     </MapView>
   );
 }

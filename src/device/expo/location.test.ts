@@ -5,6 +5,7 @@ jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(async () => null),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 41.3, longitude: 69.2 } })),
 }));
@@ -36,4 +37,15 @@ it("suppresses Android's location settings dialog", async () => {
 
 it("returns null without a last known position", async () => {
   expect(await location.getLastKnownPosition()).toBeNull();
+});
+
+it("accepts a last known position of at most 10 minutes", async () => {
+  await location.getLastKnownPosition();
+  expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 600_000 });
+});
+
+it("resolves when the user declines to enable location services", async () => {
+  jest.mocked(Location.enableNetworkProviderAsync).mockRejectedValue(new Error("unsatisfied"));
+  await expect(location.enableServices()).resolves.toBeUndefined();
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalled();
 });

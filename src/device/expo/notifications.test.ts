@@ -5,7 +5,7 @@ import { createNotificationService } from "./notifications";
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
@@ -31,6 +31,12 @@ it("creates a channel before the prompt, on Android only", async () => {
   });
   await createNotificationService().requestPermission();
   expect(channelCount).toBe(Platform.select({ android: 1, ios: 0 }));
+});
+
+it("prompts when the channel cannot be created", async () => {
+  library.setNotificationChannelAsync.mockRejectedValueOnce(new Error("no channel provider"));
+  library.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  expect(await createNotificationService().requestPermission()).toBe("granted");
 });
 
 it("shows a notification at once, replacing the order's previous one", async () => {

@@ -5,13 +5,16 @@ import { createPermissionService } from "./permissions";
 
 const CHANNEL_ID = "orders";
 
-/** Android shows no permission prompt until a channel exists. */
+/**
+ * Android shows no permission prompt until a channel exists. A failure is ignored: an earlier
+ * channel may exist, and without one the library posts to its fallback channel.
+ */
 async function createChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Yaqin Usta",
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch(() => null);
 }
 
 export function createNotificationService(): NotificationService {
