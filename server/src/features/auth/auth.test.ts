@@ -38,6 +38,20 @@ describe("requesting a code", () => {
     expect(server.smsGateway.listMessages(PHONE)[0]!.text.length).toBeLessThanOrEqual(70);
   });
 
+  it.each([
+    ["uz", "OʻCHIRISH"],
+    ["ru", "УДАЛИТ"],
+    ["en", "DELETES"],
+  ])("says in one %s SMS that a deletion code deletes the account", async (language, word) => {
+    await server.api
+      .post("/auth/otp/request")
+      .set("Accept-Language", language)
+      .send({ phone: PHONE, purpose: "account_deletion" });
+    const { text } = server.smsGateway.listMessages(PHONE)[0]!;
+    expect(text).toContain(word);
+    expect(text.length).toBeLessThanOrEqual(70);
+  });
+
   it("writes the message in the caller's language", async () => {
     await requestCode().set("Accept-Language", "ru-RU,ru;q=0.9");
     expect(server.smsGateway.listMessages(PHONE)[0]!.text).toContain("Ваш код");
@@ -93,10 +107,32 @@ describe("verifying a code", () => {
     expect((await verifyCode(code)).body.error.code).toBe("code_attempts_exhausted");
   });
 
-  it("accepts a code once, even when it arrives concurrently", async () => {
+  it("opens one session for a code that arrives concurrently", async () => {
     const code = await receiveCode(server, PHONE);
     const responses = await Promise.all([verifyCode(code), verifyCode(code), verifyCode(code)]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
+    const [rows] = await server.pool.query("SELECT token_hash FROM sessions");
+    expect(rows).toHaveLength(1);
+    expect(new Set(responses.map(({ body }) => body.token)).size).toBe(1);
+  });
+
+  it("returns the same session to a retry after a lost response", async () => {
+    const code = await receiveCode(server, PHONE);
+    const lost = await verifyCode(code);
+    expect((await verifyCode(code).expect(200)).body).toEqual(lost.body);
+  });
+
+  it("refuses a code whose session has been used", async () => {
+    const code = await receiveCode(server, PHONE);
+    const { body } = await verifyCode(code);
+    await server.api.get("/account").auth(body.token, { type: "bearer" });
+    expect((await verifyCode(code)).body.error.code).toBe("code_expired");
+  });
+
+  it("does not delete an account with the code that signed in", async () => {
+    const code = await receiveCode(server, PHONE);
+    const { body } = await verifyCode(code);
+    const deletion = server.api.delete("/account").auth(body.token, { type: "bearer" });
+    expect((await deletion.send({ code })).body.error.code).toBe("code_expired");
   });
 
   it("refuses a code after 10 minutes", async () => {
@@ -105,10 +141,45 @@ describe("verifying a code", () => {
     expect((await verifyCode(code)).body.error.code).toBe("code_expired");
   });
 
-  it("refuses a code that a newer one replaced", async () => {
+  it("accepts the code before a resend", async () => {
     const firstCode = await receiveCode(server, PHONE);
     await receiveCode(server, PHONE);
+    await verifyCode(firstCode).expect(200);
+  });
+
+  it("refuses the other code once one of the two is used", async () => {
+    const firstCode = await receiveCode(server, PHONE);
+    await verifyCode(await receiveCode(server, PHONE));
+    expect((await verifyCode(firstCode)).body.error.code).toBe("code_expired");
+  });
+
+  it("does not revive a used code with a resend", async () => {
+    const firstCode = await receiveCode(server, PHONE);
+    await verifyCode(firstCode);
+    await receiveCode(server, PHONE);
     expect((await verifyCode(firstCode)).body.error.code).toBe("wrong_code");
+  });
+
+  it("does not extend a code's 10 minutes with a resend", async () => {
+    const firstCode = await receiveCode(server, PHONE);
+    server.clock.advanceBy(9 * MINUTE_MS);
+    await receiveCode(server, PHONE);
+    server.clock.advanceBy(MINUTE_MS);
+    await verifyCode(firstCode).expect(422);
+  });
+
+  it("refuses the code before two resends", async () => {
+    const firstCode = await receiveCode(server, PHONE);
+    await receiveCode(server, PHONE);
+    await receiveCode(server, PHONE);
+    expect((await verifyCode(firstCode)).body.error.code).toBe("wrong_code");
+  });
+
+  it("accepts a first code that arrives after a gateway timeout", async () => {
+    const timeout = new DOMException("timed out", "TimeoutError");
+    const sendSms = vi.spyOn(server.smsGateway, "sendSms").mockRejectedValue(timeout);
+    await requestCode().expect(503);
+    await verifyCode(sendSms.mock.lastCall?.[1].match(/\d{6}/)?.[0]).expect(200);
   });
 
   it("logs no phone number, code or token", async () => {

@@ -2,34 +2,34 @@ import { z } from "zod";
 import { executeStatement, selectOptionalRow, type Database } from "../../database/queries.ts";
 
 const codeRowSchema = z.object({
+  phone_hash: z.string(),
   code_hash: z.string(),
-  unconfirmed_code_hash: z.string().nullable(),
-  attempt_count: z.int(),
   expires_at: z.date(),
+  previous_code_hash: z.string().nullable(),
+  previous_expires_at: z.date().nullable(),
+  attempt_count: z.int(),
+  session_seed: z.string().nullable(),
 });
+export type CodeRow = z.infer<typeof codeRowSchema>;
 
-export async function replaceCode(
+/**
+ * Stores a code, and keeps the one before it unless that has been used. The attempts of an
+ * unexpired row carry over unless `resetsAttempts` is set.
+ */
+export async function insertCode(
   database: Database,
-  code: { phoneHash: string; codeHash: string; expiresAt: Date },
+  code: { phoneHash: string; codeHash: string; now: Date; expiresAt: Date; resetsAttempts: boolean },
 ): Promise<void> {
+  // MySQL assigns from left to right, so each old value is read before it is replaced.
   await executeStatement(
     database,
     `INSERT INTO otp_codes (phone_hash, code_hash, attempt_count, expires_at)
      VALUES (:phoneHash, :codeHash, 0, :expiresAt)
-     ON DUPLICATE KEY UPDATE code_hash = :codeHash, unconfirmed_code_hash = NULL,
-       attempt_count = 0, expires_at = :expiresAt`,
-    code,
-  );
-}
-
-/** Accepts `codeHash` beside the phone's current code, within that code's attempts and lifetime. */
-export async function addUnconfirmedCode(
-  database: Database,
-  code: { phoneHash: string; codeHash: string },
-): Promise<void> {
-  await executeStatement(
-    database,
-    "UPDATE otp_codes SET unconfirmed_code_hash = :codeHash WHERE phone_hash = :phoneHash",
+     ON DUPLICATE KEY UPDATE
+       attempt_count = IF(:resetsAttempts OR expires_at <= :now, 0, attempt_count),
+       previous_code_hash = IF(session_seed IS NULL, code_hash, NULL),
+       previous_expires_at = expires_at,
+       code_hash = :codeHash, expires_at = :expiresAt, session_seed = NULL`,
     code,
   );
 }
@@ -37,7 +37,7 @@ export async function addUnconfirmedCode(
 export function lockCode(
   transaction: Database,
   phoneHash: string,
-): Promise<z.infer<typeof codeRowSchema> | null> {
+): Promise<CodeRow | null> {
   return selectOptionalRow(
     transaction,
     codeRowSchema,
@@ -54,6 +54,18 @@ export async function incrementAttemptCount(
     transaction,
     "UPDATE otp_codes SET attempt_count = attempt_count + 1 WHERE phone_hash = :phoneHash",
     { phoneHash },
+  );
+}
+
+export async function updateSessionSeed(
+  transaction: Database,
+  phoneHash: string,
+  sessionSeed: string,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE otp_codes SET session_seed = :sessionSeed WHERE phone_hash = :phoneHash",
+    { phoneHash, sessionSeed },
   );
 }
 

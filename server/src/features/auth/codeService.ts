@@ -11,13 +11,13 @@ import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { isSmsTimeout, sendSms } from "../sms/service.ts";
 import { formatCodeMessage } from "./codeMessage.ts";
 import {
-  addUnconfirmedCode,
   deleteCode,
   incrementAttemptCount,
+  insertCode,
   lockCode,
-  replaceCode,
+  type CodeRow,
 } from "./codeRepository.ts";
-import { CODE_LENGTH } from "./schemas.ts";
+import { CODE_LENGTH, type CodePurpose } from "./schemas.ts";
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_CODE_ATTEMPTS = 5;
@@ -30,7 +30,7 @@ export function requireValidPhone(input: string): PhoneNumber {
 
 export async function requestCode(
   context: Context,
-  request: { phone: string; language: Language; clientAddress: string },
+  request: { phone: string; purpose?: CodePurpose; language: Language; clientAddress: string },
 ): Promise<void> {
   const { settings, rateLimiter } = context;
   const { number: phone, country } = requireValidPhone(request.phone);
@@ -46,53 +46,78 @@ export async function requestCode(
   await rateLimiter.consumePoint("codesPerPhone", phoneHash);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-  const codeHash = computeKeyedHash(settings.secret, `${phone}:${code}`);
-  try {
-    await sendSms(context, phone, formatCodeMessage(code, request.language));
-  } catch (error) {
-    await rateLimiter.refundPoint("codesPerPhone", phoneHash);
-    if (isSmsTimeout(error)) await addUnconfirmedCode(context.pool, { phoneHash, codeHash });
-    throw error;
+  function storeCode(resetsAttempts: boolean): Promise<void> {
+    const now = context.clock.now();
+    return insertCode(context.pool, {
+      phoneHash,
+      codeHash: computeKeyedHash(settings.secret, `${phone}:${code}`),
+      now,
+      expiresAt: addMilliseconds(now, CODE_LIFETIME_MS),
+      resetsAttempts,
+    });
   }
 
-  // Stored only after sending: a refunded request must not grant a new set of attempts.
-  await replaceCode(context.pool, {
-    phoneHash,
-    codeHash,
-    expiresAt: addMilliseconds(context.clock.now(), CODE_LIFETIME_MS),
-  });
+  try {
+    await sendSms(context, phone, formatCodeMessage(code, request.language, request.purpose));
+  } catch (error) {
+    await rateLimiter.refundPoint("codesPerPhone", phoneHash);
+    // The SMS may still arrive, but a refunded request must not grant a new set of attempts.
+    if (isSmsTimeout(error)) await storeCode(false);
+    throw error;
+  }
+  await storeCode(true);
+}
+
+export function createCodeExpiredError(): ApiError {
+  return new ApiError("code_expired", "code is expired, used or was never requested");
+}
+
+function matchesStoredCode(stored: CodeRow, codeHash: string, now: Date): boolean {
+  const isPreviousValid = stored.previous_expires_at !== null && stored.previous_expires_at > now;
+  return (
+    codeHash === stored.code_hash || (isPreviousValid && codeHash === stored.previous_code_hash)
+  );
 }
 
 /**
- * Runs `action` in the transaction that uses up the code of `phone` (E.164), so the code stays valid
- * if `action` fails. A wrong code commits its attempt before the error is thrown.
+ * Runs `action` in a transaction that has locked the row of `phone` (E.164) and matched `code` to
+ * it. A wrong code commits its attempt before the error is thrown.
  */
-export async function redeemCode<Result>(
+export async function runWithVerifiedCode<Result>(
   { pool, clock, settings }: Context,
   { phone, code }: { phone: string; code: string },
-  action: (transaction: Database) => Promise<Result>,
+  action: (transaction: Database, stored: CodeRow) => Promise<Result>,
 ): Promise<Result> {
   const phoneHash = computeKeyedHash(settings.secret, phone);
+  const codeHash = computeKeyedHash(settings.secret, `${phone}:${code}`);
 
   const outcome = await runInTransaction(pool, async (transaction) => {
     const stored = await lockCode(transaction, phoneHash);
-    if (!stored || stored.expires_at <= clock.now()) {
-      throw new ApiError("code_expired", "code is expired, used or was never requested");
-    }
+    if (!stored || stored.expires_at <= clock.now()) throw createCodeExpiredError();
     if (stored.attempt_count >= MAX_CODE_ATTEMPTS) {
       throw new ApiError("code_attempts_exhausted", "no attempts left for this code");
     }
-    const codeHash = computeKeyedHash(settings.secret, `${phone}:${code}`);
-    if (codeHash !== stored.code_hash && codeHash !== stored.unconfirmed_code_hash) {
-      await incrementAttemptCount(transaction, phoneHash);
-      return new ApiError("wrong_code", "code is wrong", {
-        attemptsLeft: MAX_CODE_ATTEMPTS - stored.attempt_count - 1,
-      });
-    }
-    await deleteCode(transaction, phoneHash);
-    return action(transaction);
+    if (matchesStoredCode(stored, codeHash, clock.now())) return action(transaction, stored);
+
+    await incrementAttemptCount(transaction, phoneHash);
+    return new ApiError("wrong_code", "code is wrong", {
+      attemptsLeft: MAX_CODE_ATTEMPTS - stored.attempt_count - 1,
+    });
   });
 
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
+}
+
+/** Runs `action` in the transaction that deletes the code, so the code stays valid if it fails. */
+export function redeemCode<Result>(
+  context: Context,
+  credentials: { phone: string; code: string },
+  action: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return runWithVerifiedCode(context, credentials, async (transaction, stored) => {
+    if (stored.session_seed !== null) throw createCodeExpiredError();
+    await deleteCode(transaction, stored.phone_hash);
+    return action(transaction);
+  });
 }

@@ -7,7 +7,13 @@ const phoneInputSchema = z.string().max(40).meta({ example: "+998901234567" });
 
 export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
 
-export const codeRequestSchema = z.object({ phone: phoneInputSchema }).meta({ id: "CodeRequest" });
+const codePurposeSchema = z.enum(["sign_in", "account_deletion"]).meta({
+  id: "CodePurpose",
+  description: "What the SMS says that the code is for. The default is sign_in.",
+});
+export type CodePurpose = z.infer<typeof codePurposeSchema>;
+
+export const codeRequestSchema = z.object({ phone: phoneInputSchema, purpose: codePurposeSchema.optional() }).meta({ id: "CodeRequest" });
 
 export const codeVerificationSchema = z
   .object({ phone: phoneInputSchema, code: codeSchema })

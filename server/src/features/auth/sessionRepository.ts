@@ -6,17 +6,19 @@ import { roleSchema } from "../account/schemas.ts";
 const sessionRowSchema = z.object({
   user_id: z.string(),
   last_used_at: z.date(),
+  is_used: z.boolean(),
   role: roleSchema,
   ui_lang: languageSchema,
 });
 
 export async function insertSession(
   database: Database,
-  session: { tokenHash: string; userId: string; now: Date },
+  session: { tokenHash: string; userId: string; now: Date; isUsed: boolean },
 ): Promise<void> {
   await executeStatement(
     database,
-    "INSERT INTO sessions (token_hash, user_id, last_used_at) VALUES (:tokenHash, :userId, :now)",
+    `INSERT INTO sessions (token_hash, user_id, last_used_at, is_used)
+     VALUES (:tokenHash, :userId, :now, :isUsed)`,
     session,
   );
 }
@@ -28,7 +30,7 @@ export function selectSession(
   return selectOptionalRow(
     database,
     sessionRowSchema,
-    `SELECT user_id, last_used_at, role, ui_lang FROM sessions JOIN users ON users.id = user_id
+    `SELECT user_id, last_used_at, is_used, role, ui_lang FROM sessions JOIN users ON users.id = user_id
      WHERE token_hash = :tokenHash AND deleted_at IS NULL`,
     { tokenHash },
   );
@@ -41,7 +43,7 @@ export async function updateSessionLastUse(
 ): Promise<void> {
   await executeStatement(
     database,
-    "UPDATE sessions SET last_used_at = :now WHERE token_hash = :tokenHash",
+    "UPDATE sessions SET last_used_at = :now, is_used = TRUE WHERE token_hash = :tokenHash",
     { tokenHash, now },
   );
 }

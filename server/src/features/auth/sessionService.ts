@@ -2,12 +2,13 @@ import { randomBytes } from "node:crypto";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { computeHash } from "../../domain/hashing.ts";
+import { computeHash, computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language } from "../../domain/language.ts";
 import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
-import { upsertAccount } from "../account/repository.ts";
+import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
-import { redeemCode, requireValidPhone } from "./codeService.ts";
+import { updateSessionSeed } from "./codeRepository.ts";
+import { createCodeExpiredError, requireValidPhone, runWithVerifiedCode } from "./codeService.ts";
 import type { SignInResult } from "./schemas.ts";
 import {
   deleteSession,
@@ -27,26 +28,43 @@ export interface Session {
   language: Language;
 }
 
-/** Returns the token. Only its hash is stored. */
+/** Opens a session without a code, and returns its token. Only its hash is stored. */
 export async function createSession(
   database: Database,
   userId: string,
   now: Date,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString("base64url");
-  await insertSession(database, { tokenHash: computeHash(token), userId, now });
+  await insertSession(database, { tokenHash: computeHash(token), userId, now, isUsed: true });
   return token;
 }
 
+/**
+ * A code opens one session. Its token is derived from a random seed, so that a retry after a lost
+ * response gets the same token, for as long as no request has carried it.
+ */
 export function signIn(
   context: Context,
-  request: { phone: string; code: string; language: Language },
+  { code, language, ...request }: { phone: string; code: string; language: Language },
 ): Promise<SignInResult> {
   const phone = requireValidPhone(request.phone).number;
   const now = context.clock.now();
-  return redeemCode(context, { phone, code: request.code }, async (transaction) => {
-    const user = await upsertAccount(transaction, { phone, language: request.language, now });
-    return { token: await createSession(transaction, user.id, now), user };
+
+  return runWithVerifiedCode(context, { phone, code }, async (transaction, stored) => {
+    const seed = stored.session_seed ?? randomBytes(TOKEN_BYTES).toString("hex");
+    const token = computeKeyedHash(context.settings.secret, `${seed}:${code}`);
+    const tokenHash = computeHash(token);
+
+    if (stored.session_seed !== null) {
+      const session = await selectSession(transaction, tokenHash);
+      if (!session || session.is_used) throw createCodeExpiredError();
+      return { token, user: await selectAccount(transaction, session.user_id) };
+    }
+
+    const user = await upsertAccount(transaction, { phone, language, now });
+    await insertSession(transaction, { tokenHash, userId: user.id, now, isUsed: false });
+    await updateSessionSeed(transaction, stored.phone_hash, seed);
+    return { token, user };
   });
 }
 
@@ -68,7 +86,9 @@ export async function authenticateToken(
   const now = clock.now();
   const idleMs = now.getTime() - stored.last_used_at.getTime();
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new ApiError("unauthenticated", "session expired");
-  if (idleMs >= LAST_USE_RESOLUTION_MS) await updateSessionLastUse(pool, tokenHash, now);
+  if (!stored.is_used || idleMs >= LAST_USE_RESOLUTION_MS) {
+ await updateSessionLastUse(pool, tokenHash, now);
+}
 
   return {
     tokenHash,
