@@ -5,7 +5,7 @@ import type { Coordinates } from "./utils/geography";
 
 export type SearchStackParams = {
   Home: undefined;
-  Results: { trade: Trade };
+  Results: { trade: Trade; isAvailableOnly?: boolean };
 };
 
 export type TabParams = {

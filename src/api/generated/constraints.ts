@@ -1,5 +1,6 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const ENUMS = {
+  CodePurpose: ["sign_in", "account_deletion"],
   Language: ["uz", "ru", "en"],
   Script: ["latin", "cyrillic"],
   Trade: [
@@ -110,7 +111,7 @@ export const ENUMS = {
 } as const;
 
 export const CONSTRAINTS = {
-  CodeRequest: { phone: { maxLength: 40 } },
+  CodeRequest: { phone: { maxLength: 40 }, purpose: {} },
   CodeVerification: { phone: { maxLength: 40 }, code: { minLength: 6, maxLength: 6 } },
   AccountUpdate: {
     display_name: { minLength: 2, maxLength: 40 },

@@ -774,8 +774,10 @@ export type ErrorResponse = {
     retry_after_seconds?: number;
   };
 };
+export type CodePurpose = "sign_in" | "account_deletion";
 export type CodeRequest = {
   phone: string;
+  purpose?: CodePurpose;
 };
 export type Language = "uz" | "ru" | "en";
 export type Script = "latin" | "cyrillic";

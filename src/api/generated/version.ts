@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "7afdf1b11f739dc3";
+export const API_VERSION = "ef3897ef47f99129";

@@ -5,7 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions } from "react-native";
-import { XStack, YStack } from "tamagui";
+import { XStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { LocationBanner } from "@/components/location/LocationBanner";
 import { LocationChip } from "@/components/location/LocationChip";
@@ -48,7 +48,7 @@ export function HomeScreen({
 interface ProblemSearchLayoutProps {
   getCount(trade: Trade): number | undefined;
   onSelect(trade: Trade): void;
-  /** Hidden behind suggestions. The parent creates these elements, so typing does not re-render them. */
+  /** Shown under any suggestions, which can be wrong. The parent creates these elements, so typing does not re-render them. */
   children: ReactNode;
 }
 
@@ -95,12 +95,13 @@ function ProblemSearchLayout({
     >
       {emergency && <EmergencyNotice emergency={emergency} />}
       {trades.length > 0 && (
-        <TradeSuggestions trades={trades} getCount={getCount} onSelect={onSelect} />
+        <>
+          <TradeSuggestions trades={trades} getCount={getCount} onSelect={onSelect} />
+          <Heading marginTop={8}>{t("problems.allTrades")}</Heading>
+        </>
       )}
       {isUnmatched && <Banner tone="accent" icon={SearchX} message={t("problems.noMatch")} />}
-      <YStack gap={GAP} display={trades.length > 0 ? "none" : "flex"}>
-        {children}
-      </YStack>
+      {children}
     </HeroScreen>
   );
 }

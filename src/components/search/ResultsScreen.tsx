@@ -24,8 +24,8 @@ export function ResultsScreen({
   const centre = useSearchCentre();
   const centreLabel = useSearchCentreLabel();
   const { trade } = route.params;
-  const search = useWorkerSearch(trade);
-  const { list, radius, isAvailableOnly, setIsAvailableOnly } = search;
+  const search = useWorkerSearch(trade, route.params.isAvailableOnly);
+  const { list, searchKey, isAvailableOnly, setIsAvailableOnly } = search;
   const renderWorker = useCallback(
     (worker: WorkerCard) => <WorkerListItem worker={worker} trade={trade} />,
     [trade],
@@ -48,7 +48,7 @@ export function ResultsScreen({
       <LocationGate error={list.error}>
         <PagedList
           // A different search starts at its top.
-          key={`${radius}:${isAvailableOnly}`}
+          key={searchKey}
           list={list}
           renderItem={renderWorker}
           header={

@@ -38,7 +38,31 @@ it.each([
   "розетка задымилась",
   "olov chiqdi",
   "burning smell",
+  "кухня горит",
+  "в квартире дым",
+  "из розетки пошел дым",
+  "oshxona yonyapti",
+  "rozetka yondi",
+  "розетка ёнди",
+  "сгорел удлинитель",
+  "лампа дымит",
+  "выключил свет, горит кухня",
+  "the sofa is burning",
 ])("detects fire in %s", (query) => expect(detectEmergency(query)).toBe("fire"));
+
+it.each([
+  "потоп",
+  "соседи затопили",
+  "прорвало трубу",
+  "лопнула батарея",
+  "вода с потолка",
+  "uyni suv bosdi",
+  "quvur yorildi",
+  "shiftdan suv oqyapti",
+  "burst pipe",
+  "the kitchen is flooded",
+  "water is coming through the ceiling",
+])("detects a flood in %s", (query) => expect(detectEmergency(query)).toBe("flood"));
 
 it.each([
   "",
@@ -65,4 +89,14 @@ it.each([
   "газовая колонка течёт",
   "gaz chiqmayapti",
   "dim bulb in the hall",
+  "kran endi ishlamayapti",
+  "лампочка в коридоре горит тускло",
+  "горит красный индикатор",
+  "сгорела лампочка",
+  "нет горячей воды",
+  "заменить горелку",
+  "the bulb burned out",
+  "stove burner repair",
+  "install a flood light",
+  "залить пол",
 ])("detects nothing in %j", (query) => expect(detectEmergency(query)).toBeNull());

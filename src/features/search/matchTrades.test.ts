@@ -18,6 +18,11 @@ describe("matchTrades", () => {
     ["кондиционер течёт", "air_conditioning"],
     ["покрасить ворота", "painter"],
     ["заварить трубу", "welder"],
+    ["потерял ключи", "carpenter"],
+    ["water is coming through the ceiling", "plumber"],
+    ["повесить телевизор", "general_laborer"],
+    ["мелкий ремонт электропроводки", "electrician"],
+    ["дома холодно", "plumber"],
   ])("ranks the deciding word of %s first", (query, trade) => {
     expect(matchTrades(query)[0]).toBe(trade);
   });

@@ -18,8 +18,9 @@ export function useProblemSearch(): ProblemSearch {
   const [query, setQuery] = useState("");
 
   return useMemo(() => {
-    const trades = matchTrades(query);
     const emergency = detectEmergency(query);
+    // A notice names whom to call, and a suggested trade would compete with it.
+    const trades = emergency ? [] : matchTrades(query);
     const isUnmatched =
       trades.length === 0 && !emergency && query.trim().length >= MIN_UNMATCHED_QUERY_LENGTH;
     return { query, setQuery, trades, emergency, isUnmatched };

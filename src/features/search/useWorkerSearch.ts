@@ -9,6 +9,8 @@ import { SEARCH_RADII_KM, type SearchRadius } from "@/store/searchSlice";
 
 export interface WorkerSearch {
   list: PagedListState<WorkerCard>;
+  /** Differs between searches. */
+  searchKey: string;
   radius: SearchRadius;
   isAvailableOnly: boolean;
   setIsAvailableOnly(isAvailableOnly: boolean): void;
@@ -18,10 +20,10 @@ export interface WorkerSearch {
   widerCount: number | undefined;
 }
 
-export function useWorkerSearch(trade: Trade): WorkerSearch {
+export function useWorkerSearch(trade: Trade, startsAvailableOnly = false): WorkerSearch {
   const centre = useSearchCentre();
   const radius = useAppSelector((state) => state.search.radiusKm);
-  const [isAvailableOnly, setIsAvailableOnly] = useState(false);
+  const [isAvailableOnly, setIsAvailableOnly] = useState(startsAvailableOnly);
   const filters = centre
     ? { ...centre, trade, radius, availableNow: isAvailableOnly || undefined }
     : skipToken;
@@ -33,6 +35,7 @@ export function useWorkerSearch(trade: Trade): WorkerSearch {
 
   return {
     list,
+    searchKey: JSON.stringify([centre, radius, isAvailableOnly]),
     radius,
     isAvailableOnly,
     setIsAvailableOnly,

@@ -18,7 +18,13 @@ export type CodeRow = z.infer<typeof codeRowSchema>;
  */
 export async function insertCode(
   database: Database,
-  code: { phoneHash: string; codeHash: string; now: Date; expiresAt: Date; resetsAttempts: boolean },
+  code: {
+    phoneHash: string;
+    codeHash: string;
+    now: Date;
+    expiresAt: Date;
+    resetsAttempts: boolean;
+  },
 ): Promise<void> {
   // MySQL assigns from left to right, so each old value is read before it is replaced.
   await executeStatement(
@@ -34,10 +40,7 @@ export async function insertCode(
   );
 }
 
-export function lockCode(
-  transaction: Database,
-  phoneHash: string,
-): Promise<CodeRow | null> {
+export function lockCode(transaction: Database, phoneHash: string): Promise<CodeRow | null> {
   return selectOptionalRow(
     transaction,
     codeRowSchema,

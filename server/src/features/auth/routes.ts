@@ -20,7 +20,8 @@ export const authRoutes = [
     method: "post",
     path: "/auth/otp/verify",
     operationId: "verifyCode",
-    summary: "Exchanges a code for a session, creating the account on first use. Until that session is used, a repeat returns it again.",
+    summary:
+      "Exchanges a code for a session, creating the account on first use. Until that session is used, a repeat returns it again.",
     tags: [],
     access: "public",
     body: codeVerificationSchema,

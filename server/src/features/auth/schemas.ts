@@ -13,7 +13,9 @@ const codePurposeSchema = z.enum(["sign_in", "account_deletion"]).meta({
 });
 export type CodePurpose = z.infer<typeof codePurposeSchema>;
 
-export const codeRequestSchema = z.object({ phone: phoneInputSchema, purpose: codePurposeSchema.optional() }).meta({ id: "CodeRequest" });
+export const codeRequestSchema = z
+  .object({ phone: phoneInputSchema, purpose: codePurposeSchema.optional() })
+  .meta({ id: "CodeRequest" });
 
 export const codeVerificationSchema = z
   .object({ phone: phoneInputSchema, code: codeSchema })

@@ -87,8 +87,8 @@ export async function authenticateToken(
   const idleMs = now.getTime() - stored.last_used_at.getTime();
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new ApiError("unauthenticated", "session expired");
   if (!stored.is_used || idleMs >= LAST_USE_RESOLUTION_MS) {
- await updateSessionLastUse(pool, tokenHash, now);
-}
+    await updateSessionLastUse(pool, tokenHash, now);
+  }
 
   return {
     tokenHash,

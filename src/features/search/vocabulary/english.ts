@@ -7,7 +7,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       bidet sewer sewage septic siphon unclog unblock boiler water+heater water+meter water+pump
       water+filter water+tank hot+water water+pressure underfloor+heating heated+floor towel+rail
       jacuzzi stopcock plughole gas+pipe no+water cesspit macerator stopvalve ballcock sprinkler
-      water+main u+bend geyser`,
+      water+main u+bend geyser water+ceiling leak+ceiling house+cold flat+cold apartment+cold`,
     typical: "pipe drain clog radiator heating valve flood burst hose bath pump overflow riser",
     weak: "leak drip water bathroom blocked blockage mixer",
   },
@@ -41,7 +41,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     specific: `lock latch drawer cabinet cupboard shelf shelve bookshelf bookcase laminate parquet
       floorboard skirting baseboard countertop worktop upholster curtain+rod curtain+rail doorknob
       door+frame deadbolt padlock decking pergola gazebo plywood veneer flatpack flat+pack ikea
-      sill banister`,
+      sill banister lost+key locked+out key+stuck`,
     typical: `door furniture wardrobe closet table chair desk bed sofa couch wood wooden timber
       window hinge creak squeak dresser bench crib blinds`,
     weak: "floor stair handle key kitchen frame",
@@ -67,7 +67,8 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       demolish demolition knock+down`,
     specific: `tile tiling retile grout brick concrete screed cement foundation roof gutter
       drywall plasterboard partition paving pave asphalt insulate insulation waterproof masonry
-      hang+picture hang+mirror small+job render patio chimney mortar slab shed mount+tv break+wall
+      hang+picture hang+mirror small+job render patio chimney mortar slab shed mount+tv hang+tv
+      break+wall
       remove+wall`,
     typical: "renovate renovation construction build drill laborer labourer helper",
     weak: "wall fence floor hole",

@@ -6,7 +6,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
     specific: `jo'mrak jumrak hojatxona rakvina chig'anoq oqova issiq+suv suv+isitgich
       suv+hisoblagich suv+schotchik suv+bosim suv+filtr isitish+tizim issiq+pol qozon katyol
       atapleniya vodoprovod suv+nasos suv+tort suv+kelma suv+chiqma suv+ketma suv+yo'q quduq
-      gaz+quvur`,
+      gaz+quvur shift+suv uy+sovuq`,
     typical: "quvur turba tiqil tiqilib isitish hammom suv+bos",
     weak: `suv oqyapti oqayapti oqvotti oqib oqmoqda oqadi oqiz tomchi tomyapti tomayapti sizib
       yuvinish`,
@@ -35,7 +35,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   carpenter: {
     decisive: "duradgor mebelchi yog'och+usta",
     specific: `qulf zamok tokcha tortmasi tortmalar javon g'aladon parda+osish mebel+yig'
-      shkaf+yig' oshxona+mebel pol+qoq eshik+o'rnat sandiq xontaxta ostona tapchan`,
+      shkaf+yig' oshxona+mebel pol+qoq eshik+o'rnat sandiq xontaxta ostona tapchan kalit+yo'qol kalit+yo'qot`,
     typical: `eshik eshig deraza rom yog'och taxta karavot shkof g'ichir o'rindiq beshik akfa
       so'ri`,
     weak: "kalit tutqich zina zinapoya oshiq+moshiq oyna",
@@ -58,7 +58,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   general_laborer: {
     decisive: "yordamchi+ishchi quruvchi kafelchi betonchi devor+buz devor+ur uy+buz",
     specific: `g'isht poydevor tom chakka tarnov styashka gipsakarton paxsa qorishma rasm+osish
-      sement buzish buzdirish molxona beton+quy loy+qor tom+yop bostirma`,
+      televizor+osish       sement buzish buzdirish molxona beton+quy loy+qor tom+yop bostirma`,
     typical: "qurilish qurish yordamchi ishchi teshish uy+ta'mir uy+remont",
     weak: "devor terish",
   },
