@@ -1,12 +1,17 @@
 import { z } from "zod";
-import { executeStatement, selectOptionalRow, type Database } from "../../database/queries.ts";
+import {
+  booleanColumn,
+  executeStatement,
+  selectOptionalRow,
+  type Database,
+} from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
 import { roleSchema } from "../account/schemas.ts";
 
 const sessionRowSchema = z.object({
   user_id: z.string(),
   last_used_at: z.date(),
-  is_used: z.boolean(),
+  is_used: booleanColumn,
   role: roleSchema,
   ui_lang: languageSchema,
 });
