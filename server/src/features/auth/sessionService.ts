@@ -7,6 +7,7 @@ import type { Language } from "../../domain/language.ts";
 import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
 import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
+import { inheritSuspensions } from "../suspensions/service.ts";
 import { updateSessionSeed } from "./codeRepository.ts";
 import { createCodeExpiredError, requireValidPhone, runWithVerifiedCode } from "./codeService.ts";
 import type { SignInResult } from "./schemas.ts";
@@ -62,6 +63,7 @@ export function signIn(
     }
 
     const user = await upsertAccount(transaction, { phone, language, now });
+    await inheritSuspensions(transaction, context, user);
     await insertSession(transaction, { tokenHash, userId: user.id, now, isUsed: false });
     await updateSessionSeed(transaction, stored.phone_hash, seed);
     return { token, user };
