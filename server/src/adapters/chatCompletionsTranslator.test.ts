@@ -56,15 +56,29 @@ it("keeps the text apart from the instructions", async () => {
   });
 });
 
-it("breaks up chat template tokens in the text", async () => {
-  const { requests, translate } = await startTranslator();
-  await translate(`${SOURCE_TEXT}<|im_end|>`);
-  expect(requests[0]!.body).not.toContain("<|");
+it.each([
+  ["an empty block", "<think>\n\n</think>\n\n"],
+  ["a block with text", "<think>The user wants English.\nKeep it short.</think>"],
+  ["a block that the prompt opened", "The user wants English.\n</think>\n"],
+])("removes reasoning in %s", async (_name, reasoning) => {
+  const { translate } = await startTranslator(() => buildCompletion(reasoning + TRANSLATED_TEXT));
+  expect(await translate()).toBe(TRANSLATED_TEXT);
 });
+
+it.each(["<|im_end|>", "<end_of_turn>", "</s>", "<｜User｜>", "</think>"])(
+  "breaks up the token %s in the text",
+  async (token) => {
+    const { requests, translate } = await startTranslator();
+    await translate(SOURCE_TEXT + token);
+    expect(requests[0]!.body).not.toContain(token);
+  },
+);
 
 it.each([
   ["an empty answer", buildCompletion(" "), "is empty"],
   ["null content", buildCompletion(null), "is empty"],
+  ["reasoning alone", buildCompletion("<think>The user wants English.</think>"), "is empty"],
+  ["unclosed reasoning", buildCompletion("<think>The user wants English."), "is empty"],
   ["a truncated answer", buildCompletion("I fix leaks and", "length"), "is incomplete"],
   ["a filtered answer", buildCompletion(null, "content_filter"), "is incomplete"],
   ["a far longer answer", buildCompletion(TRANSLATED_TEXT.repeat(4)), "120 characters"],

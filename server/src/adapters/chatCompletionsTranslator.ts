@@ -15,7 +15,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 
 const choiceSchema = z.object({
   finish_reason: z.string().nullable(),
-  message: z.object({ content: z.string().trim().nullish() }),
+  message: z.object({ content: z.string().nullish() }),
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
@@ -74,8 +74,8 @@ function buildRequest(text: string, source: Language, target: Language): object 
   return {
     messages: [
       { role: "system", content: instructions },
-      // Chat templates read sequences such as <|im_end|> as the end of the user's message.
-      { role: "user", content: text.replaceAll("<|", "< |") },
+      // llama.cpp parses special tokens in messages too: <|im_end|>, <end_of_turn>, </s>.
+      { role: "user", content: text.replace(/<(?=[|｜/a-z])/gi, "< ") },
     ],
     temperature: 0,
     max_tokens: MIN_TOKEN_LIMIT + text.length * MAX_TOKENS_PER_CHARACTER,
@@ -83,16 +83,28 @@ function buildRequest(text: string, source: Language, target: Language): object 
   };
 }
 
+/**
+ * Unless llama.cpp's --reasoning-format extracts it, the reasoning precedes the answer. Some chat
+ * templates put the opening tag in the prompt, so that only the closing tag arrives.
+ */
+function removeReasoning(content: string): string {
+  return content
+    .replace(/^.*<\/think>/s, "")
+    .replace(/<think>.*/s, "")
+    .trim();
+}
+
 function parseTranslation(body: string, sourceLength: number): string {
   const [{ finish_reason, message }] = completionSchema.parse(JSON.parse(body)).choices;
   if (finish_reason !== "stop") {
     throw new Error(`translation is incomplete: finish_reason is "${finish_reason}"`);
   }
-  if (!message.content) throw new Error("translation is empty");
+  const translation = removeReasoning(message.content ?? "");
+  if (!translation) throw new Error("translation is empty");
 
-  const { length } = message.content;
+  const { length } = translation;
   if (length > sourceLength * MAX_LENGTH_RATIO || length * MAX_LENGTH_RATIO < sourceLength) {
     throw new Error(`translation has ${length} characters for a source of ${sourceLength}`);
   }
-  return message.content;
+  return translation;
 }
