@@ -9,15 +9,18 @@ const REQUIRED_VARIABLES = {
   KANNEL_PASSWORD: "password",
   SMS_SENDER: "YaqinUsta",
   PHOTO_DIRECTORY: "/var/lib/yaqin-usta/photos",
+  TRUSTED_PROXY_COUNT: "1",
+  SUPPORT_CONTACT: "support@example.com",
 };
 
 const readWithOverrides = (overrides: NodeJS.ProcessEnv) =>
   readConfiguration({ ...REQUIRED_VARIABLES, ...overrides });
 
-it("defaults to loopback, Uzbek numbers, no trusted proxy, no translator and no Redis", () => {
+it("defaults to loopback, Uzbek numbers, no metrics, no translator and no Redis", () => {
   expect(readWithOverrides({})).toMatchObject({
     host: "127.0.0.1",
-    settings: { smsCountries: ["UZ"], trustedProxyCount: 0 },
+    settings: { smsCountries: ["UZ"] },
+    metricsPort: null,
     translator: null,
     redisUrl: null,
   });
@@ -63,6 +66,7 @@ it("reads a country list with spaces and lower case", () => {
 it("applies the daily SMS budget", () => {
   const { rateLimits } = readWithOverrides({ SMS_DAILY_BUDGET: "200" }).settings;
   expect(rateLimits.smsBudget.points).toBe(200);
+  expect(rateLimits.orderSmsBudget.points).toBe(40);
 });
 
 it("requires a model with a translator address", () => {

@@ -3,10 +3,10 @@ import { isSupportedCountry } from "libphonenumber-js/max";
 import type { Level } from "pino";
 import { z } from "zod";
 import type { ChatCompletionsOptions } from "./adapters/chatCompletionsTranslator.ts";
+import type { PhotoStorageOptions } from "./adapters/createPhotoStorage.ts";
 import type { KannelOptions } from "./adapters/kannelSmsGateway.ts";
-import type { S3Options } from "./adapters/s3PhotoStorage.ts";
 import type { Settings } from "./context.ts";
-import { DEFAULT_RATE_LIMITS } from "./rateLimits.ts";
+import { createSmsBudgets, DEFAULT_RATE_LIMITS } from "./rateLimits.ts";
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -16,10 +16,11 @@ export class ConfigurationError extends Error {}
 export interface Configuration {
   host: string;
   port: number;
+  metricsPort: number | null;
   logLevel: Level;
   settings: Settings;
   kannel: KannelOptions;
-  photos: { directory: string } | S3Options;
+  photos: PhotoStorageOptions;
   translator: ChatCompletionsOptions | null;
   redisUrl: string | null;
 }
@@ -54,14 +55,15 @@ const requiredVariablesSchema = z.object({
   KANNEL_USERNAME: z.string(),
   KANNEL_PASSWORD: z.string(),
   SMS_SENDER: z.string(),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10),
+  SUPPORT_CONTACT: z.string(),
 });
 
 const optionalVariablesSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: createIntegerSchema(0, 65_535).default(4000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
-  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 10).default(0),
-  SUPPORT_CONTACT: z.string().optional(),
+  METRICS_PORT: createIntegerSchema(1, 65_535).optional(),
   PUBLIC_URL: createUrlSchema(/^https?:\/\/[^@?#/]+\/?$/, "https://host")
     .transform((url) => new URL(url).origin)
     .optional(),
@@ -152,17 +154,15 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
   return {
     host: optional.HOST,
     port: optional.PORT,
+    metricsPort: optional.METRICS_PORT ?? null,
     logLevel: optional.LOG_LEVEL,
     settings: {
       databaseUrl: required.DATABASE_URL,
       secret: required.SECRET,
       smsCountries: optional.SMS_COUNTRIES,
-      rateLimits: {
-        ...DEFAULT_RATE_LIMITS,
-        smsBudget: { ...DEFAULT_RATE_LIMITS.smsBudget, points: optional.SMS_DAILY_BUDGET },
-      },
-      trustedProxyCount: optional.TRUSTED_PROXY_COUNT,
-      supportContact: optional.SUPPORT_CONTACT ?? null,
+      rateLimits: { ...DEFAULT_RATE_LIMITS, ...createSmsBudgets(optional.SMS_DAILY_BUDGET) },
+      trustedProxyCount: required.TRUSTED_PROXY_COUNT,
+      supportContact: required.SUPPORT_CONTACT,
       publicUrl: optional.PUBLIC_URL ?? null,
       mobileApp: {
         playStoreUrl: optional.PLAY_STORE_URL ?? null,

@@ -10,6 +10,7 @@ import { createServerPool } from "./database/pool.ts";
 import { SECOND_MS } from "./domain/time.ts";
 import { routes } from "./features/index.ts";
 import { createApp } from "./http/createApp.ts";
+import { getMetrics } from "./metrics/metrics.ts";
 import { createRateLimiter } from "./rateLimits.ts";
 import { authenticateSockets } from "./realtime/authenticateSockets.ts";
 import { createRealtime } from "./realtime/realtime.ts";
@@ -18,6 +19,8 @@ import { createRealtime } from "./realtime/realtime.ts";
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
 // Longer than a reverse proxy's usual 60 s, so the proxy never reuses a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+// A connection that has sent no token by then is closed.
+const SOCKET_HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 50;
 
 export interface Server {
@@ -43,7 +46,11 @@ export function createServer(
 ): Server {
   const { databaseUrl, rateLimits } = dependencies.settings;
   const pool = createServerPool(databaseUrl, databaseTimeoutMs);
-  const io = new SocketServer({ serveClient: false, maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES });
+  const io = new SocketServer({
+    serveClient: false,
+    maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
+    connectTimeout: SOCKET_HANDSHAKE_TIMEOUT_MS,
+  });
   if (socketAdapter) io.adapter(socketAdapter);
   const context: Context = {
     ...dependencies,
@@ -55,6 +62,13 @@ export function createServer(
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   authenticateSockets(io, context);
   io.attach(httpServer);
+
+  const { poolWaits, sockets } = getMetrics(context);
+  pool.pool.on("enqueue", () => poolWaits.inc());
+  io.on("connection", (socket) => {
+    sockets.inc();
+    socket.on("disconnect", () => sockets.dec());
+  });
 
   return {
     context,

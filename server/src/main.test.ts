@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+import fs from "node:fs/promises";
 import path from "node:path";
 import { expect, it, vi } from "vitest";
 import { buildWorkerProfile, createWorker, TASHKENT } from "../test/factories.ts";
@@ -10,8 +12,10 @@ import {
   WAIT_OPTIONS,
 } from "../test/faults/serverProcess.ts";
 import { setUpTestServer } from "../test/testServer.ts";
+import { CHECK_FILE_NAME } from "./checkDependencies.ts";
 
 const PHONE = "+998935550101";
+const S3_CREDENTIALS = { S3_ACCESS_KEY_ID: "key", S3_SECRET_ACCESS_KEY: "secret" };
 
 const testServer = setUpTestServer();
 const createTestEnvironment = () => createEnvironment(testServer.context.settings.databaseUrl);
@@ -42,7 +46,7 @@ it("logs no phone number, token, coordinate or password", async () => {
   await user.api.get("/workers").query({ trade: "plumber", radius: 10, ...TASHKENT });
   await server.stopProcess("SIGTERM");
 
-  expect(server.getOutput()).toContain('"path":"/workers"');
+  expect(server.getOutput()).toContain('"route":"/workers"');
   for (const value of [PHONE.slice(1), user.token, String(TASHKENT.lat), "kannel-password"]) {
     expect(server.getOutput()).not.toContain(value);
   }
@@ -72,6 +76,36 @@ it("refuses to start when it cannot write photos", async () => {
     PHOTO_DIRECTORY: path.join(import.meta.filename, "photos"),
   });
   expect(output).toContain("Cannot write to PHOTO_DIRECTORY");
+});
+
+it("refuses to start when S3 rejects its credentials", async () => {
+  const s3 = await startHttpStub(() => ({ status: 403, body: "<Code>InvalidAccessKeyId</Code>" }));
+  expect(await getStartupFailure({ ...S3_CREDENTIALS, S3_BUCKET_URL: s3.url })).toContain(
+    "Cannot write to S3_BUCKET_URL (InvalidAccessKeyId)",
+  );
+});
+
+// Every write to /dev/full fails with ENOSPC.
+it.runIf(existsSync("/dev/full"))("starts while the photo disk is full", async () => {
+  const { variables } = await createTestEnvironment();
+  const directory = path.join(variables.PHOTO_DIRECTORY!, CHECK_FILE_NAME.slice(0, 2));
+  await fs.mkdir(directory);
+  await fs.symlink("/dev/full", path.join(directory, CHECK_FILE_NAME));
+
+  const server = await startServerProcess(variables);
+  await server.api.get("/health").expect(200);
+  expect(server.getOutput()).toContain("ENOSPC");
+});
+
+it("starts while S3 is unavailable", async () => {
+  const { variables } = await createTestEnvironment();
+  const s3 = await startHttpStub(() => ({ status: 503, body: "<Code>SlowDown</Code>" }));
+  const server = await startServerProcess({
+    ...variables,
+    ...S3_CREDENTIALS,
+    S3_BUCKET_URL: s3.url,
+  });
+  await server.api.get("/health").expect(200);
 });
 
 it("finishes a request in progress before it exits on SIGTERM", async () => {

@@ -1,19 +1,20 @@
-import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { collectDefaultMetrics } from "prom-client";
 import { createChatCompletionsTranslator } from "./adapters/chatCompletionsTranslator.ts";
-import { createDiskPhotoStorage } from "./adapters/diskPhotoStorage.ts";
+import { createPhotoStorage } from "./adapters/createPhotoStorage.ts";
 import { createKannelSmsGateway } from "./adapters/kannelSmsGateway.ts";
 import { connectRedisSocketAdapter } from "./adapters/redisSocketAdapter.ts";
-import { createS3PhotoStorage } from "./adapters/s3PhotoStorage.ts";
+import { checkDatabase, checkPhotoStorage } from "./checkDependencies.ts";
 import { ConfigurationError, readConfiguration, type Configuration } from "./configuration.ts";
 import type { Context } from "./context.ts";
 import { createServer } from "./createServer.ts";
-import { describeDatabaseFailure } from "./database/describeDatabaseFailure.ts";
 import { getErrorCode } from "./database/errors.ts";
-import { hasPendingMigrations } from "./database/migrate.ts";
 import { SECOND_MS, systemClock } from "./domain/time.ts";
 import { jobs } from "./features/index.ts";
 import { startJobs } from "./jobs.ts";
 import { createLogger } from "./logger.ts";
+import { createMetricsServer } from "./metrics/createMetricsServer.ts";
+import { getMetrics } from "./metrics/metrics.ts";
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -24,27 +25,16 @@ function createFailureHandler(explanation: string): (error: unknown) => never {
   };
 }
 
-async function checkDatabase({ pool, settings: { databaseUrl } }: Context): Promise<void> {
-  const isOutdated = await hasPendingMigrations(pool, databaseUrl).catch((error: unknown) => {
-    const description = describeDatabaseFailure(databaseUrl, error);
-    throw description ? new ConfigurationError(description) : error;
-  });
-  if (isOutdated) {
-    throw new ConfigurationError("The database has pending migrations. Run `npm run migrate`.");
-  }
-}
-
-async function checkPhotoStorage({ photoStorage }: Context): Promise<void> {
-  const fileName = `${randomUUID()}.check`;
-  await photoStorage.writeFile(fileName, Buffer.from("write check"));
-  await photoStorage.deleteFile(fileName);
+/** Loopback only, whatever HOST is: the metrics need no authentication. */
+async function serveMetrics(context: Context, port: number): Promise<void> {
+  collectDefaultMetrics({ register: getMetrics(context).registry });
+  await once(createMetricsServer(context).listen(port, "127.0.0.1"), "listening");
 }
 
 async function startServer(configuration: Configuration): Promise<void> {
-  const { host, port, settings, kannel, photos, translator, redisUrl } = configuration;
+  const { host, port, metricsPort, settings, kannel, photos, translator, redisUrl } = configuration;
   const logger = createLogger(configuration.logLevel);
   const shutdownController = new AbortController();
-  const isDiskStorage = "directory" in photos;
 
   const socketAdapter = redisUrl
     ? await connectRedisSocketAdapter(redisUrl, logger).catch(
@@ -57,9 +47,7 @@ async function startServer(configuration: Configuration): Promise<void> {
       logger,
       clock: systemClock,
       smsGateway: createKannelSmsGateway(kannel),
-      photoStorage: isDiskStorage
-        ? createDiskPhotoStorage(photos.directory)
-        : createS3PhotoStorage(photos),
+      photoStorage: createPhotoStorage(photos),
       translator:
         translator && createChatCompletionsTranslator(translator, shutdownController.signal),
     },
@@ -67,9 +55,15 @@ async function startServer(configuration: Configuration): Promise<void> {
   );
 
   await checkDatabase(server.context);
-  await checkPhotoStorage(server.context).catch(
-    createFailureHandler(`Cannot write to ${isDiskStorage ? "PHOTO_DIRECTORY" : "S3_BUCKET_URL"}`),
+  await checkPhotoStorage(
+    server.context,
+    "directory" in photos ? "PHOTO_DIRECTORY" : "S3_BUCKET_URL",
   );
+  if (metricsPort !== null) {
+    await serveMetrics(server.context, metricsPort).catch(
+      createFailureHandler(`Cannot listen on METRICS_PORT ${metricsPort}`),
+    );
+  }
   const url = await server
     .listen(port, host)
     .catch(createFailureHandler(`Cannot listen on HOST ${host} and PORT ${port}`));

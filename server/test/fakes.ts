@@ -23,6 +23,7 @@ export function createMemoryPhotoStorage(): PhotoStorage & { files: Map<string, 
     files,
     writeFile: async (fileName, content) => void files.set(fileName, content),
     readFile: async (fileName) => files.get(fileName) ?? null,
+    listFileNames: async () => [...files.keys()],
     deleteFile: async (fileName) => void files.delete(fileName),
   };
 }

@@ -21,5 +21,9 @@ export function createDiskPhotoStorage(rootDirectory: string): PhotoStorage {
       }
     },
     deleteFile: (fileName) => fs.rm(getPath(fileName), { force: true }),
+    async listFileNames() {
+      const entries = await fs.readdir(rootDirectory, { recursive: true, withFileTypes: true });
+      return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+    },
   };
 }

@@ -4,4 +4,5 @@ export interface PhotoStorage {
   readFile(fileName: string): Promise<Buffer | null>;
   /** Succeeds when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  listFileNames(): Promise<string[]>;
 }

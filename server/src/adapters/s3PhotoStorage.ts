@@ -18,10 +18,10 @@ export function createS3PhotoStorage(options: S3Options): PhotoStorage {
   /** Returns the response body, or null when the object does not exist. */
   async function sendRequest(
     method: "GET" | "PUT" | "DELETE",
-    fileName: string,
+    resource: string,
     content?: Buffer,
   ): Promise<Buffer | null> {
-    const request = await client.sign(`${bucketUrl.replace(/\/$/, "")}/${fileName}`, {
+    const request = await client.sign(`${bucketUrl.replace(/\/$/, "")}/${resource}`, {
       method,
       body: content && new Uint8Array(content),
     });
@@ -32,7 +32,8 @@ export function createS3PhotoStorage(options: S3Options): PhotoStorage {
     // A missing bucket is 404 too, and must not pass for a missing photo.
     const errorCode = /<Code>(\w+)<\/Code>/.exec(body.toString())?.[1];
     if (errorCode === "NoSuchKey") return null;
-    throw new Error(`S3 answered ${method} with HTTP ${response.status} (${errorCode})`);
+    const message = `S3 answered ${method} with HTTP ${response.status} (${errorCode})`;
+    throw Object.assign(new Error(message), { code: errorCode });
   }
 
   return {
@@ -42,6 +43,19 @@ export function createS3PhotoStorage(options: S3Options): PhotoStorage {
     readFile: (fileName) => sendRequest("GET", fileName),
     async deleteFile(fileName) {
       await sendRequest("DELETE", fileName);
+    },
+    async listFileNames() {
+      const fileNames: string[] = [];
+      for (let isTruncated = true; isTruncated;) {
+        const query = new URLSearchParams({
+          "list-type": "2",
+          "start-after": fileNames.at(-1) ?? "",
+        });
+        const xml = String(await sendRequest("GET", `?${query}`));
+        fileNames.push(...(xml.match(/(?<=<Key>)[^<]+/g) ?? []));
+        isTruncated = xml.includes("<IsTruncated>true<");
+      }
+      return fileNames;
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Pool } from "mysql2/promise";
+import { ConfigurationError } from "../configuration.ts";
 import { describeDatabaseFailure } from "../database/describeDatabaseFailure.ts";
 import { createPool } from "../database/pool.ts";
 
@@ -17,7 +18,8 @@ export async function runCommand(
   try {
     console.log(await runWithDatabase(command));
   } catch (error) {
-    console.error(error instanceof CommandError ? error.message : error);
+    const isExpected = error instanceof CommandError || error instanceof ConfigurationError;
+    console.error(isExpected ? error.message : error);
     process.exitCode = 1;
   }
 }

@@ -1,31 +1,21 @@
-import { randomUUID } from "node:crypto";
 import compression from "compression";
-import express, { type Express, type Request, type RequestHandler } from "express";
+import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
-import { pinoHttp } from "pino-http";
 import type { Context } from "../context.ts";
 import { ApiError } from "../domain/errors.ts";
-import { serializeError } from "../logger.ts";
 import { createRouteHandler } from "./createRouteHandler.ts";
 import type { Route } from "./defineRoute.ts";
 import { handleError } from "./handleError.ts";
+import { createRequestLogger, createRequestTimer } from "./observeRequests.ts";
 
-/** Logs the path without its query string, which can hold coordinates, and logs no headers. */
-function createRequestLogger({ logger }: Context): RequestHandler {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    genReqId: (_request, response) => {
-      const requestId = randomUUID();
-      response.setHeader("X-Request-Id", requestId);
-      return requestId;
-    },
-    serializers: {
-      req: ({ id, method, path }: Request) => ({ id, method, path }),
-      res: ({ statusCode }: express.Response) => ({ statusCode }),
-      err: serializeError,
-    },
-  });
+/** A list loads dozens of photos, so they omit the 700 bytes of headers that only documents need. */
+function createSecurityHeaders(): RequestHandler {
+  const setAllHeaders = helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } });
+  return (request, response, next) => {
+    if (!request.path.startsWith("/photos/")) return setAllHeaders(request, response, next);
+    response.set("X-Content-Type-Options", "nosniff");
+    next();
+  };
 }
 
 export function createApp(
@@ -36,9 +26,11 @@ export function createApp(
   const app = express();
   app.set("trust proxy", context.settings.trustedProxyCount);
   app.set("etag", false);
+  app.disable("x-powered-by");
 
   app.use(createRequestLogger(context));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
+  app.use(createRequestTimer(context));
+  app.use(createSecurityHeaders());
   app.use(compression());
   for (const handler of middleware) app.use(handler);
   for (const route of routes) app[route.method](route.path, createRouteHandler(route, context));

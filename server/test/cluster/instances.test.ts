@@ -48,14 +48,26 @@ it("serves a photo that was uploaded to the other instance", async () => {
   expect(response.body.subarray(0, 2).toString("hex")).toBe("ffd8");
 });
 
-it("reads a photo deleted from S3 as missing", async () => {
+async function startS3Storage() {
   const { variables } = await startS3();
-  const storage = createS3PhotoStorage({
+  return createS3PhotoStorage({
     bucketUrl: variables.S3_BUCKET_URL,
     region: "us-east-1",
     accessKeyId: variables.S3_ACCESS_KEY_ID,
     secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
   });
+}
+
+it("lists more S3 objects than one response holds", async () => {
+  const storage = await startS3Storage();
+  const fileNames = Array.from({ length: 1001 }, (_, index) => `${index}.jpg`);
+  for (const fileName of fileNames) await storage.writeFile(fileName, Buffer.from("content"));
+  const listedNames = (await storage.listFileNames()).filter((name) => name.endsWith(".jpg"));
+  expect(listedNames).toEqual(fileNames.toSorted());
+});
+
+it("reads a photo deleted from S3 as missing", async () => {
+  const storage = await startS3Storage();
   await storage.writeFile("a.jpg", Buffer.from("content"));
   await storage.deleteFile("a.jpg");
   await storage.deleteFile("a.jpg");

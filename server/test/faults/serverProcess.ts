@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { spawn, type SpawnOptionsWithoutStdio } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs/promises";
 import os from "node:os";
@@ -21,10 +21,16 @@ export async function createTemporaryDirectory() {
 }
 
 /** Starts a process that ends with the current test at the latest. */
-export function startProcess(command: string, args: string[], variables = {}) {
+export function startProcess(
+  command: string,
+  args: string[],
+  variables = {},
+  options: SpawnOptionsWithoutStdio = {},
+) {
   const child = spawn(command, args, {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...variables },
+    ...options,
   });
   let output = "";
   child.stdout.on("data", (chunk) => (output += chunk));
@@ -61,6 +67,8 @@ export async function createEnvironment(databaseUrl: string) {
     KANNEL_PASSWORD: "kannel-password",
     SMS_SENDER: "YaqinUsta",
     PHOTO_DIRECTORY: await createTemporaryDirectory(),
+    TRUSTED_PROXY_COUNT: "0",
+    SUPPORT_CONTACT: "support@example.com",
     PORT: "0",
   };
   const getLastCode = (phone: string) =>
