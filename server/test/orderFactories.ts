@@ -43,6 +43,10 @@ export async function fetchOrder(user: TestUser, orderId: string) {
   return (await user.api.get(`/orders/${orderId}`).expect(200)).body;
 }
 
+export async function fetchNotices(user: TestUser) {
+  return (await user.api.get("/notices").expect(200)).body.items;
+}
+
 export async function uploadReviewPhoto(user: TestUser, capturedAt: Date, content?: Buffer) {
   return user.api
     .post("/reviews/photo")

@@ -40,8 +40,6 @@ export async function insertOrders(
         created_at: getEventTime(order, "requested"),
         updated_at: getEventTime(order, order.state),
         accepted_at: isAccepted ? getEventTime(order, "accepted") : null,
-        // An unseen request would cause a reminder SMS.
-        seen_at: getEventTime(order, "requested"),
         completed_at: isCompleted ? getEventTime(order, "completed") : null,
       };
     }),

@@ -3,11 +3,15 @@ import type { Job } from "../jobs.ts";
 import { accountRoutes } from "./account/routes.ts";
 import { purgeExpiredCredentialsJob } from "./auth/jobs.ts";
 import { authRoutes } from "./auth/routes.ts";
+import { contactRoutes } from "./contacts/routes.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
 import { geocodingRoutes } from "./geocoding/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { hideRoutes } from "./hides/routes.ts";
 import { moderationRoutes } from "./moderation/routes.ts";
+import { purgeSeenNoticesJob } from "./notices/jobs.ts";
+import { noticeRoutes } from "./notices/routes.ts";
+import { orderDetailsRoutes } from "./orderDetails/routes.ts";
 import { orderRoutes } from "./orders/routes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
@@ -35,6 +39,9 @@ export const routes: Route[] = [
   ...profileRoutes,
   ...workerRoutes,
   ...orderRoutes,
+  ...orderDetailsRoutes,
+  ...noticeRoutes,
+  ...contactRoutes,
   ...reviewRoutes,
   ...hideRoutes,
   ...reportRoutes,
@@ -51,6 +58,7 @@ export const jobs: Job[] = [
   purgeExpiredCredentialsJob,
   purgeInteractionsJob,
   purgePhotosJob,
+  purgeSeenNoticesJob,
   sendOrderRemindersJob,
   translatePendingDescriptionsJob,
 ];

@@ -6,7 +6,11 @@ import {
   type ZodOpenApiResponseObject,
 } from "zod-openapi";
 import { ERROR_STATUSES } from "../domain/errors.ts";
-import { orderEventNameSchema, orderEventPayloadSchema } from "../realtime/events.ts";
+import {
+  noticeEventNameSchema,
+  orderEventNameSchema,
+  orderEventPayloadSchema,
+} from "../realtime/events.ts";
 import { getSuccessStatus, type Route } from "./defineRoute.ts";
 
 const errorSchema = z
@@ -62,6 +66,13 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     paths,
     webhooks: {
+      noticeEvent: {
+        post: {
+          summary: "A Socket.IO event, sent to a user who has a notice without an order event",
+          requestBody: { content: { "application/json": { schema: noticeEventNameSchema } } },
+          responses: {},
+        },
+      },
       orderEvent: {
         post: {
           summary: "A Socket.IO event, sent to the order's client and worker",

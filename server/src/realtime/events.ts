@@ -18,3 +18,8 @@ export const orderEventPayloadSchema = z
   .object({ order_id: z.string(), client_id: z.string(), worker_id: z.string() })
   .meta({ id: "OrderEventPayload" });
 export type OrderEventPayload = z.infer<typeof orderEventPayloadSchema>;
+
+/** It has no payload: the app reads the notice from GET /notices. */
+export const noticeEventNameSchema = z
+  .enum({ created: "notice:created" })
+  .meta({ id: "NoticeEventName" });

@@ -6,9 +6,11 @@ import {
   createOrder,
   createParties,
   createReview,
+  fetchNotices,
   uploadReviewPhoto,
   type Parties,
 } from "../orderFactories.ts";
+import { getIds } from "../responses.ts";
 import { buildDailyHours, createShop } from "../shopFactories.ts";
 import type { TestServer } from "../testServer.ts";
 import type { Operation } from "./operations.ts";
@@ -72,6 +74,11 @@ function addOrder(role: keyof Parties, state: "requested" | "accepted"): CreateO
   });
 }
 
+const addNotice: CreateOverrides = async (_server, parties) => {
+  await createOrder(parties, "declined");
+  return { notice_ids: getIds(await fetchNotices(parties.client)) };
+};
+
 const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   verifyCode: addSignInCode,
   deleteAccount: addSignInCode,
@@ -89,6 +96,19 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   acceptOrder: addOrder("worker", "requested"),
   declineOrder: addOrder("worker", "requested"),
   completeOrder: addOrder("worker", "accepted"),
+  requestOrderCompletion: addOrder("client", "accepted"),
+  terminateOrder: async (_server, parties) => ({
+    id: await createOrder(parties, "accepted"),
+    reason: "no_show",
+  }),
+  createOrder: async () => ({
+    address: "Chilonzor-9, 14",
+    address_lat: TASHKENT.lat,
+    address_lng: TASHKENT.lng,
+  }),
+  listContacts: async (_server, { worker }) => ({ worker_ids: worker.id }),
+  markNoticesAnnounced: addNotice,
+  markNoticesSeen: addNotice,
   createReview: async (server, parties) =>
     buildReview(server, parties.client, await createOrder(parties, "completed")),
   replyToReview: async (server, parties) => ({

@@ -6,6 +6,7 @@ export const addTagTypes = [
   "OwnWorkerProfile",
   "Orders",
   "Reviews",
+  "Notices",
   "Hides",
   "Shops",
   "Reports",
@@ -207,11 +208,26 @@ const injectedRtkApi = api
         query: () => ({ url: `/orders/seen`, method: "POST" }),
         invalidatesTags: [],
       }),
-      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      terminateOrder: build.mutation<
+        TerminateOrderApiResponse,
+        TerminateOrderApiArg
+      >({
         query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/terminate`,
+          method: "POST",
+          body: queryArg.terminationInput,
         }),
-        providesTags: ["Orders"],
+        invalidatesTags: ["Orders", "Workers"],
+      }),
+      requestOrderCompletion: build.mutation<
+        RequestOrderCompletionApiResponse,
+        RequestOrderCompletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/request-completion`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders"],
       }),
       acceptOrder: build.mutation<AcceptOrderApiResponse, AcceptOrderApiArg>({
         query: (queryArg) => ({
@@ -245,6 +261,54 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["Orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Orders", "Reviews"],
+      }),
+      listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
+        query: () => ({ url: `/notices` }),
+        providesTags: ["Notices"],
+      }),
+      markNoticesAnnounced: build.mutation<
+        MarkNoticesAnnouncedApiResponse,
+        MarkNoticesAnnouncedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notices/announced`,
+          method: "POST",
+          body: queryArg.noticeIds,
+        }),
+        invalidatesTags: [],
+      }),
+      markNoticesSeen: build.mutation<
+        MarkNoticesSeenApiResponse,
+        MarkNoticesSeenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notices/seen`,
+          method: "POST",
+          body: queryArg.noticeIds,
+        }),
+        invalidatesTags: ["Notices"],
+      }),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          params: {
+            worker_ids: queryArg.workerIds,
+          },
+        }),
+        providesTags: ["Orders", "Workers"],
+      }),
+      listKnownWorkers: build.query<
+        ListKnownWorkersApiResponse,
+        ListKnownWorkersApiArg
+      >({
+        query: () => ({ url: `/known-workers` }),
+        providesTags: ["Orders", "SavedWorkers", "Workers"],
       }),
       uploadReviewPhoto: build.mutation<
         UploadReviewPhotoApiResponse,
@@ -595,8 +659,13 @@ export type GetOrderSummaryApiResponse = /** status 200 Success */ OrderSummary;
 export type GetOrderSummaryApiArg = void;
 export type MarkOrdersSeenApiResponse = unknown;
 export type MarkOrdersSeenApiArg = void;
-export type GetOrderApiResponse = /** status 200 Success */ Order;
-export type GetOrderApiArg = {
+export type TerminateOrderApiResponse = /** status 200 Success */ Order;
+export type TerminateOrderApiArg = {
+  id: string;
+  terminationInput: TerminationInput;
+};
+export type RequestOrderCompletionApiResponse = /** status 200 Success */ Order;
+export type RequestOrderCompletionApiArg = {
   id: string;
 };
 export type AcceptOrderApiResponse = /** status 200 Success */ Order;
@@ -615,6 +684,27 @@ export type CancelOrderApiResponse = /** status 200 Success */ Order;
 export type CancelOrderApiArg = {
   id: string;
 };
+export type GetOrderApiResponse = /** status 200 Success */ OrderDetails;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type ListNoticesApiResponse = /** status 200 Success */ NoticeList;
+export type ListNoticesApiArg = void;
+export type MarkNoticesAnnouncedApiResponse = unknown;
+export type MarkNoticesAnnouncedApiArg = {
+  noticeIds: NoticeIds;
+};
+export type MarkNoticesSeenApiResponse = unknown;
+export type MarkNoticesSeenApiArg = {
+  noticeIds: NoticeIds;
+};
+export type ListContactsApiResponse = /** status 200 Success */ ContactList;
+export type ListContactsApiArg = {
+  /** Up to 20 ids, separated by commas */
+  workerIds: string;
+};
+export type ListKnownWorkersApiResponse = /** status 200 Success */ ContactList;
+export type ListKnownWorkersApiArg = void;
 export type UploadReviewPhotoApiResponse =
   /** status 201 Success */ UploadedPhoto;
 export type UploadReviewPhotoApiArg = {
@@ -735,6 +825,9 @@ export type ErrorCode =
   | "not_found"
   | "display_name_required"
   | "order_state_conflict"
+  | "too_many_requests_open"
+  | "worker_paused"
+  | "worker_deleted"
   | "order_not_completed"
   | "order_already_reviewed"
   | "review_window_closed"
@@ -974,6 +1067,21 @@ export type OrderState =
   | "completed"
   | "reviewed"
   | "cancelled";
+export type District = {
+  name_uz: string;
+  name_ru: string;
+  name_en: string;
+};
+export type ParticipantRole = "client" | "worker";
+export type CancellationReason =
+  | "not_needed"
+  | "no_show"
+  | "unfinished"
+  | "withdrawn"
+  | "client_unreachable"
+  | "suspension"
+  | "deletion"
+  | "block";
 export type OrderParticipant = {
   id: string;
   display_name: string;
@@ -986,16 +1094,30 @@ export type Order = {
   state: OrderState;
   trade: Trade;
   note: string;
+  /** For the client while the order is open, and the worker while it is accepted */
+  address: string | null;
+  address_lat: number | null;
+  address_lng: number | null;
+  /** The nearest to the point, while open */
+  district: District | null;
   client_id: string;
   worker_id: string;
   created_at: string;
+  /** The last change of state */
   updated_at: string;
   accepted_at: string | null;
   completed_at: string | null;
+  completion_requested_at: string | null;
+  /** The party whose action, suspension or deletion cancelled the order */
+  cancelled_by: ParticipantRole | null;
+  /** Null for a withdrawn request. Only the blocker sees `block`. */
+  cancellation_reason: CancellationReason | null;
   /** Null unless the order can be reviewed now */
   review_deadline: string | null;
   /** Accepted over 7 days ago and not completed */
   is_overdue: boolean;
+  /** Whether the caller blocks the other party */
+  has_blocked: boolean;
   /** Null when deleted */
   client: OrderParticipant | null;
   /** Null when deleted */
@@ -1005,22 +1127,26 @@ export type OrderInput = {
   worker_id: string;
   trade: Trade;
   note?: string;
+  address?: string | null;
+  address_lat?: number | null;
+  address_lng?: number | null;
 };
 export type OrderPage = {
   items: Order[];
   next_page: number | null;
 };
-export type ParticipantRole = "client" | "worker";
 export type OrderGroup = "active" | "history";
 export type OrderSummary = {
   client_active_count: number;
   reviewable_count: number;
+  worker_active_count: number;
   worker_requested_count: number;
   worker_overdue_count: number;
 };
-export type ReviewPhotoUpload = {
-  photo: Blob;
-  captured_at: string;
+export type TerminationReason =
+  "not_needed" | "no_show" | "unfinished" | "withdrawn" | "client_unreachable";
+export type TerminationInput = {
+  reason: TerminationReason;
 };
 export type UserName = {
   id: string;
@@ -1045,6 +1171,110 @@ export type Review = {
   reply: ReviewReply | null;
   /** Whether the caller can still post the one reply */
   can_reply: boolean;
+};
+export type ContactOrder = {
+  id: string;
+  state: OrderState;
+  trade: Trade;
+  note: string;
+  created_at: string;
+  /** The last change of state */
+  updated_at: string;
+};
+export type Contact = {
+  id: string;
+  display_name: string;
+  photo_url: string | null;
+  /** Null when it is private to the viewer */
+  phone: string | null;
+  trades: Trade[];
+  rating_avg: number | null;
+  rating_count: number;
+  is_taking_orders: boolean;
+  /** The viewer's newest open order with them, or else the newest one */
+  latest_order: ContactOrder | null;
+};
+export type OrderDetails = {
+  id: string;
+  state: OrderState;
+  trade: Trade;
+  note: string;
+  /** For the client while the order is open, and the worker while it is accepted */
+  address: string | null;
+  address_lat: number | null;
+  address_lng: number | null;
+  /** The nearest to the point, while open */
+  district: District | null;
+  client_id: string;
+  worker_id: string;
+  created_at: string;
+  /** The last change of state */
+  updated_at: string;
+  accepted_at: string | null;
+  completed_at: string | null;
+  completion_requested_at: string | null;
+  /** The party whose action, suspension or deletion cancelled the order */
+  cancelled_by: ParticipantRole | null;
+  /** Null for a withdrawn request. Only the blocker sees `block`. */
+  cancellation_reason: CancellationReason | null;
+  /** Null unless the order can be reviewed now */
+  review_deadline: string | null;
+  /** Accepted over 7 days ago and not completed */
+  is_overdue: boolean;
+  /** Whether the caller blocks the other party */
+  has_blocked: boolean;
+  /** Null when deleted */
+  client: OrderParticipant | null;
+  /** Null when deleted */
+  worker: OrderParticipant | null;
+  /** Also null once it has been removed */
+  review: Review | null;
+  /** For the client, while the worker's profile is visible to them */
+  worker_contact: Contact | null;
+};
+export type NoticeKind =
+  | "order_requested"
+  | "order_accepted"
+  | "order_declined"
+  | "order_completed"
+  | "order_cancelled"
+  | "order_reviewed"
+  | "completion_requested"
+  | "review_replied"
+  | "review_removed"
+  | "reply_removed"
+  | "photo_removed"
+  | "profile_suspended"
+  | "edit_required"
+  | "profile_approved"
+  | "account_suspended"
+  | "decision_undone";
+export type Notice = {
+  id: string;
+  kind: NoticeKind;
+  created_at: string;
+  is_announced: boolean;
+  /** Null for a moderation decision */
+  order: {
+    id: string;
+    trade: Trade;
+    participant_role: ParticipantRole;
+    /** Null when deleted */
+    other_party_name: string | null;
+  } | null;
+};
+export type NoticeList = {
+  items: Notice[];
+};
+export type NoticeIds = {
+  notice_ids: string[];
+};
+export type ContactList = {
+  items: Contact[];
+};
+export type ReviewPhotoUpload = {
+  photo: Blob;
+  captured_at: string;
 };
 export type ReviewInput = {
   order_id: string;
@@ -1333,11 +1563,18 @@ export const {
   useListOrdersQuery,
   useGetOrderSummaryQuery,
   useMarkOrdersSeenMutation,
-  useGetOrderQuery,
+  useTerminateOrderMutation,
+  useRequestOrderCompletionMutation,
   useAcceptOrderMutation,
   useDeclineOrderMutation,
   useCompleteOrderMutation,
   useCancelOrderMutation,
+  useGetOrderQuery,
+  useListNoticesQuery,
+  useMarkNoticesAnnouncedMutation,
+  useMarkNoticesSeenMutation,
+  useListContactsQuery,
+  useListKnownWorkersQuery,
   useUploadReviewPhotoMutation,
   useCreateReviewMutation,
   useReplyToReviewMutation,

@@ -184,7 +184,7 @@ it("refuses a review of a deleted worker", async () => {
   );
   await deleteAccount(server, worker);
   const response = await client.api.post("/reviews").send(review);
-  expect(getFailure(response)).toEqual([409, "review_window_closed"]);
+  expect(getFailure(response)).toEqual([409, "worker_deleted"]);
 });
 
 it("leaves a failed file removal to the purge job", async () => {

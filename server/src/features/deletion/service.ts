@@ -8,6 +8,7 @@ import { anonymizeAccount, selectAccount } from "../account/repository.ts";
 import { redeemCode } from "../auth/codeService.ts";
 import { deleteUserSessions } from "../auth/sessionRepository.ts";
 import { deleteUserHides } from "../hides/repository.ts";
+import { deleteUserNotices } from "../notices/repository.ts";
 import { eraseOrderNotes, selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
@@ -28,6 +29,7 @@ const ERASURE_STEPS: ((transaction: Database, userId: string) => Promise<void>)[
   eraseUserReviews,
   discardUserPhotos,
   eraseOrderNotes,
+  deleteUserNotices,
   deleteUserHides,
   deleteUserSavedWorkers,
   deleteUserInteractions,
@@ -59,8 +61,8 @@ async function eraseAccount(
 
   const now = clock.now();
   const cancelledOrders = [
-    ...(await cancelOpenOrders(transaction, "client", userId, now)),
-    ...(await cancelOpenOrders(transaction, "worker", userId, now)),
+    ...(await cancelOpenOrders(transaction, { role: "client", userId, reason: "deletion", now })),
+    ...(await cancelOpenOrders(transaction, { role: "worker", userId, reason: "deletion", now })),
   ];
   for (const eraseData of ERASURE_STEPS) await eraseData(transaction, userId);
   await anonymizeAccount(transaction, userId, now);

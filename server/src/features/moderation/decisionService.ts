@@ -124,7 +124,12 @@ async function recordDecision(
   await setTargetVisibility(transaction, request, false);
   const cancelledOrders =
     action === "suspend_profile"
-      ? await cancelOpenOrders(transaction, "worker", request.target_id, now)
+      ? await cancelOpenOrders(transaction, {
+          role: "worker",
+          userId: request.target_id,
+          reason: "suspension",
+          now,
+        })
       : [];
   return { id, cancelledOrders };
 }

@@ -9,10 +9,9 @@ const server = setUpTestServer();
 
 /** One order of each kind, in order of their last change. */
 async function createOrderHistory() {
-  const parties = await createParties(server, { trades: ["plumber", "welder"] });
+  const parties = await createParties(server);
   async function createAndAdvance(state: Parameters<typeof createOrder>[1], milliseconds: number) {
-    const trade = state === "requested" ? "welder" : "plumber";
-    const id = await createOrder(parties, state, { trade });
+    const id = await createOrder(parties, state, { note: server.clock.now().toISOString() });
     server.clock.advanceBy(milliseconds);
     return id;
   }
@@ -57,6 +56,7 @@ it("summarizes a client's orders", async () => {
   expect((await client.api.get("/orders/summary")).body).toEqual({
     client_active_count: 4,
     reviewable_count: 1,
+    worker_active_count: 0,
     worker_requested_count: 0,
     worker_overdue_count: 0,
   });
@@ -67,6 +67,7 @@ it("summarizes a worker's orders", async () => {
   expect((await worker.api.get("/orders/summary")).body).toEqual({
     client_active_count: 0,
     reviewable_count: 0,
+    worker_active_count: 3,
     worker_requested_count: 1,
     worker_overdue_count: 1,
   });

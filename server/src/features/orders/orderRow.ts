@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { booleanColumn } from "../../database/queries.ts";
+import { booleanColumn, createJsonColumn } from "../../database/queries.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
+import { formatHasBlockedSql } from "../blocks/blockFilter.ts";
 import { getThumbnailUrl } from "../photos/photoFiles.ts";
-import { orderSchema, type Order, type OrderParticipant } from "./schemas.ts";
+import { districtSchema, orderSchema, type Order, type OrderParticipant } from "./schemas.ts";
 
 const REVIEW_WINDOW_MS = 30 * DAY_MS;
-export const OVERDUE_AFTER_MS = 7 * DAY_MS;
+const OVERDUE_AFTER_MS = 7 * DAY_MS;
 const CLIENT_PHONE_SHARING_MS = 30 * DAY_MS;
 
 /** The parameters of the SQL fragments in this file. */
@@ -28,19 +29,39 @@ export const IS_REVIEWABLE_SQL = `(
 const IS_CLIENT_PHONE_SHARED_SQL = `
   ${IS_OPEN_SQL} AND COALESCE(orders.repeated_at, orders.created_at) > :phoneCutoff`;
 
-const IS_WORKER_PHONE_SHARED_SQL = `
-  profile.status = 'active'
-  AND (profile.show_phone OR orders.state IN ('accepted', 'completed', 'reviewed'))`;
+/** Whether the order lets its client see the number of a worker who keeps it private. */
+export const SHARES_PRIVATE_PHONE_SQL = `(
+  orders.state IN ('accepted', 'completed', 'reviewed')
+  AND NOT ${formatHasBlockedSql("orders.worker_id", "orders.client_id")})`;
 
-/** Selects `orderRowSchema`. A phone number that the order does not share never leaves MySQL. */
+const IS_WORKER_PHONE_SHARED_SQL = `
+  profile.status <> 'suspended' AND (profile.show_phone OR ${SHARES_PRIVATE_PHONE_SQL})`;
+
+const OTHER_PARTY_SQL = "IF(orders.client_id = :userId, orders.worker_id, orders.client_id)";
+
+const IS_ADDRESS_SHARED_SQL = "(orders.client_id = :userId OR orders.state = 'accepted')";
+
+const IS_BLOCKED_VIEWER_SQL = `
+  orders.cancellation_reason = 'block'
+  AND :userId <> IF(orders.cancelled_by = 'client', orders.client_id, orders.worker_id)`;
+
+/** Selects `orderRowSchema` for `:userId`. What the order does not share never leaves MySQL. */
 export const SELECT_ORDER_SQL = `
   SELECT orders.id, orders.state, orders.trade, orders.note, orders.client_id, orders.worker_id,
     orders.created_at, orders.updated_at, orders.accepted_at, orders.completed_at,
+    orders.completion_requested_at, orders.cancelled_by,
+    ${formatHasBlockedSql(":userId", OTHER_PARTY_SQL)} AS has_blocked,
+    IF(${IS_BLOCKED_VIEWER_SQL}, NULL, orders.cancellation_reason) AS cancellation_reason,
+    IF(${IS_ADDRESS_SHARED_SQL}, orders.address, NULL) AS address,
+    IF(${IS_ADDRESS_SHARED_SQL}, orders.address_lat, NULL) AS address_lat,
+    IF(${IS_ADDRESS_SHARED_SQL}, orders.address_lng, NULL) AS address_lng,
+    (SELECT JSON_OBJECT('name_uz', name_uz, 'name_ru', name_ru, 'name_en', name_en)
+     FROM places WHERE places.id = orders.district_id) AS district,
     ${IS_OVERDUE_SQL} AS is_overdue, ${IS_REVIEWABLE_SQL} AS is_reviewable,
     client.display_name AS client_name, worker.display_name AS worker_name,
     IF(${IS_CLIENT_PHONE_SHARED_SQL}, client.phone, NULL) AS client_phone,
     IF(${IS_WORKER_PHONE_SHARED_SQL}, worker.phone, NULL) AS worker_phone,
-    IF(profile.status = 'active', profile.photo_id, NULL) AS worker_photo_id
+    IF(profile.status <> 'suspended', profile.photo_id, NULL) AS worker_photo_id
   FROM orders
   JOIN users AS client ON client.id = orders.client_id
   JOIN users AS worker ON worker.id = orders.worker_id
@@ -60,6 +81,8 @@ function toParticipant(
 export const orderRowSchema = orderSchema
   .omit({ review_deadline: true, client: true, worker: true })
   .extend({
+    district: createJsonColumn(districtSchema.nullable()),
+    has_blocked: booleanColumn,
     is_overdue: booleanColumn,
     is_reviewable: booleanColumn,
     client_name: z.string().nullable(),

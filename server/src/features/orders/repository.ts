@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { z } from "zod";
 import {
   executeStatement,
   selectOptionalRow,
@@ -18,8 +18,8 @@ import {
 import {
   orderSchema,
   orderSummarySchema,
+  type CancellationReason,
   type Order,
-  type OrderInput,
   type OrderQuery,
   type OrderReference,
   type OrderState,
@@ -27,7 +27,12 @@ import {
   type ParticipantRole,
 } from "./schemas.ts";
 
-const orderReferenceSchema = orderSchema.pick({ id: true, client_id: true, worker_id: true });
+const orderReferenceSchema = orderSchema.pick({
+  id: true,
+  state: true,
+  client_id: true,
+  worker_id: true,
+});
 
 const IS_ACTIVE_SQL: Record<ParticipantRole, string> = {
   client: `(${IS_OPEN_SQL} OR ${IS_REVIEWABLE_SQL})`,
@@ -87,68 +92,76 @@ export function selectOrderSummary(
     orderSummarySchema,
     `SELECT ${formatCountSql("client", IS_ACTIVE_SQL.client)} AS client_active_count,
        ${formatCountSql("client", IS_REVIEWABLE_SQL)} AS reviewable_count,
+       ${formatCountSql("worker", IS_ACTIVE_SQL.worker)} AS worker_active_count,
        ${formatCountSql("worker", "state = 'requested'")} AS worker_requested_count,
        ${formatCountSql("worker", IS_OVERDUE_SQL)} AS worker_overdue_count`,
     { userId, ...getOrderCutoffs(now) },
   );
 }
 
-export function selectRequestedOrder(
+const jobCountsSchema = z.object({ accepted_job_count: z.int(), completed_job_count: z.int() });
+
+/**
+ * The completion ratio. A job that is not completed counts once it is overdue, or at once when it
+ * was terminated for any reason but `not_needed`. A worker's block counts as a withdrawal.
+ */
+export function selectJobCounts(
   database: Database,
-  clientId: string,
-  input: OrderInput,
-): Promise<Pick<Order, "id" | "note"> | null> {
-  return selectOptionalRow(
-    database,
-    orderSchema.pick({ id: true, note: true }),
-    `SELECT id, note FROM orders
-     WHERE client_id = :clientId AND worker_id = :worker_id AND trade = :trade
-       AND requested_flag = TRUE`,
-    { clientId, ...input },
-  );
-}
-
-/** Returns the id of the new order. */
-export async function insertOrder(
-  transaction: Database,
-  clientId: string,
-  input: OrderInput,
+  workerId: string,
   now: Date,
-): Promise<string> {
-  const id = randomUUID();
-  await executeStatement(
-    transaction,
-    `INSERT INTO orders (id, client_id, worker_id, trade, note, state, created_at, updated_at)
-     VALUES (:id, :clientId, :worker_id, :trade, :note, 'requested', :now, :now)`,
-    { id, clientId, ...input, now },
-  );
-  return id;
-}
-
-export async function updateRepeatedOrder(
-  transaction: Database,
-  order: { id: string; note: string; now: Date },
-): Promise<void> {
-  await executeStatement(
-    transaction,
-    "UPDATE orders SET note = :note, updated_at = :now, repeated_at = :now WHERE id = :id",
-    order,
+): Promise<z.infer<typeof jobCountsSchema>> {
+  return selectRow(
+    database,
+    jobCountsSchema,
+    `SELECT COUNT(*) AS accepted_job_count, COUNT(completed_at) AS completed_job_count
+     FROM orders FORCE INDEX (orders_by_outcome)
+     WHERE worker_id = :workerId AND accepted_at IS NOT NULL AND (
+       state IN ('completed', 'reviewed')
+       OR (state = 'accepted' AND accepted_at <= :overdueCutoff)
+       OR cancellation_reason IN ('no_show', 'unfinished', 'withdrawn', 'client_unreachable')
+       OR (cancellation_reason = 'block' AND cancelled_by = 'worker'))`,
+    { workerId, ...getOrderCutoffs(now) },
   );
 }
 
+export interface StateChange {
+  state: OrderState;
+  /** The party whose action, suspension or deletion causes the change. */
+  role: ParticipantRole;
+  reason?: CancellationReason;
+}
+
+/** Every state but "accepted" closes the order, which erases its address. */
 export async function updateOrderStates(
   transaction: Database,
   orderIds: string[],
-  state: OrderState,
+  { state, role, reason }: StateChange,
   now: Date,
 ): Promise<void> {
   await executeStatement(
     transaction,
     `UPDATE orders SET state = :state, updated_at = :now,
        accepted_at = IF(:state = 'accepted', :now, accepted_at),
-       completed_at = IF(:state = 'completed', :now, completed_at)
+       completed_at = IF(:state = 'completed', :now, completed_at),
+       cancelled_by = IF(:state = 'cancelled', :role, NULL), cancellation_reason = :reason,
+       address = IF(:state = 'accepted', address, NULL),
+       address_lat = IF(:state = 'accepted', address_lat, NULL),
+       address_lng = IF(:state = 'accepted', address_lng, NULL),
+       district_id = IF(:state = 'accepted', district_id, NULL)
      WHERE id IN (:orderIds)`,
-    { orderIds, state, now },
+    { orderIds, state, role, reason: reason ?? null, now },
+  );
+}
+
+export async function markCompletionRequested(
+  transaction: Database,
+  id: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE orders SET completion_requested_at = :now WHERE id = :id",
+    { id, now },
   );
 }
 
@@ -160,22 +173,20 @@ export function selectOpenOrders(
   return selectRows(
     database,
     orderReferenceSchema,
-    `SELECT id, client_id, worker_id FROM orders WHERE ${role}_id = :userId AND ${IS_OPEN_SQL}`,
+    `SELECT id, state, client_id, worker_id FROM orders
+     WHERE ${role}_id = :userId AND ${IS_OPEN_SQL}`,
     { userId },
   );
 }
 
-export async function markRequestsSeen(
-  transaction: Database,
-  workerId: string,
-  now: Date,
-): Promise<void> {
-  await executeStatement(
-    transaction,
-    `UPDATE orders SET seen_at = :now
-     WHERE worker_id = :workerId AND state = 'requested' AND seen_at IS NULL`,
-    { workerId, now },
+export async function selectReviewedOrderId(database: Database, reviewId: string): Promise<string> {
+  const row = await selectRow(
+    database,
+    z.object({ order_id: z.string() }),
+    "SELECT order_id FROM reviews WHERE id = :reviewId",
+    { reviewId },
   );
+  return row.order_id;
 }
 
 export async function eraseOrderNotes(transaction: Database, clientId: string): Promise<void> {

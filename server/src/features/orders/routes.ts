@@ -1,38 +1,32 @@
-import { z } from "zod";
 import { buildPage } from "../../domain/paging.ts";
-import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
-import { markRequestsSeen, selectOrders, selectOrderSummary } from "./repository.ts";
+import { markRequestsSeen } from "../notices/repository.ts";
+import { selectOrders, selectOrderSummary } from "./repository.ts";
+import { createOrder } from "./requestService.ts";
 import {
   orderInputSchema,
   orderPageSchema,
+  orderParamsSchema,
   orderQuerySchema,
   orderSchema,
   orderSummarySchema,
+  terminationInputSchema,
 } from "./schemas.ts";
-import {
-  createOrder,
-  getOrder,
-  transitionOrder,
-  TRANSITIONS,
-  type TransitionName,
-} from "./service.ts";
+import { requestCompletion, terminateOrder, transitionOrder, TRANSITIONS } from "./service.ts";
 
-const orderParamsSchema = z.object({ id: idSchema });
-
-function defineTransitionRoute(name: TransitionName, tags: string[]): Route {
-  const { role, from, to } = TRANSITIONS[name];
+function defineTransitionRoute(name: keyof typeof TRANSITIONS, tags: string[]): Route {
+  const { role, from, state } = TRANSITIONS[name];
   return defineRoute({
     method: "post",
     path: `/orders/:id/${name}`,
     operationId: `${name}Order`,
-    summary: `The ${role} moves an order from ${from} to ${to}`,
+    summary: `The ${role} moves an order from ${from} to ${state}`,
     tags,
     access: "user",
     params: orderParamsSchema,
     response: orderSchema,
     handle: ({ session, params }, context) =>
-      transitionOrder(context, name, { orderId: params.id, userId: session.userId }),
+      transitionOrder(context, TRANSITIONS[name], { orderId: params.id, userId: session.userId }),
   });
 }
 
@@ -41,7 +35,7 @@ export const orderRoutes = [
     method: "post",
     path: "/orders",
     operationId: "createOrder",
-    summary: "Records an order, or returns the one already requested for this worker and trade",
+    summary: "Records an order, or returns the open one that is identical to it",
     tags: ["Orders"],
     access: "user",
     rateLimit: "orders",
@@ -76,23 +70,36 @@ export const orderRoutes = [
     method: "post",
     path: "/orders/seen",
     operationId: "markOrdersSeen",
-    summary: "Records that the worker has seen their incoming requests, which stops reminders",
+    summary: "Marks the notices of all the worker's incoming requests as seen",
     tags: [],
     access: "user",
     response: "empty",
     handle: ({ session }, { pool, clock }) => markRequestsSeen(pool, session.userId, clock.now()),
   }),
   defineRoute({
-    method: "get",
-    path: "/orders/:id",
-    operationId: "getOrder",
-    summary: "An order of which the user is the client or the worker",
+    method: "post",
+    path: "/orders/:id/terminate",
+    operationId: "terminateOrder",
+    summary: "Either party cancels an accepted order, with one of the reasons of their role",
+    tags: ["Orders", "Workers"],
+    access: "user",
+    params: orderParamsSchema,
+    body: terminationInputSchema,
+    response: orderSchema,
+    handle: ({ session, params, body }, context) =>
+      terminateOrder(context, body.reason, { orderId: params.id, userId: session.userId }),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/orders/:id/request-completion",
+    operationId: "requestOrderCompletion",
+    summary: "The client asks the worker, once, to mark an accepted order completed",
     tags: ["Orders"],
     access: "user",
     params: orderParamsSchema,
     response: orderSchema,
-    handle: ({ session, params }, { pool, clock }) =>
-      getOrder(pool, { orderId: params.id, userId: session.userId, now: clock.now() }),
+    handle: ({ session, params }, context) =>
+      requestCompletion(context, { orderId: params.id, userId: session.userId }),
   }),
   defineTransitionRoute("accept", ["Orders"]),
   defineTransitionRoute("decline", ["Orders"]),

@@ -3,29 +3,49 @@ import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { lockAccountWithUsers } from "../account/lockRepository.ts";
-import { selectWorkerProfile } from "../workers/repository.ts";
+import { recordOrderNotices, type OrderNotice } from "../notices/repository.ts";
+import { getSmsDueTime } from "../reminders/service.ts";
 import {
-  insertOrder,
+  markCompletionRequested,
   selectOpenOrders,
   selectParticipantOrder,
-  selectRequestedOrder,
   updateOrderStates,
-  updateRepeatedOrder,
+  type StateChange,
 } from "./repository.ts";
-import type { Order, OrderInput, OrderReference, OrderState, ParticipantRole } from "./schemas.ts";
+import type {
+  Order,
+  OrderReference,
+  OrderState,
+  ParticipantRole,
+  TerminationReason,
+} from "./schemas.ts";
 
-/** Every transition that a user can request directly. A review makes the last one, to "reviewed". */
+interface Transition extends StateChange {
+  from: OrderState;
+}
+
+/** The transitions that take no reason. A review makes the last one, to "reviewed". */
 export const TRANSITIONS = {
-  accept: { role: "worker", from: "requested", to: "accepted" },
-  decline: { role: "worker", from: "requested", to: "declined" },
-  complete: { role: "worker", from: "accepted", to: "completed" },
-  cancel: { role: "client", from: "requested", to: "cancelled" },
-} as const satisfies Record<string, { role: ParticipantRole; from: OrderState; to: OrderState }>;
-export type TransitionName = keyof typeof TRANSITIONS;
+  accept: { role: "worker", from: "requested", state: "accepted" },
+  decline: { role: "worker", from: "requested", state: "declined" },
+  complete: { role: "worker", from: "accepted", state: "completed" },
+  cancel: { role: "client", from: "requested", state: "cancelled" },
+} satisfies Record<string, Transition>;
 
-interface OrderRequest {
+const TERMINATING_ROLES: Record<TerminationReason, ParticipantRole> = {
+  not_needed: "client",
+  no_show: "client",
+  unfinished: "client",
+  withdrawn: "worker",
+  client_unreachable: "worker",
+};
+
+interface OrderIds {
   orderId: string;
   userId: string;
+}
+
+interface OrderRequest extends OrderIds {
   now: Date;
 }
 
@@ -49,76 +69,119 @@ export async function lockOrder(
   return getOrder(transaction, request);
 }
 
-export async function createOrder(
-  { pool, clock, realtime }: Context,
-  clientId: string,
-  input: OrderInput,
-): Promise<Order> {
-  if (input.worker_id === clientId) {
-    throw new ApiError("own_profile", "worker_id is the caller's own profile");
-  }
-  const now = clock.now();
-  const { order, isChanged } = await runInTransaction(pool, async (transaction) => {
-    const client = await lockAccountWithUsers(transaction, clientId, [input.worker_id]);
-    if (client.display_name === null) {
-      throw new ApiError("display_name_required", "set display_name before creating an order");
-    }
-    await requireOfferedTrade(transaction, input);
-
-    const existing = await selectRequestedOrder(transaction, clientId, input);
-    const note = input.note || (existing?.note ?? "");
-    if (existing) await updateRepeatedOrder(transaction, { id: existing.id, note, now });
-    const orderId = existing?.id ?? (await insertOrder(transaction, clientId, input, now));
-    return {
-      order: await getOrder(transaction, { orderId, userId: clientId, now }),
-      isChanged: note !== existing?.note,
-    };
-  });
-  if (isChanged) realtime.publishOrderEvent("order:requested", order);
-  return order;
+function requireState(order: Order, expectedState: OrderState): void {
+  if (order.state === expectedState) return;
+  throw new ApiError("order_state_conflict", `order is "${order.state}", not "${expectedState}"`);
 }
 
-async function requireOfferedTrade(transaction: Database, input: OrderInput): Promise<void> {
-  const profile = await selectWorkerProfile(transaction, input.worker_id);
-  if (profile?.status !== "active") throw new ApiError("not_found", "worker not found");
-  if (!profile.trades.includes(input.trade)) {
-    throw new ApiError("trade_not_offered", `worker does not offer trade "${input.trade}"`);
-  }
+/** A client who still expects the worker to come also gets an SMS. */
+function buildNotice(order: OrderReference, { role, state }: StateChange, now: Date): OrderNotice {
+  const isVisitCancelled = role === "worker" && order.state === "accepted" && state === "cancelled";
+  return {
+    userId: role === "client" ? order.worker_id : order.client_id,
+    orderId: order.id,
+    kind: `order_${state}`,
+    smsDueAt: isVisitCancelled ? getSmsDueTime(now) : null,
+  };
 }
 
-/** An order that is already in the target state is returned unchanged, so a retry succeeds. */
+/** Records a notice for the other party too. The caller publishes the orders after the commit. */
+export async function changeOrderStates(
+  transaction: Database,
+  orders: OrderReference[],
+  change: StateChange,
+  now: Date,
+): Promise<void> {
+  if (orders.length === 0) return;
+  const orderIds = orders.map((order) => order.id);
+  await updateOrderStates(transaction, orderIds, change, now);
+  const notices = orders.map((order) => buildNotice(order, change, now));
+  await recordOrderNotices(transaction, notices, now);
+}
+
+/** An order that has already made `transition` is returned unchanged, so a retry succeeds. */
 export async function transitionOrder(
   { pool, clock, realtime }: Context,
-  name: TransitionName,
-  ids: { orderId: string; userId: string },
+  transition: Transition,
+  ids: OrderIds,
 ): Promise<Order> {
-  const { role, from, to } = TRANSITIONS[name];
+  const { role, from, state, reason = null } = transition;
   const request = { ...ids, now: clock.now() };
   const { order, isChanged } = await runInTransaction(pool, async (transaction) => {
     const current = await lockOrder(transaction, request, role);
-    if (current.state === to) return { order: current, isChanged: false };
-    if (current.state !== from) {
-      throw new ApiError(
-        "order_state_conflict",
-        `cannot ${name} order in state "${current.state}"`,
-      );
+    if (current.state === state && current.cancellation_reason === reason) {
+      return { order: current, isChanged: false };
     }
-    await updateOrderStates(transaction, [current.id], to, request.now);
+    requireState(current, from);
+    await changeOrderStates(transaction, [current], transition, request.now);
     return { order: await getOrder(transaction, request), isChanged: true };
   });
-  if (isChanged) realtime.publishOrderEvent(`order:${to}`, order);
+  if (isChanged) realtime.publishOrderEvent(`order:${state}`, order);
+  return order;
+}
+
+export function terminateOrder(
+  context: Context,
+  reason: TerminationReason,
+  ids: OrderIds,
+): Promise<Order> {
+  const role = TERMINATING_ROLES[reason];
+  return transitionOrder(context, { role, from: "accepted", state: "cancelled", reason }, ids);
+}
+
+/** Only the first request reaches the worker. A repeat returns the order unchanged. */
+export async function requestCompletion(
+  { pool, clock, realtime }: Context,
+  ids: OrderIds,
+): Promise<Order> {
+  const now = clock.now();
+  const { order, isChanged } = await runInTransaction(pool, async (transaction) => {
+    const current = await lockOrder(transaction, { ...ids, now }, "client");
+    requireState(current, "accepted");
+    if (current.completion_requested_at) return { order: current, isChanged: false };
+    await markCompletionRequested(transaction, current.id, now);
+    await recordOrderNotices(
+      transaction,
+      [{ userId: current.worker_id, orderId: current.id, kind: "completion_requested" }],
+      now,
+    );
+    return { order: { ...current, completion_requested_at: now }, isChanged: true };
+  });
+  if (isChanged) realtime.publishNotice(order.worker_id);
   return order;
 }
 
 /** The caller holds the lock on `userId`, and publishes the returned orders after the commit. */
 export async function cancelOpenOrders(
   transaction: Database,
-  role: ParticipantRole,
-  userId: string,
-  now: Date,
+  request: { role: ParticipantRole; userId: string; reason: "suspension" | "deletion"; now: Date },
 ): Promise<OrderReference[]> {
+  const { role, userId, reason, now } = request;
   const orders = await selectOpenOrders(transaction, role, userId);
-  const orderIds = orders.map((order) => order.id);
-  if (orderIds.length > 0) await updateOrderStates(transaction, orderIds, "cancelled", now);
+  await changeOrderStates(transaction, orders, { state: "cancelled", role, reason }, now);
   return orders;
+}
+
+/**
+ * Cancels the open orders, in both directions, of `userId` and the user whom they block. The caller
+ * holds the locks on both, and publishes the returned orders after the commit.
+ */
+export async function cancelOrdersBetween(
+  transaction: Database,
+  { userId, otherUserId, now }: { userId: string; otherUserId: string; now: Date },
+): Promise<OrderReference[]> {
+  const cancelledOrders: OrderReference[] = [];
+  for (const role of ["client", "worker"] as const) {
+    const orders = (await selectOpenOrders(transaction, role, userId)).filter((order) =>
+      [order.client_id, order.worker_id].includes(otherUserId),
+    );
+    await changeOrderStates(
+      transaction,
+      orders,
+      { state: "cancelled", role, reason: "block" },
+      now,
+    );
+    cancelledOrders.push(...orders);
+  }
+  return cancelledOrders;
 }

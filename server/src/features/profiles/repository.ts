@@ -1,10 +1,5 @@
 import { z } from "zod";
-import {
-  booleanColumn,
-  selectOptionalRow,
-  selectRow,
-  type Database,
-} from "../../database/queries.ts";
+import { booleanColumn, selectOptionalRow, type Database } from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
 import { locatedCardRowSchema, WORKER_CARD_COLUMNS_SQL } from "../workers/workerCard.ts";
 
@@ -14,8 +9,6 @@ const detailsRowSchema = locatedCardRowSchema.extend({
   shared_phone: z.string().nullable(),
   is_saved: booleanColumn,
 });
-
-const jobCountsSchema = z.object({ accepted_job_count: z.int(), completed_job_count: z.int() });
 
 /** `shared_phone` is set once the worker has accepted an order from the viewer. */
 export function selectActiveWorker(
@@ -36,22 +29,5 @@ export function selectActiveWorker(
      FROM worker_profiles JOIN users ON users.id = worker_profiles.user_id
      WHERE user_id = :workerId AND status = 'active'`,
     ids,
-  );
-}
-
-/** An unfinished job counts only if it was accepted before `cutoff` and was not cancelled. */
-export function selectJobCounts(
-  database: Database,
-  workerId: string,
-  cutoff: Date,
-): Promise<z.infer<typeof jobCountsSchema>> {
-  return selectRow(
-    database,
-    jobCountsSchema,
-    `SELECT COUNT(*) AS accepted_job_count, COUNT(completed_at) AS completed_job_count
-     FROM orders FORCE INDEX (orders_by_acceptance)
-     WHERE worker_id = :workerId
-       AND (state IN ('completed', 'reviewed') OR (state = 'accepted' AND accepted_at <= :cutoff))`,
-    { workerId, cutoff },
   );
 }

@@ -2,13 +2,12 @@ import type { Context } from "../../context.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import type { Language } from "../../domain/language.ts";
-import { addMilliseconds } from "../../domain/time.ts";
-import { OVERDUE_AFTER_MS } from "../orders/orderRow.ts";
+import { selectJobCounts } from "../orders/repository.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { localizeDescription } from "../translations/service.ts";
 import { workingHoursColumn } from "../workers/repository.ts";
 import { toLocatedWorkerCard } from "../workers/workerCard.ts";
-import { selectActiveWorker, selectJobCounts } from "./repository.ts";
+import { selectActiveWorker } from "./repository.ts";
 import type { WorkerDetails } from "./schemas.ts";
 
 export async function getWorkerDetails(
@@ -19,7 +18,7 @@ export async function getWorkerDetails(
   const now = context.clock.now();
   const [worker, jobCounts, cities] = await Promise.all([
     selectActiveWorker(context.pool, { workerId, viewerId }),
-    selectJobCounts(context.pool, workerId, addMilliseconds(now, -OVERDUE_AFTER_MS)),
+    selectJobCounts(context.pool, workerId, now),
     selectEnabledCities(context.pool),
   ]);
   if (!worker) throw new ApiError("not_found", "worker not found");

@@ -1,8 +1,11 @@
-import { expect, it, vi } from "vitest";
-import { createUser } from "../../../test/factories.ts";
-import { createOrder, createParties } from "../../../test/orderFactories.ts";
+import { describe, expect, it, vi } from "vitest";
+import { deleteAccount } from "../../../test/accountFactories.ts";
+import { createUser, createWorker } from "../../../test/factories.ts";
+import { createOrder, createParties, fetchNotices } from "../../../test/orderFactories.ts";
 import { setUpTestServer, startTestServer } from "../../../test/testServer.ts";
+import { connectSocket } from "../../../test/testSocket.ts";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/time.ts";
+import { createSmsBudgets } from "../../rateLimits.ts";
 import { buildWeeklyHours } from "../hours/weekIntervals.ts";
 import { sendOrderReminders } from "./service.ts";
 
@@ -108,7 +111,7 @@ it("stays within the daily SMS budget", async () => {
     clock: server.clock,
     settings: {
       ...settings,
-      rateLimits: { ...settings.rateLimits, smsBudget: { points: 1, windowMs: DAY_MS } },
+      rateLimits: { ...settings.rateLimits, ...createSmsBudgets(5) },
     },
   });
   await createRequest();
@@ -124,7 +127,7 @@ it("sends once when several instances run the job together", async () => {
   await createRequest();
   clock.advanceBy(HOUR_MS);
   const contexts = [context, instance.context, context, instance.context];
-  await Promise.all(contexts.map(sendOrderReminders)).finally(instance.close);
+  await Promise.all(contexts.map((item) => sendOrderReminders(item))).finally(instance.close);
   expect(smsGateway.listMessages()).toHaveLength(1);
 });
 
@@ -136,4 +139,90 @@ it.each([
   vi.spyOn(server.smsGateway, "sendSms").mockRejectedValueOnce(error);
   await countSmsAfter(HOUR_MS);
   expect(await countSmsAfter(MINUTE_MS)).toBe(expected);
+});
+
+it("lets one client cause 10 SMS a day", async () => {
+  const client = await createUser(server);
+  for (let index = 0; index < 11; index += 1) {
+    await createOrder({ client, worker: await createWorker(server) });
+  }
+  expect(await countSmsAfter(HOUR_MS)).toBe(10);
+});
+
+it("reminds of a second, different request from the same client", async () => {
+  const parties = await createRequest();
+  await countSmsAfter(HOUR_MS);
+  await createOrder(parties, "requested", { note: "Toilet at my mother's" });
+  expect(await countSmsAfter(HOUR_MS)).toBe(2);
+});
+
+describe("a call-back request", () => {
+  it("sends its one SMS at once to a worker without a socket", async () => {
+    await createRequest({ show_phone: false });
+    await expect.poll(() => server.smsGateway.listMessages()).toHaveLength(1);
+    expect(await countSmsAfter(HOUR_MS)).toBe(1);
+  });
+
+  it("waits 10 minutes for a connected worker", async () => {
+    const parties = await createParties(server, { show_phone: false });
+    await connectSocket(server, parties.worker.token);
+    await createOrder(parties);
+    expect(await countSmsAfter(9 * MINUTE_MS)).toBe(0);
+    expect(await countSmsAfter(MINUTE_MS)).toBe(1);
+  });
+
+  it("waits for the morning", async () => {
+    setTashkentTime("23:00");
+    await createRequest({ show_phone: false });
+    expect(await countSmsAfter(HOUR_MS)).toBe(0);
+    expect(await countSmsAfter(8 * HOUR_MS)).toBe(1);
+  });
+});
+
+describe("a cancelled accepted order", () => {
+  async function createWithdrawnOrder(profile = {}) {
+    const parties = await createParties(server, profile);
+    const orderId = await createOrder(parties, "accepted");
+    await parties.worker.api.post(`/orders/${orderId}/terminate`).send({ reason: "withdrawn" });
+    return parties;
+  }
+
+  it.each(["uz", "ru", "en"])("sends the client one SMS segment in %s", async (language) => {
+    const { client } = await createWithdrawnOrder();
+    await client.api.patch("/account").send({ ui_lang: language });
+    await countSmsAfter(10 * MINUTE_MS);
+    expect(await countSmsAfter(HOUR_MS)).toBe(1);
+    expect(server.smsGateway.listMessages(client.phone)[0]!.text.length).toBeLessThanOrEqual(70);
+  });
+
+  it("sends the SMS when the worker deletes their account", async () => {
+    const parties = await createParties(server);
+    await createOrder(parties, "accepted");
+    await deleteAccount(server, parties.worker);
+    await countSmsAfter(HOUR_MS);
+    expect(server.smsGateway.listMessages(parties.client.phone)).toEqual([
+      expect.objectContaining({ text: expect.stringContaining("cancelled") }),
+    ]);
+  });
+
+  it("sends nothing once the client has seen it", async () => {
+    const { client } = await createWithdrawnOrder();
+    const [{ id }] = await fetchNotices(client);
+    await client.api.post("/notices/seen").send({ notice_ids: [id] });
+    expect(await countSmsAfter(HOUR_MS)).toBe(0);
+  });
+
+  it("sends nothing at night, whatever the worker's hours", async () => {
+    setTashkentTime("01:00");
+    const working_hours = buildWeeklyHours(() => [{ opens_at: "20:00", closes_at: "04:00" }]);
+    await createWithdrawnOrder({ working_hours });
+    expect(await countSmsAfter(HOUR_MS)).toBe(0);
+  });
+
+  it("sends nothing when the client ended it", async () => {
+    const parties = await createParties(server);
+    const orderId = await createOrder(parties, "accepted");
+    await parties.client.api.post(`/orders/${orderId}/terminate`).send({ reason: "no_show" });
+    expect(await countSmsAfter(HOUR_MS)).toBe(0);
+  });
 });

@@ -4,10 +4,11 @@ import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
 import { MINUTE_MS } from "../../domain/time.ts";
-import { lockAccount } from "../account/repository.ts";
-import { updateOrderStates } from "../orders/repository.ts";
+import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { recordOrderNotices } from "../notices/repository.ts";
+import { selectReviewedOrderId } from "../orders/repository.ts";
 import type { Order } from "../orders/schemas.ts";
-import { lockOrder } from "../orders/service.ts";
+import { changeOrderStates, lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
 import { attachPhoto, storePhoto } from "../photos/service.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
@@ -67,7 +68,7 @@ export async function createReview(
       purpose: "review",
     });
     const id = await insertReview(transaction, { ...input, authorId, workerId, photoId, now });
-    await updateOrderStates(transaction, [order.id], "reviewed", now);
+    await changeOrderStates(transaction, [order], { state: "reviewed", role: "client" }, now);
     await syncWorkerRating(transaction, workerId);
     return { order, review: await getVisibleReview(transaction, id) };
   });
@@ -77,11 +78,9 @@ export async function createReview(
 
 function requireReviewable(order: Order): void {
   if (order.state !== "completed") throw new ApiError("order_not_completed", "order not completed");
+  if (order.worker === null) throw new ApiError("worker_deleted", "worker's account was deleted");
   if (order.review_deadline === null) {
-    throw new ApiError(
-      "review_window_closed",
-      "completed_at is more than 30 days ago, or the worker's account was deleted",
-    );
+    throw new ApiError("review_window_closed", "completed_at is more than 30 days ago");
   }
 }
 
@@ -112,21 +111,36 @@ export async function listWorkerReviews(
 }
 
 /** The same text posted again returns the stored reply, so a retry succeeds. */
-export function replyToReview(
-  { pool, clock }: Context,
+export async function replyToReview(
+  { pool, clock, realtime }: Context,
   { reviewId, userId, text }: { reviewId: string; userId: string; text: string },
 ): Promise<Review> {
-  return runInTransaction(pool, async (transaction) => {
-    await lockAccount(transaction, userId);
+  const { review, isNew } = await runInTransaction(pool, async (transaction) => {
+    const { author_id } = await getVisibleReview(transaction, reviewId);
+    await lockAccountWithUsers(transaction, userId, author_id ? [author_id] : []);
     const review = await getVisibleReview(transaction, reviewId);
     if (review.worker_id !== userId || !review.is_worker_active) {
       throw new ApiError("forbidden", "only the reviewed worker can reply, unless suspended");
     }
-    if (review.reply_status === null) {
-      await insertReply(transaction, { reviewId, text, now: clock.now() });
-    } else if (review.reply_status === "removed" || review.reply_text !== text) {
+    const isNew = review.reply_status === null;
+    if (isNew) await recordReply(transaction, review, text, clock.now());
+    else if (review.reply_status === "removed" || review.reply_text !== text) {
       throw new ApiError("reply_already_exists", "review already has a reply");
     }
-    return toReview(await getVisibleReview(transaction, reviewId), userId);
+    return { review: await getVisibleReview(transaction, reviewId), isNew };
   });
+  if (isNew && review.author_id) realtime.publishNotice(review.author_id);
+  return toReview(review, userId);
+}
+
+async function recordReply(
+  transaction: Database,
+  { id: reviewId, author_id: userId }: ReviewRow,
+  text: string,
+  now: Date,
+): Promise<void> {
+  await insertReply(transaction, { reviewId, text, now });
+  if (!userId) return;
+  const orderId = await selectReviewedOrderId(transaction, reviewId);
+  await recordOrderNotices(transaction, [{ userId, orderId, kind: "review_replied" }], now);
 }
