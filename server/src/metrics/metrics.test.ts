@@ -1,6 +1,7 @@
 import supertest from "supertest";
 import { beforeEach, expect, it, vi } from "vitest";
-import { createUser, createWorker } from "../../test/factories.ts";
+import { receiveCode } from "../../test/accountFactories.ts";
+import { createUser, createWorker, TASHKENT } from "../../test/factories.ts";
 import { setUpTestServer } from "../../test/testServer.ts";
 import { connectSocket } from "../../test/testSocket.ts";
 import { HOUR_MS } from "../domain/time.ts";
@@ -51,6 +52,28 @@ it("reports the SMS budget that is left", async () => {
   await server.api.post("/auth/otp/request").send({ phone: PHONE }).expect(204);
   expect(await readMetric("yaqin_sms_budget_remaining")).toBe(4999);
   expect(await readMetric("yaqin_order_sms_budget_remaining")).toBe(1000);
+});
+
+it("counts codes and sign-ins", async () => {
+  await receiveCode(server, PHONE);
+  const code = await receiveCode(server, PHONE);
+  await server.api.post("/auth/otp/verify").send({ phone: PHONE, code }).expect(200);
+  expect(await readMetric("yaqin_codes_sent_total")).toBe(2);
+  expect(await readMetric("yaqin_sign_ins_total")).toBe(1);
+});
+
+it("counts empty searches by city and trade", async () => {
+  await createWorker(server);
+  const { api } = await createUser(server);
+  for (const trade of ["plumber", "welder"]) {
+    await api
+      .get("/workers")
+      .query({ trade, radius: 10, ...TASHKENT })
+      .expect(200);
+  }
+  const readCount = (trade: string) =>
+    readMetric(`yaqin_empty_searches_total{city="tashkent",trade="${trade}"}`);
+  expect([await readCount("plumber"), await readCount("welder")]).toEqual([undefined, 1]);
 });
 
 it("counts the failures of a job", async () => {

@@ -3,11 +3,13 @@ import type { PhoneNumber } from "libphonenumber-js/max";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
+import { getClientNetwork } from "../../domain/clientNetwork.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language } from "../../domain/language.ts";
 import { parsePhone } from "../../domain/phone.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
+import { getMetrics } from "../../metrics/metrics.ts";
 import { isSmsTimeout, sendSms } from "../sms/service.ts";
 import { formatCodeMessage } from "./codeMessage.ts";
 import {
@@ -39,10 +41,8 @@ export async function requestCode(
   }
 
   const phoneHash = computeKeyedHash(settings.secret, phone);
-  await rateLimiter.consumePoint(
-    "codesPerAddress",
-    computeKeyedHash(settings.secret, request.clientAddress),
-  );
+  const networkHash = computeKeyedHash(settings.secret, getClientNetwork(request.clientAddress));
+  await rateLimiter.consumePoint("codesPerAddress", networkHash);
   await rateLimiter.consumePoint("codesPerPhone", phoneHash);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
@@ -61,11 +61,14 @@ export async function requestCode(
     await sendSms(context, phone, formatCodeMessage(code, request.language, request.purpose));
   } catch (error) {
     await rateLimiter.refundPoint("codesPerPhone", phoneHash);
-    // The SMS may still arrive, but a refunded request must not grant a new set of attempts.
+    // The SMS may still arrive, but a refunded request must not grant a new set of attempts. It
+    // used the budget, so only a refusal is refunded to the address.
     if (isSmsTimeout(error)) await storeCode(false);
+    else await rateLimiter.refundPoint("codesPerAddress", networkHash);
     throw error;
   }
   await storeCode(true);
+  if (request.purpose !== "account_deletion") getMetrics(context).codesSent.inc();
 }
 
 export function createCodeExpiredError(): ApiError {

@@ -5,6 +5,7 @@ import { ApiError } from "../../domain/errors.ts";
 import { computeHash, computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language } from "../../domain/language.ts";
 import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
+import { getMetrics } from "../../metrics/metrics.ts";
 import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
 import { inheritSuspensions } from "../suspensions/service.ts";
@@ -66,6 +67,7 @@ export function signIn(
     await inheritSuspensions(transaction, context, user);
     await insertSession(transaction, { tokenHash, userId: user.id, now, isUsed: false });
     await updateSessionSeed(transaction, stored.phone_hash, seed);
+    getMetrics(context).signIns.inc();
     return { token, user };
   });
 }

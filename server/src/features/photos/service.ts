@@ -5,6 +5,7 @@ import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
 import { lockAccount } from "../account/repository.ts";
+import { isPurgePaused } from "./backupRepository.ts";
 import { encodePhoto } from "./encodePhoto.ts";
 import {
   getPhotoFileName,
@@ -104,7 +105,10 @@ export async function purgePhotos(
   signal?: AbortSignal,
 ): Promise<void> {
   await discardUnusedPhotos(pool, addMilliseconds(clock.now(), -UNUSED_PHOTO_LIFETIME_MS));
-  for (const id of await selectDiscardedPhotoIds(pool)) {
+  const ids = await selectDiscardedPhotoIds(pool);
+  // Checked second: the dump of a backup that starts later has these photos as discarded too.
+  if (ids.length > 0 && (await isPurgePaused(pool))) return;
+  for (const id of ids) {
     if (signal?.aborted) return;
     try {
       await deletePhotoFiles(photoStorage, id);

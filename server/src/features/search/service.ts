@@ -2,6 +2,7 @@ import type { Context } from "../../context.ts";
 import { buildPage, getPageBounds, isPageFull, type Page } from "../../domain/paging.ts";
 import { searchByProbes } from "../../domain/probeSearch.ts";
 import { tradeSchema } from "../../domain/trade.ts";
+import { getMetrics } from "../../metrics/metrics.ts";
 import { omitHiddenJobPhotos } from "../hides/service.ts";
 import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
 import type { LocalTime } from "../workers/availability.ts";
@@ -58,6 +59,10 @@ export async function searchWorkers(
     (radiusTenths) => selectNearestWorkers(context.pool, filter, radiusTenths, query.page),
     isPageFull,
   );
+  if (rows.length === 0 && offset === 0) {
+    const city = await requireCachedCity(context, query);
+    getMetrics(context).emptySearches.inc({ city: city.id, trade: query.trade });
+  }
   const cards = (await omitHiddenJobPhotos(context.pool, viewerId, rows)).map((row) =>
     toWorkerCard(row, row.distance_tenths / 10, localTime),
   );
