@@ -1,11 +1,13 @@
 import {
   createApi,
   fetchBaseQuery,
+  type BaseQueryApi,
   type BaseQueryFn,
   type FetchArgs,
   type FetchBaseQueryError,
 } from "@reduxjs/toolkit/query/react";
 import { parseErrorBody, type ApiFailure } from "./failures";
+import { isPagedData } from "./paging";
 import { getRequestHeaders, type RequestContext } from "./requestContext";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -18,7 +20,24 @@ function toApiFailure(error: FetchBaseQueryError, request: Request | undefined):
   return parseErrorBody(error.data);
 }
 
+/**
+ * A refetch of a list asks for every loaded page. Unless a write caused it, the pages after the
+ * first come from the cache, which costs one request and keeps the scroll position.
+ */
+function findReusablePage({ params }: FetchArgs, queryApi: BaseQueryApi): unknown {
+  const { startReason, queryCacheKey = "", getState } = queryApi;
+  if (startReason === "invalidation") return undefined;
+  const { api } = getState() as { api: { queries: Record<string, { data?: unknown }> } };
+  const list = api.queries[queryCacheKey]?.data;
+  if (!isPagedData(list)) return undefined;
+  const pageIndex = list.pageParams.indexOf(params?.page);
+  return pageIndex > 0 ? list.pages[pageIndex] : undefined;
+}
+
 const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = async (request, queryApi) => {
+  const cachedPage = findReusablePage(request, queryApi);
+  if (cachedPage) return { data: cachedPage };
+
   const context = queryApi.extra as RequestContext;
   const token = context.getToken();
   const sendRequest = fetchBaseQuery({

@@ -10,8 +10,8 @@ export interface OrderEvent extends OrderEventPayload {
 
 interface OrderSocketListeners {
   onEvent(event: OrderEvent): void;
-  /** Events may have been missed before this. */
-  onConnect(): void;
+  /** The socket has connected after a drop or a failed attempt, so events may have been missed. */
+  onReconnect(): void;
   /** The server closed or refused the connection, as it does when the session is revoked. */
   onRefusal(): void;
 }
@@ -25,21 +25,28 @@ export interface OrderSocket {
 export function openOrderSocket(
   apiUrl: string,
   token: string,
-  { onEvent, onConnect, onRefusal }: OrderSocketListeners,
+  { onEvent, onReconnect, onRefusal }: OrderSocketListeners,
 ): OrderSocket {
   // Without HTTP polling, several server instances need no sticky sessions.
   const socket = io(apiUrl, { auth: { token }, transports: ["websocket"], forceNew: true });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let isFirstAttempt = true;
 
   // Socket.IO reconnects by itself after a drop, but not after a refusal.
   function handleDisconnection(): void {
+    isFirstAttempt = false;
     if (socket.active) return;
     onRefusal();
     clearTimeout(reconnectTimer);
     reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   }
 
-  socket.on("connect", onConnect).on("connect_error", handleDisconnection);
+  function handleConnection(): void {
+    if (!isFirstAttempt) onReconnect();
+    isFirstAttempt = false;
+  }
+
+  socket.on("connect", handleConnection).on("connect_error", handleDisconnection);
   socket.on("disconnect", (reason) => reason === "io server disconnect" && handleDisconnection());
   for (const name of ENUMS.OrderEventName)
     socket.on(name, (payload) => onEvent({ ...payload, name }));

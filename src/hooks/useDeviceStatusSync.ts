@@ -11,11 +11,16 @@ export function useDeviceStatusSync(): void {
   useEffect(
     () =>
       setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+        // The phone also reports an unchanged state, as at launch, which must not refetch.
+        let wasOnline = true;
         const unsubscribers = [
           device.onForegroundChange((isForeground) =>
             dispatch(isForeground ? onFocus() : onFocusLost()),
           ),
-          device.onConnectivityChange((isOnline) => dispatch(isOnline ? onOnline() : onOffline())),
+          device.onConnectivityChange((isOnline) => {
+            if (isOnline !== wasOnline) dispatch(isOnline ? onOnline() : onOffline());
+            wasOnline = isOnline;
+          }),
         ];
         return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
       }),

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 import type { Page } from "@/api/paging";
 import { useIsOnline } from "./deviceStatus";
+import { useStoredCopy, type StoredCopy } from "./useStoredCopy";
 
 /** The part of an infinite query's result that a list needs. */
 interface PagedQuery<Item> {
@@ -11,7 +12,7 @@ interface PagedQuery<Item> {
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   hasNextPage: boolean;
-  refetch(): PromiseLike<unknown>;
+  refetch(options?: { refetchCachedPages: boolean }): PromiseLike<unknown>;
   fetchNextPage(): unknown;
 }
 
@@ -23,6 +24,8 @@ export interface PagedListState<Item> {
   /** The items are cached ones that could not be refreshed. */
   isStale: boolean;
   updatedAt: number | undefined;
+  /** Set while the items answer a similar query, to say how it differs. */
+  copyNote?: string;
   reloadData(): void;
   /** Reloads with the pull-to-refresh spinner, which background refetches do not show. */
   refreshList(): void;
@@ -37,19 +40,26 @@ export function getItemId(item: { id: string }): string {
   return item.id;
 }
 
+/** `nearestCopy`, from `useNearestCopy`, is shown while the query has no response of its own. */
 export function usePagedList<Item>(
   query: PagedQuery<Item>,
   getKey: (item: Item) => string,
+  nearestCopy?: StoredCopy<{ pages: Page<Item>[] }>,
 ): PagedListState<Item> {
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { currentData, isFetching, isFetchNextPageError } = query;
+  const { isFetching, isFetchNextPageError } = query;
+  const { copy, isOverdue } = useStoredCopy(query, nearestCopy);
+  const currentData = query.currentData ?? copy?.data;
   const error = isFetchNextPageError ? undefined : query.error;
 
-  // An insertion between two page requests moves a row onto both pages.
+  // An insertion between two page requests moves a row onto both pages. The earlier page is the newer.
   const items = useMemo(() => {
     const allItems = currentData?.pages.flatMap((page) => page.items) ?? [];
-    return [...new Map(allItems.map((item) => [getKey(item), item])).values()];
+    const itemsByKey = new Map<string, Item>();
+    for (const item of allItems)
+      if (!itemsByKey.has(getKey(item))) itemsByKey.set(getKey(item), item);
+    return [...itemsByKey.values()];
   }, [currentData, getKey]);
 
   // The end of the list can be reached during a refetch, which cannot also fetch the next page.
@@ -63,7 +73,7 @@ export function usePagedList<Item>(
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   }
 
@@ -73,8 +83,9 @@ export function usePagedList<Item>(
     getKey,
     status: currentData ? "loaded" : statusWithoutData,
     error,
-    isStale: currentData !== undefined && (error !== undefined || !isOnline),
-    updatedAt: query.fulfilledTimeStamp,
+    isStale: currentData !== undefined && (error !== undefined || !isOnline || isOverdue),
+    updatedAt: copy?.updatedAt ?? query.fulfilledTimeStamp,
+    copyNote: copy?.note,
     reloadData: () => void query.refetch(),
     refreshList,
     isRefreshing,

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { formatRelativeTime } from "@/i18n/formatters";
-import { useServerClock } from "./useServerClock";
+import { useClockValue } from "./useServerClock";
 
 /** Formats a time from the server as "5 min ago", whatever the phone's clock says. */
 export function useRelativeTime(time: string): string {
   const { t } = useTranslation();
-  return formatRelativeTime(t, time, useServerClock().now());
+  return useClockValue((now) => formatRelativeTime(t, time, now));
 }

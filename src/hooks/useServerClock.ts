@@ -1,5 +1,7 @@
-import { useMemo } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { useAppSelector } from "@/store/hooks";
+
+const TICK_INTERVAL_MS = 15_000;
 
 interface ServerClock {
   now(): Date;
@@ -17,4 +19,17 @@ export function useServerClock(): ServerClock {
     }),
     [offsetMs],
   );
+}
+
+function subscribeToTicks(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** A value that depends on the server's time. The component renders again when it changes. */
+export function useClockValue<Value extends string | number | boolean>(
+  computeValue: (now: Date) => Value,
+): Value {
+  const serverClock = useServerClock();
+  return useSyncExternalStore(subscribeToTicks, () => computeValue(serverClock.now()));
 }

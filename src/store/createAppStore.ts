@@ -5,11 +5,11 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { rememberReducer } from "redux-remember";
-import { applyCachePolicy } from "@/api/cachePolicy";
 import { api } from "@/api/generated/endpoints";
 import type { RequestContext } from "@/api/requestContext";
 import type { DeviceServices } from "@/device/types";
 import { selectDefaultLanguage } from "@/i18n/languages";
+import { removeMissingWorkers, retainStoredCopies } from "./cacheMiddleware";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { clockOffsetMeasured } from "./serverClockSlice";
@@ -20,7 +20,6 @@ type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
 
 /** Starts restoring stored state at once; `session.isRestored` tells when it is done. */
 export function createAppStore(device: DeviceServices): AppStore {
-  applyCachePolicy();
   const requestContext: RequestContext = {
     device,
     getToken: () => store.getState().session.token,
@@ -38,7 +37,7 @@ export function createAppStore(device: DeviceServices): AppStore {
         // Both checks walk the whole API cache on every action in development.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(retainStoredCopies, removeMissingWorkers, api.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(device.storage)),
   });

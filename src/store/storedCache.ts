@@ -1,7 +1,9 @@
 import { QueryStatus } from "@reduxjs/toolkit/query";
 import { z } from "zod";
+import { hasFailureCode } from "@/api/failures";
 import { api } from "@/api/generated/endpoints";
 import { API_VERSION } from "@/api/generated/version";
+import { isEmptyList, isPagedData } from "@/api/paging";
 import type { RootState } from "./rootReducer";
 
 type ApiState = RootState["api"];
@@ -19,50 +21,72 @@ export const storedCacheSchema = z
     provided,
   }));
 
-/** How many of each endpoint's latest responses stay usable offline, across restarts. */
+/**
+ * How many of each endpoint's latest responses stay usable offline, across restarts. Each trade
+ * counts separately.
+ */
 const OFFLINE_ENTRY_LIMITS: Record<string, number> = {
   getAccount: 1,
   getOwnWorkerProfile: 1,
   listPlaces: 1,
   listCities: 1,
-  searchWorkersPages: 20,
+  searchWorkersPages: 3,
   getWorker: 20,
-  listSavedWorkersPages: 2,
+  listSavedWorkersPages: 3,
   countWorkers: 4,
   listShopsPages: 10,
   getShop: 10,
-  listOrdersPages: 4,
+  listOrdersPages: 8,
+  getOrder: 20,
   getOrderSummary: 1,
   getOwnRating: 1,
+  getWorkerStatistics: 1,
   getSupport: 1,
 };
 
+export interface CacheEntry {
+  endpointName: string;
+  originalArgs: unknown;
+  data: unknown;
+  fulfilledTimeStamp: number;
+}
+
+/** Whether `query` holds a response whose subject has not since been reported missing. */
+export function isUsableEntry<Query extends ApiState["queries"][string]>(
+  query: Query,
+): query is Query & CacheEntry {
+  return query?.data !== undefined && !hasFailureCode(query.error, "not_found");
+}
+
+/** The entries within OFFLINE_ENTRY_LIMITS, by cache key. An empty list displaces no other. */
+export function listStoredEntries(queries: ApiState["queries"]): [string, CacheEntry][] {
+  const countsByGroup = new Map<string, number>();
+  return Object.entries(queries)
+    .flatMap(([key, query]): [string, CacheEntry][] => (isUsableEntry(query) ? [[key, query]] : []))
+    .sort(
+      ([, first], [, second]) =>
+        Number(isEmptyList(first.data)) - Number(isEmptyList(second.data)) ||
+        second.fulfilledTimeStamp - first.fulfilledTimeStamp,
+    )
+    .filter(([, { endpointName, originalArgs }]) => {
+      const group = `${endpointName}:${(originalArgs as { trade?: string } | undefined)?.trade}`;
+      const count = (countsByGroup.get(group) ?? 0) + 1;
+      countsByGroup.set(group, count);
+      return count <= (OFFLINE_ENTRY_LIMITS[endpointName] ?? 0);
+    });
+}
+
 function keepFirstPage(data: unknown): unknown {
-  const { pages, pageParams } = data as { pages?: unknown[]; pageParams?: unknown[] };
-  return pages && pageParams
-    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+  return isPagedData(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 }
 
 export function selectStoredCache({ queries, provided }: ApiState): object {
-  const entries = Object.entries(OFFLINE_ENTRY_LIMITS).flatMap(([endpointName, limit]) =>
-    Object.entries(queries)
-      .filter(([, query]) => query?.endpointName === endpointName && query.data !== undefined)
-      .sort(
-        ([, first], [, second]) =>
-          (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
-      )
-      .slice(0, limit)
-      .map(([cacheKey, query]) => [
-        cacheKey,
-        {
-          ...query,
-          status: QueryStatus.fulfilled,
-          error: undefined,
-          data: keepFirstPage(query?.data),
-        },
-      ]),
-  );
+  const entries = listStoredEntries(queries).map(([cacheKey, query]) => [
+    cacheKey,
+    { ...query, status: QueryStatus.fulfilled, error: undefined, data: keepFirstPage(query.data) },
+  ]);
   const storedQueries: ApiState["queries"] = Object.fromEntries(entries);
 
   const storedTags: Record<string, Record<string, string[]>> = {};

@@ -4,16 +4,17 @@ import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Heading, Text } from "@/components/ui/Text";
 import { useLocationRequest } from "@/features/location/useLocationRequest";
-import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { useIsPositionOutdated, useSearchCentre } from "@/features/location/useSearchCentre";
 import { GAP } from "@/theme/metrics";
 
-/** Asks for a search centre while there is none, or while it is outside the service area. */
+/** Asks for a search centre while there is none, or while it is outdated or not served. */
 export function LocationBanner({
   isOutsideServiceArea,
 }: {
@@ -23,7 +24,18 @@ export function LocationBanner({
   const navigation = useNavigation();
   const centre = useSearchCentre();
   const { isLocating, explanation, actionLabel, requestLocation } = useLocationRequest();
-  if (centre && !isOutsideServiceArea) return null;
+  const isOutdated = useIsPositionOutdated();
+
+  if (centre && !isOutsideServiceArea) {
+    return isOutdated ? (
+      <Banner
+        tone="warning"
+        icon={MapPinOff}
+        message={t("offline.outdatedPosition")}
+        action={{ label: actionLabel, onPress: requestLocation }}
+      />
+    ) : null;
+  }
 
   return (
     <Card>

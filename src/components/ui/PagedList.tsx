@@ -92,6 +92,7 @@ export function PagedList<Item>({
                 error={list.error}
                 updatedAt={list.updatedAt}
                 offlineHint={offlineHint}
+                copyNote={list.copyNote}
                 onRetry={list.reloadData}
               />
             )}

@@ -12,6 +12,8 @@ interface StaleDataBannerProps {
   updatedAt: number | undefined;
   /** Follows the offline message, to say what still works. */
   offlineHint?: string;
+  /** Set when the data answers a similar query. The banner then shows during a slow load too. */
+  copyNote?: string;
   onRetry(): void;
 }
 
@@ -19,26 +21,26 @@ interface StaleDataBannerProps {
 export function StaleDataBanner({
   error,
   updatedAt,
-  offlineHint = "",
+  offlineHint,
+  copyNote,
   onRetry,
 }: StaleDataBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (updatedAt === undefined || (isOnline && !error)) return null;
+  if (updatedAt === undefined || (isOnline && !error && copyNote === undefined)) return null;
 
   const time = formatDateTime(t, updatedAt);
-  const retryAction = isOnline ? { label: t("common.retry"), onPress: onRetry } : undefined;
-  if (!isOnline || hasFailureCode(error, "network")) {
-    return (
-      <Banner
-        tone="warning"
-        icon={WifiOff}
-        message={`${t("common.offlineSince", { time })} ${offlineHint}`.trim()}
-        action={retryAction}
-      />
-    );
-  }
+  const isOffline = !isOnline || hasFailureCode(error, "network");
+  const sentences = isOffline
+    ? [t("common.offlineSince", { time }), copyNote, offlineHint]
+    : [t(error ? "common.refreshFailed" : "offline.stillLoading", { time }), copyNote];
+
   return (
-    <Banner tone="warning" message={t("common.refreshFailed", { time })} action={retryAction} />
+    <Banner
+      tone="warning"
+      icon={isOffline ? WifiOff : undefined}
+      message={sentences.filter(Boolean).join(" ")}
+      action={isOnline && error ? { label: t("common.retry"), onPress: onRetry } : undefined}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { getItemId, usePagedList } from "@/hooks/usePagedList";
 import { WorkerListItem, WorkerListSkeleton } from "./WorkerListItem";
@@ -22,6 +23,7 @@ export function SavedWorkersScreen(): ReactElement {
   const list = usePagedList<WorkerCard>(
     useListSavedWorkersPagesInfiniteQuery(centre ?? {}),
     getItemId,
+    useNearestCopy("listSavedWorkersPages", { ...centre }),
   );
 
   return (

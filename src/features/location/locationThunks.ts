@@ -1,3 +1,4 @@
+import type { LocationService } from "@/device/types";
 import { locationStatusChanged } from "@/store/locationSlice";
 import type { AppThunk, RootState } from "@/store/rootReducer";
 import { centreSelected, positionReceived } from "@/store/searchSlice";
@@ -10,6 +11,10 @@ function isFollowingDevice({ search: { centre }, session }: RootState): boolean 
   return session.token !== null && (centre === null || centre.mode === "gps");
 }
 
+function readCurrentPosition(location: LocationService): Promise<Coordinates | null> {
+  return withTimeout(location.getCurrentPosition(), POSITION_TIMEOUT_MS).catch(() => null);
+}
+
 /** Reads the permission without prompting and, unless the user chose a place, moves the centre. */
 export function refreshLocation(): AppThunk {
   return async (dispatch, getState, { device: { location } }) => {
@@ -20,23 +25,24 @@ export function refreshLocation(): AppThunk {
       return;
     }
 
-    function applyPosition(position: Coordinates | null): void {
-      const state = getState();
-      // Results are cached by centre, so moving it without a network would leave none to show.
-      const isCentreFixed = state.search.centre !== null && !state.api.config.online;
-      // The user may choose a place while the position is awaited.
-      if (position && isFollowingDevice(state) && !isCentreFixed)
-        dispatch(positionReceived(position));
+    if (!isFollowingDevice(getState())) {
+      dispatch(locationStatusChanged("located"));
+      return;
     }
 
-    if (isFollowingDevice(getState())) {
-      dispatch(locationStatusChanged("locating"));
-      applyPosition(await location.getLastKnownPosition().catch(() => null));
-      applyPosition(
-        await withTimeout(location.getCurrentPosition(), POSITION_TIMEOUT_MS).catch(() => null),
-      );
+    function applyPosition(position: Coordinates | null): void {
+      // The user may choose a place while the position is awaited.
+      if (position && isFollowingDevice(getState())) dispatch(positionReceived(position));
     }
-    dispatch(locationStatusChanged(getState().search.centre ? "located" : "unavailable"));
+
+    dispatch(locationStatusChanged("locating"));
+    const recentPosition = await location.getLastKnownPosition().catch(() => null);
+    applyPosition(recentPosition);
+    const currentPosition = await readCurrentPosition(location);
+    applyPosition(currentPosition);
+    dispatch(
+      locationStatusChanged((currentPosition ?? recentPosition) ? "located" : "unavailable"),
+    );
   };
 }
 
@@ -44,20 +50,20 @@ export function refreshLocation(): AppThunk {
 export function requestPosition(): AppThunk<Promise<Coordinates | null>> {
   return async (dispatch, _getState, { device }) => {
     const { location } = device;
-    if ((await location.getPermission()) === "blocked") {
-      await device.openSystemSettings();
-      return null;
-    }
+    // Android reports "blocked" after Back on its first prompt, although it would prompt again.
+    const wasBlocked = (await location.getPermission()) === "blocked";
     const permission = await location.requestPermission();
     if (permission !== "granted") {
       dispatch(locationStatusChanged(permission));
+      if (wasBlocked && permission === "blocked") await device.openSystemSettings();
       return null;
     }
 
     dispatch(locationStatusChanged("locating"));
+    await location.enableServices();
     const position =
       (await location.getLastKnownPosition().catch(() => null)) ??
-      (await withTimeout(location.getCurrentPosition(), POSITION_TIMEOUT_MS).catch(() => null));
+      (await readCurrentPosition(location));
     dispatch(locationStatusChanged(position ? "located" : "unavailable"));
     return position;
   };

@@ -10,13 +10,21 @@ export function useSearchCentre(): Coordinates | null {
   return useMemo(() => centre && { lat: centre.lat, lng: centre.lng }, [centre]);
 }
 
+/** The centre is a position from an earlier time, because the device has no recent one. */
+export function useIsPositionOutdated(): boolean {
+  return useAppSelector(
+    ({ search, location }) => search.centre?.mode === "gps" && location.status === "unavailable",
+  );
+}
+
 export function useSearchCentreLabel(): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const centre = useAppSelector((state) => state.search.centre);
+  const isOutdated = useIsPositionOutdated();
 
   if (!centre) return t("location.choose");
-  if (centre.mode === "gps") return t("location.mine");
+  if (centre.mode === "gps") return t(isOutdated ? "offline.lastPosition" : "location.mine");
   if (centre.mode === "point") return t("location.map.point");
   if (centre.mode === "place") return centre.names[language];
   return centre.names?.[language] ?? centre.label;

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { api } from "@/api/generated/endpoints";
 import { openOrderSocket, type OrderEvent, type OrderSocket } from "@/api/orderSocket";
+import { refetchOpenScreens } from "@/api/refetchOpenScreens";
 import { useDevice } from "@/device/DeviceContext";
 import { useOrderNotifier } from "@/features/notifications/useOrderNotifier";
 import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
@@ -28,7 +29,10 @@ export function useOrderEvents(): void {
     if (!token) return;
     const socket = openOrderSocket(apiUrl, token, {
       onEvent: (event) => handleEvent(event),
-      onConnect: () => dispatch(api.util.invalidateTags(["Orders"])),
+      onReconnect() {
+        dispatch(api.util.invalidateTags(["Orders"]));
+        dispatch(refetchOpenScreens());
+      },
       // If the session was revoked, this request gets the 401 that signs the user out.
       onRefusal: () => dispatch(api.util.invalidateTags(["Account"])),
     });

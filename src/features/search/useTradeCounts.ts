@@ -1,6 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 import { hasFailureCode } from "@/api/failures";
 import { useCountWorkersQuery, type Trade } from "@/api/generated/endpoints";
+import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { useAppSelector } from "@/store/hooks";
 
@@ -19,10 +20,14 @@ interface TradeCounts {
 export function useTradeCounts(): TradeCounts {
   const centre = useSearchCentre();
   const radius = useAppSelector((state) => state.search.radiusKm);
-  const { currentData, error } = useCountWorkersQuery(centre ? { ...centre, radius } : skipToken);
+  const area = centre && { ...centre, radius };
+  const { currentData, error } = useCountWorkersQuery(area ?? skipToken);
+  const copy = useNearestCopy("countWorkers", area);
+  // The tiles have no room for a note, so only counts that need none stand in.
+  const counts = currentData ?? (copy?.isClose ? copy.data : undefined);
 
   return {
-    getCount: (trade) => currentData?.items.find((item) => item.trade === trade)?.count,
+    getCount: (trade) => counts?.items.find((item) => item.trade === trade)?.count,
     isOutsideServiceArea: hasFailureCode(error, "outside_service_area"),
   };
 }

@@ -2,6 +2,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { useFindWiderRadiusQuery, type Trade, type WorkerCard } from "@/api/generated/endpoints";
 import { useSearchWorkersPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
 import { useAppSelector } from "@/store/hooks";
@@ -24,18 +25,25 @@ export function useWorkerSearch(trade: Trade, startsAvailableOnly = false): Work
   const centre = useSearchCentre();
   const radius = useAppSelector((state) => state.search.radiusKm);
   const [isAvailableOnly, setIsAvailableOnly] = useState(startsAvailableOnly);
-  const filters = centre
-    ? { ...centre, trade, radius, availableNow: isAvailableOnly || undefined }
-    : skipToken;
+  const filters = centre && {
+    ...centre,
+    trade,
+    radius,
+    availableNow: isAvailableOnly || undefined,
+  };
 
-  const list = usePagedList(useSearchWorkersPagesInfiniteQuery(filters), getItemId);
+  const list = usePagedList(
+    useSearchWorkersPagesInfiniteQuery(filters ?? skipToken),
+    getItemId,
+    useNearestCopy("searchWorkersPages", filters),
+  );
   const nextRadius = SEARCH_RADII_KM.find((candidate) => candidate > radius);
   const canWiden = list.status === "loaded" && list.items.length === 0 && nextRadius !== undefined;
-  const { currentData: wider } = useFindWiderRadiusQuery(canWiden ? filters : skipToken);
+  const { currentData: wider } = useFindWiderRadiusQuery(canWiden && filters ? filters : skipToken);
 
   return {
     list,
-    searchKey: JSON.stringify([centre, radius, isAvailableOnly]),
+    searchKey: JSON.stringify(filters),
     radius,
     isAvailableOnly,
     setIsAvailableOnly,

@@ -4,6 +4,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect, useState } from "react";
 import type { Shop, ShopType } from "@/api/generated/endpoints";
 import { useListShopsPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
+import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
 import type { TabParams } from "@/routes";
@@ -35,7 +36,7 @@ export function useShopSearch(linkedType: ShopType | undefined): ShopSearch {
 
   const filters = centre && { ...centre, type, openNow: isOpenOnly || undefined };
   const query = useListShopsPagesInfiniteQuery(filters ?? skipToken);
-  const list = usePagedList(query, getItemId);
+  const list = usePagedList(query, getItemId, useNearestCopy("listShopsPages", filters));
   const items = useCurrentShops(list.items, {
     updatedAt: list.updatedAt,
     error: list.error,

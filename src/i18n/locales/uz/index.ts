@@ -6,6 +6,7 @@ import formats from "./formats.json";
 import hours from "./hours.json";
 import location from "./location.json";
 import moderation from "./moderation.json";
+import offline from "./offline.json";
 import orders from "./orders.json";
 import photos from "./photos.json";
 import problems from "./problems.json";
@@ -28,6 +29,7 @@ export const uz = {
   legal,
   location,
   moderation,
+  offline,
   orders,
   photos,
   problems,
