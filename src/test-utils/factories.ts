@@ -100,6 +100,7 @@ export function buildOwnWorkerProfile(overrides: Partial<OwnWorkerProfile> = {})
     price_from: null,
     is_taking_orders: true,
     status: "active",
+    is_in_service_area: true,
     rating_avg: null,
     rating_count: 0,
     ...overrides,

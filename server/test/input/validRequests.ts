@@ -87,7 +87,7 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
     return { file_name: body.photo_url.split("/").at(-1) };
   },
   getOwnWorkerProfile: callAsWorker,
-  updateWorkerAvailability: callAsWorker,
+  updateWorkerProfile: callAsWorker,
   getWorkerStatistics: callAsWorker,
   recordInteraction: async () => ({ kind: "view" }),
   listOrders: addOrder("client", "requested"),

@@ -152,14 +152,14 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["OwnWorkerProfile", "Account", "Workers"],
       }),
-      updateWorkerAvailability: build.mutation<
-        UpdateWorkerAvailabilityApiResponse,
-        UpdateWorkerAvailabilityApiArg
+      updateWorkerProfile: build.mutation<
+        UpdateWorkerProfileApiResponse,
+        UpdateWorkerProfileApiArg
       >({
         query: (queryArg) => ({
           url: `/account/worker-profile`,
           method: "PATCH",
-          body: queryArg.workerAvailabilityInput,
+          body: queryArg.workerProfileUpdate,
         }),
         invalidatesTags: ["OwnWorkerProfile", "Workers"],
       }),
@@ -632,10 +632,10 @@ export type SaveWorkerProfileApiResponse =
 export type SaveWorkerProfileApiArg = {
   workerProfileInput: WorkerProfileInput;
 };
-export type UpdateWorkerAvailabilityApiResponse =
+export type UpdateWorkerProfileApiResponse =
   /** status 200 Success */ OwnWorkerProfile;
-export type UpdateWorkerAvailabilityApiArg = {
-  workerAvailabilityInput: WorkerAvailabilityInput;
+export type UpdateWorkerProfileApiArg = {
+  workerProfileUpdate: WorkerProfileUpdate;
 };
 export type UploadProfilePhotoApiResponse =
   /** status 201 Success */ UploadedPhoto;
@@ -1021,6 +1021,8 @@ export type OwnWorkerProfile = {
   price_from: number | null;
   is_taking_orders: boolean;
   status: WorkerProfileStatus;
+  /** False while the work area overlaps no city's service area */
+  is_in_service_area: boolean;
   rating_avg: number | null;
   rating_count: number;
 };
@@ -1054,8 +1056,31 @@ export type WorkerProfileInput = {
   /** In soʻm. Omit to keep the current price; null removes it */
   price_from?: number | null;
 };
-export type WorkerAvailabilityInput = {
-  is_taking_orders: boolean;
+export type WorkerProfileUpdate = {
+  trades?: Trade[];
+  description?: string;
+  description_lang?: Language;
+  area_lat?: number;
+  area_lng?: number;
+  /** Omit to keep the current radius */
+  area_radius_km?: number;
+  /** Omit to keep the current setting */
+  show_phone?: boolean;
+  /** Omit to keep the current photo; null removes it */
+  photo_url?: string | null;
+  /** An omitted day keeps its current hours; null removes all hours */
+  working_hours?: {
+    monday?: TimeRange[];
+    tuesday?: TimeRange[];
+    wednesday?: TimeRange[];
+    thursday?: TimeRange[];
+    friday?: TimeRange[];
+    saturday?: TimeRange[];
+    sunday?: TimeRange[];
+  } | null;
+  /** In soʻm. Omit to keep the current price; null removes it */
+  price_from?: number | null;
+  is_taking_orders?: boolean;
 };
 export type UploadedPhoto = {
   photo_url: string;
@@ -1557,7 +1582,7 @@ export const {
   useGetWorkerQuery,
   useGetOwnWorkerProfileQuery,
   useSaveWorkerProfileMutation,
-  useUpdateWorkerAvailabilityMutation,
+  useUpdateWorkerProfileMutation,
   useUploadProfilePhotoMutation,
   useCreateOrderMutation,
   useListOrdersQuery,

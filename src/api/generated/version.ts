@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "22bcb9e0183ddb36";
+export const API_VERSION = "c45190a38954df67";

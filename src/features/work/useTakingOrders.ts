@@ -1,6 +1,6 @@
 import {
   api,
-  useUpdateWorkerAvailabilityMutation,
+  useUpdateWorkerProfileMutation,
   type OwnWorkerProfile,
 } from "@/api/generated/endpoints";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -12,19 +12,17 @@ export function useTakingOrders(
 ): [isTakingOrders: boolean, setTakingOrders: (isOn: boolean) => Promise<void>] {
   const dispatch = useAppDispatch();
   const { showFailure } = useFeedback();
-  const [updateAvailability, { isLoading, originalArgs }] = useUpdateWorkerAvailabilityMutation();
+  const [updateProfile, { isLoading, originalArgs }] = useUpdateWorkerProfileMutation();
 
   async function setTakingOrders(isOn: boolean): Promise<void> {
     if (isLoading) return;
-    const { data, error } = await updateAvailability({
-      workerAvailabilityInput: { is_taking_orders: isOn },
+    const { data, error } = await updateProfile({
+      workerProfileUpdate: { is_taking_orders: isOn },
     });
     if (data) dispatch(api.util.updateQueryData("getOwnWorkerProfile", undefined, () => data));
     else showFailure(error);
   }
 
-  return [
-    (isLoading && originalArgs ? originalArgs.workerAvailabilityInput : profile).is_taking_orders,
-    setTakingOrders,
-  ];
+  const pendingUpdate = isLoading ? originalArgs?.workerProfileUpdate : undefined;
+  return [pendingUpdate?.is_taking_orders ?? profile.is_taking_orders, setTakingOrders];
 }

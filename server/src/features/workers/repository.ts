@@ -14,13 +14,15 @@ import { workerCardRowSchema } from "./workerCard.ts";
 
 export const workingHoursColumn = createJsonColumn(ownWorkerProfileSchema.shape.working_hours);
 
-const profileRowSchema = ownWorkerProfileSchema.omit({ photo_url: true }).extend({
-  trades: workerCardRowSchema.shape.trades,
-  working_hours: workingHoursColumn,
-  show_phone: booleanColumn,
-  is_taking_orders: booleanColumn,
-  photo_id: z.string().nullable(),
-});
+const profileRowSchema = ownWorkerProfileSchema
+  .omit({ photo_url: true, is_in_service_area: true })
+  .extend({
+    trades: workerCardRowSchema.shape.trades,
+    working_hours: workingHoursColumn,
+    show_phone: booleanColumn,
+    is_taking_orders: booleanColumn,
+    photo_id: z.string().nullable(),
+  });
 export type WorkerProfileRow = z.infer<typeof profileRowSchema>;
 
 type ProfileChanges = Partial<
@@ -112,6 +114,24 @@ export async function lockWorkerProfiles(transaction: Database, userIds: string[
     z.unknown(),
     "SELECT user_id FROM worker_profiles WHERE user_id IN (:userIds) ORDER BY user_id FOR UPDATE",
     { userIds },
+  );
+}
+
+const workAreaRowSchema = profileRowSchema.pick({
+  trades: true,
+  area_lat: true,
+  area_lng: true,
+  area_radius_km: true,
+});
+
+export function selectActiveWorkAreas(
+  database: Database,
+): Promise<z.infer<typeof workAreaRowSchema>[]> {
+  return selectRows(
+    database,
+    workAreaRowSchema,
+    `SELECT trades, area_lat, area_lng, area_radius_km FROM worker_profiles
+     WHERE status = 'active' ORDER BY created_at, user_id`,
   );
 }
 

@@ -1,15 +1,11 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { photoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
 import { storePhoto } from "../photos/service.ts";
-import {
-  getOwnWorkerProfile,
-  saveWorkerProfile,
-  updateWorkerAvailability,
-} from "./ownProfileService.ts";
+import { getOwnWorkerProfile, saveWorkerProfile, patchWorkerProfile } from "./ownProfileService.ts";
 import {
   ownWorkerProfileSchema,
-  workerAvailabilityInputSchema,
   workerProfileInputSchema,
+  workerProfileUpdateSchema,
 } from "./schemas.ts";
 
 export const workerRoutes = [
@@ -38,15 +34,14 @@ export const workerRoutes = [
   defineRoute({
     method: "patch",
     path: "/account/worker-profile",
-    operationId: "updateWorkerAvailability",
-    summary: "Takes the signed-in worker out of search, or puts them back",
+    operationId: "updateWorkerProfile",
+    summary: "Changes the given fields of the signed-in user's worker profile, and keeps the rest",
     tags: ["OwnWorkerProfile", "Workers"],
     access: "user",
     rateLimit: "profileUpdates",
-    body: workerAvailabilityInputSchema,
+    body: workerProfileUpdateSchema,
     response: ownWorkerProfileSchema,
-    handle: ({ session, body }, context) =>
-      updateWorkerAvailability(context, session.userId, body.is_taking_orders),
+    handle: ({ session, body }, context) => patchWorkerProfile(context, session.userId, body),
   }),
   defineRoute({
     method: "post",

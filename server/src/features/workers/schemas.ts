@@ -50,9 +50,23 @@ export const workerProfileInputSchema = z
   .meta({ id: "WorkerProfileInput" });
 export type WorkerProfileInput = z.infer<typeof workerProfileInputSchema>;
 
-export const workerAvailabilityInputSchema = z
-  .object({ is_taking_orders: z.boolean() })
-  .meta({ id: "WorkerAvailabilityInput" });
+export const workerProfileUpdateSchema = workerProfileInputSchema
+  .extend({
+    working_hours: weeklyHoursSchema
+      .partial()
+      .strict()
+      .nullable()
+      .meta({ description: "An omitted day keeps its current hours; null removes all hours" }),
+    is_taking_orders: z.boolean(),
+  })
+  .partial()
+  .refine((update) => Object.keys(update).length > 0, "must have at least one field")
+  .refine(
+    (update) => (update.area_lat === undefined) === (update.area_lng === undefined),
+    "area_lat and area_lng must be sent together",
+  )
+  .meta({ id: "WorkerProfileUpdate" });
+export type WorkerProfileUpdate = z.infer<typeof workerProfileUpdateSchema>;
 
 export const profileStatusSchema = z
   .enum(["active", "suspended", "edit_required", "pending_approval"])
@@ -75,6 +89,9 @@ export const ownWorkerProfileSchema = z
     price_from: z.int().nullable(),
     is_taking_orders: z.boolean(),
     status: profileStatusSchema,
+    is_in_service_area: z
+      .boolean()
+      .meta({ description: "False while the work area overlaps no city's service area" }),
     rating_avg: z.number().nullable(),
     rating_count: z.int(),
   })

@@ -7,7 +7,7 @@ import type { OwnWorkerProfile } from "./schemas.ts";
 export async function replaceSearchEntries(
   transaction: Database,
   workerId: string,
-  profile: Omit<OwnWorkerProfile, "photo_url"> | null,
+  profile: Omit<OwnWorkerProfile, "photo_url" | "is_in_service_area"> | null,
 ): Promise<void> {
   await executeStatement(
     transaction,
