@@ -2,9 +2,11 @@ import sharp from "sharp";
 import { ApiError } from "../../domain/errors.ts";
 
 const MAX_PHOTO_DIMENSION_PX = 1600;
-const THUMBNAIL_SIZE_PX = 240;
-const MAX_THUMBNAIL_BYTES = 15_000;
-const THUMBNAIL_QUALITIES = [72, 45, 20, 1];
+const THUMBNAIL_SIZE: ImageSize = { width: 240, height: 240, maxBytes: 15_000 };
+const WEBP_QUALITIES = [72, 55, 40, 25, 12, 1];
+
+// Some cameras write valid pixels with a header that makes the decoder warn (lovell/sharp#1578).
+const DECODER_OPTIONS = { failOn: "error" } as const;
 
 // Uploads reach only the decoders of camera formats. The cache would keep decoded uploads in memory.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -12,6 +14,12 @@ sharp.unblock({
   operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"],
 });
 sharp.cache(false);
+
+export interface ImageSize {
+  width: number;
+  height: number;
+  maxBytes: number;
+}
 
 export interface EncodedPhoto {
   photo: Buffer;
@@ -29,10 +37,10 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   }
 
   try {
-    const image = sharp(upload).autoOrient().flatten({ background: "white" });
+    const image = sharp(upload, DECODER_OPTIONS).autoOrient().flatten({ background: "white" });
     const [photo, thumbnail] = await Promise.all([
       image.clone().jpeg({ quality: 80 }).toBuffer(),
-      encodeThumbnail(image),
+      encodeWebp(image, THUMBNAIL_SIZE),
     ]);
     return { photo, thumbnail };
   } catch {
@@ -43,7 +51,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
 /** Reads the header only, so an image with huge dimensions is refused before it is decoded. */
 async function readDimensions(upload: Buffer): Promise<{ width: number; height: number }> {
   try {
-    return await sharp(upload, { limitInputPixels: false }).metadata();
+    return await sharp(upload, { ...DECODER_OPTIONS, limitInputPixels: false }).metadata();
   } catch (error) {
     if (error instanceof Error && error.message.includes("corrupt header")) {
       throw new ApiError("photo_corrupted", "photo is truncated or corrupted");
@@ -52,15 +60,16 @@ async function readDimensions(upload: Buffer): Promise<{ width: number; height: 
   }
 }
 
-async function encodeThumbnail(image: ReturnType<typeof sharp>): Promise<Buffer> {
-  let thumbnail: Buffer = Buffer.alloc(0);
-  for (const quality of THUMBNAIL_QUALITIES) {
-    thumbnail = await image
-      .clone()
-      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
-      .webp({ quality })
-      .toBuffer();
-    if (thumbnail.length < MAX_THUMBNAIL_BYTES) break;
+/** Crops `image` to `size`, at the highest quality that stays within `size.maxBytes`. */
+async function encodeWebp(image: ReturnType<typeof sharp>, size: ImageSize): Promise<Buffer> {
+  let content: Buffer = Buffer.alloc(0);
+  for (const quality of WEBP_QUALITIES) {
+    content = await image.clone().resize(size.width, size.height).webp({ quality }).toBuffer();
+    if (content.length < size.maxBytes) break;
   }
-  return thumbnail;
+  return content;
+}
+
+export function resizePhoto(storedFile: Buffer, size: ImageSize): Promise<Buffer> {
+  return encodeWebp(sharp(storedFile), size);
 }

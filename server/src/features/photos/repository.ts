@@ -97,3 +97,37 @@ export async function discardUserPhotos(transaction: Database, ownerId: string):
     { ownerId },
   );
 }
+
+const workPhotoRowSchema = z.object({ id: z.string(), captured_at: z.date() });
+
+/** Oldest first. The first is the profile's cover. */
+export function selectWorkPhotos(
+  database: Database,
+  workerId: string,
+): Promise<z.infer<typeof workPhotoRowSchema>[]> {
+  return selectRows(
+    database,
+    workPhotoRowSchema,
+    `SELECT id, captured_at FROM photos
+     WHERE owner_id = :workerId AND purpose = 'work' AND state = 'attached'
+     ORDER BY captured_at, id`,
+    { workerId },
+  );
+}
+
+export async function selectWorkPhotoIds(database: Database, workerId: string): Promise<string[]> {
+  return (await selectWorkPhotos(database, workerId)).map((photo) => photo.id);
+}
+
+export async function setWorkPhotosWithheld(
+  transaction: Database,
+  workerId: string,
+  isWithheld: boolean,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE photos SET state = :state
+     WHERE owner_id = :workerId AND purpose = 'work' AND state IN ('attached', 'withheld')`,
+    { workerId, state: isWithheld ? "withheld" : "attached" },
+  );
+}

@@ -3,7 +3,7 @@ import type { PhotoStorage } from "../../adapters/photoStorage.ts";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
+import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../domain/time.ts";
 import { lockAccount } from "../account/repository.ts";
 import { isPurgePaused } from "./backupRepository.ts";
 import { encodePhoto } from "./encodePhoto.ts";
@@ -26,6 +26,8 @@ import {
 } from "./repository.ts";
 
 const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;
+const MAX_CAPTURE_AGE_MS = 10 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 
 function throwStorageError(cause: unknown): never {
   throw new ApiError("photo_storage_unavailable", "photo storage unavailable", { cause });
@@ -74,6 +76,22 @@ export async function storePhoto(
   return { photo_url: getPhotoUrl(id) };
 }
 
+/** Stores a photo that must come straight from the camera. */
+export function storeLivePhoto(
+  context: Context,
+  upload: Buffer,
+  details: PhotoOwnership & { capturedAt: Date },
+): Promise<{ photo_url: string }> {
+  const ageMs = context.clock.now().getTime() - details.capturedAt.getTime();
+  if (ageMs > MAX_CAPTURE_AGE_MS) {
+    throw new ApiError("photo_stale", "captured_at is more than 10 minutes ago");
+  }
+  if (ageMs < -MAX_CLOCK_SKEW_MS) {
+    throw new ApiError("photo_from_future", "captured_at is more than 2 minutes ahead");
+  }
+  return storePhoto(context, upload, details);
+}
+
 /** Claims the owner's unused upload for one profile or review, and returns its id. */
 export async function attachPhoto(
   transaction: Database,
@@ -87,16 +105,25 @@ export async function attachPhoto(
   return id;
 }
 
-export async function readPhotoFile(
-  { pool, photoStorage }: Context,
-  fileName: string,
-): Promise<Buffer> {
+/** The id of the photo that `fileName` belongs to. Throws unless that photo may be served. */
+export async function requireServedPhotoId({ pool }: Context, fileName: string): Promise<string> {
   const id = getPhotoIdFromFileName(fileName);
   const state = id && (await selectPhotoState(pool, id));
-  const isServed = state === "uploaded" || state === "attached";
-  const content = isServed && (await photoStorage.readFile(fileName).catch(throwStorageError));
+  if (!id || (state !== "uploaded" && state !== "attached")) {
+    throw new ApiError("not_found", "photo not found");
+  }
+  return id;
+}
+
+export async function readStoredFile({ photoStorage }: Context, fileName: string): Promise<Buffer> {
+  const content = await photoStorage.readFile(fileName).catch(throwStorageError);
   if (!content) throw new ApiError("not_found", "photo not found");
   return content;
+}
+
+export async function readPhotoFile(context: Context, fileName: string): Promise<Buffer> {
+  await requireServedPhotoId(context, fileName);
+  return readStoredFile(context, fileName);
 }
 
 /** A row outlives its files, so a removal that fails is retried by the next call. */

@@ -36,10 +36,18 @@ export function selectOrderReview(database: Database, orderId: string): Promise<
   );
 }
 
+export interface ReviewListRequest {
+  workerId: string;
+  /** Null for a reader without an account. */
+  viewerId: string | null;
+  page: number;
+  maxStars?: number;
+}
+
 /** Visible reviews, newest first, without those of authors whom the viewer has hidden. */
 export function selectWorkerReviews(
   database: Database,
-  request: { workerId: string; viewerId: string; page: number },
+  { maxStars = 5, ...request }: ReviewListRequest,
 ): Promise<ReviewRow[]> {
   return selectRows(
     database,
@@ -47,12 +55,12 @@ export function selectWorkerReviews(
     `${SELECT_REVIEW_SQL}
      JOIN (
        SELECT id FROM reviews FORCE INDEX (reviews_by_worker)
-       WHERE worker_id = :workerId AND status = 'visible'
+       WHERE worker_id = :workerId AND status = 'visible' AND stars <= :maxStars
          AND NOT ${formatIsHiddenSql("review_author", "reviews.author_id")}
        ORDER BY created_at DESC, id DESC LIMIT :limit OFFSET :offset
      ) AS page ON page.id = reviews.id
      ORDER BY reviews.created_at DESC, reviews.id DESC`,
-    { ...request, ...getPageBounds(request.page) },
+    { ...request, maxStars, ...getPageBounds(request.page) },
   );
 }
 

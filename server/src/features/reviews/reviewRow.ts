@@ -9,6 +9,9 @@ export type ContentStatus = z.infer<typeof contentStatusSchema>;
 export const SELECT_REVIEW_SQL = `
   SELECT reviews.id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,
     reviews.photo_id, reviews.status, reviews.created_at, orders.trade,
+    (SELECT COUNT(*) FROM orders AS jobs
+     WHERE jobs.client_id = orders.client_id AND jobs.worker_id = orders.worker_id
+       AND (jobs.completed_at, jobs.id) <= (orders.completed_at, orders.id)) AS order_number,
     author.display_name AS author_name, worker.display_name AS worker_name,
     profile.status = 'active' AS is_worker_active,
     reply.text AS reply_text, reply.status AS reply_status, reply.created_at AS reply_created_at
@@ -22,6 +25,7 @@ export const SELECT_REVIEW_SQL = `
 export const reviewRowSchema = reviewSchema
   .pick({ id: true, worker_id: true, trade: true, stars: true, comment: true, created_at: true })
   .extend({
+    order_number: z.int(),
     status: contentStatusSchema,
     photo_id: z.string().nullable(),
     author_id: z.string().nullable(),
@@ -53,6 +57,7 @@ export function toReview(row: ReviewRow, viewerId: string | null): Review {
       row.author_id && row.author_name
         ? { id: row.author_id, display_name: row.author_name }
         : null,
+    order_number: row.order_number,
     reply: row.reply_status === "visible" ? toReply(row) : null,
     can_reply: row.worker_id === viewerId && row.is_worker_active && row.reply_status === null,
   };

@@ -1,18 +1,18 @@
 import { z } from "zod";
-import { pageQuerySchema } from "../../domain/paging.ts";
 import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { uploadedPhotoSchema } from "../photos/schemas.ts";
+import { livePhotoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
+import { storeLivePhoto } from "../photos/service.ts";
 import { computeRating } from "./ratingService.ts";
 import {
   ratingSchema,
   replyInputSchema,
   reviewInputSchema,
   reviewPageSchema,
-  reviewPhotoUploadSchema,
+  reviewQuerySchema,
   reviewSchema,
 } from "./schemas.ts";
-import { createReview, listWorkerReviews, replyToReview, storeReviewPhoto } from "./service.ts";
+import { createReview, listWorkerReviews, replyToReview } from "./service.ts";
 
 export const reviewRoutes = [
   defineRoute({
@@ -23,13 +23,14 @@ export const reviewRoutes = [
     tags: [],
     access: "user",
     rateLimit: "uploads",
-    body: reviewPhotoUploadSchema,
+    body: livePhotoUploadSchema,
     isPhotoUpload: true,
     response: uploadedPhotoSchema,
     status: 201,
     handle: ({ session, body }, context) =>
-      storeReviewPhoto(context, session.userId, {
-        photo: body.photo,
+      storeLivePhoto(context, body.photo, {
+        ownerId: session.userId,
+        purpose: "review",
         capturedAt: new Date(body.captured_at),
       }),
   }),
@@ -67,13 +68,14 @@ export const reviewRoutes = [
     tags: ["Reviews"],
     access: "user",
     params: z.object({ id: idSchema }),
-    query: pageQuerySchema,
+    query: reviewQuerySchema,
     response: reviewPageSchema,
     handle: ({ session, params, query }, context) =>
       listWorkerReviews(context, {
         workerId: params.id,
         viewerId: session.userId,
         page: query.page,
+        maxStars: query.max_stars,
       }),
   }),
   defineRoute({

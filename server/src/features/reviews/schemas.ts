@@ -1,12 +1,8 @@
 import { z } from "zod";
-import { createPageSchema } from "../../domain/paging.ts";
-import { createPublicTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
+import { createPageSchema, pageQuerySchema } from "../../domain/paging.ts";
+import { createPublicTextSchema, createQueryNumberSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
-import { photoUploadSchema, photoUrlSchema } from "../photos/schemas.ts";
-
-export const reviewPhotoUploadSchema = photoUploadSchema
-  .extend({ captured_at: z.iso.datetime({ offset: true }) })
-  .meta({ id: "ReviewPhotoUpload" });
+import { photoUrlSchema } from "../photos/schemas.ts";
 
 export const reviewInputSchema = z
   .object({
@@ -41,11 +37,16 @@ export const reviewSchema = z
     thumbnail_url: z.string().nullable(),
     created_at: timestampSchema,
     author: userNameSchema.nullable().meta({ description: "Null when deleted" }),
+    order_number: z.int().meta({ description: "2 for the author's second job with this worker" }),
     reply: replySchema.nullable(),
     can_reply: z.boolean().meta({ description: "Whether the caller can still post the one reply" }),
   })
   .meta({ id: "Review" });
 export type Review = z.infer<typeof reviewSchema>;
+
+export const reviewQuerySchema = pageQuerySchema.extend({
+  max_stars: createQueryNumberSchema(z.int().min(1).max(5)).optional(),
+});
 
 export const reviewPageSchema = createPageSchema(reviewSchema).meta({ id: "ReviewPage" });
 

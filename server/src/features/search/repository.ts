@@ -14,6 +14,8 @@ export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
   viewerId: string;
   /** Keeps only the workers whose hours include this minute of the week. Null keeps all. */
   minuteOfWeek: number | null;
+  /** Null also keeps the workers who have no rating yet. */
+  minRating: number | null;
 };
 
 const searchRowSchema = z.compile(workerCardRowSchema.extend({ distance_tenths: z.int() }));
@@ -36,6 +38,7 @@ function formatVisibleWorkersSql(filter: SearchFilter, radiusTenths: number): st
     ${filter.minuteOfWeek === null ? "" : WORKING_HOURS_JOIN_SQL}
     WHERE trade = :trade
       AND ${formatProbeSql(filter, radiusTenths / 10)}
+      ${filter.minRating === null ? "" : "AND rating_avg >= :minRating"}
       AND NOT ${formatIsHiddenSql("worker", "entries.worker_id")}
     HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
 }

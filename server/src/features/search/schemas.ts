@@ -22,6 +22,7 @@ export type SearchAreaQuery = z.infer<typeof searchAreaQuerySchema>;
 export const searchFilterQuerySchema = searchAreaQuerySchema.extend({
   trade: tradeSchema,
   available_now: queryBooleanSchema.optional(),
+  min_rating: createQueryNumberSchema(z.number().min(1).max(5)).optional(),
 });
 export type SearchFilterQuery = z.infer<typeof searchFilterQuerySchema>;
 

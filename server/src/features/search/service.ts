@@ -23,18 +23,20 @@ import { requireCachedCity } from "./servingCity.ts";
 
 /** The share expected at night. It only sizes the first probe of a search with `available_now`. */
 const AVAILABLE_WORKER_SHARE = 0.1;
+/** It only sizes the first probe of a search with `min_rating`. */
+const RATED_WORKER_SHARE = 0.4;
 /** A count stops reading at its cap, so a large probe costs less than a second query. */
 const COUNT_PROBE_SIZE = 2 * MAX_WORKER_COUNT;
 
 async function resolveFilter(
   context: Context,
-  { lat, lng, trade, available_now }: SearchFilterQuery,
+  { lat, lng, trade, available_now, min_rating: minRating }: SearchFilterQuery,
   viewerId: string,
 ): Promise<{ filter: SearchFilter; localTime: LocalTime }> {
   const { time_zone: timeZone } = await requireCachedCity(context, { lat, lng });
   const now = context.clock.now();
   const minuteOfWeek = available_now ? getMinuteOfWeek(now, timeZone) : null;
-  return { filter: { lat, lng, trade, viewerId, minuteOfWeek }, localTime: { now, timeZone } };
+  return { filter: { lat, lng, trade, viewerId, minuteOfWeek, minRating: minRating ?? null }, localTime: { now, timeZone } };
 }
 
 async function planProbes(
@@ -42,7 +44,9 @@ async function planProbes(
   query: SearchFilterQuery,
   resultCount: number,
 ): Promise<Iterable<number>> {
-  const rowCount = query.available_now ? resultCount / AVAILABLE_WORKER_SHARE : resultCount;
+  const matchingShare =
+    (query.available_now ? AVAILABLE_WORKER_SHARE : 1) * (query.min_rating ? RATED_WORKER_SHARE : 1);
+  const rowCount = resultCount / matchingShare;
   return generateProbes(await getCellCounts(context, query.trade), query, rowCount, query.radius);
 }
 

@@ -1,0 +1,42 @@
+import { LRUCache } from "lru-cache";
+import { defineServerState, type Context } from "../../context.ts";
+import { HOUR_MS } from "../../domain/time.ts";
+import { resizePhoto, type ImageSize } from "./encodePhoto.ts";
+import { getPhotoFileName, getThumbnailFileName } from "./photoFiles.ts";
+import type { PhotoSize } from "./schemas.ts";
+import { readStoredFile, requireServedPhotoId } from "./service.ts";
+
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+
+/** `maxBytes` keeps the first screen of a result list, and of a profile, under 80 KB. */
+export const PHOTO_SIZES: Record<PhotoSize, ImageSize & { getSourceName(id: string): string }> = {
+  avatar: { width: 144, height: 144, maxBytes: 2500, getSourceName: getThumbnailFileName },
+  card: { width: 192, height: 136, maxBytes: 3000, getSourceName: getThumbnailFileName },
+  tile: { width: 216, height: 216, maxBytes: 5000, getSourceName: getThumbnailFileName },
+  cover: { width: 720, height: 420, maxBytes: 20_000, getSourceName: getPhotoFileName },
+};
+
+// Sizes are derived on demand and never stored, so they need no migration, backup or erasure.
+const getResizedPhotoCache = defineServerState(
+  (context) =>
+    new LRUCache<string, Buffer, { id: string; size: PhotoSize }>({
+      maxSize: MAX_CACHE_BYTES,
+      sizeCalculation: (content) => content.length,
+      ttl: HOUR_MS,
+      ttlAutopurge: true,
+      async fetchMethod(_key, _staleContent, { context: { id, size } }) {
+        const source = await readStoredFile(context, PHOTO_SIZES[size].getSourceName(id));
+        return resizePhoto(source, PHOTO_SIZES[size]);
+      },
+    }),
+);
+
+/** `fileName` is that of the photo or of its thumbnail. */
+export async function readResizedPhoto(
+  context: Context,
+  fileName: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  const id = await requireServedPhotoId(context, fileName);
+  return getResizedPhotoCache(context).forceFetch(`${id}:${size}`, { context: { id, size } });
+}
