@@ -24,11 +24,14 @@ export async function insertPhoto(
   );
 }
 
+/** A worker's own photos count as withheld while the profile is suspended. */
 export async function selectPhotoState(database: Database, id: string): Promise<PhotoState | null> {
   const row = await selectOptionalRow(
     database,
     z.object({ state: photoStateSchema }),
-    "SELECT state FROM photos WHERE id = :id",
+    `SELECT IF(purpose <> 'review' AND status = 'suspended', 'withheld', state) AS state
+     FROM photos LEFT JOIN worker_profiles ON worker_profiles.user_id = photos.owner_id
+     WHERE id = :id`,
     { id },
   );
   return row?.state ?? null;
@@ -117,17 +120,4 @@ export function selectWorkPhotos(
 
 export async function selectWorkPhotoIds(database: Database, workerId: string): Promise<string[]> {
   return (await selectWorkPhotos(database, workerId)).map((photo) => photo.id);
-}
-
-export async function setWorkPhotosWithheld(
-  transaction: Database,
-  workerId: string,
-  isWithheld: boolean,
-): Promise<void> {
-  await executeStatement(
-    transaction,
-    `UPDATE photos SET state = :state
-     WHERE owner_id = :workerId AND purpose = 'work' AND state IN ('attached', 'withheld')`,
-    { workerId, state: isWithheld ? "withheld" : "attached" },
-  );
 }

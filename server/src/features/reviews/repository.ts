@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   executeStatement,
   selectOptionalRow,
+  selectRow,
   selectRows,
   type Database,
 } from "../../database/queries.ts";
@@ -180,5 +181,27 @@ export async function anonymizeReviews(transaction: Database, authorId: string):
     `UPDATE reviews SET author_id = NULL, photo_id = NULL, photo_captured_at = NULL
      WHERE author_id = :authorId`,
     { authorId },
+  );
+}
+
+const reviewTotalsSchema = z.object({ reviewer_count: z.int(), review_photo_count: z.int() });
+
+/**
+ * Clients are counted through their orders, which still tell them apart after they delete their
+ * accounts. Photos are those that the viewer can see.
+ */
+export function selectReviewTotals(
+  database: Database,
+  ids: { workerId: string; viewerId: string | null },
+): Promise<z.infer<typeof reviewTotalsSchema>> {
+  return selectRow(
+    database,
+    reviewTotalsSchema,
+    `SELECT COUNT(DISTINCT orders.client_id) AS reviewer_count,
+       COUNT(IF(${formatIsHiddenSql("review_author", "reviews.author_id")}, NULL, photo_id))
+         AS review_photo_count
+     FROM reviews STRAIGHT_JOIN orders ON orders.id = reviews.order_id
+     WHERE reviews.worker_id = :workerId AND reviews.status = 'visible'`,
+    ids,
   );
 }

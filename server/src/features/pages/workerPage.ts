@@ -1,0 +1,81 @@
+import { findPhoneNumbersInText } from "libphonenumber-js/max";
+import type { Context } from "../../context.ts";
+import type { Language } from "../../domain/language.ts";
+import { renderPage } from "../../http/pages/renderPage.ts";
+import type { PhotoSize } from "../photos/schemas.ts";
+import { getWorkerDetails } from "../profiles/service.ts";
+import { toPublicUrl } from "../profiles/shareUrl.ts";
+import { selectWorkerReviews } from "../reviews/repository.ts";
+import { toReview } from "../reviews/reviewRow.ts";
+import { SHARING_TEXTS } from "./sharingTexts.ts";
+import { renderStoreLinks, STORE_LINK_STYLES } from "./storeLinks.ts";
+import { renderWorkerContent, WORKER_PAGE_STYLES } from "./workerPageTemplate.ts";
+
+const REVIEW_COUNT = 5;
+/** The app's scheme. It opens the app from this page, where an App Link would only reload it. */
+const APP_URL_PREFIX = "yaqinusta://w/";
+
+/** The page needs no account, so a number that a user typed into a text is left out too. */
+function omitPhoneNumbers(text: string): string {
+  return findPhoneNumbersInText(text, "UZ").reduceRight(
+    (result, { startsAt, endsAt }) => `${result.slice(0, startsAt)}…${result.slice(endsAt)}`,
+    text,
+  );
+}
+
+function toSizedUrl(photoUrl: string | null | undefined, size: PhotoSize): string | null {
+  return photoUrl ? `${photoUrl}?size=${size}` : null;
+}
+
+/** Throws `not_found` unless the profile is active. */
+export async function renderWorkerPage(
+  context: Context,
+  workerId: string,
+  language: Language,
+): Promise<string> {
+  const { pool, settings } = context;
+  const texts = SHARING_TEXTS[language];
+  const [worker, reviewRows] = await Promise.all([
+    getWorkerDetails(context, { workerId, viewerId: null, centre: null, language }),
+    selectWorkerReviews(pool, { workerId, viewerId: null, page: 1 }),
+  ]);
+
+  const name = omitPhoneNumbers(worker.display_name);
+  const trades = worker.trades.map((trade) => texts.trades[trade]).join(" · ");
+  const rating =
+    worker.rating_avg === null
+      ? texts.noReviews
+      : `★ ${texts.formatRating(worker.rating_avg)} · ${texts.formatReviewCount(worker.rating_count)}`;
+  const isTranslated = worker.description_lang !== language && !worker.translation_unavailable;
+  const reviews = reviewRows.slice(0, REVIEW_COUNT).map((row) => toReview(row, null));
+  const previewImagePath = worker.photo_url ?? worker.work_photos[0]?.photo_url;
+
+  return renderPage({
+    language,
+    title: name,
+    styles: WORKER_PAGE_STYLES + STORE_LINK_STYLES,
+    preview: {
+      description: `${trades} · ${rating}`,
+      url: worker.share_url,
+      imageUrl: previewImagePath ? toPublicUrl(settings, previewImagePath) : null,
+    },
+    content: renderWorkerContent({
+      texts,
+      name,
+      trades,
+      rating,
+      photoUrl: toSizedUrl(worker.photo_url, "tile"),
+      coverUrl: toSizedUrl(worker.work_photos[0]?.photo_url, "cover"),
+      description: omitPhoneNumbers(worker.description),
+      originalDescription: isTranslated ? omitPhoneNumbers(worker.original_description) : null,
+      reviews: reviews.map(({ stars, author, comment, photo_url }) => ({
+        stars,
+        author: omitPhoneNumbers(author?.display_name ?? texts.deletedUser),
+        comment: omitPhoneNumbers(comment),
+        photoUrl: toSizedUrl(photo_url, "tile"),
+      })),
+      appUrl: APP_URL_PREFIX + workerId,
+      storeLinks: renderStoreLinks(settings, texts),
+    }),
+  });
+}
