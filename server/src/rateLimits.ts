@@ -35,6 +35,8 @@ export const DEFAULT_RATE_LIMITS = {
   orderSmsPerUser: { points: 10, windowMs: DAY_MS },
   searches: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
   interactions: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
+  phoneLookups: { points: 30, windowMs: HOUR_MS },
+  pagesPerAddress: { points: 1200, windowMs: HOUR_MS, isPerProcess: true },
   uploads: { points: 60, windowMs: HOUR_MS },
   orders: { points: 100, windowMs: DAY_MS },
   reports: { points: 100, windowMs: DAY_MS },

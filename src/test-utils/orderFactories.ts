@@ -55,6 +55,7 @@ export function buildReview(overrides: Partial<Review> = {}): Review {
     created_at: new Date().toISOString(),
     author: { id: "client-2", display_name: "Dilnoza" },
     reply: null,
+    order_number: 1,
     can_reply: false,
     ...overrides,
   };

@@ -13,6 +13,7 @@ import { purgeSeenNoticesJob } from "./notices/jobs.ts";
 import { noticeRoutes } from "./notices/routes.ts";
 import { orderDetailsRoutes } from "./orderDetails/routes.ts";
 import { orderRoutes } from "./orders/routes.ts";
+import { sharingRoutes } from "./pages/sharingRoutes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { placeRoutes } from "./places/routes.ts";
@@ -51,6 +52,7 @@ export const routes: Route[] = [
   ...shopRoutes,
   ...geocodingRoutes,
   ...savedWorkerRoutes,
+  ...sharingRoutes,
   ...statisticsRoutes,
 ];
 

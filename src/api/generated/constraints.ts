@@ -3,6 +3,7 @@ export const ENUMS = {
   CodePurpose: ["sign_in", "account_deletion"],
   Language: ["uz", "ru", "en"],
   Script: ["latin", "cyrillic"],
+  PhotoSize: ["avatar", "card", "tile", "cover"],
   Trade: [
     "plumber",
     "electrician",
@@ -58,6 +59,7 @@ export const ENUMS = {
     "review_window_closed",
     "reply_already_exists",
     "decision_conflict",
+    "work_photo_limit_reached",
     "user_blocked",
     "order_unavailable",
     "report_limit_reached",
@@ -153,6 +155,8 @@ export const CONSTRAINTS = {
     notifications_enabled: {},
   },
   AccountDeletion: { code: { minLength: 6, maxLength: 6 } },
+  WorkerLookup: { phone: { maxLength: 40 } },
+  LivePhotoUpload: { photo: {}, captured_at: {} },
   WorkerProfileInput: {
     trades: { minItems: 1, maxItems: 5 },
     description: { minLength: 20, maxLength: 2000 },
@@ -188,7 +192,6 @@ export const CONSTRAINTS = {
   },
   TerminationInput: { reason: {} },
   NoticeIds: { notice_ids: { minItems: 1, maxItems: 100 } },
-  ReviewPhotoUpload: { photo: {}, captured_at: {} },
   ReviewInput: {
     order_id: {},
     stars: { minimum: 1, maximum: 5 },

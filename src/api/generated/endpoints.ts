@@ -3,6 +3,7 @@ export const addTagTypes = [
   "Account",
   "Workers",
   "SavedWorkers",
+  "WorkPhotos",
   "OwnWorkerProfile",
   "Orders",
   "Reviews",
@@ -78,6 +79,9 @@ const injectedRtkApi = api
       getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
         query: (queryArg) => ({
           url: `/photos/${encodeURIComponent(String(queryArg.fileName))}`,
+          params: {
+            size: queryArg.size,
+          },
         }),
         providesTags: [],
       }),
@@ -91,6 +95,7 @@ const injectedRtkApi = api
               radius: queryArg.radius,
               trade: queryArg.trade,
               available_now: queryArg.availableNow,
+              min_rating: queryArg.minRating,
               page: queryArg.page,
             },
           }),
@@ -120,6 +125,7 @@ const injectedRtkApi = api
             radius: queryArg.radius,
             trade: queryArg.trade,
             available_now: queryArg.availableNow,
+            min_rating: queryArg.minRating,
           },
         }),
         providesTags: ["Workers"],
@@ -133,6 +139,47 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Workers", "SavedWorkers"],
+      }),
+      lookUpWorker: build.mutation<LookUpWorkerApiResponse, LookUpWorkerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/workers/lookup`,
+            method: "POST",
+            body: queryArg.workerLookup,
+            params: {
+              lat: queryArg.lat,
+              lng: queryArg.lng,
+            },
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      listWorkPhotos: build.query<
+        ListWorkPhotosApiResponse,
+        ListWorkPhotosApiArg
+      >({
+        query: () => ({ url: `/account/work-photos` }),
+        providesTags: ["WorkPhotos"],
+      }),
+      addWorkPhoto: build.mutation<AddWorkPhotoApiResponse, AddWorkPhotoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/account/work-photos`,
+            method: "POST",
+            body: queryArg.livePhotoUpload,
+          }),
+          invalidatesTags: ["WorkPhotos", "Workers"],
+        },
+      ),
+      deleteWorkPhoto: build.mutation<
+        DeleteWorkPhotoApiResponse,
+        DeleteWorkPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/work-photos/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["WorkPhotos", "Workers"],
       }),
       getOwnWorkerProfile: build.query<
         GetOwnWorkerProfileApiResponse,
@@ -317,7 +364,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/reviews/photo`,
           method: "POST",
-          body: queryArg.reviewPhotoUpload,
+          body: queryArg.livePhotoUpload,
         }),
         invalidatesTags: [],
       }),
@@ -350,6 +397,7 @@ const injectedRtkApi = api
           url: `/workers/${encodeURIComponent(String(queryArg.id))}/reviews`,
           params: {
             page: queryArg.page,
+            max_stars: queryArg.maxStars,
           },
         }),
         providesTags: ["Reviews"],
@@ -589,6 +637,7 @@ export type ListCitiesApiArg = void;
 export type GetPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetPhotoApiArg = {
   fileName: string;
+  size?: PhotoSize;
 };
 export type SearchWorkersApiResponse = /** status 200 Success */ {
   items: WorkerCard[];
@@ -600,6 +649,7 @@ export type SearchWorkersApiArg = {
   radius?: 5 | 10 | 25 | 50;
   trade: Trade;
   availableNow?: boolean;
+  minRating?: number;
   page?: number;
 };
 export type CountWorkersApiResponse = /** status 200 Success */ {
@@ -617,12 +667,29 @@ export type FindWiderRadiusApiArg = {
   radius?: 5 | 10 | 25 | 50;
   trade: Trade;
   availableNow?: boolean;
+  minRating?: number;
 };
 export type GetWorkerApiResponse = /** status 200 Success */ WorkerDetails;
 export type GetWorkerApiArg = {
   id: string;
   lat?: number;
   lng?: number;
+};
+export type LookUpWorkerApiResponse = /** status 200 Success */ SavedWorker;
+export type LookUpWorkerApiArg = {
+  lat?: number;
+  lng?: number;
+  workerLookup: WorkerLookup;
+};
+export type ListWorkPhotosApiResponse = /** status 200 Success */ WorkPhotoList;
+export type ListWorkPhotosApiArg = void;
+export type AddWorkPhotoApiResponse = /** status 201 Success */ UploadedPhoto;
+export type AddWorkPhotoApiArg = {
+  livePhotoUpload: LivePhotoUpload;
+};
+export type DeleteWorkPhotoApiResponse = unknown;
+export type DeleteWorkPhotoApiArg = {
+  id: string;
 };
 export type GetOwnWorkerProfileApiResponse =
   /** status 200 Success */ OwnWorkerProfile;
@@ -708,7 +775,7 @@ export type ListKnownWorkersApiArg = void;
 export type UploadReviewPhotoApiResponse =
   /** status 201 Success */ UploadedPhoto;
 export type UploadReviewPhotoApiArg = {
-  reviewPhotoUpload: ReviewPhotoUpload;
+  livePhotoUpload: LivePhotoUpload;
 };
 export type CreateReviewApiResponse = /** status 201 Success */ Review;
 export type CreateReviewApiArg = {
@@ -723,6 +790,7 @@ export type ListWorkerReviewsApiResponse = /** status 200 Success */ ReviewPage;
 export type ListWorkerReviewsApiArg = {
   id: string;
   page?: number;
+  maxStars?: number;
 };
 export type GetOwnRatingApiResponse = /** status 200 Success */ Rating;
 export type GetOwnRatingApiArg = void;
@@ -833,6 +901,7 @@ export type ErrorCode =
   | "review_window_closed"
   | "reply_already_exists"
   | "decision_conflict"
+  | "work_photo_limit_reached"
   | "user_blocked"
   | "order_unavailable"
   | "report_limit_reached"
@@ -921,6 +990,7 @@ export type City = {
   service_radius_km: number;
   time_zone: string;
 };
+export type PhotoSize = "avatar" | "card" | "tile" | "cover";
 export type Trade =
   | "plumber"
   | "electrician"
@@ -975,6 +1045,14 @@ export type WeeklyHoursOutput = {
   saturday: TimeRangeOutput[];
   sunday: TimeRangeOutput[];
 };
+export type StarCount = {
+  stars: number;
+  count: number;
+};
+export type WorkPhoto = {
+  id: string;
+  photo_url: string;
+};
 export type WorkerDetails = {
   id: string;
   display_name: string;
@@ -1004,6 +1082,53 @@ export type WorkerDetails = {
   working_hours: WeeklyHoursOutput | null;
   is_taking_orders: boolean;
   is_saved: boolean;
+  /** Whether the caller has hidden this worker */
+  is_hidden: boolean;
+  /** The different clients behind rating_count */
+  reviewer_count: number;
+  /** From 5 stars down to 1 */
+  rating_distribution: StarCount[];
+  /** Without those of hidden authors */
+  review_photo_count: number;
+  /** Taken by the worker, oldest first. The first is the cover. */
+  work_photos: WorkPhoto[];
+  /** Relative to the API unless PUBLIC_URL is set */
+  share_url: string;
+  created_at: string;
+};
+export type SavedWorker = {
+  id: string;
+  display_name: string;
+  photo_url: string | null;
+  trades: Trade[];
+  rating_avg: number | null;
+  rating_count: number;
+  /** Null when the request has no centre */
+  distance_km: number | null;
+  /** Null when the worker keeps it private */
+  phone: string | null;
+  /** Thumbnails of the latest three reviews */
+  job_photo_urls: string[];
+  /** The call-out price, in soʻm */
+  price_from: number | null;
+  /** False without working hours */
+  is_available_now: boolean;
+  /** Null when the worker is unavailable, or available at all hours */
+  available_until: string | null;
+  is_taking_orders: boolean;
+};
+export type WorkerLookup = {
+  phone: string;
+};
+export type WorkPhotoList = {
+  items: WorkPhoto[];
+};
+export type UploadedPhoto = {
+  photo_url: string;
+};
+export type LivePhotoUpload = {
+  photo: Blob;
+  captured_at: string;
 };
 export type WorkerProfileStatus =
   "active" | "suspended" | "edit_required" | "pending_approval";
@@ -1081,9 +1206,6 @@ export type WorkerProfileUpdate = {
   /** In soʻm. Omit to keep the current price; null removes it */
   price_from?: number | null;
   is_taking_orders?: boolean;
-};
-export type UploadedPhoto = {
-  photo_url: string;
 };
 export type OrderState =
   | "requested"
@@ -1193,6 +1315,8 @@ export type Review = {
   created_at: string;
   /** Null when deleted */
   author: UserName | null;
+  /** 2 for the author's second job with this worker */
+  order_number: number;
   reply: ReviewReply | null;
   /** Whether the caller can still post the one reply */
   can_reply: boolean;
@@ -1297,10 +1421,6 @@ export type NoticeIds = {
 export type ContactList = {
   items: Contact[];
 };
-export type ReviewPhotoUpload = {
-  photo: Blob;
-  captured_at: string;
-};
 export type ReviewInput = {
   order_id: string;
   stars: number;
@@ -1313,10 +1433,6 @@ export type ReviewReplyInput = {
 export type ReviewPage = {
   items: Review[];
   next_page: number | null;
-};
-export type StarCount = {
-  stars: number;
-  count: number;
 };
 export type Rating = {
   average: number | null;
@@ -1403,6 +1519,8 @@ export type ReviewPreview = {
   created_at: string;
   /** Null when deleted */
   author: UserName | null;
+  /** 2 for the author's second job with this worker */
+  order_number: number;
   reply: ReviewReply | null;
   type: "review";
   /** False once suspended, hidden or removed */
@@ -1526,27 +1644,6 @@ export type GeocodeResult = {
   lat: number;
   lng: number;
 };
-export type SavedWorker = {
-  id: string;
-  display_name: string;
-  photo_url: string | null;
-  trades: Trade[];
-  rating_avg: number | null;
-  rating_count: number;
-  /** Null when the request has no centre */
-  distance_km: number | null;
-  /** Null when the worker keeps it private */
-  phone: string | null;
-  /** Thumbnails of the latest three reviews */
-  job_photo_urls: string[];
-  /** The call-out price, in soʻm */
-  price_from: number | null;
-  /** False without working hours */
-  is_available_now: boolean;
-  /** Null when the worker is unavailable, or available at all hours */
-  available_until: string | null;
-  is_taking_orders: boolean;
-};
 export type InteractionKind = "view" | "call";
 export type InteractionInput = {
   kind: InteractionKind;
@@ -1580,6 +1677,10 @@ export const {
   useCountWorkersQuery,
   useFindWiderRadiusQuery,
   useGetWorkerQuery,
+  useLookUpWorkerMutation,
+  useListWorkPhotosQuery,
+  useAddWorkPhotoMutation,
+  useDeleteWorkPhotoMutation,
   useGetOwnWorkerProfileQuery,
   useSaveWorkerProfileMutation,
   useUpdateWorkerProfileMutation,

@@ -19,6 +19,7 @@ export const pagedApi = api.injectEndpoints({
           radius: queryArg.radius,
           trade: queryArg.trade,
           available_now: queryArg.availableNow,
+          min_rating: queryArg.minRating,
           page: pageParam,
         },
       }),
@@ -49,7 +50,7 @@ export const pagedApi = api.injectEndpoints({
       infiniteQueryOptions,
       query: ({ queryArg, pageParam }) => ({
         url: `/workers/${encodeURIComponent(queryArg.id)}/reviews`,
-        params: { page: pageParam },
+        params: { max_stars: queryArg.maxStars, page: pageParam },
       }),
       providesTags: ["Reviews"],
     }),

@@ -27,6 +27,10 @@ export function renderJoinPage(settings: Settings, language: Language): string {
     title: texts.joinTitle,
     content: renderContent({ texts, storeLinks: renderStoreLinks(settings, texts) }),
     styles: STYLES + STORE_LINK_STYLES,
-    preview: { description: texts.joinMessage, url: toPublicUrl(settings, "/join"), imageUrl: null },
+    preview: {
+      description: texts.joinMessage,
+      url: toPublicUrl(settings, "/join"),
+      imageUrl: null,
+    },
   });
 }

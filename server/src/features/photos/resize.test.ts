@@ -38,7 +38,10 @@ it.each(Object.entries(PHOTO_SIZES))(
     const paths = await fs.readdir(RELEASED_PHOTOS, { recursive: true });
     for (const fileName of server.photoStorage.files.keys()) {
       const path = paths.find((candidate) => candidate.endsWith(fileName.slice(32)))!;
-      await server.photoStorage.writeFile(fileName, await fs.readFile(new URL(path, RELEASED_PHOTOS)));
+      await server.photoStorage.writeFile(
+        fileName,
+        await fs.readFile(new URL(path, RELEASED_PHOTOS)),
+      );
     }
     const { body } = await server.api.get(photoUrl).query({ size }).expect(200);
     expect(await sharp(body).metadata()).toMatchObject({ format: "webp", width, height });

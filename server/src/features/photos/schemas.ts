@@ -15,7 +15,9 @@ export const livePhotoUploadSchema = photoUploadSchema
   .extend({ captured_at: z.iso.datetime({ offset: true }) })
   .meta({ id: "LivePhotoUpload" });
 
-export const photoSizeSchema = z.enum(["avatar", "card", "tile", "cover"]).meta({ id: "PhotoSize" });
+export const photoSizeSchema = z
+  .enum(["avatar", "card", "tile", "cover"])
+  .meta({ id: "PhotoSize" });
 export type PhotoSize = z.infer<typeof photoSizeSchema>;
 
 export const photoUrlSchema = z.string().max(200);

@@ -72,7 +72,9 @@ it("numbers a client's completed orders, reviewed or not", async () => {
 it("lists only the reviews within max_stars", async () => {
   const parties = await createParties(server);
   await createReviews(parties, [3, 4, 1]);
-  const { body } = await parties.client.api.get(`/workers/${parties.worker.id}/reviews?max_stars=3`);
+  const { body } = await parties.client.api.get(
+    `/workers/${parties.worker.id}/reviews?max_stars=3`,
+  );
   expect(body.items).toMatchObject([{ stars: 1 }, { stars: 3 }]);
 });
 

@@ -58,7 +58,9 @@ export const profileRoutes = [
     tags: ["WorkPhotos"],
     access: "user",
     response: workPhotoListSchema,
-    handle: async ({ session }, { pool }) => ({ items: await listWorkPhotos(pool, session.userId) }),
+    handle: async ({ session }, { pool }) => ({
+      items: await listWorkPhotos(pool, session.userId),
+    }),
   }),
   defineRoute({
     method: "post",

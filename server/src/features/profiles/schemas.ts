@@ -16,7 +16,9 @@ export const workPhotoListSchema = z
   .object({ items: z.array(workPhotoSchema).max(MAX_WORK_PHOTO_COUNT) })
   .meta({ id: "WorkPhotoList" });
 
-export const workerLookupSchema = z.object({ phone: z.string().max(40) }).meta({ id: "WorkerLookup" });
+export const workerLookupSchema = z
+  .object({ phone: z.string().max(40) })
+  .meta({ id: "WorkerLookup" });
 
 export const workerDetailsSchema = workerCardSchema
   .extend({

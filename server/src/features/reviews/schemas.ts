@@ -1,6 +1,11 @@
 import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../domain/paging.ts";
-import { createPublicTextSchema, createQueryNumberSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
+import {
+  createPublicTextSchema,
+  createQueryNumberSchema,
+  idSchema,
+  timestampSchema,
+} from "../../domain/schemas.ts";
 import { tradeSchema } from "../../domain/trade.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
 

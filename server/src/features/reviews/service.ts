@@ -3,14 +3,13 @@ import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
-import { MINUTE_MS } from "../../domain/time.ts";
 import { lockAccountWithUsers } from "../account/lockRepository.ts";
 import { recordOrderNotices } from "../notices/repository.ts";
 import { selectReviewedOrderId } from "../orders/repository.ts";
 import type { Order } from "../orders/schemas.ts";
 import { changeOrderStates, lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
-import { attachPhoto, storePhoto } from "../photos/service.ts";
+import { attachPhoto } from "../photos/service.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import { syncWorkerRating } from "./ratingService.ts";
 import {
@@ -19,27 +18,10 @@ import {
   selectOrderReview,
   selectReview,
   selectWorkerReviews,
+  type ReviewListRequest,
 } from "./repository.ts";
 import { toReview, type ReviewRow } from "./reviewRow.ts";
 import type { Review, ReviewInput } from "./schemas.ts";
-
-const MAX_CAPTURE_AGE_MS = 10 * MINUTE_MS;
-const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
-
-export function storeReviewPhoto(
-  context: Context,
-  ownerId: string,
-  { photo, capturedAt }: { photo: Buffer; capturedAt: Date },
-): Promise<{ photo_url: string }> {
-  const ageMs = context.clock.now().getTime() - capturedAt.getTime();
-  if (ageMs > MAX_CAPTURE_AGE_MS) {
-    throw new ApiError("photo_stale", "captured_at is more than 10 minutes ago");
-  }
-  if (ageMs < -MAX_CLOCK_SKEW_MS) {
-    throw new ApiError("photo_from_future", "captured_at is more than 2 minutes ahead");
-  }
-  return storePhoto(context, photo, { ownerId, purpose: "review", capturedAt });
-}
 
 async function getVisibleReview(database: Database, reviewId: string): Promise<ReviewRow> {
   const review = await selectReview(database, reviewId);
@@ -97,7 +79,7 @@ async function getRepeatedReview(transaction: Database, input: ReviewInput): Pro
 /** The reviews of a suspended worker are listed only for that worker. */
 export async function listWorkerReviews(
   { pool }: Context,
-  request: { workerId: string; viewerId: string; page: number },
+  request: ReviewListRequest,
 ): Promise<Page<Review>> {
   const profile = await selectWorkerProfile(pool, request.workerId);
   if (!profile || (profile.status !== "active" && request.workerId !== request.viewerId)) {

@@ -36,7 +36,10 @@ async function resolveFilter(
   const { time_zone: timeZone } = await requireCachedCity(context, { lat, lng });
   const now = context.clock.now();
   const minuteOfWeek = available_now ? getMinuteOfWeek(now, timeZone) : null;
-  return { filter: { lat, lng, trade, viewerId, minuteOfWeek, minRating: minRating ?? null }, localTime: { now, timeZone } };
+  return {
+    filter: { lat, lng, trade, viewerId, minuteOfWeek, minRating: minRating ?? null },
+    localTime: { now, timeZone },
+  };
 }
 
 async function planProbes(
@@ -45,7 +48,8 @@ async function planProbes(
   resultCount: number,
 ): Promise<Iterable<number>> {
   const matchingShare =
-    (query.available_now ? AVAILABLE_WORKER_SHARE : 1) * (query.min_rating ? RATED_WORKER_SHARE : 1);
+    (query.available_now ? AVAILABLE_WORKER_SHARE : 1) *
+    (query.min_rating ? RATED_WORKER_SHARE : 1);
   const rowCount = resultCount / matchingShare;
   return generateProbes(await getCellCounts(context, query.trade), query, rowCount, query.radius);
 }
