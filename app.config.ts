@@ -13,6 +13,8 @@ import packageJson from "./package.json";
 const BRAND_COLOR = "#08708F";
 const APPLICATION_ID = "uz.yaqinusta.app";
 const API_URL = process.env.API_URL;
+/** The host of shared links. It is the server's PUBLIC_URL, which is usually the API's own. */
+const LINK_HOST = URL.parse(process.env.PUBLIC_URL || API_URL || "")?.hostname;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 /** The stores need a higher number with each upload. Version 1.2.3 is 1002003. */
 const BUILD_NUMBER = packageJson.version
@@ -117,6 +119,7 @@ const APP_CONFIG: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
+    associatedDomains: LINK_HOST ? [`applinks:${LINK_HOST}`] : [],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -132,6 +135,14 @@ const APP_CONFIG: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    intentFilters: [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: [{ scheme: "https", host: LINK_HOST, pathPrefix: "/w/" }],
+      },
+    ],
   },
   plugins: [
     // iOS 27 terminates an app from Xcode 27 that has no scene lifecycle.

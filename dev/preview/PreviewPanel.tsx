@@ -44,6 +44,10 @@ function changeDevice(changes: Partial<PreviewDevice>): void {
   setTimeout(() => setForeground(true), 100);
 }
 
+function openLink(form: FormData): void {
+  window.dispatchEvent(new CustomEvent("preview:link", { detail: form.get("url") }));
+}
+
 function PanelContent(): ReactElement {
   const logins = usePolledItems<{ role: string; display_name: string; phone: string }>(
     "/dev/logins",
@@ -92,6 +96,12 @@ function PanelContent(): ReactElement {
           ))}
         </select>
       </label>
+      <form action={openLink}>
+        <label>
+          open a link
+          <input name="url" placeholder="Paste, then press Enter" />
+        </label>
+      </form>
     </aside>
   );
 }

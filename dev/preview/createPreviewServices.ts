@@ -101,6 +101,8 @@ export function createPreviewServices(): DeviceServices {
     openDialer: (phone) => showOtherApp("Dialer", `tel:${phone}`),
     openMaps: ({ lat, lng }, label) => showOtherApp("Maps", `${label} (${lat}, ${lng})`),
     openUrl: (url) => showOtherApp("Link", url),
+    shareText: (text) => showOtherApp("Share sheet", text),
+    onLinkOpen: (listener) => addWindowListener("preview:link", listener),
     openSystemSettings: () =>
       showOtherApp("System settings", "Change permissions in the side panel"),
     async copyText(text) {

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import type { Coordinates } from "@/utils/geography";
 
-type Unsubscribe = () => void;
+export type Unsubscribe = () => void;
 
 /**
  * "askable": the system prompt can still be shown. "blocked": only system settings can grant it.
@@ -103,6 +103,10 @@ export interface DeviceServices {
   openDialer(phone: string): Promise<void>;
   openMaps(point: Coordinates, label: string): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
+  /** Reports each link that opens the app, including the one that launched it. */
+  onLinkOpen(listener: (url: string) => void): Unsubscribe;
   openSystemSettings(): Promise<void>;
   copyText(text: string): Promise<void>;
   playConfirmationHaptic(): void;

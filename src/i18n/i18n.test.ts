@@ -16,7 +16,7 @@ function flattenTexts(node: object, prefix = ""): [string, string][] {
 function listSignatures(locale: object) {
   const signatures = flattenTexts(locale).map(
     ([key, text]) =>
-      `${key.replace(/_(one|few|many|other)$/, "")} ${text.match(/{{\w+}}/g)?.sort() ?? ""}`,
+      `${key.replace(/_(one|two|few|many|other)$/, "")} ${text.match(/{{\w+}}/g)?.sort() ?? ""}`,
   );
   return [...new Set(signatures)].sort();
 }

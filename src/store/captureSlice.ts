@@ -3,6 +3,7 @@ import { z } from "zod";
 
 const captureRouteSchema = z.discriminatedUnion("name", [
   z.object({ name: z.literal("ReviewComposer"), params: z.object({ orderId: z.string() }) }),
+  z.object({ name: z.literal("WorkPhotos") }),
   z.object({ name: z.literal("WorkerSetup") }),
 ]);
 export type CaptureRoute = z.infer<typeof captureRouteSchema>;

@@ -39,6 +39,7 @@ function FakeMap({ label, markers, onPress, onMarkerPress }: MapViewProps) {
 export function createFakeDevice() {
   const storedValues = new Map<string, string>();
   const foreground = createEventSource<boolean>();
+  const links = createEventSource<string>();
   const connectivity = createEventSource<boolean>();
   const notificationPresses = createEventSource<string>();
 
@@ -79,6 +80,8 @@ export function createFakeDevice() {
     openDialer: jest.fn(async () => undefined),
     openMaps: jest.fn(async () => undefined),
     openUrl: jest.fn(async () => undefined),
+    shareText: jest.fn(async (_text: string) => undefined),
+    onLinkOpen: links.subscribe,
     openSystemSettings: jest.fn(async () => undefined),
     copyText: jest.fn(async () => undefined),
     playConfirmationHaptic: jest.fn(),
@@ -91,6 +94,7 @@ export function createFakeDevice() {
   return {
     ...services,
     storedValues,
+    openLink: links.emit,
     setOnline: connectivity.emit,
     setForeground: foreground.emit,
     pressNotification: notificationPresses.emit,

@@ -6,6 +6,9 @@ import { Icon } from "./Icon";
 import { Photo } from "./Photo";
 import { Text } from "./Text";
 
+/** A larger avatar needs more pixels than the photo size "avatar" has. */
+const MAX_SMALL_SIZE = 64;
+
 interface AvatarProps {
   name: string | null;
   photoUrl?: string | null;
@@ -14,7 +17,13 @@ interface AvatarProps {
 
 export function Avatar({ name, photoUrl, size = 56 }: AvatarProps): ReactElement {
   if (photoUrl)
-    return <Photo url={photoUrl} style={{ width: size, height: size, borderRadius: size / 2 }} />;
+    return (
+      <Photo
+        url={photoUrl}
+        size={size > MAX_SMALL_SIZE ? "tile" : "avatar"}
+        style={{ width: size, height: size, borderRadius: size / 2 }}
+      />
+    );
 
   return (
     <YStack

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { Image, type ImageStyle } from "expo-image";
 import type { ReactElement } from "react";
+import type { PhotoSize } from "@/api/generated/endpoints";
 import { useDevice } from "@/device/DeviceContext";
 import { useColors } from "@/theme/useColors";
 
@@ -8,11 +9,15 @@ interface PhotoProps {
   /** A path on the API, or the URI of a local file. */
   url: string;
   style: ImageStyle;
+  /** A small crop that the server makes. Only the viewer and local files go without one. */
+  size?: PhotoSize;
   /** Shown until `url` has loaded. */
   thumbnailUrl?: string | null;
   /** Omitted for a decorative photo. */
   label?: string;
   fit?: "cover" | "contain";
+  onLoad?(): void;
+  onError?(): void;
 }
 
 // expo-image ignores Cache-Control. A key that changes daily expires the cached copy of a removed photo.
@@ -23,9 +28,12 @@ function getCacheKey(url: string): string {
 export function Photo({
   url,
   style,
+  size,
   thumbnailUrl,
   label,
   fit = "cover",
+  onLoad,
+  onError,
 }: PhotoProps): ReactElement {
   const { apiUrl } = useDevice();
   const colors = useColors();
@@ -34,7 +42,9 @@ export function Photo({
 
   return (
     <Image
-      source={toSource(url)}
+      source={toSource(size && url.startsWith("/") ? `${url}?size=${size}` : url)}
+      onLoad={onLoad}
+      onError={onError}
       placeholder={thumbnailUrl ? toSource(thumbnailUrl) : undefined}
       placeholderContentFit={fit}
       contentFit={fit}

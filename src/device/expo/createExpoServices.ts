@@ -11,7 +11,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { AppState } from "react-native";
 import type { DeviceServices } from "@/device/types";
 import { camera, deleteCapturedPhotos } from "./camera";
-import { openDialer, openMaps, openUrl } from "./links";
+import { onLinkOpen, openDialer, openMaps, openUrl, shareText } from "./links";
 import { location } from "./location";
 import { NativeMapView } from "./NativeMapView";
 import { createNotificationService } from "./notifications";
@@ -41,6 +41,8 @@ export function createExpoServices(): DeviceServices {
     openDialer,
     openMaps,
     openUrl,
+    shareText,
+    onLinkOpen,
     openSystemSettings: Linking.openSettings,
     copyText: async (text) => void (await Clipboard.setStringAsync(text)),
     playConfirmationHaptic: () =>

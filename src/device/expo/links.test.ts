@@ -1,8 +1,12 @@
 import * as Linking from "expo-linking";
 import { AppState, Platform } from "react-native";
-import { openDialer, openMaps } from "./links";
+import { onLinkOpen, openDialer, openMaps } from "./links";
 
-jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(),
+  getInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 function startCall() {
   const link = { resolve: (_isOpened: true) => {}, reject: (_error: Error) => {} };
@@ -67,4 +71,13 @@ it("opens the platform's maps with an escaped label", async () => {
       android: "geo:41.3,69.2?q=41.3,69.2(A%26B%202)",
     }),
   );
+});
+
+it("reports the link that launched the app, and then later ones", async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue("yaqinusta://w/first");
+  const listener = jest.fn();
+  onLinkOpen(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url: "yaqinusta://w/second" });
+  expect(listener.mock.calls).toEqual([["yaqinusta://w/first"], ["yaqinusta://w/second"]]);
 });

@@ -1,9 +1,20 @@
 import * as Linking from "expo-linking";
-import { AppState, Platform } from "react-native";
+import { AppState, Platform, Share } from "react-native";
+import type { Unsubscribe } from "@/device/types";
 import type { Coordinates } from "@/utils/geography";
 
 export async function openUrl(url: string): Promise<void> {
   await Linking.openURL(url);
+}
+
+export async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text });
+}
+
+export function onLinkOpen(listener: (url: string) => void): Unsubscribe {
+  void Linking.getInitialURL().then((url) => url && listener(url));
+  const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
+  return () => subscription.remove();
 }
 
 /** Resolves on the first return to the app after the dialer, or iOS's "Call?" alert, has opened. */
