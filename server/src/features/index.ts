@@ -13,6 +13,8 @@ import { purgeSeenNoticesJob } from "./notices/jobs.ts";
 import { noticeRoutes } from "./notices/routes.ts";
 import { orderDetailsRoutes } from "./orderDetails/routes.ts";
 import { orderRoutes } from "./orders/routes.ts";
+import { deletionPageRoutes } from "./pages/deletionRoutes.ts";
+import { informationPageRoutes } from "./pages/informationRoutes.ts";
 import { sharingRoutes } from "./pages/sharingRoutes.ts";
 import { purgePhotosJob } from "./photos/jobs.ts";
 import { photoRoutes } from "./photos/routes.ts";
@@ -53,6 +55,8 @@ export const routes: Route[] = [
   ...geocodingRoutes,
   ...savedWorkerRoutes,
   ...sharingRoutes,
+  ...informationPageRoutes,
+  ...deletionPageRoutes,
   ...statisticsRoutes,
 ];
 

@@ -28,6 +28,10 @@ export async function readJsonBody(request: Request, response: Response): Promis
 }
 
 export async function readFormBody(request: Request, response: Response): Promise<unknown> {
+  // Any site can make its visitors' browsers post a form, and each visitor has an address limit.
+  if (request.get("Sec-Fetch-Site") === "cross-site") {
+    throw new ApiError("forbidden", "form was submitted from another site");
+  }
   try {
     await parseForm(request, response);
     return request.body;

@@ -1,0 +1,25 @@
+import { API_URL } from "../support/addresses";
+import { createPhone, readLastCode } from "../support/api";
+import { defineScene } from "./defineScene";
+
+defineScene("store pages", async ({ page, language, capture }) => {
+  for (const name of ["privacy", "help", "delete-account"]) {
+    await page.goto(`${API_URL}/${name}?lang=${language}`);
+    await capture(`page-${name}`);
+  }
+
+  async function submitField(name: string, value: string) {
+    await page.locator(`#${name}`).fill(value);
+    await Promise.all([page.waitForEvent("load"), page.locator("form button").first().click()]);
+  }
+
+  const phone = createPhone();
+  await submitField("phone", "90 123");
+  await capture("page-delete-account-invalid-phone");
+  await submitField("phone", phone);
+  await capture("page-delete-account-code");
+  await submitField("code", "123");
+  await capture("page-delete-account-invalid-code");
+  await submitField("code", await readLastCode(phone));
+  await capture("page-delete-account-done");
+});

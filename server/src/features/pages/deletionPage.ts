@@ -1,0 +1,58 @@
+import type { Language } from "../../domain/language.ts";
+import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
+import { DELETION_TEXTS, type DeletionTexts } from "./deletionTexts.ts";
+import { renderSections, renderStorePage } from "./storePageLayout.ts";
+
+export interface DeletionForm {
+  language: Language;
+  phone: string;
+  error?: string;
+}
+
+const ERROR_ATTRIBUTES = `<%~ it.error ? 'aria-invalid="true" aria-describedby="error"' : "" %>`;
+const ERROR_MESSAGE = `<% if (it.error) { %><p id="error" class="error" role="alert"><%= it.error %></p><% } %>`;
+
+const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
+  <p class="muted"><%= it.warning %></p>
+  <form class="card" method="post" action="/delete-account?lang=<%= it.language %>">
+    <label for="phone"><%= it.phoneLabel %></label>
+    <input id="phone" name="phone" type="tel" autocomplete="tel" placeholder="+998" maxlength="40" required value="<%= it.phone %>" ${ERROR_ATTRIBUTES}>
+    ${ERROR_MESSAGE}
+    <button class="button"><%= it.requestCode %></button>
+  </form>`);
+
+const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
+  <p class="muted"><%= it.codeSentTo %> <strong style="white-space: nowrap"><%= it.phone %></strong></p>
+  <form class="card" method="post" action="/delete-account/confirm?lang=<%= it.language %>">
+    <label for="code"><%= it.codeLabel %></label>
+    <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus ${ERROR_ATTRIBUTES}>
+    <input name="phone" type="hidden" value="<%= it.phone %>">
+    ${ERROR_MESSAGE}
+    <button class="button danger"><%= it.confirm %></button>
+    <button class="button secondary" formaction="/delete-account?lang=<%= it.language %>" formnovalidate><%= it.resendCode %></button>
+  </form>`);
+
+function renderStep(renderForm: typeof renderPhoneForm, form: DeletionForm): string {
+  const texts = DELETION_TEXTS[form.language];
+  const consequences = {
+    title: texts.consequencesTitle,
+    body: LEGAL_TEXTS[form.language].deletion.body,
+  };
+  const content = renderForm({ ...form, ...texts }) + renderSections({ sections: [consequences] });
+  return renderStorePage("/delete-account", form.language, content);
+}
+
+export function renderPhoneStep(form: DeletionForm): string {
+  return renderStep(renderPhoneForm, form);
+}
+
+export function renderCodeStep(form: DeletionForm): string {
+  return renderStep(renderCodeForm, form);
+}
+
+export function renderDoneStep(language: Language): string {
+  const { doneTitle, doneBody } = DELETION_TEXTS[language];
+  const content = renderSections({ sections: [{ title: doneTitle, body: doneBody }] });
+  return renderStorePage("/delete-account", language, content);
+}

@@ -1,0 +1,36 @@
+import { expect, it } from "vitest";
+import { setUpTestServer } from "../../../test/testServer.ts";
+import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
+
+const server = setUpTestServer();
+
+it.each(["uz", "ru", "en"] as const)("shows the app's whole privacy text in %s", async (lang) => {
+  const { text } = await server.api.get("/privacy").query({ lang }).expect(200);
+  for (const { title, body } of Object.values(LEGAL_TEXTS[lang])) {
+    for (const line of [title, ...body.split("\n")]) expect(text).toContain(`>${line}<`);
+  }
+});
+
+it.each(["/privacy", "/help", "/delete-account"])("serves %s without a script", async (path) => {
+  const { text } = await server.api.get(path).expect(200).expect("Content-Type", /html/);
+  expect(text).not.toContain("<script");
+});
+
+it.each([
+  ["", "ru"],
+  ["?lang=en", "en"],
+  ["?lang=de", "ru"],
+])("answers a Russian browser's /help%s in %s", async (query, expectedLanguage) => {
+  const { text } = await server.api.get(`/help${query}`).set("Accept-Language", "ru-RU");
+  expect(text).toContain(`<html lang="${expectedLanguage}">`);
+});
+
+it.each([
+  ["help@example.com", 'href="mailto:help@example.com"'],
+  ["+998 71 200 00 00", 'href="tel:+998712000000"'],
+  ["https://example.com/help", 'href="https://example.com/help"'],
+  ["javascript:<b>", "<strong>javascript:&lt;b&gt;</strong>"],
+])("shows the support contact %s", async (contact, expectedMarkup) => {
+  server.context.settings.supportContact = contact;
+  expect((await server.api.get("/help")).text).toContain(expectedMarkup);
+});

@@ -1,0 +1,92 @@
+import { z } from "zod";
+import { languageSchema, type Language } from "../../domain/language.ts";
+import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import { renderPage } from "../../http/pages/renderPage.ts";
+
+/** `lang` overrides Accept-Language, so that a store listing can link to each language. */
+export const languageQuerySchema = z.object({ lang: languageSchema.optional().catch(undefined) });
+
+const LANGUAGE_NAMES: Record<Language, string> = { uz: "Oʻzbekcha", ru: "Русский", en: "English" };
+
+type StorePagePath = "/privacy" | "/help" | "/delete-account";
+
+const PAGE_TITLES: Record<Language, Record<StorePagePath, string>> = {
+  uz: {
+    "/privacy": "Maxfiylik va qoidalar",
+    "/help": "Yordam",
+    "/delete-account": "Hisobni oʻchirish",
+  },
+  ru: {
+    "/privacy": "Правила и приватность",
+    "/help": "Помощь",
+    "/delete-account": "Удаление аккаунта",
+  },
+  en: {
+    "/privacy": "Privacy and rules",
+    "/help": "Help",
+    "/delete-account": "Delete your account",
+  },
+};
+
+const STYLES = `
+main { padding-top: 12px; }
+nav { display: flex; flex-wrap: wrap; gap: 0 4px; }
+nav a { display: flex; align-items: center; min-height: 44px; font-size: 15px; font-weight: 600;
+  text-decoration: none; }
+.languages { margin-bottom: 12px; }
+.languages a { padding: 0 12px; border-radius: 22px; color: var(--secondary); font-size: 14px; }
+.languages [aria-current] { background: var(--accent-soft); color: var(--accent); }
+footer nav { gap: 0 24px; margin-top: 20px; }
+.card { display: block; margin-top: 12px; padding: 16px; border: 1px solid var(--border);
+  border-radius: 20px; background: var(--card); }
+.card > :first-child { margin-top: 0; }
+.card > :last-child { margin-bottom: 0; }
+.card h2 { font-size: 17px; }
+.error { margin: 8px 0 0; }
+[aria-invalid] { border: 2px solid var(--danger); }`;
+
+const renderFrame = defineTemplate<{
+  path: StorePagePath;
+  language: Language;
+  content: string;
+  titles: Record<StorePagePath, string>;
+  languageNames: Record<Language, string>;
+}>(`
+  <nav class="languages">
+    <% for (const [code, name] of Object.entries(it.languageNames)) { %>
+      <a href="<%= it.path %>?lang=<%= code %>" lang="<%= code %>" <%~ code === it.language ? 'aria-current="true"' : "" %>><%= name %></a>
+    <% } %>
+  </nav>
+  <h1><%= it.titles[it.path] %></h1>
+  <%~ it.content %>
+  <footer><nav>
+    <% for (const [path, title] of Object.entries(it.titles)) { if (path !== it.path) { %>
+      <a href="<%= path %>?lang=<%= it.language %>"><%= title %></a>
+    <% } } %>
+  </nav></footer>`);
+
+/** One of the pages that the app stores link to, with links to its languages and to the others. */
+export function renderStorePage(path: StorePagePath, language: Language, content: string): string {
+  const titles = PAGE_TITLES[language];
+  return renderPage({
+    language,
+    title: `${titles[path]} · Yaqin Usta`,
+    content: renderFrame({ path, language, content, titles, languageNames: LANGUAGE_NAMES }),
+    styles: STYLES,
+    isIndexed: true,
+  });
+}
+
+export interface Section {
+  title: string;
+  /** Paragraphs, one on each line. */
+  body: string;
+}
+
+export const renderSections = defineTemplate<{ sections: Section[] }>(`
+  <% for (const { title, body } of it.sections) { %>
+    <section class="card">
+      <h2><%= title %></h2>
+      <% for (const paragraph of body.split("\\n")) { %><p><%= paragraph %></p><% } %>
+    </section>
+  <% } %>`);

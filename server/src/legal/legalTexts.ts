@@ -1,0 +1,6 @@
+import en from "./en.json" with { type: "json" };
+import ru from "./ru.json" with { type: "json" };
+import uz from "./uz.json" with { type: "json" };
+
+/** The rules and the privacy text. The app bundles the same three files. */
+export const LEGAL_TEXTS = { uz, ru, en };
