@@ -9,6 +9,7 @@ import { SheetBoundary } from "./components/ui/SheetBoundary";
 import { ToastHost } from "./components/ui/ToastHost";
 import { DeviceContext, useDevice } from "./device/DeviceContext";
 import type { DeviceServices } from "./device/types";
+import { useDeferredRevocations } from "./features/session/useDeferredRevocations";
 import { ToastProvider } from "./hooks/ToastProvider";
 import { useDeviceStatusSync } from "./hooks/useDeviceStatusSync";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -46,6 +47,7 @@ function StartupGate(): ReactElement | null {
 function AppContent(): ReactElement {
   const device = useDevice();
   useDeviceStatusSync();
+  useDeferredRevocations();
   useEffect(() => device.hideSplashScreen(), [device]);
 
   return (

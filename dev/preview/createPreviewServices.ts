@@ -62,6 +62,14 @@ async function uploadPhoto({
   return { status: response.status, body: await response.text() };
 }
 
+function createTokenStorage(key: string): DeviceServices["tokenStorage"] {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
+
 export function createPreviewServices(): DeviceServices {
   return {
     apiUrl: API_URL,
@@ -71,11 +79,8 @@ export function createPreviewServices(): DeviceServices {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
-    tokenStorage: {
-      readToken: async () => localStorage.getItem(TOKEN_KEY),
-      writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStorage: createTokenStorage(TOKEN_KEY),
+    signedOutTokenStorage: createTokenStorage(`${TOKEN_KEY}:signed-out`),
     location: {
       ...createPermissionService("location"),
       enableServices: async () => undefined,

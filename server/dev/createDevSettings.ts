@@ -12,6 +12,7 @@ export function createDevSettings(databaseUrl: string): Settings {
     supportContact: "support@yaqin-usta.example",
     publicUrl: null,
     mobileApp: {
+      minVersion: null,
       playStoreUrl: "https://play.yaqin-usta.example/app",
       appStoreUrl: "https://apps.yaqin-usta.example/app",
       androidCertificateFingerprints: [],

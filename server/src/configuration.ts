@@ -6,6 +6,7 @@ import type { ChatCompletionsOptions } from "./adapters/chatCompletionsTranslato
 import type { PhotoStorageOptions } from "./adapters/createPhotoStorage.ts";
 import type { KannelOptions } from "./adapters/kannelSmsGateway.ts";
 import type { Settings } from "./context.ts";
+import { APP_VERSION_PATTERN } from "./features/support/appVersion.ts";
 import { createSmsBudgets, DEFAULT_RATE_LIMITS } from "./rateLimits.ts";
 
 const MIN_SECRET_LENGTH = 32;
@@ -69,6 +70,7 @@ const optionalVariablesSchema = z.object({
     .optional(),
   PLAY_STORE_URL: storeUrlSchema.optional(),
   APP_STORE_URL: storeUrlSchema.optional(),
+  MIN_APP_VERSION: z.string().regex(APP_VERSION_PATTERN, "must have the form 1.2.0").optional(),
   ANDROID_CERTIFICATE_SHA256: z
     .string()
     .transform((list) => list.toUpperCase().split(/\s*,\s*/))
@@ -165,6 +167,7 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
       supportContact: required.SUPPORT_CONTACT,
       publicUrl: optional.PUBLIC_URL ?? null,
       mobileApp: {
+        minVersion: optional.MIN_APP_VERSION ?? null,
         playStoreUrl: optional.PLAY_STORE_URL ?? null,
         appStoreUrl: optional.APP_STORE_URL ?? null,
         androidCertificateFingerprints: optional.ANDROID_CERTIFICATE_SHA256,

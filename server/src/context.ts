@@ -22,6 +22,8 @@ export interface Settings {
   publicUrl: string | null;
   /** What the stores and the operating systems know the app by. Null until it is published. */
   mobileApp: {
+    /** Older apps are told to update. */
+    minVersion: string | null;
     playStoreUrl: string | null;
     appStoreUrl: string | null;
     /** SHA-256 fingerprints of the Android signing certificates, for App Links. */

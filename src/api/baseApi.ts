@@ -42,7 +42,7 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = async (request, q
   const token = context.getToken();
   const sendRequest = fetchBaseQuery({
     baseUrl: context.device.apiUrl,
-    headers: getRequestHeaders(token, context.getLanguage()),
+    headers: getRequestHeaders(context, token),
     timeout: REQUEST_TIMEOUT_MS,
   });
 

@@ -15,6 +15,18 @@ export interface PhotoUpload {
 type PhotoUploadResult =
   { photoUrl: string; failure?: never } | { photoUrl?: never; failure: ApiFailure };
 
+function parseResponse({ status, body }: { status: number; body: string }): PhotoUploadResult {
+  try {
+    const json: unknown = JSON.parse(body);
+    return status < 300
+      ? { photoUrl: (json as UploadedPhoto).photo_url }
+      : { failure: parseErrorBody(json) };
+  } catch {
+    // A proxy's own error page, such as a 502: the connection works.
+    return { failure: { code: "internal_error" } };
+  }
+}
+
 /** Bypasses RTK Query, because `fetch` reports no upload progress. */
 export async function sendPhoto(
   context: RequestContext,
@@ -30,7 +42,7 @@ export async function sendPhoto(
       url: context.device.apiUrl + path,
       fileUri,
       fields,
-      headers: getRequestHeaders(token, context.getLanguage()),
+      headers: getRequestHeaders(context, token),
       signal: controller.signal,
       onProgress(fraction) {
         clearTimeout(stallTimer);
@@ -40,10 +52,7 @@ export async function sendPhoto(
     });
     if (response.status === 401 && token) context.onUnauthenticated(token);
 
-    const body: unknown = JSON.parse(response.body);
-    return response.status < 300
-      ? { photoUrl: (body as UploadedPhoto).photo_url }
-      : { failure: parseErrorBody(body) };
+    return parseResponse(response);
   } catch {
     return { failure: { code: controller.signal.aborted ? "timeout" : "network" } };
   } finally {

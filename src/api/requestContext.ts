@@ -11,6 +11,13 @@ export interface RequestContext {
   onUnauthenticated(token: string): void;
 }
 
-export function getRequestHeaders(token: string | null, language: string): Record<string, string> {
-  return { "Accept-Language": language, ...(token && { Authorization: `Bearer ${token}` }) };
+export function getRequestHeaders(
+  context: RequestContext,
+  token: string | null,
+): Record<string, string> {
+  return {
+    "Accept-Language": context.getLanguage(),
+    "X-App-Version": context.device.appVersion,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
 }

@@ -81,6 +81,12 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
 }
 
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
 /** Everything that the app needs from the phone. Each entry point passes its own. */
 export interface DeviceServices {
   apiUrl: string;
@@ -88,11 +94,9 @@ export interface DeviceServices {
   /** ISO 639-1 codes, preferred first. */
   languages: readonly string[];
   storage: KeyValueStorage;
-  tokenStorage: {
-    readToken(): Promise<string | null>;
-    writeToken(token: string): Promise<void>;
-    deleteToken(): Promise<void>;
-  };
+  tokenStorage: TokenStorage;
+  /** The tokens of sign-outs that the server has not been told of, separated by spaces. */
+  signedOutTokenStorage: TokenStorage;
   location: LocationService;
   camera: CameraService;
   notifications: NotificationService;

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
+import { useAppSelector } from "@/store/hooks";
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -21,6 +22,14 @@ const SetToastContext = createContext<(toast: Toast | null) => void>(() => undef
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+
+  // A toast can name an order or a person, so it ends with its session.
+  const token = useAppSelector((state) => state.session.token);
+  const [toastToken, setToastToken] = useState(token);
+  if (token !== toastToken) {
+    setToastToken(token);
+    setToast(null);
+  }
 
   useEffect(() => {
     if (!toast) return;

@@ -1,26 +1,13 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 
-/** Counts down from `durationSeconds` by the clock, so time in the background counts too. */
-export function useCountdown(durationSeconds: number): {
-  secondsLeft: number;
-  restartCountdown(): void;
-} {
-  const [now, setNow] = useState(Date.now);
-  const [startTime, setStartTime] = useState(now);
-  const secondsLeft = Math.max(0, durationSeconds - Math.floor((now - startTime) / 1000));
-  const isRunning = secondsLeft > 0;
+function subscribeToSeconds(onTick: () => void): () => void {
+  const timer = setInterval(onTick, 1000);
+  return () => clearInterval(timer);
+}
 
-  useEffect(() => {
-    if (!isRunning) return;
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [isRunning]);
-
-  function restartCountdown(): void {
-    const time = Date.now();
-    setNow(time);
-    setStartTime(time);
-  }
-
-  return { secondsLeft, restartCountdown };
+/** The seconds left until `endTime`, by the phone's clock, so time in the background counts too. */
+export function useCountdown(endTime: number): number {
+  return useSyncExternalStore(subscribeToSeconds, () =>
+    Math.max(0, Math.ceil((endTime - Date.now()) / 1000)),
+  );
 }

@@ -10,11 +10,13 @@ import { draftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
+import { verificationSlice } from "./verificationSlice";
 import { workerDraftSlice } from "./workerDraftSlice";
 
 const combinedReducer = combineSlices(
   api,
   sessionSlice,
+  verificationSlice,
   preferencesSlice,
   searchSlice,
   locationSlice,
@@ -38,8 +40,14 @@ const isUserContentAction = isAnyOf(orderPromptOpened, draftChanged);
 
 /** The end of a session resets every slice but the preferences. `endSession` resets the API cache. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  if (state && sessionEnded.match(action))
-    return combinedReducer({ api: state.api, preferences: state.preferences }, action);
+  if (state && sessionEnded.match(action)) {
+    // A launch without a token ends no session, and returns to the code that was pending.
+    const verification = state.session.isRestored ? undefined : state.verification;
+    return combinedReducer(
+      { api: state.api, preferences: state.preferences, verification },
+      action,
+    );
+  }
 
   // The dialer or the camera can return after the session has ended.
   if (isUserContentAction(action) && state?.session.token === null) return state;

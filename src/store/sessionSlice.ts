@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isRejectedWithValue, type PayloadAction } from "@reduxjs/toolkit";
+import { hasFailureCode } from "@/api/failures";
+import { api } from "@/api/generated/endpoints";
+
+export type SessionEndReason = "expired" | "deleted";
 
 interface SessionState {
   /** False until stored state and the token have been read. */
@@ -6,9 +10,18 @@ interface SessionState {
   token: string | null;
   /** The user chose "I offer services" in Profile setup. */
   isWorkerSetupPending: boolean;
+  /** Why the last session ended, unless the user signed out. */
+  endReason?: SessionEndReason;
+  /** The server no longer serves this version of the app. */
+  isUpdateRequired: boolean;
 }
 
-const initialState: SessionState = { isRestored: false, token: null, isWorkerSetupPending: false };
+const initialState: SessionState = {
+  isRestored: false,
+  token: null,
+  isWorkerSetupPending: false,
+  isUpdateRequired: false,
+};
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -19,11 +32,23 @@ export const sessionSlice = createSlice({
       isRestored: true,
       token: action.payload,
     }),
-    sessionEnded: () => ({ ...initialState, isRestored: true }),
+    sessionEnded: (_state, action: PayloadAction<SessionEndReason | undefined>) => ({
+      ...initialState,
+      isRestored: true,
+      endReason: action.payload,
+    }),
     workerSetupPendingChanged(state, action: PayloadAction<boolean>) {
       state.isWorkerSetupPending = action.payload;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(isRejectedWithValue, (state, { payload: error }) => {
+        if (hasFailureCode(error, "update_required")) state.isUpdateRequired = true;
+      })
+      .addMatcher(api.endpoints.getAccount.matchFulfilled, (state) => {
+        state.isUpdateRequired = false;
+      }),
 });
 
 export const { sessionStarted, sessionEnded, workerSetupPendingChanged } = sessionSlice.actions;

@@ -1,6 +1,6 @@
 import { api, type SignInResult } from "@/api/generated/endpoints";
 import type { AppThunk } from "./rootReducer";
-import { sessionEnded, sessionStarted } from "./sessionSlice";
+import { sessionEnded, sessionStarted, type SessionEndReason } from "./sessionSlice";
 
 export function startSession({ token, user }: SignInResult): AppThunk {
   return async (dispatch, _getState, { device }) => {
@@ -14,9 +14,9 @@ export function startSession({ token, user }: SignInResult): AppThunk {
 }
 
 /** The one way in which a session ends: sign-out, a 401 or account deletion. */
-export function endSession(): AppThunk {
+export function endSession(reason?: SessionEndReason): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    dispatch(sessionEnded());
+    dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     await Promise.allSettled([device.tokenStorage.deleteToken(), device.clearUserFiles()]);
   };
@@ -29,7 +29,9 @@ export function endRefusedSession(token: string): AppThunk {
     const mutations = dispatch(api.util.getRunningMutationsThunk());
     await Promise.all(mutations.filter(({ arg }) => arg.endpointName === "deleteAccount"));
     // A late response to an earlier session must not end the current one.
-    if (token === getState().session.token) await dispatch(endSession());
+    const { session, verification } = getState();
+    if (token !== session.token) return;
+    await dispatch(endSession(verification.mayBeDeleted ? "deleted" : "expired"));
   };
 }
 

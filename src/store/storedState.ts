@@ -6,6 +6,7 @@ import { reviewDraftsSchema } from "./reviewDraftsSlice";
 import type { RootState } from "./rootReducer";
 import { searchStateSchema } from "./searchSlice";
 import { selectStoredCache, storedCacheSchema } from "./storedCache";
+import { verificationSchema } from "./verificationSlice";
 import { workerDraftSchema } from "./workerDraftSlice";
 
 const STATE_VERSION = 2;
@@ -19,6 +20,7 @@ const SLICE_SCHEMAS = {
   reviewDrafts: reviewDraftsSchema,
   workerDraft: workerDraftSchema,
   capture: captureSchema,
+  verification: verificationSchema,
 } satisfies Partial<Record<keyof RootState, z.ZodType>>;
 
 export type StoredKey = keyof typeof SLICE_SCHEMAS;

@@ -43,6 +43,12 @@ export function createFakeDevice() {
   const connectivity = createEventSource<boolean>();
   const notificationPresses = createEventSource<string>();
 
+  const createTokenStorage = (key: string) => ({
+    readToken: async () => storedValues.get(key) ?? null,
+    writeToken: async (token: string) => void storedValues.set(key, token),
+    deleteToken: async () => void storedValues.delete(key),
+  });
+
   const services = {
     apiUrl: API_URL,
     appVersion: "1.0.0",
@@ -51,11 +57,8 @@ export function createFakeDevice() {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => void storedValues.set(key, value),
     },
-    tokenStorage: {
-      readToken: async () => storedValues.get("token") ?? null,
-      writeToken: async (token) => void storedValues.set("token", token),
-      deleteToken: async () => void storedValues.delete("token"),
-    },
+    tokenStorage: createTokenStorage("token"),
+    signedOutTokenStorage: createTokenStorage("signedOutTokens"),
     location: {
       ...createPermission(),
       enableServices: jest.fn(async () => undefined),

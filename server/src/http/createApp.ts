@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import type { Context } from "../context.ts";
 import { ApiError } from "../domain/errors.ts";
+import { createAppVersionCheck } from "../features/support/appVersion.ts";
 import { createRouteHandler } from "./createRouteHandler.ts";
 import type { Route } from "./defineRoute.ts";
 import { handleError } from "./handleError.ts";
@@ -33,6 +34,7 @@ export function createApp(
   app.use(createSecurityHeaders());
   app.use(compression());
   for (const handler of middleware) app.use(handler);
+  app.use(createAppVersionCheck(context.settings.mobileApp.minVersion));
   for (const route of routes) app[route.method](route.path, createRouteHandler(route, context));
   app.use(() => {
     throw new ApiError("not_found", "route not found");

@@ -909,6 +909,7 @@ export type ErrorCode =
   | "photo_too_large"
   | "invalid_value"
   | "objectionable_text"
+  | "name_reserved"
   | "invalid_phone"
   | "country_not_supported"
   | "wrong_code"
@@ -923,6 +924,7 @@ export type ErrorCode =
   | "photo_not_available"
   | "photo_stale"
   | "photo_from_future"
+  | "update_required"
   | "rate_limited"
   | "internal_error"
   | "database_unavailable"
@@ -1581,6 +1583,8 @@ export type ModerationDecisionInput = {
 export type Support = {
   /** A phone number, email address or link */
   contact: string | null;
+  play_store_url: string | null;
+  app_store_url: string | null;
 };
 export type OpenStatus = {
   state: "open" | "closes_soon" | "closed";

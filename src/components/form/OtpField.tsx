@@ -15,6 +15,11 @@ interface OtpFieldProps {
   onComplete(code: string): void;
 }
 
+/** The library ignores text with a space or a Cyrillic letter, such as "481 516" or a whole SMS. */
+class PastableOtpInput extends OtpTextInput {
+  override basicValidation = (text: string): RegExpMatchArray | null => text.match(/\d/);
+}
+
 function focusActiveCell(cells: OtpTextInput | null): void {
   cells?.inputs[Math.min(cells.state.otpText.join("").length, CODE_LENGTH - 1)]?.focus();
 }
@@ -52,7 +57,7 @@ export function OtpField({ value, onChange, onComplete }: OtpFieldProps): ReactE
   }
 
   return (
-    <OtpTextInput
+    <PastableOtpInput
       ref={cellsRef}
       inputCount={CODE_LENGTH}
       autoFocus

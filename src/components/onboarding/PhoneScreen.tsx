@@ -1,43 +1,77 @@
+import { Image } from "expo-image";
+import HandCoins from "lucide-react-native/icons/hand-coins";
+import Camera from "lucide-react-native/icons/camera";
 import Languages from "lucide-react-native/icons/languages";
+import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
+import { hasFailureCode } from "@/api/failures";
 import { TextField } from "@/components/form/TextField";
 import { LanguageSheet } from "@/components/settings/LanguageSheet";
-import { FailureBanner } from "@/components/ui/Banner";
+import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { PageIntro } from "@/components/ui/PageIntro";
-import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
+import { HeroScreen } from "@/components/ui/HeroScreen";
+import { IconTile } from "@/components/ui/IconTile";
+import { Heading, Text } from "@/components/ui/Text";
 import { usePhoneForm } from "@/features/auth/usePhoneForm";
-import { LANGUAGE_NAMES, useLanguage } from "@/i18n/languages";
+import { LANGUAGE_NAMES, useLanguage, useScriptConverter } from "@/i18n/languages";
 import type { RootScreenProps } from "@/routes";
+import { useAppSelector } from "@/store/hooks";
 import { FONT_FAMILIES } from "@/theme/fonts";
+import { GAP } from "@/theme/metrics";
+import { UpdateNotice } from "./UpdateNotice";
+
+const BENEFITS = [
+  { name: "nearby", icon: MapPin },
+  { name: "reviews", icon: Camera },
+  { name: "noCommission", icon: HandCoins },
+] as const;
+
+const END_MESSAGE_KEYS = {
+  expired: "errors.unauthenticated",
+  deleted: "settings.deletion.done",
+} as const;
 
 export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control, submitForm, isSubmitting, error } = usePhoneForm();
+  const convertScript = useScriptConverter();
+  const endReason = useAppSelector((state) => state.session.endReason);
+  const { control, submitForm, isSubmitting, error, skipRequest } = usePhoneForm();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
   return (
-    <Screen
-      header={
-        <XStack justifyContent="flex-end">
-          <Button
-            label={LANGUAGE_NAMES[language]}
-            icon={Languages}
-            variant="outline"
-            size="small"
-            onPress={() => setIsLanguageSheetOpen(true)}
-          />
-        </XStack>
+    <HeroScreen
+      hero={
+        <>
+          <XStack alignItems="center" justifyContent="space-between" gap={GAP}>
+            <Image
+              source={require("../../../assets/logo.png")}
+              accessibilityLabel="Yaqin Usta"
+              style={{ width: 44, height: 44 }}
+            />
+            <Button
+              label={convertScript(LANGUAGE_NAMES[language])}
+              icon={Languages}
+              variant="outline"
+              size="small"
+              onPress={() => setIsLanguageSheetOpen(true)}
+            />
+          </XStack>
+          <YStack gap={4}>
+            <Heading level={1} variant="largeTitle" color="$onBrand">
+              {t("auth.phone.title")}
+            </Heading>
+            <Text color="$onBrand">{t("auth.phone.description")}</Text>
+          </YStack>
+        </>
       }
       footer={
         <Button label={t("auth.phone.submit")} isLoading={isSubmitting} onPress={submitForm} />
       }
     >
-      <PageIntro title={t("auth.phone.title")}>{t("auth.phone.description")}</PageIntro>
+      {endReason && <Banner tone="warning" message={t(END_MESSAGE_KEYS[endReason])} />}
       <TextField
         control={control}
         name="phone"
@@ -48,7 +82,19 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
         onSubmitEditing={submitForm}
         style={{ fontFamily: FONT_FAMILIES.heading, fontSize: 20, letterSpacing: 0.4 }}
       />
-      <FailureBanner error={error} />
+      {hasFailureCode(error, "update_required") ? (
+        <UpdateNotice />
+      ) : (
+        <FailureBanner error={error} />
+      )}
+      {skipRequest && (
+        <Button
+          label={t("auth.phone.haveCode")}
+          variant="soft"
+          size="small"
+          onPress={skipRequest}
+        />
+      )}
       <YStack alignItems="flex-start">
         <Text variant="caption">{t("auth.phone.consent")}</Text>
         <Button
@@ -58,7 +104,25 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
           onPress={() => navigation.navigate("Legal")}
         />
       </YStack>
+      <BenefitList />
       <LanguageSheet isOpen={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
-    </Screen>
+    </HeroScreen>
+  );
+}
+
+function BenefitList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <YStack gap={16} paddingTop={20} borderTopWidth={1} borderColor="$border">
+      {BENEFITS.map(({ name, icon }) => (
+        <XStack key={name} alignItems="center" gap={GAP}>
+          <IconTile icon={icon} />
+          <YStack flex={1}>
+            <Text variant="bodyStrong">{t(`auth.benefits.${name}.title`)}</Text>
+            <Text variant="caption">{t(`auth.benefits.${name}.text`)}</Text>
+          </YStack>
+        </XStack>
+      ))}
+    </YStack>
   );
 }

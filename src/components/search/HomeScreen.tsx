@@ -9,6 +9,7 @@ import { XStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { LocationBanner } from "@/components/location/LocationBanner";
 import { LocationChip } from "@/components/location/LocationChip";
+import { UpdateNotice } from "@/components/onboarding/UpdateNotice";
 import { Banner } from "@/components/ui/Banner";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconButton } from "@/components/ui/IconButton";
@@ -38,6 +39,7 @@ export function HomeScreen({
 
   return (
     <ProblemSearchLayout getCount={getCount} onSelect={openResults}>
+      <UpdateNotice />
       <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
       <RadiusSelector />
       <TradeGrid getCount={getCount} onSelect={openResults} />

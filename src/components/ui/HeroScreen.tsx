@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
-import { ScreenFooter } from "./Screen";
+import { FIELD_CLEARANCE, ScreenFooter } from "./Screen";
 import { useBottomInset } from "./useBottomInset";
 
 interface HeroScreenProps {
@@ -21,12 +21,14 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <YStack flex={1} backgroundColor="$background">
       {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
         bounces={false}
+        bottomOffset={footer ? footerHeight + FIELD_CLEARANCE : 0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
@@ -49,7 +51,7 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
       {isScrolled && (
         <BrandSurface position="absolute" top={0} left={0} right={0} height={topInset} />
       )}
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
     </YStack>
   );
 }

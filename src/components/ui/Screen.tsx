@@ -8,7 +8,7 @@ import { PressListenerContext } from "./Touchable";
 import { useBottomInset, useSafeBottom } from "./useBottomInset";
 
 /** Room under the focused field for its error and counter. */
-const FIELD_CLEARANCE = 44;
+export const FIELD_CLEARANCE = 44;
 
 interface ScreenProps {
   /** Stays at the top, under the status bar. */

@@ -30,6 +30,11 @@ export function StaleDataBanner({
   if (updatedAt === undefined || (isOnline && !error && copyNote === undefined)) return null;
 
   const time = formatDateTime(t, updatedAt);
+  if (hasFailureCode(error, "update_required")) {
+    const sentences = [t("offline.update.since", { time }), copyNote, offlineHint];
+    return <Banner tone="warning" message={sentences.filter(Boolean).join(" ")} />;
+  }
+
   const isOffline = !isOnline || hasFailureCode(error, "network");
   const sentences = isOffline
     ? [t("common.offlineSince", { time }), copyNote, offlineHint]

@@ -15,7 +15,7 @@ import { onLinkOpen, openDialer, openMaps, openUrl, shareText } from "./links";
 import { location } from "./location";
 import { NativeMapView } from "./NativeMapView";
 import { createNotificationService } from "./notifications";
-import { tokenStorage } from "./tokenStorage";
+import { signedOutTokenStorage, tokenStorage } from "./tokenStorage";
 import { uploadPhoto } from "./uploadPhoto";
 
 export function createExpoServices(): DeviceServices {
@@ -33,6 +33,7 @@ export function createExpoServices(): DeviceServices {
     languages: getLocales().map((locale) => locale.languageCode ?? ""),
     storage: AsyncStorage,
     tokenStorage,
+    signedOutTokenStorage,
     location,
     camera,
     notifications: createNotificationService(),

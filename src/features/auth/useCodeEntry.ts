@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { hasFailureCode } from "@/api/failures";
-import { useRequestCodeMutation } from "@/api/generated/endpoints";
+import { useRequestCodeMutation, type CodePurpose } from "@/api/generated/endpoints";
 import { useShowToast } from "@/hooks/ToastProvider";
 import { useCountdown } from "@/hooks/useCountdown";
+import { useAppSelector } from "@/store/hooks";
 
-const RESEND_DELAY_SECONDS = 60;
+const RESEND_DELAY_MS = 60_000;
 
 export interface CodeEntry {
   code: string;
@@ -23,14 +24,18 @@ export interface CodeEntry {
 /** Entry of the code that has just been sent to `phone`. `redeemCode` resolves to its failure, if any. */
 export function useCodeEntry(
   phone: string,
+  purpose: CodePurpose,
   redeemCode: (code: string) => Promise<unknown>,
 ): CodeEntry {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
-  const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const pendingCode = useAppSelector((state) => state.verification.pendingCode);
+  // A code that has expired or run out of attempts is no longer pending, which unlocks Resend.
+  const resendSecondsLeft = useCountdown(
+    pendingCode?.phone === phone ? pendingCode.sentAt + RESEND_DELAY_MS : 0,
+  );
   const [code, setCode] = useState("");
-  const [isCodeExpired, setIsCodeExpired] = useState(false);
   const [submission, setSubmission] = useState<{
     isSubmitting?: boolean;
     error?: unknown;
@@ -48,17 +53,14 @@ export function useCodeEntry(
       "code_attempts_exhausted",
     );
     if (isRefused) setCode("");
-    if (hasFailureCode(error, "code_expired")) setIsCodeExpired(true);
     setSubmission({ error, canRetry: error !== undefined && !isRefused });
   }
 
   async function resendCode(): Promise<void> {
-    const { error } = await requestCode({ codeRequest: { phone } });
+    const { error } = await requestCode({ codeRequest: { phone, purpose } });
     setSubmission({ error });
     if (error) return;
     setCode("");
-    setIsCodeExpired(false);
-    restartCountdown();
     showToast({ message: t("auth.code.resent") });
   }
 
@@ -72,8 +74,7 @@ export function useCodeEntry(
     isSubmitting: submission.isSubmitting ?? false,
     error: submission.error,
     canRetry: submission.canRetry ?? false,
-    // A verification whose response was lost has used the code up, which the retry reports as expired.
-    resendSecondsLeft: isCodeExpired ? 0 : secondsLeft,
+    resendSecondsLeft,
     resendCode,
     isResending,
   };

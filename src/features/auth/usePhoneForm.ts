@@ -1,16 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useRequestCodeMutation } from "@/api/generated/endpoints";
 import type { FormFlow } from "@/hooks/formFlow";
-import { DEFAULT_PHONE_PREFIX, parsePhoneInput } from "@/utils/phone";
+import { DEFAULT_PHONE_PREFIX, formatPhone, parsePhoneInput } from "@/utils/phone";
+import { mayHaveCode, useCodeRequest } from "./useCodeRequest";
 
-export function usePhoneForm(): FormFlow<{ phone: string }> {
+interface PhoneForm extends FormFlow<{ phone: string }> {
+  /** Opens the code screen without a request. It is set after a failure that may have sent a code. */
+  skipRequest: (() => Promise<void>) | undefined;
+}
+
+export function usePhoneForm(): PhoneForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [requestCode, { isLoading, error }] = useRequestCodeMutation();
+  const { getPendingCode, ensureCode, isSending, error } = useCodeRequest("sign_in");
+  const [phoneAtLaunch] = useState(() => getPendingCode()?.phone);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
@@ -20,14 +27,24 @@ export function usePhoneForm(): FormFlow<{ phone: string }> {
           .pipe(z.string(t("errors.invalid_phone"))),
       }),
     ),
-    defaultValues: { phone: DEFAULT_PHONE_PREFIX },
+    defaultValues: { phone: phoneAtLaunch ? formatPhone(phoneAtLaunch) : DEFAULT_PHONE_PREFIX },
   });
+
+  // Android may kill the app while the user reads the SMS.
+  useEffect(() => {
+    if (phoneAtLaunch) navigation.navigate("Code", { phone: phoneAtLaunch });
+  }, [navigation, phoneAtLaunch]);
 
   const submitForm = handleSubmit(async ({ phone }) => {
-    if (isLoading) return;
-    const result = await requestCode({ codeRequest: { phone } });
-    if (!result.error) navigation.navigate("Code", { phone });
+    if (await ensureCode(phone)) navigation.navigate("Code", { phone });
   });
+  const skipRequest = handleSubmit(({ phone }) => navigation.navigate("Code", { phone }));
 
-  return { control, submitForm, isSubmitting: isLoading, error };
+  return {
+    control,
+    submitForm,
+    isSubmitting: isSending,
+    error,
+    skipRequest: mayHaveCode(error) ? skipRequest : undefined,
+  };
 }

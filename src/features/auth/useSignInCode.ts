@@ -7,7 +7,7 @@ export function useSignInCode(phone: string): CodeEntry {
   const dispatch = useAppDispatch();
   const [verifyCode] = useVerifyCodeMutation();
 
-  return useCodeEntry(phone, async (code) => {
+  return useCodeEntry(phone, "sign_in", async (code) => {
     const { data, error } = await verifyCode({ codeVerification: { phone, code } });
     if (data) await dispatch(startSession(data));
     return error;

@@ -1,17 +1,19 @@
 import { useSignOutMutation } from "@/api/generated/endpoints";
 import { useAppDispatch } from "@/store/hooks";
+import { deferRevocation } from "@/store/revocationThunks";
 import { endSession } from "@/store/sessionThunks";
 import { withTimeout } from "@/utils/withTimeout";
 
 const REVOCATION_TIMEOUT_MS = 3000;
 
-/** Signs out on this phone even when the server cannot be told. */
+/** Signs out on this phone even when the server cannot be told, and tells it later. */
 export function useSignOut(): { signOut(): Promise<void>; isSigningOut: boolean } {
   const dispatch = useAppDispatch();
   const [revokeSession, { isLoading }] = useSignOutMutation();
 
   async function signOut(): Promise<void> {
-    await withTimeout(revokeSession(), REVOCATION_TIMEOUT_MS);
+    const result = await withTimeout(revokeSession(), REVOCATION_TIMEOUT_MS);
+    if (!result || result.error) await dispatch(deferRevocation());
     await dispatch(endSession());
   }
 

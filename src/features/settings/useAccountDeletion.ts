@@ -2,10 +2,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useDeleteAccountMutation, useRequestCodeMutation } from "@/api/generated/endpoints";
+import { useDeleteAccountMutation } from "@/api/generated/endpoints";
 import { useCodeEntry, type CodeEntry } from "@/features/auth/useCodeEntry";
+import { useCodeRequest } from "@/features/auth/useCodeRequest";
 import type { FormFlow } from "@/hooks/formFlow";
-import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch } from "@/store/hooks";
 import { endSession } from "@/store/sessionThunks";
 import { matchesConfirmationWord } from "./confirmationWord";
@@ -16,7 +16,7 @@ export function useDeletionWordForm(
   onCodeSent: () => void,
 ): FormFlow<{ word: string }> {
   const { t } = useTranslation();
-  const [requestCode, { isLoading, error }] = useRequestCodeMutation();
+  const { ensureCode, isSending, error } = useCodeRequest("account_deletion");
   const word = t("settings.deletion.word");
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -33,26 +33,21 @@ export function useDeletionWordForm(
   });
 
   const submitForm = handleSubmit(async () => {
-    if (isLoading) return;
-    const result = await requestCode({ codeRequest: { phone } });
-    if (!result.error) onCodeSent();
+    if (await ensureCode(phone)) onCodeSent();
   });
 
-  return { control, submitForm, isSubmitting: isLoading, error };
+  return { control, submitForm, isSubmitting: isSending, error };
 }
 
 /** The second step: the code, which deletes the account and ends the session. */
 export function useDeletionCode(phone: string): CodeEntry {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showSuccess } = useFeedback();
   const [deleteAccount] = useDeleteAccountMutation();
 
-  return useCodeEntry(phone, async (code) => {
+  return useCodeEntry(phone, "account_deletion", async (code) => {
     const { error } = await deleteAccount({ accountDeletion: { code } });
     if (error) return error;
-    showSuccess(t("settings.deletion.done"));
-    await dispatch(endSession());
+    await dispatch(endSession("deleted"));
     return undefined;
   });
 }

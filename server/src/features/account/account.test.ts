@@ -35,3 +35,15 @@ it.each([
   const user = await createUser(server);
   expect((await user.api.patch("/account").send({ display_name: name })).status).toBe(422);
 });
+
+it.each([
+  "Deleted user",
+  " DELETED  USER.",
+  "удаленный пользователь",
+  "O'chirilgan foydalanuvchi",
+  "Ўчирилган фойдаланувчи",
+])("refuses the name %j", async (name) => {
+  const user = await createUser(server);
+  const response = await user.api.patch("/account").send({ display_name: name }).expect(422);
+  expect(response.body.error.code).toBe("name_reserved");
+});

@@ -1,5 +1,6 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { selectAccount, updateAccount } from "./repository.ts";
+import { requireUnreservedName } from "./reservedNames.ts";
 import { accountSchema, accountUpdateSchema } from "./schemas.ts";
 
 export const accountRoutes = [
@@ -23,6 +24,7 @@ export const accountRoutes = [
     body: accountUpdateSchema,
     response: accountSchema,
     async handle({ session, body }, { pool }) {
+      if (body.display_name) requireUnreservedName(body.display_name);
       await updateAccount(pool, session.userId, body);
       return selectAccount(pool, session.userId);
     },

@@ -4,6 +4,8 @@ import { defineRoute } from "../../http/defineRoute.ts";
 const supportSchema = z
   .object({
     contact: z.string().nullable().meta({ description: "A phone number, email address or link" }),
+    play_store_url: z.string().nullable(),
+    app_store_url: z.string().nullable(),
   })
   .meta({ id: "Support" });
 
@@ -12,10 +14,14 @@ export const supportRoutes = [
     method: "get",
     path: "/support",
     operationId: "getSupport",
-    summary: "Whom users contact for support",
+    summary: "Whom users contact for support, and where they update the app",
     tags: [],
     access: "public",
     response: supportSchema,
-    handle: async (_request, { settings }) => ({ contact: settings.supportContact }),
+    handle: async (_request, { settings }) => ({
+      contact: settings.supportContact,
+      play_store_url: settings.mobileApp.playStoreUrl,
+      app_store_url: settings.mobileApp.appStoreUrl,
+    }),
   }),
 ];

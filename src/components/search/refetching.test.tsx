@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { getSocket } from "@/test-utils/fakeSocket";
+import { buildOrder } from "@/test-utils/orderFactories";
+import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { neverReply, type StubRoutes } from "@/test-utils/stubApi";
+
+async function openResults(reply: StubRoutes[string]) {
+  const app = await renderApp({ routes: { "GET /workers": reply } });
+  await pressButton(/^Plumber/);
+  await advanceTime(1000);
+  return app;
+}
+
+describe("a launch", () => {
+  it("sends no request twice", async () => {
+    const { api, device } = await renderApp();
+    await screen.findByText("What needs fixing?");
+    await advanceTime(1000);
+    await device.setOnline(true);
+    await getSocket().receive("connect");
+    await advanceTime(1000);
+    const repeatedRoutes = Object.keys(api.routes).filter(
+      (key) => api.listRequests(key).length > 1,
+    );
+    expect(repeatedRoutes).toEqual([]);
+  });
+
+  it("shows Home with its counts before any response, after the first", async () => {
+    const counts = { items: [{ trade: "plumber", count: 7 }] };
+    const { device } = await renderApp({ routes: { "GET /workers/counts": counts } });
+    await screen.findByText("7 nearby");
+    await advanceTime(1000);
+    screen.unmount();
+
+    await renderApp({
+      device,
+      routes: { "GET /account": neverReply, "GET /workers/counts": neverReply },
+    });
+    expect(await screen.findByText("7 nearby")).toBeOnTheScreen();
+  });
+});
+
+describe("a return to the app", () => {
+  async function returnToTwoPages() {
+    const { api, device } = await openResults(({ query: { page } }) => ({
+      items: [buildWorkerCard({ id: `worker-${page}`, display_name: `Worker of page ${page}` })],
+      next_page: page === "1" ? 2 : null,
+    }));
+    await act(async () => fireEvent(screen.getByText("Worker of page 1"), "endReached"));
+    await screen.findByText("Worker of page 2");
+    await device.leaveAndReturn();
+    await advanceTime(1000);
+    return api.listRequests("GET /workers").map(({ query }) => query.page);
+  }
+
+  it("refetches only the first page", async () => {
+    expect(await returnToTwoPages()).toEqual(["1", "2", "1"]);
+  });
+
+  it("keeps the later pages on the screen", async () => {
+    await returnToTwoPages();
+    expect(screen.getByText("Worker of page 2")).toBeOnTheScreen();
+  });
+});
+
+it("updates an open screen when the socket reconnects", async () => {
+  const { api } = await openResults(buildPage([buildWorkerCard()]));
+  await getSocket().receive("connect");
+  api.routes["GET /workers"] = buildPage([buildWorkerCard({ display_name: "Anvar Sobirov" })]);
+  await getSocket().receive("connect");
+  expect(await screen.findByText("Anvar Sobirov")).toBeOnTheScreen();
+});
+
+it("advances a relative time while its screen is open", async () => {
+  const now = new Date().toISOString();
+  const order = buildOrder({ state: "requested", created_at: now, updated_at: now });
+  await renderApp({ routes: { "GET /orders": buildPage([order]) } });
+  await pressControl("tab", /Orders/);
+  await screen.findByText(/just now/);
+  await advanceTime(5.5 * 60_000);
+  expect(screen.getByText(/5 min ago/)).toBeOnTheScreen();
+});
+
+describe("without a position fix", () => {
+  async function loseFix() {
+    const { device } = await renderApp();
+    await screen.findByText("My location");
+    device.location.getLastKnownPosition.mockResolvedValue(null);
+    device.location.getCurrentPosition.mockRejectedValue(new Error("location is off"));
+    await device.leaveAndReturn();
+    await advanceTime(1000);
+    return device;
+  }
+
+  it("names the old position as the last known one", async () => {
+    await loseFix();
+    expect(screen.getByText("Last known location")).toBeOnTheScreen();
+  });
+
+  it("offers to switch location on after a tap on Retry", async () => {
+    const device = await loseFix();
+    expect(device.location.enableServices).not.toHaveBeenCalled();
+    await pressButton("Try again");
+    expect(device.location.enableServices).toHaveBeenCalledTimes(1);
+  });
+});
+
+it("prompts again when Android reports a dismissed prompt as blocked", async () => {
+  const device = createFakeDevice();
+  device.location.getPermission.mockResolvedValue("blocked");
+  await renderApp({ device });
+  await pressButton("Open settings");
+  expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
+  expect(device.openSystemSettings).not.toHaveBeenCalled();
+});
