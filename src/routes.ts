@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Shop, ShopType, Trade, WorkerCard } from "./api/generated/endpoints";
+import type { WorkerSection } from "./features/workerSetup/sections";
 import type { Coordinates } from "./utils/geography";
 
 export type SearchStackParams = {
@@ -28,8 +29,9 @@ export type RootStackParams = {
   PointPicker: { title: string; initialPoint: Coordinates | null; note?: string };
   /** `card` fills the screen until the profile has loaded. */
   WorkerProfile: { workerId: string; card?: WorkerCard; trade?: Trade };
-  /** `area` comes from the work-area picker. */
-  WorkerSetup: { area?: Coordinates; wasInterrupted?: boolean } | undefined;
+  /** The three steps for a new worker, or the profile's sections for an existing one. */
+  WorkerSetup: { wasInterrupted?: boolean } | undefined;
+  WorkerSection: { section: WorkerSection; wasInterrupted?: boolean };
   WorkAreaPicker: { area: Coordinates | null; radiusKm: number };
   SavedWorkers: undefined;
   Order: { orderId: string };

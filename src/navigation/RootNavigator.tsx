@@ -21,6 +21,7 @@ import { PhotoViewerScreen } from "@/components/ui/PhotoViewerScreen";
 import { SavedWorkersScreen } from "@/components/workers/SavedWorkersScreen";
 import { WorkerProfileScreen } from "@/components/workers/WorkerProfileScreen";
 import { WorkAreaPickerScreen } from "@/components/workerSetup/WorkAreaPickerScreen";
+import { WorkerSectionScreen } from "@/components/workerSetup/WorkerSectionScreen";
 import { WorkerSetupScreen } from "@/components/workerSetup/WorkerSetupScreen";
 import { useAppStage } from "@/features/session/useAppStage";
 import type { RootStackParams } from "@/routes";
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="WorkerProfile" component={WorkerProfileScreen} />
             <Stack.Screen name="SavedWorkers" component={SavedWorkersScreen} />
             <Stack.Screen name="WorkerSetup" component={WorkerSetupScreen} />
+            <Stack.Screen name="WorkerSection" component={WorkerSectionScreen} />
             <Stack.Screen name="WorkAreaPicker" component={WorkAreaPickerScreen} />
             <Stack.Screen name="Order" component={OrderScreen} />
             <Stack.Screen name="RecentCalls" component={RecentCallsScreen} />

@@ -57,9 +57,17 @@ describe("the state of release 7447781", () => {
       },
     ],
     ["search", { centre: { mode: "address", label: "Chorsu", ...POINT }, radiusKm: 10 }],
-    ["workerDraft", { values: WORKER_DRAFT }],
   ])("keeps %s", async (key, state) => {
     expect(await restoreState({ [key]: JSON.stringify(state) })).toMatchObject({ [key]: state });
+  });
+
+  it("keeps the worker draft, with its hours by day", async () => {
+    const { hoursMode, workDays, opensAt, closesAt, ...values } = WORKER_DRAFT;
+    const state = await restoreState({ workerDraft: JSON.stringify({ values: WORKER_DRAFT }) });
+    expect(state.workerDraft.values).toMatchObject({
+      ...values,
+      hours: { monday: [{ opens_at: opensAt, closes_at: closesAt }], tuesday: [] },
+    });
   });
 
   it("keeps recent calls", async () => {

@@ -1,17 +1,24 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import type { ColorName } from "@/theme/colors";
+import { BRAND_OVERLAY, type ColorName } from "@/theme/colors";
 import { TOUCH_TARGET } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
+const ICON_COLORS = {
+  outline: "textPrimary",
+  soft: "accent",
+  plain: "textPrimary",
+  onBrand: "onBrand",
+} as const;
+
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress(): void;
-  variant?: "outline" | "soft" | "plain";
+  variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
   isFilled?: boolean;
   isDisabled?: boolean;
@@ -40,14 +47,11 @@ export function IconButton({
           borderWidth: 1,
         },
         variant === "soft" && { backgroundColor: colors.accentSoft },
+        variant === "onBrand" && { backgroundColor: BRAND_OVERLAY },
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon
-        icon={icon}
-        color={color ?? (variant === "soft" ? "accent" : "textPrimary")}
-        isFilled={isFilled}
-      />
+      <Icon icon={icon} color={color ?? ICON_COLORS[variant]} isFilled={isFilled} />
     </Touchable>
   );
 }

@@ -36,6 +36,8 @@ interface ListRowProps {
   /** Replaces the tile of `icon`. */
   leading?: ReactNode;
   description?: string;
+  /** Truncates a longer description. */
+  descriptionLineCount?: number;
   value?: string;
   tone?: Tone;
   trailingIcon?: LucideIcon | null;
@@ -47,6 +49,7 @@ export function ListRow({
   icon,
   leading,
   description,
+  descriptionLineCount,
   value,
   tone,
   trailingIcon = ChevronRight,
@@ -58,7 +61,11 @@ export function ListRow({
         <Text variant="bodyStrong" color={tone === "danger" ? "$danger" : "$textPrimary"}>
           {label}
         </Text>
-        {description && <Text variant="caption">{description}</Text>}
+        {description && (
+          <Text variant="caption" numberOfLines={descriptionLineCount}>
+            {description}
+          </Text>
+        )}
       </YStack>
       {value && (
         <Text color="$textSecondary" maxWidth="36%" textAlign="right">

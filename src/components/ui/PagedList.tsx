@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, useContext, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl } from "react-native";
 import { YStack } from "tamagui";
@@ -10,6 +10,7 @@ import { useColors } from "@/theme/useColors";
 import { Banner } from "./Banner";
 import { DoubleTapGuard, GuardedRow } from "./DoubleTapGuard";
 import { ErrorState } from "./ErrorState";
+import { ListHeroContext } from "./HeroListScreen";
 import { StaleDataBanner } from "./StaleDataBanner";
 import { useBottomInset } from "./useBottomInset";
 
@@ -53,6 +54,7 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const listHero = useContext(ListHeroContext);
   const renderRow = useCallback(
     ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} />,
     [renderItem],
@@ -74,6 +76,7 @@ export function PagedList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomInset }}
+        onScroll={listHero?.onScroll}
         onEndReached={list.loadNextPage}
         onEndReachedThreshold={1.5}
         refreshControl={
@@ -87,6 +90,7 @@ export function PagedList<Item>({
         }
         ListHeaderComponent={
           <YStack gap={GAP}>
+            {listHero?.hero}
             {list.isStale && (
               <StaleDataBanner
                 error={list.error}

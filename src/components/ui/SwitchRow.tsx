@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { YStack } from "tamagui";
+import { BRAND_GRADIENT } from "@/theme/colors";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";
 import { Text } from "./Text";
@@ -13,21 +14,38 @@ export interface SwitchRowProps {
   label: string;
   description?: string;
   isOn: boolean;
+  /** The row is on the brand gradient. */
+  isOnBrand?: boolean;
   onChange(isOn: boolean): void;
 }
 
 /** The whole row toggles. */
-export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  description,
+  isOn,
+  isOnBrand,
+  onChange,
+}: SwitchRowProps): ReactElement {
   const thumbStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }] }),
     [isOn],
   );
 
+  const textColor = isOnBrand && ({ color: "$onBrand" } as const);
+  const isInverted = isOn && isOnBrand;
+
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
       <YStack flex={1} gap={2}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description && <Text variant="caption">{description}</Text>}
+        <Text variant="bodyStrong" {...textColor}>
+          {label}
+        </Text>
+        {description && (
+          <Text variant="caption" {...textColor}>
+            {description}
+          </Text>
+        )}
       </YStack>
       <YStack
         width={52}
@@ -35,10 +53,10 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
         padding={3}
         borderRadius={16}
         overflow="hidden"
-        backgroundColor="$controlBorder"
+        backgroundColor={isInverted ? "$onBrand" : "$controlBorder"}
       >
-        {isOn && <GradientFill />}
-        <Animated.View style={[styles.thumb, thumbStyle]} />
+        {isOn && !isOnBrand && <GradientFill />}
+        <Animated.View style={[styles.thumb, isInverted && styles.invertedThumb, thumbStyle]} />
       </YStack>
     </Touchable>
   );
@@ -47,4 +65,5 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: GAP },
   thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: "white" },
+  invertedThumb: { backgroundColor: BRAND_GRADIENT[0] },
 });

@@ -1,8 +1,9 @@
 import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
+import { FieldFrame } from "@/components/form/FieldFrame";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -11,54 +12,61 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { UploadFeedback } from "@/components/ui/UploadFeedback";
 import { useAccount } from "@/features/account/useAccount";
-import type { ProfilePhoto } from "@/features/workerSetup/useProfilePhoto";
+import { useProfilePhoto } from "@/features/workerSetup/useProfilePhoto";
 import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
+
+interface ProfilePhotoFieldProps {
+  control: WorkerFormControl;
+  wasInterrupted: boolean;
+}
 
 export function ProfilePhotoField({
   control,
-  photo,
-}: {
-  control: WorkerFormControl;
-  photo: ProfilePhoto;
-}): ReactElement {
+  wasInterrupted,
+}: ProfilePhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const name = useAccount()?.display_name ?? null;
-  const { field } = useController({ control, name: "photoUrl" });
+  const photo = useProfilePhoto(wasInterrupted);
+  const uploadedUrl = useWatch({ control, name: "photoUrl" });
+  const { field, fieldState } = useController({ control, name: "photoFileUri" });
+  const photoUrl = field.value ?? uploadedUrl;
 
   return (
-    <Card>
-      <XStack alignItems="center" gap={14}>
-        <Avatar name={name} photoUrl={field.value} size={64} />
-        <YStack flex={1} gap={2}>
-          <Text variant="subtitle">{name}</Text>
-          <Text variant="caption">{t("workerSetup.photo.hint")}</Text>
-        </YStack>
-      </XStack>
-      <UploadFeedback
-        status={photo.uploadStatus}
-        onRetry={photo.retryUpload}
-        onRetake={photo.takePhoto}
-      />
-      {photo.isCameraDenied && <CameraDeniedBanner message={t("workerSetup.photo.denied")} />}
-      <ButtonRow>
-        <Button
-          label={t(field.value ? "photos.retake" : "photos.take")}
-          icon={Camera}
-          variant="soft"
-          size="small"
-          isFlexible
-          onPress={photo.takePhoto}
+    <FieldFrame label={t("workerSetup.photo.label")} error={fieldState.error?.message}>
+      <Card gap={14}>
+        <XStack alignItems="center" gap={14}>
+          <Avatar name={name} photoUrl={photoUrl} size={72} />
+          <YStack flex={1} gap={2}>
+            <Text variant="subtitle">{name}</Text>
+            <Text variant="caption">{t("workerSetup.photo.hint")}</Text>
+          </YStack>
+        </XStack>
+        <UploadFeedback
+          status={photo.uploadStatus}
+          onRetry={photo.retryUpload}
+          onRetake={photo.takePhoto}
         />
-        {field.value && (
+        {photo.isCameraDenied && <CameraDeniedBanner message={t("workerSetup.photo.denied")} />}
+        <ButtonRow>
           <Button
-            label={t("workerSetup.photo.remove")}
-            variant="outline"
+            label={t(photoUrl ? "photos.retake" : "photos.take")}
+            icon={Camera}
+            variant="soft"
             size="small"
             isFlexible
-            onPress={() => field.onChange(null)}
+            onPress={photo.takePhoto}
           />
-        )}
-      </ButtonRow>
-    </Card>
+          {photoUrl && (
+            <Button
+              label={t("workerSetup.photo.remove")}
+              variant="outline"
+              size="small"
+              isFlexible
+              onPress={photo.removePhoto}
+            />
+          )}
+        </ButtonRow>
+      </Card>
+    </FieldFrame>
   );
 }

@@ -1,23 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { FieldFrame } from "@/components/form/FieldFrame";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { Text } from "@/components/ui/Text";
 import { useIsOutsideServiceArea } from "@/features/location/useServiceArea";
 import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
 import { PROFILE_LIMITS } from "@/features/workerSetup/workerForm";
 import { BRAND_GRADIENT } from "@/theme/colors";
+import { GAP } from "@/theme/metrics";
 
+const MAP_HEIGHT = 190;
 const RADIUS_STEP_KM = 5;
 const { minimum: MIN_RADIUS_KM, maximum: MAX_RADIUS_KM } = PROFILE_LIMITS.area_radius_km;
 
@@ -26,56 +30,68 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
   const navigation = useNavigation();
   const {
     field: { value: area },
-    fieldState,
+    fieldState: { error },
   } = useController({ control, name: "area" });
   const {
     field: { value: radiusKm, onChange: setRadiusKm },
   } = useController({ control, name: "radiusKm" });
-  const isUnreachable = useIsOutsideServiceArea(area, radiusKm);
-  const label = t("workerSetup.area.label");
+  const isOutsideServiceArea = useIsOutsideServiceArea(area, radiusKm);
+  const label = t("workerSetup.sections.area");
 
   return (
-    <Card gap={14}>
-      <FieldFrame label={label} hint={t("workerSetup.area.hint")} error={fieldState.error?.message}>
-        {area && (
+    <YStack gap={GAP}>
+      {error?.message && <Banner message={error.message} />}
+      {isOutsideServiceArea && (
+        <Banner tone="warning" icon={Hourglass} message={t("workerSetup.area.outside")} />
+      )}
+      <Card paddingHorizontal={10} paddingVertical={10}>
+        {area ? (
           <MapFrame
-            height={170}
+            height={MAP_HEIGHT}
             label={label}
             centre={area}
             spanKm={radiusKm * 2.3}
             circle={{ ...area, radiusKm }}
             markers={[{ ...area, id: "area", label, color: BRAND_GRADIENT[1] }]}
           />
+        ) : (
+          <YStack alignItems="center" gap={10} padding={16}>
+            <IconTile icon={MapPin} gradient={BRAND_GRADIENT} size={56} />
+            <Text color="$textSecondary" textAlign="center">
+              {t("workerSetup.area.instruction")}
+            </Text>
+          </YStack>
         )}
         <Button
           label={t(area ? "workerSetup.area.change" : "workerSetup.area.choose")}
-          icon={MapPin}
+          icon={area ? MapPin : Search}
           variant="soft"
           size="small"
           onPress={() => navigation.navigate("WorkAreaPicker", { area, radiusKm })}
         />
-      </FieldFrame>
-      <XStack alignItems="center" gap={8}>
-        <YStack flex={1} aria-live="polite">
-          <Text variant="label">{t("workerSetup.area.radius")}</Text>
-          <Text variant="title">{t("formats.kilometres", { value: radiusKm })}</Text>
-        </YStack>
-        <IconButton
-          icon={Minus}
-          variant="soft"
-          label={t("workerSetup.area.decrease")}
-          isDisabled={radiusKm <= MIN_RADIUS_KM}
-          onPress={() => setRadiusKm(Math.max(MIN_RADIUS_KM, radiusKm - RADIUS_STEP_KM))}
-        />
-        <IconButton
-          icon={Plus}
-          variant="soft"
-          label={t("workerSetup.area.increase")}
-          isDisabled={radiusKm >= MAX_RADIUS_KM}
-          onPress={() => setRadiusKm(Math.min(MAX_RADIUS_KM, radiusKm + RADIUS_STEP_KM))}
-        />
-      </XStack>
-      {isUnreachable && <Banner tone="warning" message={t("workerSetup.area.unreachable")} />}
-    </Card>
+      </Card>
+      <Card>
+        <XStack alignItems="center" gap={8}>
+          <YStack flex={1} aria-live="polite">
+            <Text variant="caption">{t("workerSetup.area.radius")}</Text>
+            <Text variant="title">{t("formats.kilometres", { value: radiusKm })}</Text>
+          </YStack>
+          <IconButton
+            icon={Minus}
+            variant="soft"
+            label={t("workerSetup.area.decrease")}
+            isDisabled={radiusKm <= MIN_RADIUS_KM}
+            onPress={() => setRadiusKm(Math.max(MIN_RADIUS_KM, radiusKm - RADIUS_STEP_KM))}
+          />
+          <IconButton
+            icon={Plus}
+            variant="soft"
+            label={t("workerSetup.area.increase")}
+            isDisabled={radiusKm >= MAX_RADIUS_KM}
+            onPress={() => setRadiusKm(Math.min(MAX_RADIUS_KM, radiusKm + RADIUS_STEP_KM))}
+          />
+        </XStack>
+      </Card>
+    </YStack>
   );
 }

@@ -1,29 +1,22 @@
-import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { useGetOwnWorkerProfileQuery } from "@/api/generated/endpoints";
-import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
-import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { useEffect, useState, type ReactElement } from "react";
 import { useAccount } from "@/features/account/useAccount";
-import { getLoadState } from "@/hooks/getLoadState";
 import type { RootScreenProps } from "@/routes";
-import { WorkerSetupForm } from "./WorkerSetupForm";
+import { ProfileSectionList } from "./ProfileSectionList";
+import { SetupSteps } from "./SetupSteps";
 
-export function WorkerSetupScreen({ route }: RootScreenProps<"WorkerSetup">): ReactElement {
-  const { t } = useTranslation();
-  const account = useAccount();
-  // Fixed at mount, so that the form stays in place when saving creates the profile.
-  const [isEditing] = useState(account?.has_worker_profile ?? false);
-  const query = useGetOwnWorkerProfileQuery(undefined, { skip: !isEditing });
-  const profile = query.data;
+/** The steps for a new worker, and the list of sections for an existing one. */
+export function WorkerSetupScreen({
+  navigation,
+  route,
+}: RootScreenProps<"WorkerSetup">): ReactElement {
+  const wasInterrupted = route.params?.wasInterrupted ?? false;
+  // Fixed at mount, so that the steps stay in place when publishing creates the profile.
+  const [isEditing] = useState(useAccount()?.has_worker_profile ?? false);
 
-  if (!isEditing || profile) return <WorkerSetupForm profile={profile} params={route.params} />;
-  return (
-    <Screen header={<ScreenHeader title={t("workerSetup.editTitle")} />}>
-      <LoadPlaceholder state={getLoadState(query)}>
-        <CardListSkeleton />
-      </LoadPlaceholder>
-    </Screen>
-  );
+  useEffect(() => {
+    if (isEditing && wasInterrupted)
+      navigation.navigate("WorkerSection", { section: "photo", wasInterrupted });
+  }, [isEditing, navigation, wasInterrupted]);
+
+  return isEditing ? <ProfileSectionList /> : <SetupSteps wasInterrupted={wasInterrupted} />;
 }

@@ -1,40 +1,40 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useCamera } from "@/features/photos/useCamera";
-import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
-import { useAppDispatch } from "@/store/hooks";
-import { flushPersistedSlices } from "@/store/persistence";
-import { workerDraftChanged, type WorkerFormValues } from "@/store/workerDraftSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { workerDraftChanged } from "@/store/workerDraftSlice";
 
-export interface ProfilePhoto {
+interface ProfilePhoto {
   uploadStatus: UploadStatus;
   isCameraDenied: boolean;
   takePhoto(): Promise<void>;
   retryUpload(): Promise<void>;
+  removePhoto(): void;
 }
 
-interface ProfilePhotoOptions {
-  /** The app was killed while the camera was open. */
-  wasInterrupted: boolean;
-  getFormValues(): WorkerFormValues;
-  onUploaded(photoUrl: string): void;
-}
-
-export function useProfilePhoto({
-  wasInterrupted,
-  getFormValues,
-  onUploaded,
-}: ProfilePhotoOptions): ProfilePhoto {
+/**
+ * A taken photo stays in the draft as `photoFileUri` until it is uploaded, and the form is invalid
+ * meanwhile. `wasInterrupted` means that the app was killed while the camera was open.
+ */
+export function useProfilePhoto(wasInterrupted: boolean): ProfilePhoto {
   const dispatch = useAppDispatch();
+  const fileUri = useAppSelector((state) => state.workerDraft.values.photoFileUri);
   const { status, uploadPhoto } = usePhotoUpload();
-  const [lastFileUri, setLastFileUri] = useState<string | null>(null);
 
-  async function uploadFile(fileUri: string | null): Promise<void> {
-    if (!fileUri) return;
-    setLastFileUri(fileUri);
-    const photoUrl = await uploadPhoto({ path: "/account/worker-profile/photo", fileUri });
-    if (photoUrl) onUploaded(photoUrl);
+  async function uploadFile(uri: string | null | undefined): Promise<void> {
+    if (!uri) return;
+    dispatch(workerDraftChanged({ photoFileUri: uri }));
+    const photoUrl = await uploadPhoto({ path: "/account/worker-profile/photo", fileUri: uri });
+    // The photo may have been removed or discarded during the upload.
+    const pendingUri = dispatch(
+      (_dispatch, getState) => getState().workerDraft.values.photoFileUri,
+    );
+    if (photoUrl && pendingUri === uri)
+      dispatch(workerDraftChanged({ photoUrl, photoFileUri: null }));
   }
+
+  const resumeUpload = useEffectEvent(() => uploadFile(fileUri));
+  useEffect(() => void resumeUpload(), []);
 
   const camera = useCamera({
     subject: "portrait",
@@ -43,17 +43,11 @@ export function useProfilePhoto({
     onPhoto: ({ uri }) => void uploadFile(uri),
   });
 
-  const takePhoto = useExclusiveAction(async () => {
-    dispatch(workerDraftChanged(getFormValues()));
-    await camera.takePhoto();
-    dispatch(workerDraftChanged(null));
-    await dispatch(flushPersistedSlices("workerDraft"));
-  });
-
   return {
-    uploadStatus: status,
+    uploadStatus: fileUri ? status : {},
     isCameraDenied: camera.isDenied,
-    takePhoto,
-    retryUpload: () => uploadFile(lastFileUri),
+    takePhoto: camera.takePhoto,
+    retryUpload: () => uploadFile(fileUri),
+    removePhoto: () => dispatch(workerDraftChanged({ photoUrl: null, photoFileUri: null })),
   };
 }

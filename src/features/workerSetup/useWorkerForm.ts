@@ -1,91 +1,72 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useAppDispatch } from "@/store/hooks";
 import {
-  useSaveWorkerProfileMutation,
-  type OwnWorkerProfile,
-  type WorkerProfileInput,
-} from "@/api/generated/endpoints";
-import type { FormFlow } from "@/hooks/formFlow";
-import { useFeedback } from "@/hooks/useFeedback";
-import { useLanguage } from "@/i18n/languages";
-import type { RootStackParams } from "@/routes";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { workerDraftChanged, type WorkerFormValues } from "@/store/workerDraftSlice";
-import { guessLanguage } from "./guessLanguage";
-import { useProfilePhoto, type ProfilePhoto } from "./useProfilePhoto";
-import { createWorkerFormSchema, toFormValues } from "./workerForm";
+  workerDraftChanged,
+  type WorkerField,
+  type WorkerFormValues,
+} from "@/store/workerDraftSlice";
+import { detectLanguage } from "./detectLanguage";
+import { createWorkerFormSchema, isSameValue } from "./workerForm";
 
-export type WorkerFormControl = Control<WorkerFormValues, unknown, WorkerProfileInput>;
+export type WorkerFormControl = Control<WorkerFormValues, unknown, unknown>;
 
-interface WorkerForm extends FormFlow<WorkerFormValues, WorkerProfileInput> {
-  photo: ProfilePhoto;
-  hasUnsavedChanges: boolean;
-  hasInvalidFields: boolean;
-  /** Preselects the description's language, until the worker has confirmed one. */
-  suggestLanguage(description: string): void;
-  confirmLanguage(): void;
+interface WorkerFormOptions {
+  /** From `useWorkerDraft`. */
+  values: WorkerFormValues;
+  /** The fields on screen. */
+  fields: readonly WorkerField[];
+  onSubmit(): unknown;
 }
 
-export function useWorkerForm(
-  profile: OwnWorkerProfile | undefined,
-  { area: pickedArea, wasInterrupted = false }: RootStackParams["WorkerSetup"] = {},
-): WorkerForm {
+/**
+ * A form over the stored draft. Each edit is written to the draft, and the fields follow `values`,
+ * so they also show a refreshed profile, a picked area and an uploaded photo.
+ */
+export function useWorkerForm({ values, fields, onSubmit }: WorkerFormOptions): {
+  control: WorkerFormControl;
+  submitForm(): Promise<void>;
+} {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [draft] = useState(useAppSelector((state) => state.workerDraft.values));
-  const isFocused = useIsFocused();
-  const language = useLanguage();
-  const { showSuccess } = useFeedback();
-  const [saveProfile, { isLoading, isSuccess, error }] = useSaveWorkerProfileMutation();
-  const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
-    resolver: zodResolver(createWorkerFormSchema(t)),
-    defaultValues: toFormValues(profile, language),
-  });
-  const photo = useProfilePhoto({
-    wasInterrupted,
-    getFormValues: () => structuredClone(getValues()),
-    onUploaded: (photoUrl) => setValue("photoUrl", photoUrl, { shouldDirty: true }),
-  });
-  const isLanguageConfirmedRef = useRef(profile !== undefined);
-
-  useEffect(() => {
-    if (!draft) return;
-    reset(draft, { keepDefaultValues: true });
-    dispatch(workerDraftChanged(null));
-  }, [dispatch, draft, reset]);
-
-  useEffect(() => {
-    if (pickedArea) setValue("area", pickedArea, { shouldDirty: true, shouldValidate: true });
-  }, [pickedArea, setValue]);
-
-  // The screen closes in an effect, after the unsaved-changes guard has been lifted.
-  useEffect(() => {
-    if (isSuccess && isFocused) navigation.goBack();
-  }, [isSuccess, isFocused, navigation]);
-
-  const submitForm = handleSubmit(async (workerProfileInput) => {
-    const result = await saveProfile({ workerProfileInput });
-    if (!result.error) showSuccess(t(profile ? "workerSetup.saved" : "workerSetup.published"));
+  const isLanguageChosenRef = useRef(false);
+  const { control, handleSubmit, subscribe, getValues, setValue, getFieldState } = useForm({
+    resolver: zodResolver(createWorkerFormSchema(t, fields)),
+    defaultValues: values,
   });
 
-  return {
-    control,
-    submitForm,
-    isSubmitting: isLoading,
-    error,
-    photo,
-    hasUnsavedChanges: formState.isDirty && !isSuccess,
-    hasInvalidFields: formState.isSubmitted && Object.keys(formState.errors).length > 0,
-    suggestLanguage(description) {
-      if (!isLanguageConfirmedRef.current)
-        setValue("descriptionLanguage", guessLanguage(description, language));
-    },
-    confirmLanguage() {
-      isLanguageConfirmedRef.current = true;
-    },
-  };
+  const storeEdit = useEffectEvent((field: WorkerField, edited: WorkerFormValues) => {
+    const edit: Partial<WorkerFormValues> = { [field]: edited[field] };
+    if (field === "descriptionLanguage") isLanguageChosenRef.current = true;
+    if (field === "description") {
+      // A small correction keeps the language that the worker confirmed earlier.
+      const language = detectLanguage(edited.description);
+      const hasLanguageChanged = language && language !== detectLanguage(values.description);
+      edit.descriptionLanguage =
+        hasLanguageChanged && !isLanguageChosenRef.current ? language : edited.descriptionLanguage;
+    }
+    dispatch(workerDraftChanged(structuredClone(edit)));
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type, values: edited }) =>
+          type === "change" && storeEdit(name as WorkerField, edited),
+      }),
+    [subscribe],
+  );
+
+  useEffect(() => {
+    for (const field of fields) {
+      if (isSameValue(getValues(field), values[field])) continue;
+      setValue(field, values[field], { shouldValidate: getFieldState(field).invalid });
+    }
+  }, [fields, getFieldState, getValues, setValue, values]);
+
+  return { control, submitForm: useExclusiveAction(handleSubmit(onSubmit)) };
 }

@@ -1,0 +1,63 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { createContext, useState, type ReactElement, type ReactNode } from "react";
+import type { ScrollViewProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { YStack } from "tamagui";
+import { GAP, GUTTER } from "@/theme/metrics";
+import { BrandSurface } from "./BrandSurface";
+
+const CARD_OVERLAP = 34;
+
+interface ListHero extends Pick<ScrollViewProps, "onScroll"> {
+  hero: ReactNode;
+}
+
+/** What a `PagedList` renders before its own header. */
+export const ListHeroContext = createContext<ListHero | null>(null);
+
+interface HeroListScreenProps {
+  hero: ReactNode;
+  /** Overlaps the hero's lower edge. */
+  card: ReactNode;
+  /** Renders a `PagedList`. */
+  children: ReactNode;
+}
+
+/** `HeroScreen` for a list: the brand header scrolls with the rows. */
+export function HeroListScreen({ hero, card, children }: HeroListScreenProps): ReactElement {
+  const topInset = useSafeAreaInsets().top;
+  const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const listHero: ListHero = {
+    hero: (
+      <YStack>
+        <BrandSurface
+          gap={GAP}
+          marginHorizontal={-GUTTER}
+          marginBottom={-CARD_OVERLAP}
+          paddingHorizontal={GUTTER}
+          paddingTop={topInset + 8}
+          paddingBottom={CARD_OVERLAP + GAP}
+          borderBottomLeftRadius={32}
+          borderBottomRightRadius={32}
+        >
+          {hero}
+        </BrandSurface>
+        <YStack position="relative">{card}</YStack>
+      </YStack>
+    ),
+    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+  };
+
+  return (
+    <YStack flex={1} backgroundColor="$background">
+      {isFocused && <StatusBar style="light" />}
+      <ListHeroContext value={listHero}>{children}</ListHeroContext>
+      {isScrolled && (
+        <BrandSurface position="absolute" top={0} left={0} right={0} height={topInset} />
+      )}
+    </YStack>
+  );
+}
