@@ -7,7 +7,7 @@ import {
 } from "rate-limiter-flexible";
 import { executeStatement, type Database } from "./database/queries.ts";
 import { ApiError } from "./domain/errors.ts";
-import { DAY_MS, HOUR_MS, SECOND_MS } from "./domain/time.ts";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "./domain/time.ts";
 
 export interface RateLimit {
   points: number;
@@ -34,6 +34,7 @@ export const DEFAULT_RATE_LIMITS = {
   ...createSmsBudgets(5000),
   orderSmsPerUser: { points: 10, windowMs: DAY_MS },
   searches: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
+  addressSearches: { points: 120, windowMs: MINUTE_MS, isPerProcess: true },
   interactions: { points: 600, windowMs: HOUR_MS, isPerProcess: true },
   phoneLookups: { points: 30, windowMs: HOUR_MS },
   pagesPerAddress: { points: 1200, windowMs: HOUR_MS, isPerProcess: true },

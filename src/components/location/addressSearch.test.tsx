@@ -81,6 +81,10 @@ it("names the selected address in the current language", async () => {
   await pressButton(/^Chilonzor 9/);
   await advanceTime(2000);
   screen.unmount();
-  await renderApp({ device, language: "ru", account: buildAccount({ ui_lang: "ru" }) });
+  await renderApp({
+    device,
+    language: "ru",
+    routes: { "PATCH /account": buildAccount({ ui_lang: "ru" }) },
+  });
   expect(await screen.findByRole("button", { name: "Место: Чиланзар-9" })).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ export function getLocalName(
 }
 
 export function formatName(
-  location: LocationNames & { kind: LocationKind },
+  location: Omit<LocationNames, "alt_names"> & { kind: LocationKind },
   language: Language,
 ): string {
   const name = getLocalName(location, language);
@@ -39,6 +39,12 @@ export function formatName(
 export function expandParentheses(name: string): string[] {
   const [, before, inside, after] = /^([^(]*)\(([^)]*)\)(.*)$/.exec(name) ?? [];
   return inside ? [`${before} ${after}`, `${inside} ${after}`, name] : [name];
+}
+
+/** Adds the spelling with "е" for "ё", which most people type: "Киет" for "Киёт" and "Qiyot". */
+export function listSpellingVariants(name: string): string[] {
+  const plainName = name.replace(/ё/gi, "е").replace(/yo(?!['‘’ʻʼ`])/gi, "ye");
+  return (plainName === name ? [name] : [name, plainName]).flatMap(expandParentheses);
 }
 
 /** Equal for names that differ only in script, spelling or words such as "street". */

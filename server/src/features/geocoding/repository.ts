@@ -9,7 +9,7 @@ import { upsertRows } from "../../database/upsertRows.ts";
 import { incrementAddressVersions } from "../places/repository.ts";
 import { addressRecordSchema } from "./schemas.ts";
 
-const READ_BATCH_SIZE = 1000;
+const READ_BATCH_SIZE = 100;
 
 const storedAddressSchema = addressRecordSchema.extend({
   id: z.string(),

@@ -12,6 +12,7 @@ export const geocodingRoutes = [
     summary: "Places and addresses that match a text, best first, on one page",
     tags: [],
     access: "user",
+    rateLimit: "addressSearches",
     query: geocodeQuerySchema,
     response: createPageSchema(geocodeResultSchema),
     handle: async ({ query, language }, context) => ({

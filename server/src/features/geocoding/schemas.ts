@@ -31,6 +31,9 @@ export const addressKindSchema = z.enum([
 ]);
 export type AddressKind = z.infer<typeof addressKindSchema>;
 
+/** Marks the records that ship with the server. Their names are corrected, so imports keep them. */
+export const BUNDLED_REF_PREFIX = "bundled:";
+
 const nameSchema = createTextSchema(1, 300);
 
 /** An address as a data source describes it. */

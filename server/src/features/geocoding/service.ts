@@ -1,21 +1,20 @@
-import { defineServerState, type Context } from "../../context.ts";
-import type { Database } from "../../database/queries.ts";
-import { type Coordinates } from "../../domain/distance.ts";
+import type { Context } from "../../context.ts";
+import type { Coordinates } from "../../domain/distance.ts";
 import type { Language } from "../../domain/language.ts";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
-import { selectEnabledCities, selectEnabledPlaces, type CityRow } from "../places/repository.ts";
+import { selectEnabledCities } from "../places/repository.ts";
 import { sortCitiesByDistance } from "../places/service.ts";
-import { LocationIndex, type Location } from "./locationIndex.ts";
+import { getCityIndex } from "./cityIndexes.ts";
+import { MAX_COST_GAP } from "./costs.ts";
+import type { Location } from "./locationIndex.ts";
 import { matchLocations } from "./matchLocations.ts";
 import { computeNameKey, formatName } from "./names.ts";
 import { parseName } from "./parseName.ts";
-import { streamCityAddresses } from "./repository.ts";
 import type { GeocodeResult } from "./schemas.ts";
 
 const MAX_RESULT_COUNT = 10;
-const MAX_QUERY_WORD_COUNT = 8;
-/** Matches that cost this much more than the best one are discarded. */
-const MAX_COST_GAP = 0.8;
+/** How many of the best matches are examined for distinct results. */
+const MAX_RANKED_COUNT = 200;
 const OTHER_CITY_COST = 0.5;
 const MISSING_TRANSLATION_COST = 0.01;
 const DUPLICATE_RADIUS_METRES = 500;
@@ -24,39 +23,6 @@ interface Match {
   location: Location;
   cost: number;
   distanceMetres: number;
-}
-
-const getIndexCache = defineServerState(
-  () => new Map<string, { version: number; index: Promise<LocationIndex> }>(),
-);
-
-async function buildCityIndex(database: Database, city: CityRow): Promise<LocationIndex> {
-  const index = new LocationIndex(city);
-  const places = (await selectEnabledPlaces(database)).filter((place) => place.city_id === city.id);
-  for (const place of places) {
-    const area = place.kind === "district" ? city : null;
-    index.addLocation({ ...place, name: place.name_uz, alt_names: [], area });
-  }
-
-  const placesById = new Map(places.map((place) => [place.id, place]));
-  for await (const batch of streamCityAddresses(database, city.id)) {
-    for (const address of batch) {
-      index.addLocation({ ...address, area: placesById.get(address.district_id ?? "") ?? city });
-    }
-  }
-  return index;
-}
-
-/** Builds the index on first use, and again after an import has changed `address_version`. */
-function getCityIndex(context: Context, city: CityRow): Promise<LocationIndex> {
-  const cache = getIndexCache(context);
-  const cached = cache.get(city.id);
-  if (cached?.version === city.address_version) return cached.index;
-
-  const index = buildCityIndex(context.pool, city);
-  cache.set(city.id, { version: city.address_version, index });
-  index.catch(() => cache.delete(city.id));
-  return index;
 }
 
 function toResult(location: Location, language: Language): GeocodeResult {
@@ -86,7 +52,8 @@ function pickDistinctResults(matches: Match[], language: Language): GeocodeResul
       (other) =>
         other.result.label === result.label ||
         (other.nameKey === nameKey &&
-          estimateDistanceMetres(other.result, result) < DUPLICATE_RADIUS_METRES),
+          (other.result.district === result.district ||
+            estimateDistanceMetres(other.result, result) < DUPLICATE_RADIUS_METRES)),
     );
     if (!isDuplicate) selected.push({ result, nameKey });
     if (selected.length === MAX_RESULT_COUNT) break;
@@ -101,8 +68,6 @@ export async function geocodeAddress(
   centre: Coordinates | null,
   language: Language,
 ): Promise<GeocodeResult[]> {
-  const query = parseName(text);
-  query.words.splice(MAX_QUERY_WORD_COUNT);
   const enabledCities = await selectEnabledCities(context.pool);
   const cities = centre ? sortCitiesByDistance(enabledCities, centre) : enabledCities;
 
@@ -110,7 +75,7 @@ export async function geocodeAddress(
   let bestCost = Infinity;
   for (const city of cities) {
     const cityCost = centre && city !== cities[0] ? OTHER_CITY_COST : 0;
-    for (const [location, matchCost] of matchLocations(await getCityIndex(context, city), query)) {
+    for (const [location, matchCost] of matchLocations(await getCityIndex(context, city), text)) {
       const translationCost = location[`name_${language}`] ? 0 : MISSING_TRANSLATION_COST;
       const cost = matchCost + cityCost + translationCost;
       bestCost = Math.min(bestCost, cost);
@@ -127,5 +92,5 @@ export async function geocodeAddress(
     .sort(
       (first, second) => first.cost - second.cost || first.distanceMetres - second.distanceMetres,
     );
-  return pickDistinctResults(rankedMatches, language);
+  return pickDistinctResults(rankedMatches.slice(0, MAX_RANKED_COUNT), language);
 }

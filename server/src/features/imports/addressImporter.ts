@@ -4,11 +4,12 @@ import { parseName } from "../geocoding/parseName.ts";
 import {
   addressKindSchema,
   addressRecordSchema,
+  BUNDLED_REF_PREFIX,
   type AddressRecord,
 } from "../geocoding/schemas.ts";
 import { inferDistrictId, parsePosition, type Geography } from "./geography.ts";
 import { parseEnumCell, parseNameList, requireCell, validateRecord } from "./parseCells.ts";
-import { BUNDLED_REF_PREFIX, isBundled, type Importer } from "./planImport.ts";
+import { isBundled, type Importer } from "./planImport.ts";
 import type { Cells } from "./sourceRows.ts";
 
 function parseAddressRow(
