@@ -62,3 +62,9 @@ it.each([
 ])("refuses an invalid city file (%#)", async (overrides, message) => {
   await expect(importCity(server.pool, buildCityFile(overrides))).rejects.toThrow(message);
 });
+
+it("updates a city whose ids are written in another letter case", async () => {
+  await importCity(server.pool, buildCityFile());
+  const report = await importCity(server.pool, buildCityFile({ id: "Samarkand" }));
+  expect(report).toMatchObject({ added: [], updated: [], unchangedCount: 2 });
+});

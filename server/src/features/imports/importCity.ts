@@ -20,6 +20,12 @@ import { parseJsonFile } from "./sourceRows.ts";
 
 const UPDATE_CITIES = { shops: updateShopCities, addresses: updateAddressCities };
 
+/** Ids that differ only in letter case are one id, spelled as it was first stored. */
+function resolveId(id: string, storedRows: { id: string }[]): string {
+  const matches = storedRows.filter((row) => row.id.toLowerCase() === id.toLowerCase());
+  return (matches.find((row) => row.id === id) ?? matches[0])?.id ?? id;
+}
+
 function checkPlaces(city: CityFile, storedPlaces: PlaceRow[]): void {
   for (const place of city.places) {
     const owner = storedPlaces.find((stored) => stored.id === place.id)?.city_id ?? city.id;
@@ -57,12 +63,18 @@ async function reassignCities(transaction: Database): Promise<void> {
 
 /** Adds or updates the city and the places of a JSON file. The report counts both. */
 export async function importCity(pool: Pool, text: string): Promise<ImportReport> {
-  const cityFile = parseJsonFile(text, cityFileSchema);
-  const { places, ...city } = cityFile;
+  const content = parseJsonFile(text, cityFileSchema);
 
   return runInTransaction(pool, async (transaction) => {
-    const storedCity = (await lockCities(transaction)).find(({ id }) => id === city.id);
+    const storedCities = await lockCities(transaction);
     const storedPlaces = await selectAllPlaces(transaction);
+    const cityFile = {
+      ...content,
+      id: resolveId(content.id, storedCities),
+      places: content.places.map((place) => ({ ...place, id: resolveId(place.id, storedPlaces) })),
+    };
+    const { places, ...city } = cityFile;
+    const storedCity = storedCities.find(({ id }) => id === city.id);
     checkPlaces(cityFile, storedPlaces);
 
     const report = createReport();

@@ -60,7 +60,9 @@ export function convertShopTags(tags: Cells): Cells {
   const isUnspecifiedTrade = tags.shop === "trade" && !tags.trade;
   const type = isUnspecifiedTrade ? "building_materials" : findRuleResult(SHOP_TYPE_RULES, tags);
   if (!type) {
-    throw new RowError(tags.shop ? `shop=${tags.shop} is not a supply shop` : "no shop tag");
+    throw new RowError(
+      tags.shop ? `shop ${JSON.stringify(tags.shop)} is not a supply shop` : "no shop tag",
+    );
   }
   const street = tags["addr:street"] ?? tags["addr:place"];
   const houseNumber = tags["addr:housenumber"];

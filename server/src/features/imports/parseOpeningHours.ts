@@ -1,92 +1,140 @@
 import { LRUCache } from "lru-cache";
-import OpeningHours from "opening_hours";
-import { weeklyHoursSchema, WEEKDAYS, type TimeRange, type WeeklyHours } from "../hours/schemas.ts";
-import { buildWeeklyHours } from "../hours/weekIntervals.ts";
+import { weeklyHoursSchema, type TimeRange, type WeeklyHours } from "../hours/schemas.ts";
+import { buildWeeklyHours, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
+import { normalizeHoursText } from "./normalizeHoursText.ts";
 
 const MAX_TEXT_LENGTH = 255;
+const DAY_KEYWORDS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 
-const SYNONYMS = {
-  Mo: "mo mon monday пн понедельник du dushanba",
-  Tu: "tu tue tuesday вт вторник se seshanba",
-  We: "we wed wednesday ср среда chor chorshanba",
-  Th: "th thu thursday чт четверг pay payshanba",
-  Fr: "fr fri friday пт пятница ju juma",
-  Sa: "sa sat saturday сб суббота shan shanba",
-  Su: "su sun sunday вс воскресенье yak yakshanba",
-  "Mo-Su": "daily ежедневно",
-  "24/7": "круглосуточно",
-  off: "off closed выходной yopiq",
-};
-const keywordsBySynonym = new Map(
-  Object.entries(SYNONYMS).flatMap(([keyword, synonyms]) =>
-    synonyms.split(" ").map((synonym) => [synonym, keyword]),
-  ),
-);
+/** Minutes since the day's midnight. An overnight interval ends after MINUTES_PER_DAY. */
+type Interval = [start: number, end: number];
 
-// The library also accepts seasons, sunrise and open ends, and guesses at "9-6" or at a missing
-// separator. None of those is a known fixed week, so only this subset of its syntax reaches it.
-const DAY = "(Mo|Tu|We|Th|Fr|Sa|Su)";
-const DAYS = `${DAY}([-,]${DAY})*`;
-const TIME_RANGE = "\\d?\\d:\\d\\d-\\d?\\d:\\d\\d";
-const TIMES = `(24/7|${TIME_RANGE}(,${TIME_RANGE})*)`;
-const DAY_RULE = `${DAYS} ?(${TIMES}|off)`;
-const BREAK_RULE = `(${DAYS} )?${TIME_RANGE} off`;
-const WEEKLY_SYNTAX = new RegExp(
-  `^(${TIMES}|${DAY_RULE}|24/7 off)([;,]${DAY_RULE}|;${BREAK_RULE})*$`,
-);
+interface Rule {
+  action: "open" | "close" | "break";
+  dayIndexes: number[];
+  intervals: Interval[];
+  /** After a comma, OpenStreetMap adds hours to a day. After a semicolon it replaces them. */
+  isAdditional: boolean;
+}
 
-function normalizeSyntax(text: string): string {
-  return text
-    .replace(/;\s*PH (off|closed)\b/gi, "")
-    .replace(/\s*[\p{Pd}−]\s*/gu, "-")
-    .replace(/\s*([;,])\s*/g, "$1")
-    .replace(/[;,.]$/, "")
-    .replace(/(?<=\d)\.(?=\d\d)/g, ":")
-    .replace(
-      /(\p{L}+)[.:]?/gu,
-      (_, word: string) => keywordsBySynonym.get(word.toLowerCase()) ?? "?",
+const DAY = "(?:Mo|Tu|We|Th|Fr|Sa|Su|PH)";
+const DAYS = `(?<days>${DAY}(?:[-, ]${DAY})*)`;
+const TIME_RANGE = "\\d\\d:[0-5]\\d~\\d\\d:[0-5]\\d";
+const TIMES = `(?<times>${TIME_RANGE}(?:[, ]${TIME_RANGE})*)`;
+const ONE_TIME = `(?<times>${TIME_RANGE})`;
+
+/** The first pattern that matches the start of the remaining text reads the next rule. */
+const RULE_PATTERNS: [action: Rule["action"], pattern: RegExp][] = (
+  [
+    ["break", `(?:${DAYS} )?break ${ONE_TIME}`],
+    ["break", `(?:${DAYS} )?${ONE_TIME} (?:off|break)(?=$|[;,])`],
+    ["open", `${DAYS}[ ,]${TIMES}`],
+    ["close", `${DAYS} off`],
+    ["close", `off (?<days>${DAY}(?:[-, ]${DAY})*)(?=$|[;,])`],
+    ["open", `${TIMES}[ ,]${DAYS}(?=$|;|,\\d)`],
+    ["open", `${TIMES} (?<days>${DAY}-${DAY})(?=,)`],
+    ["open", TIMES],
+  ] as const
+).map(([action, source]) => [action, new RegExp(`^(?<separator>[;, ]?)${source}`)]);
+
+/** Public holidays are left out, because the badge knows only the week. */
+function parseDayIndexes(text: string): number[] {
+  return text.split(/[, ]/).flatMap((range) => {
+    const indexes = range.split("-").map((keyword) => DAY_KEYWORDS.indexOf(keyword));
+    const [first = -1, last = first] = [indexes[0], indexes.at(-1)];
+    if (indexes.includes(-1)) return [];
+    return Array.from(
+      { length: ((last - first + 7) % 7) + 1 },
+      (_, offset) => (first + offset) % 7,
     );
-}
-
-/** The library works in the process's time zone. No zone changes its offset in this week. */
-function getReferenceMidnight(dayIndex: number): Date {
-  return new Date(2027, 0, 11 + dayIndex);
-}
-
-function listDayRanges(schedule: OpeningHours, dayIndex: number): TimeRange[] {
-  const dayEnd = getReferenceMidnight(dayIndex + 1);
-  const formatTime = (time: Date): string =>
-    time >= dayEnd ? "24:00" : time.toTimeString().slice(0, 5);
-  return schedule
-    .getOpenIntervals(getReferenceMidnight(dayIndex), dayEnd)
-    .map(([start, end]) => ({ opens_at: formatTime(start), closes_at: formatTime(end) }));
-}
-
-/** Turns 18:00-24:00 and the next day's 00:00-02:00 into the overnight range 18:00-02:00. */
-function joinOvernightRanges(days: TimeRange[][]): void {
-  days.forEach((ranges, dayIndex) => {
-    const nextRanges = days[(dayIndex + 1) % days.length] ?? [];
-    const [evening, morning] = [ranges.at(-1), nextRanges[0]];
-    const isContinued = evening?.closes_at === "24:00" && morning?.opens_at === "00:00";
-    if (isContinued && morning.closes_at < evening.opens_at) {
-      evening.closes_at = morning.closes_at;
-      nextRanges.shift();
-    }
   });
 }
 
-function evaluateWeek(text: string): WeeklyHours | null {
-  const syntax = normalizeSyntax(text);
-  if (!WEEKLY_SYNTAX.test(syntax)) return null;
+function parseIntervals(text: string): Interval[] {
+  return text.split(/[, ]/).map((range) => {
+    const [start = 0, end = 0] = range
+      .split("~")
+      .map((time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
+    return [start, end > start ? end : end + MINUTES_PER_DAY];
+  });
+}
 
-  try {
-    const schedule = new OpeningHours(syntax);
-    const days = WEEKDAYS.map((_, dayIndex) => listDayRanges(schedule, dayIndex));
-    joinOvernightRanges(days);
-    return weeklyHoursSchema.parse(buildWeeklyHours((_, dayIndex) => days[dayIndex] ?? []));
-  } catch {
-    return null;
+function parseRules(text: string): Rule[] | null {
+  const rules: Rule[] = [];
+  for (let remainder = text; remainder !== "";) {
+    const [action, pattern] = RULE_PATTERNS.find(([, pattern]) => pattern.test(remainder)) ?? [];
+    const match = pattern?.exec(remainder);
+    if (!action || !match) return null;
+    const { separator, days, times } = match.groups ?? {};
+    // In "Mo-Fr 09:00-13:00; 14:00-18:00" the second range may or may not be for every day.
+    if (action === "open" && !days && rules.length > 0) return null;
+    rules.push({
+      action,
+      dayIndexes: parseDayIndexes(days ?? "Mo-Su"),
+      intervals: times ? parseIntervals(times) : [],
+      isAdditional: separator === ",",
+    });
+    remainder = remainder.slice(match[0].length);
   }
+  return rules;
+}
+
+function subtractInterval([start, end]: Interval, [breakStart, breakEnd]: Interval): Interval[] {
+  const parts: Interval[] = [
+    [start, Math.min(end, breakStart)],
+    [Math.max(start, breakEnd), end],
+  ];
+  return parts.filter(([partStart, partEnd]) => partStart < partEnd);
+}
+
+/** An overnight interval belongs to the day on which it starts, so the next day's rule keeps it. */
+function applyRule(current: Interval[], { action, intervals, isAdditional }: Rule): Interval[] {
+  if (action === "close") return [];
+  if (action === "break") {
+    return intervals.reduce(
+      (parts, pause) => parts.flatMap((part) => subtractInterval(part, pause)),
+      current,
+    );
+  }
+  // An overlap marks an exception: "ежедневно 9-20, вс 10-16".
+  const hasOverlap = intervals.some(([start, end]) =>
+    current.some(([otherStart, otherEnd]) => start < otherEnd && otherStart < end),
+  );
+  return isAdditional && !hasOverlap ? [...current, ...intervals] : intervals;
+}
+
+function mergeIntervals(intervals: Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const [start, end] of intervals.toSorted(([first], [second]) => first - second)) {
+    const previous = merged.at(-1);
+    if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
+    else merged.push([start, end]);
+  }
+  return merged;
+}
+
+function formatTime(minutes: number): string {
+  const parts = [Math.floor(minutes / 60), minutes % 60];
+  return parts.map((part) => String(part).padStart(2, "0")).join(":");
+}
+
+/** A day or more from `start` gives a range that `weeklyHoursSchema` refuses. */
+function toTimeRange([start, end]: Interval): TimeRange {
+  const isOvernight = end > MINUTES_PER_DAY && end - start < MINUTES_PER_DAY;
+  return {
+    opens_at: formatTime(start),
+    closes_at: formatTime(isOvernight ? end - MINUTES_PER_DAY : end),
+  };
+}
+
+function evaluateWeek(text: string): WeeklyHours | null {
+  const rules = parseRules(normalizeHoursText(text));
+  if (!rules?.some((rule) => rule.action === "open" && rule.dayIndexes.length > 0)) return null;
+  const hours = buildWeeklyHours((_, dayIndex) => {
+    const dayRules = rules.filter((rule) => rule.dayIndexes.includes(dayIndex));
+    return mergeIntervals(dayRules.reduce(applyRule, [])).map(toTimeRange);
+  });
+  return weeklyHoursSchema.safeParse(hours).data ?? null;
 }
 
 const hoursCache = new LRUCache<string, { hours: WeeklyHours | null }>({
@@ -94,7 +142,8 @@ const hoursCache = new LRUCache<string, { hours: WeeklyHours | null }>({
   memoMethod: (text) => ({ hours: evaluateWeek(text) }),
 });
 
-/** Reads OpenStreetMap's opening_hours syntax. Returns null unless it describes one fixed week. */
+/** Reads OpenStreetMap's opening_hours or a shop's sign. Null unless it describes one fixed week. */
 export function parseOpeningHours(text: string): WeeklyHours | null {
+  if (text === "24/7 off") return buildWeeklyHours(() => []);
   return text.length > MAX_TEXT_LENGTH ? null : hoursCache.memo(text).hours;
 }

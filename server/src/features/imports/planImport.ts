@@ -2,12 +2,11 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Coordinates } from "../../domain/distance.ts";
 import { estimateDistanceMetres, PointGrid } from "../../domain/pointGrid.ts";
+import { BUNDLED_REF_PREFIX } from "../geocoding/schemas.ts";
 import { RowError } from "./errors.ts";
+import { checkStoredCount } from "./limits.ts";
 import { createReport, type ImportReport } from "./report.ts";
 import type { Cells, SourceRow } from "./sourceRows.ts";
-
-/** Marks the records that ship with the server. Their names are corrected, so imports keep them. */
-export const BUNDLED_REF_PREFIX = "bundled:";
 
 interface ImportRecord extends Coordinates {
   place_ref: string;
@@ -16,11 +15,17 @@ interface ImportRecord extends Coordinates {
 
 type Stored<Value> = Value & { id: string };
 
+/** "conflicting": the row may be an update or another record, so it changes nothing. */
+export type NamesakeVerdict =
+  { kind: "same" } | { kind: "distinct" | "conflicting"; reason: string };
+
 export interface Importer<Value extends ImportRecord> {
   /** Records are the same when they share a name key and lie within this distance. */
   matchRadiusMetres: number;
   listNameKeys(record: Value): string[];
   parseRow(cells: Cells, addWarning: (reason: string) => void): Value;
+  /** For a row that matches `stored` by name and position, but not by id. */
+  compareNamesake?(stored: Value, incoming: Value): NamesakeVerdict;
   /** The record to store. `stored` is undefined for a new one. */
   mergeRecord(stored: Value | undefined, incoming: Value, cells: Cells): Value;
 }
@@ -118,8 +123,14 @@ export function planImport<Value extends ImportRecord>(
   const merges = new Map<Stored<Value>, { merged: Stored<Value>; labels: string[] }>();
 
   for (const { label, cells, record } of rowsByRef.values()) {
-    const stored = storedByRef.get(record.place_ref) ?? findByName(record);
-    if (!stored) {
+    const namesake = storedByRef.has(record.place_ref) ? undefined : findByName(record);
+    const stored = storedByRef.get(record.place_ref) ?? namesake;
+    const verdict =
+      namesake && importer.compareNamesake?.(merges.get(namesake)?.merged ?? namesake, record);
+    if (verdict?.kind === "conflicting") {
+      report.skipped.push({ label, reason: verdict.reason });
+    } else if (!stored || verdict?.kind === "distinct") {
+      if (verdict?.kind === "distinct") report.warnings.push({ label, reason: verdict.reason });
       additions.push({ ...importer.mergeRecord(undefined, record, cells), id: randomUUID() });
       report.added.push(label);
     } else if (isRefConflict(stored, record, importer)) {
@@ -134,13 +145,15 @@ export function planImport<Value extends ImportRecord>(
     }
   }
 
+  checkStoredCount(storedRecords.length, additions.length);
+
   const updates: Stored<Value>[] = [];
   for (const [stored, { merged, labels }] of merges) {
     if (isDeepStrictEqual(stored, merged)) {
       report.unchangedCount += labels.length;
     } else {
       updates.push(merged);
-      report.updated.push(...labels);
+      for (const label of labels) report.updated.push(label);
     }
   }
   return { report, additions, updates };

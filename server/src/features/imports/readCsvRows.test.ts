@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { MAX_ROW_COUNT } from "./limits.ts";
 import { readCsvRows } from "./readCsvRows.ts";
 
 const COLUMNS = ["name", "lat"];
@@ -15,6 +16,14 @@ it.each([
   ["padding", 'name,lat\n "Rang" ,\u00A041 ,,'],
 ])("reads a file with %s", (_, text) => {
   expect(readRows(text).map((row) => row.readCells())).toEqual([{ name: "Rang", lat: "41" }]);
+});
+
+it.each(['ООО "Синов"', '"Синов" МЧЖ', 'Труба 1/2"'])("reads the unquoted cell %s", (name) => {
+  expect(readRows(`name,lat\n${name},41`)[0]!.readCells()).toEqual({ name, lat: "41" });
+});
+
+it("refuses more rows than the limit", () => {
+  expect(() => readRows(`name,lat${"\na,1".repeat(MAX_ROW_COUNT + 1)}`)).toThrow("Split it");
 });
 
 it("numbers rows as a spreadsheet does", () => {

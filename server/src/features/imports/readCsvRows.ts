@@ -1,5 +1,6 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
 import { ImportError, RowError } from "./errors.ts";
+import { checkRowCount } from "./limits.ts";
 import { cleanCells, toSnakeCase, type SourceRow } from "./sourceRows.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -17,13 +18,20 @@ interface Header {
 }
 
 function parseRecords(text: string, options: Options): string[][] {
-  return parse(text, { relax_column_count: true, trim: true, ...options });
+  // The parser's own `rtrim` refuses a cell that starts with a quoted word: "Синов" МЧЖ.
+  const unpaddedText = text.replace(/"[ \u00A0]+(?=[,;|\t\n]|$)/g, '"');
+  return parse(unpaddedText, {
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    ...options,
+  });
 }
 
 /** The header is the first line that names every required column. It also decides the delimiter. */
 function findHeader(lines: string[], requiredColumns: string[]): Header {
   let fewestMissingColumns = requiredColumns;
-  for (const [lineIndex, line] of lines.slice(0, MAX_HEADER_LINE).entries()) {
+  for (const [lineIndex, line] of lines.entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parseRecords(line, { delimiter, skip_records_with_error: true });
       const columns = cells.map(toSnakeCase).map((column) => COLUMN_ALIASES.get(column) ?? column);
@@ -44,7 +52,7 @@ function toSourceRow(values: string[], rowNumber: number, columns: string[]): So
   return {
     label: `row ${rowNumber}`,
     readCells() {
-      if (values.slice(columns.length).some(Boolean)) {
+      if (values.slice(columns.length).some((value) => value.trim())) {
         throw new RowError(
           "more cells than the header has; quote values that contain the delimiter",
         );
@@ -64,7 +72,8 @@ export function readCsvRows(
   requiredColumns: string[],
   knownColumns: string[],
 ): SourceRow[] {
-  const lines = text.split(/\r\n|\r|\n/);
+  const content = text.replace(/\r\n?/g, "\n");
+  const lines = content.split("\n", MAX_HEADER_LINE);
   const { delimiter, lineIndex, columns } = findHeader(lines, requiredColumns);
   const repeatedColumn = knownColumns.find(
     (column) => columns.indexOf(column) !== columns.lastIndexOf(column),
@@ -74,11 +83,23 @@ export function readCsvRows(
   // Blanking the title and header keeps the parser's record and line numbers those of the file.
   // The blank rows have the header's width, because the parser is slow on rows of another width.
   const blankRow = delimiter.repeat(columns.length - 1);
-  const body = lines.fill(blankRow, 0, lineIndex + 1).join("\n");
+  const headerLength = lines.slice(0, lineIndex + 1).join("\n").length;
+  const body =
+    Array(lineIndex + 1)
+      .fill(blankRow)
+      .join("\n") + content.slice(headerLength);
+  const rows: SourceRow[] = [];
+  let rowNumber = 0;
+  function addRow(values: string[]): null {
+    rowNumber += 1;
+    if (values.some(Boolean)) rows.push(toSourceRow(values, rowNumber, columns));
+    checkRowCount(rows.length);
+    return null;
+  }
+
   try {
-    return parseRecords(body, { delimiter }).flatMap((values, index) =>
-      values.some(Boolean) ? [toSourceRow(values, index + 1, columns)] : [],
-    );
+    parseRecords(body, { delimiter, on_record: addRow });
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new ImportError(

@@ -10,7 +10,7 @@ import { lockGeography, type Geography } from "./geography.ts";
 import { convertAddressTags, convertShopTags } from "./osmTags.ts";
 import { planImport, type ImportPlan } from "./planImport.ts";
 import { readCsvRows } from "./readCsvRows.ts";
-import { readOverpassRows } from "./readOverpassRows.ts";
+import { readOsmRows } from "./readOsmRows.ts";
 import type { ImportReport } from "./report.ts";
 import { createShopImporter } from "./shopImporter.ts";
 
@@ -28,19 +28,19 @@ export async function planShopImport(
   text: string,
 ): Promise<ImportPlan<ShopRecord>> {
   const rows = isJson(text)
-    ? readOverpassRows(text, convertShopTags)
+    ? readOsmRows(text, convertShopTags, geography.places)
     : readCsvRows(text, ["name", "type", "lat", "lng"], SHOP_COLUMNS);
   return planImport(rows, await selectAllShops(transaction), createShopImporter(geography));
 }
 
 export function planAddressImport(geography: Geography, text: string): ImportPlan<AddressRecord> {
   const rows = isJson(text)
-    ? readOverpassRows(text, convertAddressTags)
+    ? readOsmRows(text, convertAddressTags, geography.places)
     : readCsvRows(text, ["kind", "lat", "lng"], ADDRESS_COLUMNS);
   return planImport(rows, geography.addresses, createAddressImporter(geography));
 }
 
-/** Imports a CSV file or an Overpass export in one transaction. */
+/** Imports a CSV, GeoJSON or Overpass file in one transaction. */
 export function importShops(pool: Pool, text: string, now: Date): Promise<ImportReport> {
   return runInTransaction(pool, async (transaction) => {
     const plan = await planShopImport(transaction, await lockGeography(transaction), text);
@@ -49,7 +49,7 @@ export function importShops(pool: Pool, text: string, now: Date): Promise<Import
   });
 }
 
-/** Imports a CSV file or an Overpass export in one transaction. */
+/** Imports a CSV, GeoJSON or Overpass file in one transaction. */
 export function importAddresses(pool: Pool, text: string): Promise<ImportReport> {
   return runInTransaction(pool, async (transaction) => {
     const plan = planAddressImport(await lockGeography(transaction), text);

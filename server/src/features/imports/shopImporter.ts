@@ -1,10 +1,12 @@
 import { computeHash } from "../../domain/hashing.ts";
+import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { shopTypeSchema } from "../../domain/shopType.ts";
 import { computeNameKey, getLocalName } from "../geocoding/names.ts";
 import { parseName } from "../geocoding/parseName.ts";
 import type { LocationNames } from "../geocoding/schemas.ts";
 import { shopRecordSchema, type ShopRecord } from "../shops/schemas.ts";
-import { findNearStreet, inferDistrictId, parsePosition, type Geography } from "./geography.ts";
+import { compareShopNamesake } from "./compareShopNamesake.ts";
+import { findNearStreet, parsePosition, type Geography } from "./geography.ts";
 import {
   parseEnumCell,
   parseNameList,
@@ -16,7 +18,8 @@ import { parseOpeningHours } from "./parseOpeningHours.ts";
 import { isBundled, type Importer } from "./planImport.ts";
 import type { Cells } from "./sourceRows.ts";
 
-/** An empty cell keeps the stored value, and a dash erases it. */
+const MATCH_RADIUS_METRES = 100;
+/** An empty or unreadable cell keeps the stored value, and a dash erases it. */
 const ERASE_MARKER = /^\p{Pd}$/u;
 
 function toStreetNames(street: Omit<LocationNames, "alt_names">): ShopRecord["near_street"] {
@@ -44,7 +47,7 @@ function parseShopRow(
     const text = cells[column];
     if (!text || ERASE_MARKER.test(text)) return null;
     const value = parse(text);
-    if (!value) addWarning(`${column} ${JSON.stringify(text)} is unreadable and is not listed`);
+    if (!value) addWarning(`${column} ${JSON.stringify(text)} is unreadable and was ignored`);
     return value;
   }
 
@@ -73,24 +76,28 @@ function mergeShop(
 ): ShopRecord {
   const isCorrected = isBundled(stored) && stored.place_ref !== incoming.place_ref;
   const [preferred, other] = isCorrected ? [stored, incoming] : [incoming, stored];
+  // The district and the street of the old position say nothing about a new one.
+  const hasMoved = estimateDistanceMetres(stored, preferred) > MATCH_RADIUS_METRES;
+  const fallback = hasMoved ? preferred : other;
+  const isErased = (column: string): boolean => ERASE_MARKER.test(cells[column] ?? "");
   const shop = {
     ...preferred,
     alt_names: [...new Set([...stored.alt_names, ...incoming.alt_names])],
-    district_id: preferred.district_id ?? other.district_id,
-    near_street: preferred.near_street ?? other.near_street,
-    address: (cells.address ? incoming : stored).address,
-    phone: (cells.phone ? incoming : stored).phone,
-    hours: (cells.opening_hours ? incoming : stored).hours,
+    district_id: preferred.district_id ?? fallback.district_id,
+    near_street: preferred.near_street ?? fallback.near_street,
+    address: isErased("address") ? null : (incoming.address ?? stored.address),
+    phone: isErased("phone") ? null : (incoming.phone ?? stored.phone),
+    hours: isErased("opening_hours") ? null : (incoming.hours ?? stored.hours),
   };
 
-  if (!cells.district_id) shop.district_id ??= inferDistrictId(geography, shop);
   const street = shop.near_street ? undefined : findNearStreet(geography, shop);
   return street ? { ...shop, near_street: toStreetNames(street) } : shop;
 }
 
 export function createShopImporter(geography: Geography): Importer<ShopRecord> {
   return {
-    matchRadiusMetres: 100,
+    matchRadiusMetres: MATCH_RADIUS_METRES,
+    compareNamesake: compareShopNamesake,
     listNameKeys: (shop) =>
       [shop.name, ...shop.alt_names].map((name) => computeNameKey(parseName(name)) || name),
     parseRow: (cells, addWarning) => parseShopRow(cells, geography, addWarning),

@@ -5,7 +5,7 @@ import { ImportError } from "./errors.ts";
 /** Non-empty values by column name. */
 export type Cells = Partial<Record<string, string>>;
 
-/** A CSV row or an Overpass element. `readCells` throws a RowError when it is unusable. */
+/** A CSV row or an OpenStreetMap element. `readCells` throws a RowError when it is unusable. */
 export interface SourceRow {
   label: string;
   readCells(): Cells;
@@ -39,8 +39,17 @@ export function parseJsonFile<Content>(text: string, schema: z.ZodType<Content>)
   } catch (error) {
     throw new ImportError(`The file is not valid JSON: ${(error as SyntaxError).message}.`);
   }
+  return validateFileContent(json, schema, "the file");
+}
+
+export function validateFileContent<Content>(
+  json: unknown,
+  schema: z.ZodType<Content>,
+  label: string,
+): Content {
   const result = schema.safeParse(json);
-  if (!result.success)
-    throw new ImportError(`Invalid content: ${formatIssues(result.error, "file")}.`);
+  if (!result.success) {
+    throw new ImportError(`Invalid content in ${label}: ${formatIssues(result.error, "value")}.`);
+  }
   return result.data;
 }

@@ -43,7 +43,7 @@ export const cityFileSchema = citySchema.extend({
     .array(cityFilePlaceSchema)
     .min(1)
     .refine(
-      (places) => new Set(places.map((place) => place.id)).size === places.length,
+      (places) => new Set(places.map((place) => place.id.toLowerCase())).size === places.length,
       "each id must be unique",
     ),
 });
