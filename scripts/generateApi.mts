@@ -4,7 +4,6 @@ import { generateEndpoints } from "@rtk-query/codegen-openapi";
 import { format, resolveConfig } from "prettier";
 import { formatConstraints } from "./api/formatConstraints.mts";
 import { formatPagedEndpoints } from "./api/formatPagedEndpoints.mts";
-import { formatSocketEvents } from "./api/formatSocketEvents.mts";
 import type { OpenApiDocument } from "./api/openApi.mts";
 
 const SCHEMA_FILE = "server/openapi.json";
@@ -32,7 +31,6 @@ await generateEndpoints({
 });
 await writeGeneratedFile("constraints.ts", formatConstraints(document));
 await writeGeneratedFile("pagedEndpoints.ts", formatPagedEndpoints(document));
-await writeGeneratedFile("socketEvents.ts", formatSocketEvents(document));
 await writeGeneratedFile(
   "version.ts",
   `export const API_VERSION = "${documentHash.slice(0, 16)}";`,

@@ -99,12 +99,15 @@ export function createPreviewServices(): DeviceServices {
     notifications: {
       ...createPermissionService("notifications"),
       showNotification: async (notification) => showNotification(notification),
+      replaceScheduledNotifications: async () => undefined,
+      setBackgroundCheckEnabled: async () => undefined,
       onNotificationPress: (listener) => addWindowListener("preview:notification", listener),
     },
     MapView: PreviewMap,
     uploadPhoto,
     openDialer: (phone) => showOtherApp("Dialer", `tel:${phone}`),
-    openMaps: ({ lat, lng }, label) => showOtherApp("Maps", `${label} (${lat}, ${lng})`),
+    openMaps: (point, label) =>
+      showOtherApp("Maps", point ? `${label} (${point.lat}, ${point.lng})` : label),
     openUrl: (url) => showOtherApp("Link", url),
     shareText: (text) => showOtherApp("Share sheet", text),
     onLinkOpen: (listener) => addWindowListener("preview:link", listener),

@@ -1,4 +1,4 @@
-import type { OrderNotification } from "@/device/types";
+import type { LocalNotification } from "@/device/types";
 import { recordEvent, setForeground } from "./previewDevice";
 
 const NOTIFICATION_DURATION_MS = 5000;
@@ -29,7 +29,7 @@ export function showOtherApp(name: string, detail: string): Promise<void> {
   });
 }
 
-export function showNotification({ title, body, orderId }: OrderNotification): void {
+export function showNotification({ title, body, orderId }: LocalNotification): void {
   const banner = createElement("button", "", "preview-notification");
   banner.append(createElement("strong", title), createElement("span", body));
   banner.onclick = () => {

@@ -15,8 +15,16 @@ const PUBLIC_OPERATIONS = [
   "POST /auth/otp/verify",
 ];
 
-/** The schemas that may hold coordinates: public locations, and the owner's own work area. */
-const LOCATED_SCHEMAS = ["City", "GeocodeResult", "OwnWorkerProfile", "Place", "Shop"];
+/** The schemas that may hold coordinates: public locations, one's own work area, an order's address. */
+const LOCATED_SCHEMAS = [
+  "City",
+  "GeocodeResult",
+  "Order",
+  "OrderDetails",
+  "OwnWorkerProfile",
+  "Place",
+  "Shop",
+];
 
 const COORDINATE_FIELD = /(^|_)(lat|lng|lon|latitude|longitude|coordinates|cell_key)($|_)/;
 

@@ -1,15 +1,13 @@
 import { io } from "socket.io-client";
 import { ENUMS } from "./generated/constraints";
-import type { OrderEventPayload } from "./generated/socketEvents";
 
 const RECONNECT_DELAY_MS = 5000;
+const EVENT_NAMES = [...ENUMS.OrderEventName, ...ENUMS.NoticeEventName];
 
-export interface OrderEvent extends OrderEventPayload {
-  name: (typeof ENUMS.OrderEventName)[number];
-}
+export type SocketEventName = (typeof EVENT_NAMES)[number];
 
 interface OrderSocketListeners {
-  onEvent(event: OrderEvent): void;
+  onEvent(name: SocketEventName): void;
   /** The socket has connected after a drop or a failed attempt, so events may have been missed. */
   onReconnect(): void;
   /** The server closed or refused the connection, as it does when the session is revoked. */
@@ -48,8 +46,7 @@ export function openOrderSocket(
 
   socket.on("connect", handleConnection).on("connect_error", handleDisconnection);
   socket.on("disconnect", (reason) => reason === "io server disconnect" && handleDisconnection());
-  for (const name of ENUMS.OrderEventName)
-    socket.on(name, (payload) => onEvent({ ...payload, name }));
+  for (const name of EVENT_NAMES) socket.on(name, () => onEvent(name));
 
   return {
     reconnectNow() {

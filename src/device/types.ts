@@ -41,16 +41,28 @@ export interface UploadRequest {
   onProgress(fraction: number): void;
 }
 
-export interface OrderNotification {
+export interface LocalNotification {
+  /** A later notification with the same id replaces this one. */
+  id: string;
   title: string;
   body: string;
-  orderId: string;
+  /** Null for a moderation decision. */
+  orderId: string | null;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  /** By the phone's clock, in milliseconds since the epoch. */
+  time: number;
 }
 
 export interface NotificationService extends PermissionService {
-  showNotification(notification: OrderNotification): Promise<void>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** Cancels every pending notification, and schedules those whose time has not passed. */
+  replaceScheduledNotifications(notifications: ScheduledNotification[]): Promise<void>;
+  /** Whether the system checks for missed changes while the app is closed. */
+  setBackgroundCheckEnabled(isEnabled: boolean): Promise<void>;
   /** Also reports the tap that launched the app. */
-  onNotificationPress(listener: (orderId: string) => void): Unsubscribe;
+  onNotificationPress(listener: (orderId: string | null) => void): Unsubscribe;
 }
 
 interface MapMarker extends Coordinates {
@@ -105,7 +117,8 @@ export interface DeviceServices {
   uploadPhoto(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Resolves when the user is back in the app. Rejects when the dialer does not open. */
   openDialer(phone: string): Promise<void>;
-  openMaps(point: Coordinates, label: string): Promise<void>;
+  /** Without a point, the map app searches for `label`. */
+  openMaps(point: Coordinates | null, label: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
@@ -115,7 +128,7 @@ export interface DeviceServices {
   copyText(text: string): Promise<void>;
   playConfirmationHaptic(): void;
   hideSplashScreen(): void;
-  /** Deletes captured photos, cached images and delivered notifications. */
+  /** Deletes captured photos, cached images and notifications, and stops the background check. */
   clearUserFiles(): Promise<void>;
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
   onConnectivityChange(listener: (isOnline: boolean) => void): Unsubscribe;

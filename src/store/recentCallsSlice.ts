@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { ENUMS } from "@/api/generated/constraints";
-import { api } from "@/api/generated/endpoints";
+import { api, type Contact } from "@/api/generated/endpoints";
 
 const MAX_RECENT_CALLS = 20;
 
@@ -17,27 +17,34 @@ const workerContactSchema = z.object({
 });
 export type WorkerContact = z.infer<typeof workerContactSchema>;
 
-export const recentCallsSchema = z.array(
-  workerContactSchema.extend({ calledAt: z.number(), hasOrder: z.boolean() }),
-);
+export const recentCallsSchema = z.array(workerContactSchema.extend({ calledAt: z.number() }));
 export type RecentCall = z.infer<typeof recentCallsSchema>[number];
 
-/** The latest call to each worker, newest first. It never leaves the device. */
+function refreshCalls(
+  calls: RecentCall[],
+  requestedIds: string[],
+  contacts: Contact[],
+): RecentCall[] {
+  return calls.flatMap((call) => {
+    if (!requestedIds.includes(call.id)) return [call];
+    const contact = contacts.find(({ id }) => id === call.id);
+    return contact ? [{ ...call, ...workerContactSchema.parse(contact) }] : [];
+  });
+}
+
+/** The latest call to each worker, newest first. The server stores no list of calls. */
 export const recentCallsSlice = createSlice({
   name: "recentCalls",
   initialState: [] as RecentCall[],
   reducers: {
-    callStarted: (calls, { payload: call }: PayloadAction<Omit<RecentCall, "hasOrder">>) =>
-      [{ ...call, hasOrder: false }, ...calls.filter(({ id }) => id !== call.id)].slice(
-        0,
-        MAX_RECENT_CALLS,
-      ),
+    callStarted: (calls, { payload: call }: PayloadAction<RecentCall>) =>
+      [call, ...calls.filter(({ id }) => id !== call.id)].slice(0, MAX_RECENT_CALLS),
     recentCallsCleared: () => [],
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(api.endpoints.createOrder.matchFulfilled, (calls, { payload: order }) =>
-        calls.map((call) => (call.id === order.worker_id ? { ...call, hasOrder: true } : call)),
+      .addMatcher(api.endpoints.listContacts.matchFulfilled, (calls, { meta, payload }) =>
+        refreshCalls(calls, meta.arg.originalArgs.workerIds.split(","), payload.items),
       )
       .addMatcher(api.endpoints.createHide.matchFulfilled, (calls, { payload: hide }) =>
         calls.filter((call) => hide.target_type !== "worker" || call.id !== hide.target_id),

@@ -2,6 +2,7 @@ import { combineSlices, isAnyOf, type ThunkAction, type UnknownAction } from "@r
 import { api } from "@/api/generated/endpoints";
 import type { RequestContext } from "@/api/requestContext";
 import { captureSlice } from "./captureSlice";
+import { lastAddressSlice } from "./lastAddressSlice";
 import { locationSlice } from "./locationSlice";
 import { orderPromptOpened, orderPromptSlice } from "./orderPromptSlice";
 import { preferencesSlice } from "./preferencesSlice";
@@ -22,6 +23,7 @@ const combinedReducer = combineSlices(
   locationSlice,
   recentCallsSlice,
   orderPromptSlice,
+  lastAddressSlice,
   reviewDraftsSlice,
   workerDraftSlice,
   captureSlice,

@@ -39,6 +39,7 @@ const OFFLINE_ENTRY_LIMITS: Record<string, number> = {
   listOrdersPages: 8,
   getOrder: 20,
   getOrderSummary: 1,
+  listKnownWorkers: 1,
   getOwnRating: 1,
   getWorkerStatistics: 1,
   getSupport: 1,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { captureSchema } from "./captureSlice";
+import { orderAddressSchema } from "./lastAddressSlice";
 import { preferencesSchema } from "./preferencesSlice";
 import { recentCallsSchema } from "./recentCallsSlice";
 import { reviewDraftsSchema } from "./reviewDraftsSlice";
@@ -17,6 +18,7 @@ const SLICE_SCHEMAS = {
   preferences: preferencesSchema,
   search: searchStateSchema,
   recentCalls: recentCallsSchema,
+  lastAddress: orderAddressSchema,
   reviewDrafts: reviewDraftsSchema,
   workerDraft: workerDraftSchema,
   capture: captureSchema,

@@ -41,7 +41,7 @@ export function createFakeDevice() {
   const foreground = createEventSource<boolean>();
   const links = createEventSource<string>();
   const connectivity = createEventSource<boolean>();
-  const notificationPresses = createEventSource<string>();
+  const notificationPresses = createEventSource<string | null>();
 
   const createTokenStorage = (key: string) => ({
     readToken: async () => storedValues.get(key) ?? null,
@@ -73,6 +73,8 @@ export function createFakeDevice() {
     notifications: {
       ...createPermission(),
       showNotification: jest.fn(async () => undefined),
+      replaceScheduledNotifications: jest.fn(async () => undefined),
+      setBackgroundCheckEnabled: jest.fn(async () => undefined),
       onNotificationPress: notificationPresses.subscribe,
     },
     MapView: FakeMap,

@@ -6,6 +6,7 @@ import { App } from "@/App";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/DoubleTapGuard";
 import { createFakeDevice, type FakeDevice } from "./createFakeDevice";
 import { buildAccount, buildPage, buildPlace, TASHKENT } from "./factories";
+import { buildContact, buildOrderSummary } from "./orderFactories";
 import { stubApi, type StubRoutes } from "./stubApi";
 
 interface RenderOptions {
@@ -36,12 +37,13 @@ export async function renderApp({
     "GET /cities": buildPage([TASHKENT]),
     "GET /places": buildPage([buildPlace()]),
     "GET /workers/counts": { items: [] },
-    "GET /orders/summary": {
-      client_active_count: 0,
-      reviewable_count: 0,
-      worker_requested_count: 0,
-      worker_overdue_count: 0,
-    },
+    "GET /orders/summary": buildOrderSummary(),
+    "GET /notices": { items: [] },
+    "POST /notices/announced": null,
+    "POST /notices/seen": null,
+    "GET /contacts": { items: [buildContact()] },
+    "GET /known-workers": { items: [] },
+    "POST /workers/worker-1/interactions": null,
     ...routes,
   });
   render(<App services={device} />);

@@ -317,7 +317,7 @@ const injectedRtkApi = api
       }),
       listNotices: build.query<ListNoticesApiResponse, ListNoticesApiArg>({
         query: () => ({ url: `/notices` }),
-        providesTags: ["Notices"],
+        providesTags: ["Notices", "Orders"],
       }),
       markNoticesAnnounced: build.mutation<
         MarkNoticesAnnouncedApiResponse,
@@ -1285,12 +1285,19 @@ export type OrderPage = {
   next_page: number | null;
 };
 export type OrderGroup = "active" | "history";
+export type ReviewReminder = {
+  order_id: string;
+  worker_name: string;
+  remind_at: string;
+};
 export type OrderSummary = {
   client_active_count: number;
   reviewable_count: number;
   worker_active_count: number;
   worker_requested_count: number;
   worker_overdue_count: number;
+  /** For the app to schedule: a day after each unreviewed completion */
+  review_reminders: ReviewReminder[];
 };
 export type TerminationReason =
   "not_needed" | "no_show" | "unfinished" | "withdrawn" | "client_unreachable";

@@ -6,108 +6,78 @@ import { useTranslation } from "react-i18next";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { Text } from "@/components/ui/Text";
-import { countReviewDaysLeft } from "@/features/orders/orderRules";
+import { countReviewDaysLeft, isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderTransitions, type OrderTransition } from "@/features/orders/useOrderTransitions";
 import { useServerClock } from "@/hooks/useServerClock";
+import { TransitionSheet } from "./TransitionSheet";
 
-const TRANSITION_BUTTONS: Record<OrderTransition, Pick<ButtonProps, "variant" | "icon">> = {
-  accept: { variant: "primary" },
-  decline: { variant: "outline" },
-  complete: { variant: "soft", icon: Check },
-  cancel: { variant: "outline" },
-};
-
-function listTransitions({ state }: Order, role: ParticipantRole): OrderTransition[] {
-  if (state === "requested") return role === "worker" ? ["decline", "accept"] : ["cancel"];
-  return state === "accepted" && role === "worker" ? ["complete"] : [];
-}
-
-export function OrderActions({
-  order,
-  role,
-}: {
+interface ActionProps {
   order: Order;
-  role: ParticipantRole;
-}): ReactElement | null {
-  const transitions = listTransitions(order, role);
-  if (role === "client" && order.review_deadline)
-    return <ReviewAction orderId={order.id} deadline={order.review_deadline} />;
-  // The key resets the confirmation when the list recycles this row or the order changes state.
-  return transitions.length > 0 ? (
-    <TransitionButtons
-      key={`${order.id}:${order.state}`}
-      orderId={order.id}
-      transitions={transitions}
-    />
-  ) : null;
+  size: ButtonProps["size"];
 }
 
-function ReviewAction({ orderId, deadline }: { orderId: string; deadline: string }): ReactElement {
+export function hasNextStep(order: Order, role: ParticipantRole): boolean {
+  return role === "worker" ? isOrderOpen(order) : order.review_deadline !== null;
+}
+
+/** The step that the order awaits from `role`, if any. */
+export function OrderActions({
+  role,
+  ...props
+}: ActionProps & { role: ParticipantRole }): ReactElement | null {
+  const { order } = props;
+  if (!hasNextStep(order, role)) return null;
+  if (role === "client") return <ReviewButton {...props} />;
+  // The key resets the confirmation when the list recycles this row or the order changes state.
+  return <WorkerButtons key={`${order.id}:${order.state}`} {...props} />;
+}
+
+function ReviewButton({ order, size }: ActionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const serverClock = useServerClock();
+  if (!order.review_deadline) return null;
+
+  const count = countReviewDaysLeft(order.review_deadline, serverClock.now());
   return (
-    <>
-      <Button
-        label={t("orders.leaveReview")}
-        icon={Camera}
-        size="small"
-        onPress={() => navigation.navigate("ReviewComposer", { orderId })}
-      />
-      <Text variant="caption" textAlign="center">
-        {t("orders.reviewDaysLeft", { count: countReviewDaysLeft(deadline, serverClock.now()) })}
-      </Text>
-    </>
+    <Button
+      label={t("orders.leaveReview", { count })}
+      icon={Camera}
+      size={size}
+      onPress={() => navigation.navigate("ReviewComposer", { orderId: order.id })}
+    />
   );
 }
 
-function TransitionButtons({
-  orderId,
-  transitions,
-}: {
-  orderId: string;
-  transitions: OrderTransition[];
-}): ReactElement {
+function WorkerButtons({ order, size }: ActionProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    requestTransition,
-    selectedTransition,
-    isConfirming,
-    isRunning,
-    confirmTransition,
-    dismissConfirmation,
-  } = useOrderTransitions(orderId);
+  const transitions = useOrderTransitions(order.id);
+
+  const getButtonProps = (name: OrderTransition): ButtonProps => ({
+    label: t(`orders.transitions.${name}.label`),
+    size,
+    isFlexible: true,
+    isLoading: transitions.isRunning && transitions.selectedTransition === name,
+    onPress: () => transitions.requestTransition(name),
+  });
 
   return (
     <>
-      <ButtonRow>
-        {transitions.map((transition) => (
+      {order.state === "requested" ? (
+        <ButtonRow>
+          <Button {...getButtonProps("decline")} variant="outline" />
+          <Button {...getButtonProps("accept")} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
           <Button
-            key={transition}
-            {...TRANSITION_BUTTONS[transition]}
-            label={t(`orders.transitions.${transition}.label`)}
-            size="small"
-            isFlexible
-            isLoading={isRunning && selectedTransition === transition}
-            onPress={() => requestTransition(transition)}
+            {...getButtonProps("complete")}
+            icon={Check}
+            variant={size === "small" ? "soft" : "primary"}
           />
-        ))}
-      </ButtonRow>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={dismissConfirmation}
-        title={t(`orders.transitions.${selectedTransition}.title`)}
-        description={t(`orders.transitions.${selectedTransition}.description`)}
-        confirmLabel={t(`orders.transitions.${selectedTransition}.label`)}
-        cancelLabel={t("common.back")}
-        variant={
-          selectedTransition === "cancel" || selectedTransition === "decline" ? "danger" : "primary"
-        }
-        isLoading={isRunning}
-        onConfirm={confirmTransition}
-      />
+        </ButtonRow>
+      )}
+      <TransitionSheet transitions={transitions} />
     </>
   );
 }

@@ -1,118 +1,118 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Phone from "lucide-react-native/icons/phone";
-import Store from "lucide-react-native/icons/store";
+import type { TFunction } from "i18next";
+import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { XStack, YStack } from "tamagui";
-import type { Order, ParticipantRole, Trade } from "@/api/generated/endpoints";
+import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
-import { IconTile } from "@/components/ui/IconTile";
-import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { formatUserName } from "@/features/account/formatUserName";
 import { useDialer } from "@/features/calls/useDialer";
-import { isOrderOpen } from "@/features/orders/orderRules";
-import { SHOP_TYPE_BY_TRADE } from "@/features/shops/shopTypes";
-import { TRADE_STYLES } from "@/features/trades/trades";
+import { getOtherParty } from "@/features/orders/orderRules";
+import { useOrderAddress } from "@/features/orders/useOrderAddress";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
+import { CallButton } from "./CallButton";
 import { OrderActions } from "./OrderActions";
-import { OrderProgress } from "./OrderProgress";
+import { OrderStatusPill } from "./OrderStatusPill";
+import { PartyAvatar } from "./PartyAvatar";
 
-/** An order as the party in `role` sees it. */
-export function OrderCard({ order, role }: { order: Order; role: ParticipantRole }): ReactElement {
+interface OrderCardProps {
+  order: Order;
+  role: ParticipantRole;
+  /** It changed since the user last saw it. */
+  isChanged: boolean;
+}
+
+function getWorkerWarning(t: TFunction, order: Order): string | undefined {
+  if (order.state !== "accepted") return undefined;
+  if (order.completion_requested_at) return t("orders.completionRequest.pill");
+  return order.is_overdue ? t("orders.overdue") : undefined;
+}
+
+/** A row of an order list, as the party in `role` sees it. */
+export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialNumber = useDialer();
   const relativeTime = useRelativeTime(order.updated_at);
-  const otherParty = role === "client" ? order.worker : order.client;
-  const name = formatUserName(t, otherParty);
-  const phone = otherParty?.phone;
-
-  const summary = (
-    <>
-      <IconTile {...TRADE_STYLES[order.trade]} />
-      <YStack flex={1} gap={2}>
-        <Text variant="subtitle">{name}</Text>
-        <Text variant="caption">{t(`orders.states.${order.state}`, { time: relativeTime })}</Text>
-      </YStack>
-    </>
-  );
+  const address = useOrderAddress(order);
+  const party = getOtherParty(order, role);
+  const name = formatUserName(t, party);
+  const phone = party?.phone;
+  const isWorker = role === "worker";
+  const tradeName = t(`trades.name.${order.trade}`);
 
   return (
-    <Card>
-      <XStack alignItems="center" gap={8}>
-        {role === "client" && otherParty ? (
-          <Touchable
-            style={styles.summary}
-            onPress={() =>
-              navigation.navigate("WorkerProfile", { workerId: otherParty.id, trade: order.trade })
-            }
-          >
-            {summary}
-          </Touchable>
-        ) : (
-          <View style={styles.summary}>{summary}</View>
-        )}
-        {phone && (
-          <IconButton
-            icon={Phone}
-            variant="soft"
-            label={t("workers.callName", { name })}
-            onPress={() => dialNumber(phone)}
-          />
-        )}
-      </XStack>
-      <Text>
-        <Text variant="bodyStrong">{t(`trades.name.${order.trade}`)}</Text>
-        {order.note !== "" && ` · ${order.note}`}
-      </Text>
-      {role === "client" && <OrderProgress state={order.state} />}
-      {role === "worker" && order.is_overdue && (
-        <XStack>
-          <Pill label={t("work.overdueLabel")} tone="warning" />
+    <Card position="relative" borderColor={isChanged ? "$accent" : "$border"}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate("Order", { orderId: order.id })}
+      >
+        <XStack alignItems="center" gap={GAP} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>
+          <PartyAvatar party={party} trade={order.trade} />
+          <YStack flex={1} gap={4}>
+            <XStack alignItems="center" gap={6}>
+              <Text variant="subtitle" flexShrink={1}>
+                {name}
+              </Text>
+              {isChanged && <ChangeMarker />}
+            </XStack>
+            {isWorker && order.state === "requested" ? (
+              <Text variant="caption">{`${address.label ?? tradeName} · ${relativeTime}`}</Text>
+            ) : (
+              <OrderStatusPill
+                order={order}
+                warning={isWorker ? getWorkerWarning(t, order) : undefined}
+              />
+            )}
+          </YStack>
         </XStack>
+        <Text numberOfLines={3}>{order.note || tradeName}</Text>
+      </Touchable>
+      {phone && (
+        <YStack position="absolute" top={16} right={14}>
+          <CallButton name={name} onPress={() => dialNumber(phone)} />
+        </YStack>
       )}
-      <OrderActions order={order} role={role} />
-      {isOrderOpen(order) && <ShopLink trade={order.trade} />}
+      {isWorker && address.isExact && (
+        <Touchable style={styles.address} onPress={address.openInMaps}>
+          <Icon icon={MapPin} size={16} color="accent" />
+          <Text variant="captionStrong" flex={1} color="$accent">
+            {`${address.label} · ${t("orders.address.openInMaps")}`}
+          </Text>
+        </Touchable>
+      )}
+      <OrderActions order={order} role={role} size="small" />
     </Card>
   );
 }
 
-function ShopLink({ trade }: { trade: Trade }): ReactElement {
+function ChangeMarker(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const type = SHOP_TYPE_BY_TRADE[trade];
-
   return (
-    <Touchable
-      style={styles.shopLink}
-      onPress={() =>
-        navigation.navigate("Tabs", { screen: "Shops", params: { type } }, { pop: true })
-      }
-    >
-      <Icon icon={Store} size={16} color="accent" />
-      <Text variant="captionStrong" flex={1} color="$accent">
-        {t("orders.nearbyShops", { type: t(`shops.types.${type}`) })}
-      </Text>
-      <Icon icon={ChevronRight} size={16} color="accent" />
-    </Touchable>
+    <YStack
+      role="img"
+      aria-label={t("orders.new")}
+      width={9}
+      height={9}
+      borderRadius={5}
+      backgroundColor="$accent"
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: GAP },
-  shopLink: {
+  summary: { gap: 10 },
+  address: {
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
-    marginTop: -6,
-    marginBottom: -10,
+    gap: 6,
+    marginVertical: -10,
   },
 });

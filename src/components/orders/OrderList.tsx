@@ -3,7 +3,7 @@ import type { Order, OrderGroup, ParticipantRole } from "@/api/generated/endpoin
 import { useListOrdersPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
 import { PagedList } from "@/components/ui/PagedList";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { useSeenRequests } from "@/features/work/useSeenRequests";
+import { useSeenChanges } from "@/features/orders/useUnseenChanges";
 import { getItemId, usePagedList } from "@/hooks/usePagedList";
 import { OrderCard } from "./OrderCard";
 
@@ -19,11 +19,13 @@ export function OrderList({ role, group, header, emptyState }: OrderListProps): 
     useListOrdersPagesInfiniteQuery({ participantRole: role, group }),
     getItemId,
   );
+  const changedOrderIds = useSeenChanges(list.items);
   const renderOrder = useCallback(
-    (order: Order) => <OrderCard order={order} role={role} />,
-    [role],
+    (order: Order) => (
+      <OrderCard order={order} role={role} isChanged={changedOrderIds.includes(order.id)} />
+    ),
+    [changedOrderIds, role],
   );
-  useSeenRequests(role === "worker" ? list.items : []);
 
   return (
     <PagedList
@@ -39,8 +41,8 @@ export function OrderList({ role, group, header, emptyState }: OrderListProps): 
 
 export function OrderListSkeleton({ count = 3 }: { count?: number }): ReactElement {
   return (
-    <CardListSkeleton count={count}>
-      <SkeletonBlock height={44} borderRadius={22} />
+    <CardListSkeleton count={count} leadingShape="circle">
+      <SkeletonBlock width="70%" />
     </CardListSkeleton>
   );
 }

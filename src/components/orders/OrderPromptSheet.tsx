@@ -1,12 +1,19 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet } from "@/components/form/FormSheet";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
-import { NOTE_LIMITS, useOrderForm } from "@/features/orders/useOrderForm";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useOpenOrder } from "@/features/orders/useOpenOrder";
+import { useOrderForm } from "@/features/orders/useOrderForm";
 import { listTradeOptions } from "@/features/trades/trades";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
+import { AddressField } from "./AddressField";
+import { OpenOrderLink } from "./OpenOrderNotice";
 
 /** The one sheet that records an order, over whichever screen asked for it. */
 export function OrderPromptSheet(): ReactElement | null {
@@ -22,40 +29,71 @@ function OrderFormSheet({
   isOpen: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const form = useOrderForm(prompt);
   const { worker, reason } = prompt;
+  const isAfterCall = reason === "afterCall";
   const isCallBack = reason === "callBack";
+  const openOrder = useOpenOrder(worker.id, isOpen && isAfterCall);
+  const [promptWithForm, setPromptWithForm] = useState<OrderPrompt | null>(null);
   const closeSheet = () => dispatch(orderPromptClosed());
+
+  // An open order that loads late must not replace a form in use.
+  const isFormInUse = promptWithForm === prompt || form.hasUnsavedText || form.isPickingPoint;
+
+  if (isAfterCall && openOrder && !isFormInUse) {
+    return (
+      <BottomSheet isOpen={isOpen} onClose={closeSheet} title={t("orders.prompt.openTitle")}>
+        <OpenOrderLink
+          order={openOrder}
+          onPress={() => {
+            closeSheet();
+            navigation.navigate("Order", { orderId: openOrder.id });
+          }}
+        />
+        <Button label={t("common.close")} onPress={closeSheet} />
+        <Button
+          label={t("orders.prompt.another")}
+          variant="plain"
+          size="small"
+          onPress={() => setPromptWithForm(prompt)}
+        />
+      </BottomSheet>
+    );
+  }
 
   return (
     <FormSheet
       form={form}
-      isOpen={isOpen}
+      isOpen={isOpen && !form.isPickingPoint}
       onClose={closeSheet}
       submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.record")}
-      cancelLabel={reason === "afterCall" ? t("orders.prompt.notNow") : undefined}
+      cancelLabel={isAfterCall ? t("orders.prompt.notNow") : undefined}
       title={t(`orders.prompt.title.${reason}`)}
       description={t(
         isCallBack ? "orders.prompt.callBackDescription" : "orders.prompt.description",
-        { name: worker.display_name },
       )}
     >
-      <SelectField
-        control={form.control}
-        name="trade"
-        label={t("orders.prompt.trade")}
-        options={listTradeOptions(t, worker.trades)}
-      />
+      {worker.trades.length > 1 && (
+        <SelectField
+          control={form.control}
+          name="trade"
+          label={t("orders.prompt.trade")}
+          options={listTradeOptions(t, worker.trades)}
+        />
+      )}
       <TextField
         control={form.control}
         name="note"
         label={t("orders.prompt.note")}
         placeholder={t("common.optional")}
-        characterLimit={NOTE_LIMITS.maxLength}
+        submitError={form.error}
         multiline
         style={{ minHeight: 76 }}
       />
+      <AddressField form={form} />
+      <Text variant="caption">{t("orders.prompt.sharing")}</Text>
     </FormSheet>
   );
 }

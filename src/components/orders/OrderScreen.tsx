@@ -1,40 +1,117 @@
-import type { ReactElement } from "react";
+import Info from "lucide-react-native/icons/info";
+import Phone from "lucide-react-native/icons/phone";
+import Repeat from "lucide-react-native/icons/repeat";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetOrderQuery } from "@/api/generated/endpoints";
+import {
+  useGetOrderQuery,
+  type OrderDetails,
+  type ParticipantRole,
+} from "@/api/generated/endpoints";
+import { ReviewCard } from "@/components/reviews/ReviewCard";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { useIsCurrentUser } from "@/features/account/useAccount";
-import { useSeenRequests } from "@/features/work/useSeenRequests";
+import { useDialer } from "@/features/calls/useDialer";
+import { isOrderOpen } from "@/features/orders/orderRules";
+import { useOrderAgain } from "@/features/orders/useOrderAgain";
+import { useSeenChanges } from "@/features/orders/useUnseenChanges";
 import { getLoadState } from "@/hooks/getLoadState";
+import { formatDateTime } from "@/i18n/formatters";
 import type { RootScreenProps } from "@/routes";
+import { CARD_RADIUS } from "@/theme/metrics";
 import { NotificationPrompt } from "./NotificationPrompt";
-import { OrderCard } from "./OrderCard";
-import { OrderListSkeleton } from "./OrderList";
+import { hasNextStep, OrderActions } from "./OrderActions";
+import { OrderJobCard } from "./OrderJobCard";
+import { OrderOptions } from "./OrderOptions";
+import { OrderPartyCard } from "./OrderPartyCard";
+import { OrderTimeline } from "./OrderTimeline";
 
-/** One order, opened from a notification or a toast. */
 export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
   const { t } = useTranslation();
   const query = useGetOrderQuery({ id: route.params.orderId });
   const { currentData: order, error, fulfilledTimeStamp, refetch } = query;
-  const role = useIsCurrentUser(order?.worker_id) ? "worker" : "client";
-  useSeenRequests(order && role === "worker" ? [order] : []);
 
+  if (order) {
+    return (
+      <OrderContent key={order.id} order={order}>
+        <StaleDataBanner error={error} updatedAt={fulfilledTimeStamp} onRetry={refetch} />
+      </OrderContent>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title={t("orders.order")} />}>
-      {order && (
-        <>
-          <StaleDataBanner error={error} updatedAt={fulfilledTimeStamp} onRetry={refetch} />
-          <OrderCard order={order} role={role} />
-          <NotificationPrompt />
-        </>
+      <LoadPlaceholder state={getLoadState(query)}>
+        <Skeleton>
+          {[80, 100, 160].map((height) => (
+            <SkeletonBlock key={height} height={height} borderRadius={CARD_RADIUS} />
+          ))}
+        </Skeleton>
+      </LoadPlaceholder>
+    </Screen>
+  );
+}
+
+function useMainAction(order: OrderDetails, role: ParticipantRole): ReactElement | null {
+  const { t } = useTranslation();
+  const dialNumber = useDialer();
+  const orderAgain = useOrderAgain(order);
+  const workerPhone = order.worker?.phone;
+
+  if (hasNextStep(order, role)) {
+    return (
+      <DoubleTapGuard>
+        <GuardedRow>
+          <OrderActions order={order} role={role} size="large" />
+        </GuardedRow>
+      </DoubleTapGuard>
+    );
+  }
+  if (isOrderOpen(order) && workerPhone)
+    return (
+      <Button label={t("workers.call")} icon={Phone} onPress={() => dialNumber(workerPhone)} />
+    );
+  return orderAgain && <Button label={t("orders.orderAgain")} icon={Repeat} onPress={orderAgain} />;
+}
+
+function OrderContent({
+  order,
+  children,
+}: {
+  order: OrderDetails;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const role = useIsCurrentUser(order.worker_id) ? "worker" : "client";
+  const mainAction = useMainAction(order, role);
+  useSeenChanges([order]);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`orders.stateNames.${order.state}`)}
+          subtitle={`${t(`trades.name.${order.trade}`)} · ${formatDateTime(t, order.updated_at)}`}
+        />
+      }
+      footer={mainAction}
+    >
+      {children}
+      <OrderPartyCard order={order} role={role} />
+      <OrderJobCard order={order} role={role} />
+      {order.review && <ReviewCard review={order.review} />}
+      {order.state === "reviewed" && !order.review && (
+        <Banner tone="neutral" icon={Info} message={t("orders.reviewRemoved")} />
       )}
-      {!order && (
-        <LoadPlaceholder state={getLoadState(query)}>
-          <OrderListSkeleton count={1} />
-        </LoadPlaceholder>
-      )}
+      <OrderTimeline order={order} role={role} />
+      {isOrderOpen(order) && <NotificationPrompt />}
+      <OrderOptions order={order} role={role} />
     </Screen>
   );
 }

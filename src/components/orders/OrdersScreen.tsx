@@ -11,7 +11,8 @@ import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useOrderSummary } from "@/features/orders/useOrderSummary";
-import { useAppSelector } from "@/store/hooks";
+import { useRecentCalls } from "@/features/orders/useRecentCalls";
+import { useUnseenHistoryCount } from "@/features/orders/useUnseenChanges";
 import { NotificationPrompt } from "./NotificationPrompt";
 import { OrderList } from "./OrderList";
 
@@ -20,9 +21,11 @@ export function OrdersScreen(): ReactElement {
   const navigation = useNavigation();
   const [group, setGroup] = useState<OrderGroup>("active");
   const activeCount = useOrderSummary()?.client_active_count ?? 0;
-  const lastCallWithoutOrder = useAppSelector((state) =>
-    state.recentCalls.find((call) => !call.hasOrder),
-  );
+  const unseenCount = useUnseenHistoryCount("client");
+  const lastCallWithoutOrder = useRecentCalls().find(
+    ({ order, isTakingOrders }) => order === null && isTakingOrders,
+  )?.call;
+  const historyLabel = t("orders.groups.history");
 
   const groupOptions = [
     {
@@ -32,7 +35,7 @@ export function OrdersScreen(): ReactElement {
           ? `${t("orders.groups.active")} · ${activeCount}`
           : t("orders.groups.active"),
     },
-    { value: "history", label: t("orders.groups.history") },
+    { value: "history", label: unseenCount > 0 ? `${historyLabel} +${unseenCount}` : historyLabel },
   ] as const;
 
   return (

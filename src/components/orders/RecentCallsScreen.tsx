@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Check from "lucide-react-native/icons/check";
-import Phone from "lucide-react-native/icons/phone";
 import PhoneOutgoing from "lucide-react-native/icons/phone-outgoing";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,23 +9,24 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
-import { Pill } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
+import { useRecentCalls, type RecentCallState } from "@/features/orders/useRecentCalls";
 import { formatDateTime } from "@/i18n/formatters";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAppDispatch } from "@/store/hooks";
 import { orderPromptOpened } from "@/store/orderPromptSlice";
-import { recentCallsCleared, type RecentCall } from "@/store/recentCallsSlice";
+import { recentCallsCleared } from "@/store/recentCallsSlice";
 import { GAP } from "@/theme/metrics";
+import { CallButton } from "./CallButton";
+import { OrderStatusPill } from "./OrderStatusPill";
 
 export function RecentCallsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const calls = useAppSelector((state) => state.recentCalls);
+  const calls = useRecentCalls();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function clearCalls(): void {
@@ -44,8 +43,8 @@ export function RecentCallsScreen(): ReactElement {
         />
       }
     >
-      {calls.map((call) => (
-        <RecentCallCard key={call.id} call={call} />
+      {calls.map((state) => (
+        <RecentCallCard key={state.call.id} {...state} />
       ))}
       {calls.length > 0 ? (
         <Button
@@ -75,7 +74,7 @@ export function RecentCallsScreen(): ReactElement {
   );
 }
 
-function RecentCallCard({ call }: { call: RecentCall }): ReactElement {
+function RecentCallCard({ call, order, isTakingOrders }: RecentCallState): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -98,18 +97,16 @@ function RecentCallCard({ call }: { call: RecentCall }): ReactElement {
             </Text>
           </YStack>
         </Touchable>
-        <IconButton
-          icon={Phone}
-          variant="soft"
-          label={t("workers.callName", { name: call.display_name })}
-          onPress={() => callWorker(call)}
-        />
+        {call.phone && (
+          <CallButton
+            name={call.display_name}
+            onPress={() => callWorker({ ...call, is_taking_orders: isTakingOrders })}
+          />
+        )}
       </XStack>
-      {call.hasOrder ? (
-        <XStack>
-          <Pill label={t("orders.prompt.recorded")} tone="success" icon={Check} />
-        </XStack>
-      ) : (
+      {order && <OrderStatusPill order={order} />}
+      {!isTakingOrders && <Text variant="caption">{t("orders.knownWorkers.paused")}</Text>}
+      {!order && isTakingOrders && (
         <Button
           label={t("orders.record")}
           variant="soft"

@@ -80,6 +80,7 @@ function ReviewForm({
         label={t("reviews.composer.comment")}
         placeholder={t("reviews.composer.commentPlaceholder")}
         characterLimit={REVIEW_LIMITS.comment.maxLength}
+        submitError={error}
         multiline
       />
     </Screen>

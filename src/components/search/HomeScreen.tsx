@@ -10,6 +10,7 @@ import type { Trade } from "@/api/generated/endpoints";
 import { LocationBanner } from "@/components/location/LocationBanner";
 import { LocationChip } from "@/components/location/LocationChip";
 import { UpdateNotice } from "@/components/onboarding/UpdateNotice";
+import { KnownWorkers } from "@/components/orders/KnownWorkers";
 import { Banner } from "@/components/ui/Banner";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconButton } from "@/components/ui/IconButton";
@@ -43,6 +44,7 @@ export function HomeScreen({
       <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
       <RadiusSelector />
       <TradeGrid getCount={getCount} onSelect={openResults} />
+      <KnownWorkers />
     </ProblemSearchLayout>
   );
 }

@@ -10,8 +10,8 @@ import { Touchable } from "./Touchable";
 
 interface OptionListProps<Value> {
   label: string;
-  options: readonly Option<Value>[];
-  value: Value;
+  options: readonly (Option<Value> & { description?: string })[];
+  value: Value | null;
   onChange(value: Value): void;
   /** Rendered under the selected option. */
   selectedDetail?: ReactNode;
@@ -46,9 +46,12 @@ export function OptionList<Value extends string>({
                   backgroundColor: "$accentSoft",
                 })}
               >
-                <Text variant="subtitle" flex={1}>
-                  {option.label}
-                </Text>
+                <YStack flex={1}>
+                  <Text variant={option.description ? "bodyStrong" : "subtitle"}>
+                    {option.label}
+                  </Text>
+                  {option.description && <Text variant="caption">{option.description}</Text>}
+                </YStack>
                 <Icon
                   icon={isSelected ? CircleCheck : Circle}
                   size={22}

@@ -1,8 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
 import Constants from "expo-constants";
-import { dismissAllNotificationsAsync } from "expo-notifications";
+import {
+  cancelAllScheduledNotificationsAsync,
+  dismissAllNotificationsAsync,
+} from "expo-notifications";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { AppState } from "react-native";
+import { setBackgroundCheckEnabled } from "./backgroundCheck";
 import { deleteCapturedPhotos } from "./camera";
 import { createExpoServices } from "./createExpoServices";
 
@@ -19,8 +23,10 @@ jest.mock("expo-image", () => ({
 jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
 }));
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn() }));
+jest.mock("./backgroundCheck", () => ({ setBackgroundCheckEnabled: jest.fn() }));
 jest.mock("./camera", () => ({ deleteCapturedPhotos: jest.fn() }));
 jest.mock("./NativeMapView", () => ({}));
 
@@ -74,4 +80,10 @@ it("dismisses notifications even when the photos cannot be deleted", async () =>
   jest.mocked(deleteCapturedPhotos).mockRejectedValueOnce(new Error("Read-only"));
   await expect(createExpoServices().clearUserFiles()).rejects.toThrow("Read-only");
   expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+it("ends reminders and the background check with the user's files", async () => {
+  await createExpoServices().clearUserFiles();
+  expect(cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(setBackgroundCheckEnabled).toHaveBeenCalledWith(false);
 });

@@ -26,6 +26,7 @@ export function createExpoServices(): DeviceServices {
   void SplashScreen.preventAutoHideAsync();
   // By default NetInfo polls a Google server on iOS, for a field that the app does not read.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  const notifications = createNotificationService();
 
   return {
     apiUrl,
@@ -36,7 +37,7 @@ export function createExpoServices(): DeviceServices {
     signedOutTokenStorage,
     location,
     camera,
-    notifications: createNotificationService(),
+    notifications,
     MapView: NativeMapView,
     uploadPhoto,
     openDialer,
@@ -55,6 +56,8 @@ export function createExpoServices(): DeviceServices {
         Image.clearDiskCache(),
         Image.clearMemoryCache(),
         dismissAllNotificationsAsync(),
+        notifications.replaceScheduledNotifications([]),
+        notifications.setBackgroundCheckEnabled(false),
       ]);
     },
     onForegroundChange(listener) {

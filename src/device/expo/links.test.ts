@@ -81,3 +81,10 @@ it("reports the link that launched the app, and then later ones", async () => {
   jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url: "yaqinusta://w/second" });
   expect(listener.mock.calls).toEqual([["yaqinusta://w/first"], ["yaqinusta://w/second"]]);
 });
+
+it("searches the map for an address without a point", async () => {
+  await openMaps(null, "Qatortol 14");
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.OS === "ios" ? "https://maps.apple.com/?q=Qatortol%2014" : "geo:0,0?q=Qatortol%2014",
+  );
+});

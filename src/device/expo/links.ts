@@ -52,12 +52,11 @@ export function openDialer(phone: string): Promise<void> {
   });
 }
 
-export function openMaps({ lat, lng }: Coordinates, label: string): Promise<void> {
+export function openMaps(point: Coordinates | null, label: string): Promise<void> {
   // Parentheses delimit the label in a geo: URI.
   const name = encodeURIComponent(label.replace(/[()]/g, ""));
-  return openUrl(
-    Platform.OS === "ios"
-      ? `https://maps.apple.com/?ll=${lat},${lng}&q=${name}`
-      : `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
-  );
+  const position = point && `${point.lat},${point.lng}`;
+  if (Platform.OS === "ios")
+    return openUrl(`https://maps.apple.com/?${position ? `ll=${position}&` : ""}q=${name}`);
+  return openUrl(position ? `geo:${position}?q=${position}(${name})` : `geo:0,0?q=${name}`);
 }

@@ -4,6 +4,8 @@ import { createNotificationService } from "./notifications";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(),
@@ -13,6 +15,9 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
+jest.mock("./backgroundCheck", () => ({}));
+
+const NOTIFICATION = { id: "7", title: "New", body: "Tap", orderId: "7" };
 const library = jest.mocked(Notifications);
 const buildResponse = (data: object) => ({ notification: { request: { content: { data } } } });
 
@@ -40,7 +45,7 @@ it("prompts when the channel cannot be created", async () => {
 });
 
 it("shows a notification at once, replacing the order's previous one", async () => {
-  await createNotificationService().showNotification({ title: "New", body: "Tap", orderId: "7" });
+  await createNotificationService().showNotification(NOTIFICATION);
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: "7",
     content: { title: "New", body: "Tap", sound: true, data: { orderId: "7" } },
@@ -58,8 +63,29 @@ it("clears a reported press, so that the next listener does not get it", () => {
   expect(library.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
 
-it("ignores a notification without an order", () => {
+it("reports null for a notification without an order", () => {
   const { listener, emitResponse } = listenForPresses();
   emitResponse(buildResponse({}));
-  expect(listener).not.toHaveBeenCalled();
+  expect(listener).toHaveBeenCalledWith(null);
+});
+
+it("schedules only the notifications whose time has not passed", async () => {
+  const time = Date.now() + 1000;
+  await createNotificationService().replaceScheduledNotifications([
+    { ...NOTIFICATION, id: "past", time: Date.now() - 1000 },
+    { ...NOTIFICATION, time },
+  ]);
+  expect(library.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ identifier: "7", trigger: { type: "date", date: time, channelId: "orders" } }],
+  ]);
+});
+
+it("applies overlapping schedules in order", async () => {
+  const service = createNotificationService();
+  void service.replaceScheduledNotifications([{ ...NOTIFICATION, time: Date.now() + 1000 }]);
+  await service.replaceScheduledNotifications([]);
+  const [scheduling] = library.scheduleNotificationAsync.mock.invocationCallOrder;
+  const [, lastCancellation] =
+    library.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder;
+  expect(lastCancellation).toBeGreaterThan(scheduling);
 });

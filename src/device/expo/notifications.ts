@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { NotificationService } from "@/device/types";
+import type { LocalNotification, NotificationService, ScheduledNotification } from "@/device/types";
+import { setBackgroundCheckEnabled } from "./backgroundCheck";
 import { createPermissionService } from "./permissions";
 
 const CHANNEL_ID = "orders";
@@ -17,7 +18,32 @@ async function createChannel(): Promise<void> {
   }).catch(() => null);
 }
 
+async function postNotification(
+  { id, title, body, orderId }: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: orderId ? { orderId } : {} },
+    trigger,
+  });
+}
+
+async function replaceSchedule(notifications: ScheduledNotification[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  for (const notification of notifications.filter(({ time }) => time > Date.now())) {
+    await postNotification(notification, {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: notification.time,
+      channelId: CHANNEL_ID,
+    });
+  }
+}
+
 export function createNotificationService(): NotificationService {
+  let scheduleUpdate = Promise.resolve();
+
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -32,20 +58,22 @@ export function createNotificationService(): NotificationService {
       await createChannel();
       return Notifications.requestPermissionsAsync();
     }),
-    async showNotification({ title, body, orderId }) {
-      await createChannel();
-      await Notifications.scheduleNotificationAsync({
-        identifier: orderId,
-        content: { title, body, sound: true, data: { orderId } },
-        trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
-      });
+    showNotification: (notification) =>
+      postNotification(notification, Platform.OS === "android" ? { channelId: CHANNEL_ID } : null),
+    replaceScheduledNotifications(notifications) {
+      // Updates run in order, so the last one wins. iOS refuses to schedule without the permission.
+      scheduleUpdate = scheduleUpdate
+        .then(() => replaceSchedule(notifications))
+        .catch(() => undefined);
+      return scheduleUpdate;
     },
+    setBackgroundCheckEnabled,
     onNotificationPress(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
-        const orderId = response?.notification.request.content.data?.orderId;
-        if (typeof orderId !== "string") return;
+        if (!response) return;
+        const orderId = response.notification.request.content.data?.orderId;
         Notifications.clearLastNotificationResponse();
-        listener(orderId);
+        listener(typeof orderId === "string" ? orderId : null);
       }
 
       handleResponse(Notifications.getLastNotificationResponse());

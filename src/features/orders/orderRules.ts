@@ -1,10 +1,13 @@
 import { millisecondsInDay } from "date-fns/constants";
-import type { Order } from "@/api/generated/endpoints";
+import type { Order, OrderParticipant, ParticipantRole } from "@/api/generated/endpoints";
 
-export const PROGRESS_STATES = ["requested", "accepted", "completed", "reviewed"] as const;
-
-export function isOrderOpen({ state }: Order): boolean {
+export function isOrderOpen({ state }: Pick<Order, "state">): boolean {
   return state === "requested" || state === "accepted";
+}
+
+/** Null when that party has deleted their account. */
+export function getOtherParty(order: Order, role: ParticipantRole): OrderParticipant | null {
+  return role === "client" ? order.worker : order.client;
 }
 
 /** Rounded to the nearest day, so that a few seconds of clock error never show 31. */

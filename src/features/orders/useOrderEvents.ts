@@ -1,34 +1,39 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { api } from "@/api/generated/endpoints";
-import { openOrderSocket, type OrderEvent, type OrderSocket } from "@/api/orderSocket";
+import { openOrderSocket, type OrderSocket, type SocketEventName } from "@/api/orderSocket";
 import { refetchOpenScreens } from "@/api/refetchOpenScreens";
 import { useDevice } from "@/device/DeviceContext";
-import { useOrderNotifier } from "@/features/notifications/useOrderNotifier";
 import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-/** Keeps the socket open. Its events only invalidate cached data and raise notifications. */
+type Tags = Parameters<typeof api.util.invalidateTags>[0];
+
+/** What each event changes besides the orders and their notices. */
+const TAGS_BY_EVENT: Record<SocketEventName, Tags> = {
+  "order:requested": [],
+  "order:declined": [],
+  // An acceptance reveals a private number, and the next two change the completion ratio.
+  "order:accepted": ["Workers"],
+  "order:completed": ["Workers"],
+  "order:cancelled": ["Workers"],
+  "order:reviewed": ["Reviews", "Workers"],
+  // A reply, or a moderation decision about the user.
+  "notice:created": ["Reviews", "Workers", "OwnWorkerProfile", "Account"],
+};
+
+/** Keeps the socket open. Its events only invalidate cached data. */
 export function useOrderEvents(): void {
   const { apiUrl } = useDevice();
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const notifyOfEvent = useOrderNotifier();
   const socketRef = useRef<OrderSocket>(null);
-
-  const handleEvent = useEffectEvent((event: OrderEvent) => {
-    dispatch(api.util.invalidateTags(["Orders"]));
-    // A review changes the rating, and a cancellation can come from a suspension.
-    if (event.name === "order:reviewed") dispatch(api.util.invalidateTags(["Reviews"]));
-    if (event.name === "order:cancelled") dispatch(api.util.invalidateTags(["OwnWorkerProfile"]));
-    void notifyOfEvent(event);
-  });
 
   useEffect(() => {
     if (!token) return;
     const socket = openOrderSocket(apiUrl, token, {
-      onEvent: (event) => handleEvent(event),
+      onEvent: (name) => dispatch(api.util.invalidateTags(["Orders", ...TAGS_BY_EVENT[name]])),
       onReconnect() {
         dispatch(api.util.invalidateTags(["Orders"]));
         dispatch(refetchOpenScreens());

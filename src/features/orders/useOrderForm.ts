@@ -1,43 +1,81 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
-import { useForm } from "react-hook-form";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { CONSTRAINTS } from "@/api/generated/constraints";
 import { useCreateOrderMutation, type Trade } from "@/api/generated/endpoints";
+import { usePointPicker } from "@/features/location/usePointPicker";
 import { TRADES } from "@/features/trades/trades";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import type { SheetFormFlow } from "@/hooks/formFlow";
 import { useFeedback } from "@/hooks/useFeedback";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { addressUsed, orderAddressSchema } from "@/store/lastAddressSlice";
 import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
+import type { Coordinates } from "@/utils/geography";
 
-export const NOTE_LIMITS = CONSTRAINTS.OrderInput.note;
+const LIMITS = CONSTRAINTS.OrderInput;
 
-export function useOrderForm(prompt: OrderPrompt): SheetFormFlow<{ trade: Trade; note: string }> {
+interface OrderValues {
+  trade: Trade;
+  note: string;
+  address: string;
+  point: Coordinates | null;
+}
+
+export interface OrderForm extends SheetFormFlow<OrderValues> {
+  hasPoint: boolean;
+  /** The sheet hides while the map is open. */
+  isPickingPoint: boolean;
+  pickAddressPoint(): Promise<void>;
+  handleAddressEdit(): void;
+  clearAddress(): void;
+}
+
+export function useOrderForm(prompt: OrderPrompt): OrderForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
+  const pickPoint = usePointPicker();
+  const lastAddress = useAppSelector((state) => state.lastAddress);
+  const [isPickingPoint, setIsPickingPoint] = useState(false);
+  const [hasPickedPoint, setHasPickedPoint] = useState(false);
   const [createOrder, { isLoading, error, reset: clearError }] = useCreateOrderMutation();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, reset, getValues, setValue, formState } = useForm<OrderValues>({
     resolver: zodResolver(
-      z.object({ trade: z.enum(TRADES), note: createTextSchema(t, NOTE_LIMITS) }),
+      orderAddressSchema.extend({
+        trade: z.enum(TRADES),
+        note: createTextSchema(t, LIMITS.note),
+        address: createTextSchema(t, LIMITS.address),
+      }),
     ),
-    defaultValues: { note: "" },
+    defaultValues: { note: "", ...lastAddress },
   });
+  const point = useWatch({ control, name: "point" });
   const { worker, reason } = prompt;
 
-  useEffect(
-    () => reset({ trade: prompt.worker.trade ?? prompt.worker.trades[0], note: "" }),
-    [prompt, reset],
-  );
+  const startForm = useEffectEvent(() => {
+    const trade = worker.trades.find((trade) => trade === worker.trade) ?? worker.trades[0];
+    reset({ trade, note: "", ...lastAddress });
+  });
+  useEffect(() => startForm(), [prompt]);
 
-  const submitForm = handleSubmit(async (values) => {
-    const { data: order } = await createOrder({ orderInput: { worker_id: worker.id, ...values } });
+  const submitForm = handleSubmit(async ({ point, ...values }) => {
+    const { data: order } = await createOrder({
+      orderInput: {
+        worker_id: worker.id,
+        ...values,
+        address_lat: point?.lat,
+        address_lng: point?.lng,
+      },
+    });
     if (!order) return;
+    dispatch(addressUsed({ address: values.address, point }));
     dispatch(orderPromptClosed());
+    setHasPickedPoint(false);
     showSuccess(
       t(reason === "callBack" ? "orders.prompt.callBackSent" : "orders.prompt.recorded"),
       {
@@ -47,15 +85,37 @@ export function useOrderForm(prompt: OrderPrompt): SheetFormFlow<{ trade: Trade;
     );
   });
 
+  async function pickAddressPoint(): Promise<void> {
+    setIsPickingPoint(true);
+    const picked = await pickPoint({ title: t("orders.address.pickerTitle"), initialPoint: point });
+    setIsPickingPoint(false);
+    if (!picked) return;
+    setValue("point", picked.point);
+    setHasPickedPoint(true);
+    const isTyped = getValues("address") !== "" && getValues("address") !== lastAddress.address;
+    if (picked.address && !isTyped)
+      setValue("address", picked.address.label, { shouldDirty: true });
+  }
+
   return {
     control,
     submitForm,
     isSubmitting: isLoading,
     error,
-    hasUnsavedText: formState.dirtyFields.note ?? false,
+    hasUnsavedText: Boolean(formState.dirtyFields.note || formState.dirtyFields.address),
     resetForm() {
       reset();
       clearError();
+      setHasPickedPoint(false);
+    },
+    hasPoint: point !== null,
+    isPickingPoint,
+    pickAddressPoint,
+    // The remembered point belongs to the remembered text, and would misdirect the worker otherwise.
+    handleAddressEdit: () => !hasPickedPoint && setValue("point", null),
+    clearAddress() {
+      setValue("address", "", { shouldValidate: true });
+      setValue("point", null);
     },
   };
 }

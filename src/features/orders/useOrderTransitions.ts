@@ -9,13 +9,14 @@ const ENDPOINTS = {
   decline: api.endpoints.declineOrder,
   complete: api.endpoints.completeOrder,
   cancel: api.endpoints.cancelOrder,
+  requestCompletion: api.endpoints.requestOrderCompletion,
 };
 
 export type OrderTransition = keyof typeof ENDPOINTS;
 
 const selectOwnProfileQuery = api.endpoints.getOwnWorkerProfile.select();
 
-interface OrderTransitions {
+export interface OrderTransitions {
   /** Asks first, except to accept an order when that reveals nothing. */
   requestTransition(transition: OrderTransition): void;
   /** The transition that the confirmation sheet is about. */

@@ -65,7 +65,8 @@ export function useReviewComposer(
     control,
     submitForm,
     isSubmitting: isLoading,
-    error,
+    // That failure discards the photo, so it is not about the one that the draft holds now.
+    error: photo && hasFailureCode(error, "photo_not_available") ? undefined : error,
     canSubmit: Boolean(photo?.photoUrl),
   };
 }

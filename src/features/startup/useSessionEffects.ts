@@ -1,5 +1,7 @@
 import { useAccountLanguageSync } from "@/features/account/useAccountLanguageSync";
 import { useLocationSync } from "@/features/location/useLocationSync";
+import { useBackgroundNotifications } from "@/features/notifications/useBackgroundNotifications";
+import { useNoticeAnnouncer } from "@/features/notifications/useNoticeAnnouncer";
 import { useOrderEvents } from "@/features/orders/useOrderEvents";
 import { useInterruptedCapture } from "@/features/photos/useInterruptedCapture";
 import { usePendingWorkerSetup } from "@/features/workerSetup/usePendingWorkerSetup";
@@ -9,6 +11,8 @@ export function useSessionEffects(): void {
   useLocationSync();
   useAccountLanguageSync();
   useOrderEvents();
+  useNoticeAnnouncer();
+  useBackgroundNotifications();
   usePendingWorkerSetup();
   useInterruptedCapture();
 }

@@ -8,7 +8,7 @@ export const noticeRoutes = [
     path: "/notices",
     operationId: "listNotices",
     summary: "The newest 100 changes that the user has not seen, newest first",
-    tags: ["Notices"],
+    tags: ["Notices", "Orders"],
     access: "user",
     response: noticeListSchema,
     handle: async ({ session }, { pool }) => ({

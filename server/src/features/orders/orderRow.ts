@@ -3,7 +3,13 @@ import { booleanColumn, createJsonColumn } from "../../database/queries.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
 import { formatHasBlockedSql } from "../blocks/blockFilter.ts";
 import { getThumbnailUrl } from "../photos/photoFiles.ts";
-import { districtSchema, orderSchema, type Order, type OrderParticipant } from "./schemas.ts";
+import {
+  districtSchema,
+  orderSchema,
+  type Order,
+  type OrderParticipant,
+  type ParticipantRole,
+} from "./schemas.ts";
 
 const REVIEW_WINDOW_MS = 30 * DAY_MS;
 const OVERDUE_AFTER_MS = 7 * DAY_MS;
@@ -25,6 +31,11 @@ export const IS_OVERDUE_SQL = "(orders.state = 'accepted' AND orders.accepted_at
 export const IS_REVIEWABLE_SQL = `(
   orders.state = 'completed' AND orders.completed_at >= :reviewCutoff
   AND EXISTS (SELECT 1 FROM worker_profiles WHERE user_id = orders.worker_id))`;
+
+export const IS_ACTIVE_SQL: Record<ParticipantRole, string> = {
+  client: `(${IS_OPEN_SQL} OR ${IS_REVIEWABLE_SQL})`,
+  worker: `(${IS_OPEN_SQL})`,
+};
 
 const IS_CLIENT_PHONE_SHARED_SQL = `
   ${IS_OPEN_SQL} AND COALESCE(orders.repeated_at, orders.created_at) > :phoneCutoff`;

@@ -9,21 +9,18 @@ import {
 import { getPageBounds } from "../../domain/paging.ts";
 import {
   getOrderCutoffs,
+  IS_ACTIVE_SQL,
   IS_OPEN_SQL,
-  IS_OVERDUE_SQL,
-  IS_REVIEWABLE_SQL,
   orderRowSchema,
   SELECT_ORDER_SQL,
 } from "./orderRow.ts";
 import {
   orderSchema,
-  orderSummarySchema,
   type CancellationReason,
   type Order,
   type OrderQuery,
   type OrderReference,
   type OrderState,
-  type OrderSummary,
   type ParticipantRole,
 } from "./schemas.ts";
 
@@ -33,11 +30,6 @@ const orderReferenceSchema = orderSchema.pick({
   client_id: true,
   worker_id: true,
 });
-
-const IS_ACTIVE_SQL: Record<ParticipantRole, string> = {
-  client: `(${IS_OPEN_SQL} OR ${IS_REVIEWABLE_SQL})`,
-  worker: `(${IS_OPEN_SQL})`,
-};
 
 export function selectParticipantOrder(
   database: Database,
@@ -77,25 +69,6 @@ export function selectOrders(
      ) AS page ON page.id = orders.id
      ORDER BY ${sortKeys.join(", ")}`,
     { userId, state: state ?? null, ...getPageBounds(page), ...getOrderCutoffs(now) },
-  );
-}
-
-export function selectOrderSummary(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<OrderSummary> {
-  const formatCountSql = (role: ParticipantRole, condition: string): string =>
-    `(SELECT COUNT(*) FROM orders WHERE ${role}_id = :userId AND ${condition})`;
-  return selectRow(
-    database,
-    orderSummarySchema,
-    `SELECT ${formatCountSql("client", IS_ACTIVE_SQL.client)} AS client_active_count,
-       ${formatCountSql("client", IS_REVIEWABLE_SQL)} AS reviewable_count,
-       ${formatCountSql("worker", IS_ACTIVE_SQL.worker)} AS worker_active_count,
-       ${formatCountSql("worker", "state = 'requested'")} AS worker_requested_count,
-       ${formatCountSql("worker", IS_OVERDUE_SQL)} AS worker_overdue_count`,
-    { userId, ...getOrderCutoffs(now) },
   );
 }
 

@@ -1,7 +1,7 @@
 import { buildPage } from "../../domain/paging.ts";
 import { defineRoute, type Route } from "../../http/defineRoute.ts";
 import { markRequestsSeen } from "../notices/repository.ts";
-import { selectOrders, selectOrderSummary } from "./repository.ts";
+import { selectOrders } from "./repository.ts";
 import { createOrder } from "./requestService.ts";
 import {
   orderInputSchema,
@@ -13,6 +13,7 @@ import {
   terminationInputSchema,
 } from "./schemas.ts";
 import { requestCompletion, terminateOrder, transitionOrder, TRANSITIONS } from "./service.ts";
+import { selectOrderSummary } from "./summaryRepository.ts";
 
 function defineTransitionRoute(name: keyof typeof TRANSITIONS, tags: string[]): Route {
   const { role, from, state } = TRANSITIONS[name];

@@ -112,6 +112,11 @@ export const orderQuerySchema = pageQuerySchema.extend({
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;
 
+export const reviewReminderSchema = z
+  .object({ order_id: z.string(), worker_name: z.string(), remind_at: timestampSchema })
+  .meta({ id: "ReviewReminder" });
+export type ReviewReminder = z.infer<typeof reviewReminderSchema>;
+
 export const orderSummarySchema = z
   .object({
     client_active_count: z.int(),
@@ -119,6 +124,9 @@ export const orderSummarySchema = z
     worker_active_count: z.int(),
     worker_requested_count: z.int(),
     worker_overdue_count: z.int(),
+    review_reminders: z
+      .array(reviewReminderSchema)
+      .meta({ description: "For the app to schedule: a day after each unreviewed completion" }),
   })
   .meta({ id: "OrderSummary" });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;

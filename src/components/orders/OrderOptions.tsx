@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Repeat from "lucide-react-native/icons/repeat";
+import Store from "lucide-react-native/icons/store";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
+import { Button } from "@/components/ui/Button";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { isOrderOpen } from "@/features/orders/orderRules";
+import { useOrderAgain } from "@/features/orders/useOrderAgain";
+import { useOrderTransitions } from "@/features/orders/useOrderTransitions";
+import { SHOP_TYPE_BY_TRADE } from "@/features/shops/shopTypes";
+import { TerminationSheet } from "./TerminationSheet";
+import { TransitionSheet } from "./TransitionSheet";
+
+interface OrderOptionsProps {
+  order: OrderDetails;
+  role: ParticipantRole;
+}
+
+/** What a party can do with an order besides the footer's main action. */
+export function OrderOptions({ order, role }: OrderOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const transitions = useOrderTransitions(order.id);
+  const orderAgain = useOrderAgain(order);
+  const [openSheet, setOpenSheet] = useState<"termination" | "report" | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isClient = role === "client";
+  const isAccepted = order.state === "accepted";
+  const shopType = SHOP_TYPE_BY_TRADE[order.trade];
+
+  const rows = [
+    isClient && isAccepted && !order.completion_requested_at && (
+      <ListRow
+        key="completion"
+        icon={CheckCheck}
+        label={t("orders.transitions.requestCompletion.title")}
+        description={t("orders.completionRequest.description")}
+        onPress={() => transitions.requestTransition("requestCompletion")}
+      />
+    ),
+    isOrderOpen(order) && (
+      <ListRow
+        key="shops"
+        icon={Store}
+        label={t("orders.nearbyShops", { type: t(`shops.types.${shopType}`) })}
+        onPress={() =>
+          navigation.navigate(
+            "Tabs",
+            { screen: "Shops", params: { type: shopType } },
+            { pop: true },
+          )
+        }
+      />
+    ),
+    // The footer holds Order again unless it holds Leave review.
+    orderAgain && order.review_deadline && (
+      <ListRow key="again" icon={Repeat} label={t("orders.orderAgain")} onPress={orderAgain} />
+    ),
+  ].filter(Boolean);
+
+  return (
+    <>
+      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+      {isClient && order.state === "requested" && (
+        <Button
+          label={t("orders.transitions.cancel.label")}
+          variant="plain"
+          size="small"
+          onPress={() => transitions.requestTransition("cancel")}
+        />
+      )}
+      {isAccepted && (
+        <Button
+          label={t("orders.termination.open")}
+          variant="plain"
+          size="small"
+          onPress={() => setOpenSheet("termination")}
+        />
+      )}
+      <TransitionSheet transitions={transitions} />
+      <TerminationSheet
+        orderId={order.id}
+        role={role}
+        isOpen={openSheet === "termination" && isAccepted}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { LucideIcon } from "lucide-react-native";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import Handshake from "lucide-react-native/icons/handshake";
+import Star from "lucide-react-native/icons/star";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import type { Order, OrderState } from "@/api/generated/endpoints";
+import { Pill } from "@/components/ui/Pill";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
+import type { Tone } from "@/theme/colors";
+
+const STATE_STYLES: Record<OrderState, { tone: Tone; icon: LucideIcon }> = {
+  requested: { tone: "warning", icon: Clock },
+  accepted: { tone: "accent", icon: Handshake },
+  completed: { tone: "success", icon: Check },
+  reviewed: { tone: "success", icon: Star },
+  declined: { tone: "neutral", icon: X },
+  cancelled: { tone: "neutral", icon: X },
+};
+
+interface OrderStatusPillProps {
+  order: Pick<Order, "state" | "updated_at">;
+  /** Replaces the state. */
+  warning?: string;
+}
+
+export function OrderStatusPill({ order, warning }: OrderStatusPillProps): ReactElement {
+  const { t } = useTranslation();
+  const time = useRelativeTime(order.updated_at);
+  const label = useIsNarrowScreen()
+    ? t(`orders.stateNames.${order.state}`)
+    : t(`orders.states.${order.state}`, { time });
+
+  return (
+    <XStack>
+      {warning ? (
+        <Pill label={warning} tone="warning" icon={Clock} />
+      ) : (
+        <Pill label={label} {...STATE_STYLES[order.state]} />
+      )}
+    </XStack>
+  );
+}

@@ -1,0 +1,58 @@
+import { isSameDay } from "date-fns/isSameDay";
+import { lightFormat } from "date-fns/lightFormat";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import CircleX from "lucide-react-native/icons/circle-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { Order, ParticipantRole } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { buildTimeline } from "@/features/orders/orderTimeline";
+import { useServerClock } from "@/hooks/useServerClock";
+import { formatRelativeTime } from "@/i18n/formatters";
+import { GAP } from "@/theme/metrics";
+
+const STEP_ICONS = {
+  done: { icon: CircleCheck, color: "accent" },
+  pending: { icon: CircleDashed, color: "textSecondary" },
+  ended: { icon: CircleX, color: "danger" },
+} as const;
+
+export function OrderTimeline({
+  order,
+  role,
+}: {
+  order: Order;
+  role: ParticipantRole;
+}): ReactElement {
+  const { t } = useTranslation();
+  const now = useServerClock().now();
+  const formatTime = (time: string): string =>
+    isSameDay(time, now) ? lightFormat(time, "HH:mm") : formatRelativeTime(t, time, now);
+
+  return (
+    <Card gap={14}>
+      {buildTimeline(t, order, role).map(({ status, label, detail, time }) => (
+        <XStack key={label} gap={GAP}>
+          <Icon {...STEP_ICONS[status]} size={22} />
+          <YStack flex={1}>
+            {status === "pending" ? (
+              <Text color="$textSecondary">{label}</Text>
+            ) : (
+              <Text variant="bodyStrong">{label}</Text>
+            )}
+            {detail && <Text color="$textSecondary">{detail}</Text>}
+          </YStack>
+          {time && (
+            <Text variant="caption" marginTop={2}>
+              {formatTime(time)}
+            </Text>
+          )}
+        </XStack>
+      ))}
+    </Card>
+  );
+}
