@@ -6,7 +6,7 @@ export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 /** Minutes since Monday 00:00. `start` is inclusive and `end` is exclusive. */
 export type WeekInterval = [start: number, end: number];
 
-function parseMinuteOfDay(time: string): number {
+export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

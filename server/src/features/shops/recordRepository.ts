@@ -11,7 +11,9 @@ import { computeHash } from "../../domain/hashing.ts";
 import { weeklyHoursSchema } from "../hours/schemas.ts";
 import { toWeekIntervals } from "../hours/weekIntervals.ts";
 import { computeCellKey } from "../../domain/cellKeys.ts";
-import { shopRecordSchema, streetNamesSchema, type ShopInput } from "./schemas.ts";
+import { formatProbeSql } from "../../domain/probeSearch.ts";
+import type { Coordinates } from "../../domain/distance.ts";
+import { editedFieldSchema, shopRecordSchema, streetNamesSchema, type ShopInput } from "./schemas.ts";
 
 const HOURS_KEY_LENGTH = 24;
 
@@ -20,11 +22,41 @@ export const storedShopSchema = shopRecordSchema.extend({
   alt_names: createJsonColumn(z.array(z.string())),
   near_street: createJsonColumn(streetNamesSchema.nullable()),
   hours: createJsonColumn(weeklyHoursSchema.nullable()),
+  edited_fields: createJsonColumn(z.array(editedFieldSchema)),
 });
 export type StoredShop = z.infer<typeof storedShopSchema>;
 
+/** "hidden" follows a report, and "closed" a suggestion that the shop has closed for good. */
+const shopStatusSchema = z.enum(["visible", "hidden", "closed"]);
+const shopWithStatusSchema = storedShopSchema.extend({ status: shopStatusSchema });
+export type ShopWithStatus = z.infer<typeof shopWithStatusSchema>;
+
+/** Locks the rows, so that an import cannot write over an edit made while it runs. */
 export function selectAllShops(database: Database): Promise<StoredShop[]> {
-  return selectRows(database, storedShopSchema, "SELECT * FROM shops");
+  return selectRows(database, storedShopSchema, "SELECT * FROM shops FOR UPDATE");
+}
+
+export async function selectShopsByIds(database: Database, ids: string[]): Promise<ShopWithStatus[]> {
+  if (ids.length === 0) return [];
+  return selectRows(database, shopWithStatusSchema, "SELECT * FROM shops WHERE id IN (:ids)", { ids });
+}
+
+/** At least the visible shops within `radiusKm` of any of `points`. */
+export async function selectShopsNear(
+  database: Database,
+  cityIds: string[],
+  points: Coordinates[],
+  radiusKm: number,
+): Promise<StoredShop[]> {
+  if (cityIds.length === 0 || points.length === 0) return [];
+  return selectRows(
+    database,
+    storedShopSchema,
+    `SELECT * FROM shops FORCE INDEX (shops_by_cell)
+     WHERE city_id IN (:cityIds) AND status = 'visible'
+       AND (${points.map((point) => formatProbeSql(point, radiusKm)).join(" OR ")})`,
+    { cityIds },
+  );
 }
 
 /** Adds shops, or replaces those with the same `id` or `place_ref`. It never changes `status`. */
@@ -65,6 +97,7 @@ async function writeShops(
       ...shop,
       id,
       alt_names: JSON.stringify(shop.alt_names),
+      edited_fields: JSON.stringify(shop.edited_fields),
       near_street: shop.near_street && JSON.stringify(shop.near_street),
       cell_key: computeCellKey(shop),
       hours,
@@ -93,12 +126,16 @@ export async function lockShop(transaction: Database, id: string): Promise<void>
 export async function updateShopStatus(
   transaction: Database,
   id: string,
-  status: "visible" | "hidden",
+  status: ShopWithStatus["status"],
 ): Promise<void> {
   await executeStatement(transaction, "UPDATE shops SET status = :status WHERE id = :id", {
     id,
     status,
   });
+}
+
+export async function deleteShop(transaction: Database, id: string): Promise<void> {
+  await executeStatement(transaction, "DELETE FROM shops WHERE id = :id", { id });
 }
 
 export async function updateShopCities(

@@ -26,6 +26,8 @@ export const shopSchema = z
     address: z.string().nullable(),
     /** With `near_street`, it stands in for an unknown `address`. The city, if no district is known. */
     district: z.string().nullable(),
+    /** Null when the district is not known. */
+    district_id: z.string().nullable(),
     near_street: z.string().nullable(),
     phone: z.string().nullable(),
     lat: latitudeSchema,
@@ -33,6 +35,8 @@ export const shopSchema = z
     hours: weeklyHoursSchema.nullable(),
     open_status: openStatusSchema.nullable(),
     today: weekdaySchema,
+    /** The closing time, while the shop is open on hours that began yesterday. */
+    overnight_closes_at: z.string().nullable(),
     distance_km: z.number().nullable(),
   })
   .meta({ id: "Shop" });
@@ -44,6 +48,9 @@ export const streetNamesSchema = z.object({
   ru: streetNameSchema,
   en: streetNameSchema,
 });
+
+export const editedFieldSchema = z.enum(["name", "type", "position", "address", "phone", "hours"]);
+export type EditedField = z.infer<typeof editedFieldSchema>;
 
 /** A shop as a data source describes it. */
 export const shopRecordSchema = z.object({
@@ -59,6 +66,7 @@ export const shopRecordSchema = z.object({
   near_street: streetNamesSchema.nullable().default(null),
   phone: z.e164().nullable().default(null),
   hours: weeklyHoursSchema.nullable().default(null),
+  edited_fields: z.array(editedFieldSchema).default([]),
 });
 export type ShopRecord = z.output<typeof shopRecordSchema>;
 export type ShopInput = z.input<typeof shopRecordSchema> & { id?: string };

@@ -7,6 +7,7 @@ import { searchByProbes } from "../../domain/probeSearch.ts";
 import { getOpenStatus } from "../hours/openStatus.ts";
 import { getMinuteOfWeek, getWeekday } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
+import { findOvernightClosingTime } from "./overnightHours.ts";
 import { countShops, selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
 import type { Shop, ShopListQuery } from "./schemas.ts";
 
@@ -22,6 +23,7 @@ function toShop(row: ShopRow, centre: Coordinates | null, language: Language, no
     near_street: row.address ? null : (row.near_street?.[language] ?? null),
     open_status: row.hours && getOpenStatus(row.hours, now, row.time_zone),
     today: getWeekday(now, row.time_zone),
+    overnight_closes_at: row.hours && findOvernightClosingTime(row.hours, now, row.time_zone),
     distance_km: centre && computeDistanceKm(centre, row),
   };
 }

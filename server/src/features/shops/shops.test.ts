@@ -86,6 +86,17 @@ describe("GET /shops", () => {
     expect(await listShops({ open_now: true })).toHaveLength(state === "closed" ? 0 : 1);
   });
 
+  it.each([
+    ["00:30", "02:00"],
+    ["02:00", null],
+    ["21:00", null],
+  ])("reports at %s that yesterday's hours close at %s", async (time, closesAt) => {
+    await createShop(server, { hours: { ...buildDailyHours("09:00-02:00"), monday: [] } });
+    setLocalTime(time);
+
+    expect(await listShops()).toMatchObject([{ overnight_closes_at: closesAt }]);
+  });
+
   it("omits a shop only for the user who hid it", async () => {
     const shop = await createShop(server);
     await server.pool.query(

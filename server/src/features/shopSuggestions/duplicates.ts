@@ -1,0 +1,35 @@
+import { distance as computeEditDistance } from "fastest-levenshtein";
+import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
+import { computeNameKey } from "../geocoding/names.ts";
+import { parseName } from "../geocoding/parseName.ts";
+import type { StoredShop } from "../shops/recordRepository.ts";
+import type { Duplicate, ShopFields } from "./schemas.ts";
+
+export const DUPLICATE_RADIUS_METRES = 300;
+const MIN_CONTAINED_KEY_LENGTH = 4;
+const MAX_EDITS_PER_CHARACTER = 0.2;
+
+function toNameKey(name: string): string {
+  return computeNameKey(parseName(name)) || name;
+}
+
+function areKeysSimilar(first: string, second: string): boolean {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  if (shorter.length >= MIN_CONTAINED_KEY_LENGTH && longer.includes(shorter)) return true;
+  return computeEditDistance(first, second) <= longer.length * MAX_EDITS_PER_CHARACTER;
+}
+
+/** The nearest of `shops` that has the phone of `fields`, or a similar name in any script. */
+export function findDuplicate(fields: ShopFields, shops: StoredShop[]): Duplicate | null {
+  const nameKey = toNameKey(fields.name);
+  const match = shops
+    .map((shop) => ({ ...shop, distance_m: Math.round(estimateDistanceMetres(fields, shop)) }))
+    .filter((shop) => shop.distance_m <= DUPLICATE_RADIUS_METRES)
+    .sort((first, second) => first.distance_m - second.distance_m)
+    .find(
+      (shop) =>
+        (shop.phone !== null && shop.phone === fields.phone) ||
+        [shop.name, ...shop.alt_names].some((name) => areKeysSimilar(toNameKey(name), nameKey)),
+    );
+  return match ?? null;
+}

@@ -1,0 +1,87 @@
+import type { Database } from "../../database/queries.ts";
+import type { Coordinates } from "../../domain/distance.ts";
+import { ApiError } from "../../domain/errors.ts";
+import { selectEnabledCities } from "../places/repository.ts";
+import { findServingCity } from "../places/service.ts";
+import { copyFields } from "../shops/editedFields.ts";
+import {
+  lockShop,
+  selectShopsByIds,
+  updateShopStatus,
+  upsertShops,
+  type ShopWithStatus,
+  type StoredShop,
+} from "../shops/recordRepository.ts";
+import { listEditedFields, toNewShopFields } from "./changes.ts";
+import type { ShopChanges } from "./schemas.ts";
+
+export async function selectLockedShop(
+  transaction: Database,
+  id: string,
+): Promise<ShopWithStatus | undefined> {
+  await lockShop(transaction, id);
+  return (await selectShopsByIds(transaction, [id]))[0];
+}
+
+export async function requireCityId(database: Database, point: Coordinates): Promise<string> {
+  const city = findServingCity(await selectEnabledCities(database), point);
+  if (!city) throw new ApiError("outside_service_area", "lat and lng are outside every service area");
+  return city.id;
+}
+
+export async function addShop(
+  transaction: Database,
+  id: string,
+  changes: ShopChanges,
+  now: Date,
+): Promise<void> {
+  const fields = toNewShopFields(changes);
+  const shop = {
+    ...fields,
+    id,
+    place_ref: `suggestion:${id}`,
+    city_id: await requireCityId(transaction, fields),
+    // An import may still fill what was left empty.
+    edited_fields: listEditedFields(changes).filter(
+      (field) => field === "position" || fields[field] !== null,
+    ),
+  };
+  await upsertShops(transaction, [shop], now);
+}
+
+export async function changeShop(
+  transaction: Database,
+  shop: StoredShop,
+  changes: ShopChanges,
+  now: Date,
+): Promise<void> {
+  const changed = {
+    ...shop,
+    ...changes,
+    edited_fields: [...new Set([...shop.edited_fields, ...listEditedFields(changes)])],
+  };
+  // An import recognises the shop by its former name.
+  if (changes.name) changed.alt_names = [...new Set([...shop.alt_names, shop.name])];
+  if (changes.lat !== undefined) {
+    changed.city_id = await requireCityId(transaction, changed);
+    changed.district_id = null;
+    changed.near_street = null;
+  }
+  await upsertShops(transaction, [changed], now);
+  if (changes.is_closed) await updateShopStatus(transaction, shop.id, "closed");
+}
+
+/** Reverts `changes` alone, and so keeps later edits of other fields. */
+export async function revertShop(
+  transaction: Database,
+  { shop, previous }: { shop: StoredShop; previous: StoredShop },
+  changes: ShopChanges,
+  now: Date,
+): Promise<void> {
+  const fields = listEditedFields(changes);
+  const edited_fields = shop.edited_fields.filter(
+    (field) => !fields.includes(field) || previous.edited_fields.includes(field),
+  );
+  await upsertShops(transaction, [copyFields(previous, { ...shop, edited_fields }, fields)], now);
+  if (changes.is_closed) await updateShopStatus(transaction, shop.id, "visible");
+}
