@@ -37,6 +37,7 @@ defineScene("shop states", async ({ page, t, launch, press, capture }) => {
     name: "Оптовый рынок строительных и отделочных материалов «Ўрикзор»",
     address: null,
     district: "Мирзо-Улугбекский район",
+    district_id: "mirzo-ulugbek",
     near_street: "Ташкентская кольцевая автомобильная дорога",
     phone: null,
     hours: null,

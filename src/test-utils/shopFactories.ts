@@ -1,4 +1,4 @@
-import type { Shop } from "@/api/generated/endpoints";
+import type { Shop, ShopSuggestionItem } from "@/api/generated/endpoints";
 import { CHILONZOR } from "./factories";
 
 export function buildShop(overrides: Partial<Shop> = {}): Shop {
@@ -9,6 +9,7 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     type: "paint",
     address: "Bunyodkor Avenue 21",
     district: null,
+    district_id: null,
     near_street: null,
     phone: "+998712000101",
     ...CHILONZOR,
@@ -23,7 +24,27 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     },
     open_status: { state: "open", valid_until: null },
     today: "monday",
+    overnight_closes_at: null,
     distance_km: 0.8,
+    ...overrides,
+  };
+}
+
+/** An open suggestion that adds the phone of `buildShop()`. */
+export function buildShopSuggestion(overrides: Partial<ShopSuggestionItem> = {}): ShopSuggestionItem {
+  const { id, name, type, lat, lng, address, phone, hours } = buildShop();
+  return {
+    id: "suggestion-1",
+    shop_id: id,
+    state: "open",
+    is_direct_edit: false,
+    created_at: "2026-03-02T10:00:00Z",
+    decided_at: null,
+    previous: { name, type, lat, lng, address, phone: null, hours, is_closed: false },
+    changes: { phone },
+    duplicate: null,
+    can_apply: true,
+    can_undo: false,
     ...overrides,
   };
 }

@@ -26,6 +26,9 @@ export function NoShopsState({ search }: { search: ShopSearch }): ReactElement {
       message={t(`shops.empty.${filter}.message`)}
     >
       <Button label={t(`shops.empty.${filter}.action`)} onPress={actions[filter]} />
+      {filter !== "open" && (
+        <Button label={t("shops.form.addTitle")} variant="plain" size="small" onPress={() => navigation.navigate("ShopForm", {})} />
+      )}
     </EmptyState>
   );
 }

@@ -18,11 +18,12 @@ import { Screen } from "@/components/ui/Screen";
 import { Heading, Text } from "@/components/ui/Text";
 import { useDialer } from "@/features/calls/useDialer";
 import { formatShopAddress } from "@/features/shops/formatShop";
-import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { PIN_COLORS, SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { useShopActions } from "@/features/shops/useShopActions";
 import { formatDistance } from "@/i18n/formatters";
 import { GAP } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
+import { ShopEditButton } from "./ShopEditButton";
 import { ShopOpenStatus } from "./ShopOpenStatus";
 import { ShopWeekHours } from "./ShopWeekHours";
 
@@ -45,7 +46,7 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
           centre={{ lat, lng }}
           spanKm={0.6}
           label={t("shops.shopMapLabel", { name })}
-          markers={[{ id, label: name, lat, lng, color: SHOP_TYPE_STYLES[shop.type].gradient[1] }]}
+          markers={[{ id, label: name, lat, lng, color: PIN_COLORS[shop.type] }]}
         />
         <ShopFact
           icon={MapPin}
@@ -80,6 +81,7 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
             fallback={t("shops.hoursNotListed")}
           />
         )}
+        <ShopEditButton shop={shop} />
       </Card>
       {hours && <ShopWeekHours hours={hours} today={shop.open_status && shop.today} />}
       <OpenStreetMapCredit />

@@ -2,22 +2,27 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { YStack } from "tamagui";
+import type { Shop } from "@/api/generated/endpoints";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { useBottomInset } from "@/components/ui/useBottomInset";
+import type { MapViewProps } from "@/device/types";
 import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
 import { computeMapRegion } from "@/features/shops/computeMapRegion";
-import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { PIN_COLORS } from "@/features/shops/shopTypes";
 import type { ShopSearch } from "@/features/shops/useShopSearch";
-import { BRAND_GRADIENT, TILE_GRADIENTS } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import type { Coordinates } from "@/utils/geography";
 import { ShopListItem } from "./ShopListItem";
 
-const SELECTED_MARKER_COLOR = TILE_GRADIENTS.red[1];
+type MapMarker = NonNullable<MapViewProps["markers"]>[number];
+
+function toMarker({ id, name, lat, lng }: Shop, color: string): MapMarker {
+  return { id, label: name, lat, lng, color };
+}
 
 interface ShopsMapProps {
   search: ShopSearch;
@@ -31,16 +36,11 @@ export function ShopsMap({ search: { list, hasNextPage }, centre }: ShopsMapProp
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [overlayHeight, setOverlayHeight] = useState(0);
   const selectedShop = list.items.find((shop) => shop.id === selectedId);
-  // Later markers are drawn on top, so the nearest shops come last.
+  // Android remounts every marker after a changed one, so pages and the selection are appended.
   const markers = [
-    { id: "centre", label: centreLabel, color: BRAND_GRADIENT[0], ...centre },
-    ...[...list.items].reverse().map(({ id, name, type, lat, lng }) => ({
-      id,
-      label: name,
-      lat,
-      lng,
-      color: id === selectedId ? SELECTED_MARKER_COLOR : SHOP_TYPE_STYLES[type].gradient[1],
-    })),
+    { id: "centre", label: centreLabel, color: PIN_COLORS.centre, ...centre },
+    ...list.items.map((shop) => toMarker(shop, PIN_COLORS[shop.type])),
+    ...(selectedShop ? [toMarker(selectedShop, PIN_COLORS.selected)] : []),
   ];
   const region = computeMapRegion(markers);
 

@@ -1,4 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
@@ -7,6 +9,7 @@ import { LocationButton } from "@/components/location/LocationButton";
 import { LocationChip } from "@/components/location/LocationChip";
 import { LocationGate } from "@/components/location/LocationGate";
 import { Chip } from "@/components/ui/Chip";
+import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
@@ -29,6 +32,7 @@ function renderShop(shop: Shop): ReactElement {
 
 export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
   const centre = useSearchCentre();
   const linkedType = route.params?.type;
@@ -45,7 +49,10 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
         <>
           <TabHeader
             title={t("tabs.shops")}
-            actions={isNarrow ? <LocationButton /> : <LocationChip />}
+            actions={<XStack flexShrink={1} alignItems="center" gap={8}>
+{isNarrow ? <LocationButton /> : <LocationChip />}
+<IconButton icon={Plus} label={t("shops.form.addTitle")} onPress={() => navigation.navigate("ShopForm", {})} />
+</XStack>}
           />
           <ShopTypeChips
             value={search.type}

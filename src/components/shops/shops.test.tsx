@@ -11,6 +11,7 @@ const MINUTE_MS = 60_000;
 const UNLISTED_DETAILS = {
   address: null,
   district: "Chilonzor",
+  district_id: "chilonzor",
   near_street: "Muqimiy Street",
   phone: null,
   hours: null,
@@ -59,6 +60,22 @@ describe("shop list", () => {
     );
   });
 
+  it("names no district when it is not known", async () => {
+    await openList({ ...UNLISTED_DETAILS, district: "Tashkent", district_id: null });
+    expect(screen.getByText("near Muqimiy Street")).toBeOnTheScreen();
+  });
+
+  it("shows the closing time of yesterday's hours after midnight", async () => {
+    await openList({ today: "sunday", overnight_closes_at: "02:00" });
+    expect(screen.getByRole("button", { name: /Rang Olami/ })).toHaveTextContent(/OpenUntil 02:00$/);
+  });
+
+  it("does not claim that shops without hours are closed", async () => {
+    await openShops(({ query }) => buildPage(query.open_now ? [] : [buildShop(UNLISTED_DETAILS)]));
+    await pressControl("checkbox", "Open now");
+    expect(await screen.findByText("No shop is listed as open now")).toBeOnTheScreen();
+  });
+
   it("sends the selected filters", async () => {
     const { api } = await openList();
     await pressControl("radio", "Paint");
@@ -86,7 +103,7 @@ describe("shop list", () => {
   it("offers to remove the filter of an empty search", async () => {
     await openShops(({ query }) => buildPage(query.open_now ? [] : [buildShop()]));
     await pressControl("checkbox", "Open now");
-    await pressButton("Include closed shops");
+    await pressButton("Show all shops");
     expect(await screen.findByText("Rang Olami")).toBeOnTheScreen();
   });
 

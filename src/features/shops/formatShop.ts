@@ -5,11 +5,16 @@ import { formatDayHours, formatWeeklyHours } from "@/features/hours/weeklyHours"
 /** The address, or else "Chilonzor, near Muqimiy Street". Null when nothing is known. */
 export function formatShopAddress(t: TFunction, shop: Shop): string | null {
   const nearStreet = shop.near_street && t("shops.nearStreet", { street: shop.near_street });
-  return shop.address ?? ([shop.district, nearStreet].filter(Boolean).join(", ") || null);
+  const district = shop.district_id && shop.district;
+  return shop.address ?? ([district, nearStreet].filter(Boolean).join(", ") || null);
 }
 
 /** Today's hours, or the whole week's when the shop has no current `open_status`. */
-export function formatShopHours(t: TFunction, { hours, open_status, today }: Shop): string {
+export function formatShopHours(t: TFunction, shop: Shop): string {
+  const { hours, open_status, today, overnight_closes_at } = shop;
   if (!hours) return t("shops.hoursNotListed");
-  return open_status ? formatDayHours(t, hours[today]) : formatWeeklyHours(t, hours);
+  if (!open_status) return formatWeeklyHours(t, hours);
+  return overnight_closes_at
+    ? t("shops.openUntil", { time: overnight_closes_at })
+    : formatDayHours(t, hours[today]);
 }

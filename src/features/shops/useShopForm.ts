@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ApiFailure } from "@/api/failures";
+import { api, type ShopChanges } from "@/api/generated/endpoints";
+import { useAccount } from "@/features/account/useAccount";
+import type { FormFlow } from "@/hooks/formFlow";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useFeedback } from "@/hooks/useFeedback";
+import type { RootStackParams } from "@/routes";
+import { useAppDispatch } from "@/store/hooks";
+import { createShopResolver, omitUnchanged, toFormValues, type ShopFormValues } from "./shopForm";
+import { useSuggestionDecision } from "./useSuggestionDecision";
+
+const UNCHANGED_FAILURE: ApiFailure = { code: "shop_unchanged" };
+
+export interface ShopForm extends FormFlow<ShopFormValues, ShopChanges> {
+  /** A moderator's changes take effect at once. */
+  isModerator: boolean;
+  hasUnsavedChanges: boolean;
+}
+
+export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): ShopForm {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useFeedback();
+  const { confirmDecision } = useSuggestionDecision();
+  const isModerator = useAccount()?.role === "moderator";
+  const [error, setError] = useState<unknown>();
+  const [isSent, setIsSent] = useState(false);
+  const { control, handleSubmit, formState } = useForm<ShopFormValues, unknown, ShopChanges>({
+    resolver: createShopResolver(t),
+    defaultValues: toFormValues({ ...shop?.fields, ...suggestion?.changes }),
+  });
+
+  // The guard of unsaved changes must be released before the screen is left.
+  useEffect(() => {
+    if (isSent) navigation.goBack();
+  }, [isSent, navigation]);
+
+  function sendChanges(changes: ShopChanges) {
+    const { applyShopSuggestion, createShopEdit, createShopSuggestion } = api.endpoints;
+    if (suggestion) return dispatch(applyShopSuggestion.initiate({ id: suggestion.id, body: { changes } }, { track: false }));
+    const args = { shopSuggestionInput: { ...changes, shop_id: shop?.id } };
+    return isModerator
+      ? dispatch(createShopEdit.initiate(args, { track: false }))
+      : dispatch(createShopSuggestion.initiate(args, { track: false }));
+  }
+
+  const submitForm = useExclusiveAction(
+    handleSubmit(async (values) => {
+      if (isSent) return;
+      const changes = shop ? omitUnchanged(values, shop.fields) : values;
+      if (Object.keys(changes).length === 0) return setError(UNCHANGED_FAILURE);
+
+      setError(undefined);
+      const result = await sendChanges(changes);
+      if (!result.data) return setError(result.error);
+      if (isModerator) confirmDecision(result.data);
+      else showSuccess(t("shops.form.sent"));
+      setIsSent(true);
+    }),
+  );
+
+  return {
+    control,
+    submitForm,
+    isSubmitting: formState.isSubmitting,
+    error,
+    isModerator,
+    hasUnsavedChanges: formState.isDirty && !isSent,
+  };
+}
