@@ -31,7 +31,9 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
 }
 
 /** An open suggestion that adds the phone of `buildShop()`. */
-export function buildShopSuggestion(overrides: Partial<ShopSuggestionItem> = {}): ShopSuggestionItem {
+export function buildShopSuggestion(
+  overrides: Partial<ShopSuggestionItem> = {},
+): ShopSuggestionItem {
   const { id, name, type, lat, lng, address, phone, hours } = buildShop();
   return {
     id: "suggestion-1",

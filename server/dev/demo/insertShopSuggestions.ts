@@ -25,7 +25,13 @@ export async function insertShopSuggestions(
     { shop_id: corrected.id, changes: { phone: createDemoPhone(4901), hours }, ageMs: DAY_MS },
     {
       shop_id: null,
-      changes: { name: `${name} Plus`, type, lat: lat + SIXTY_METRES_IN_DEGREES, lng, phone: createDemoPhone(4902) },
+      changes: {
+        name: `${name} Plus`,
+        type,
+        lat: lat + SIXTY_METRES_IN_DEGREES,
+        lng,
+        phone: createDemoPhone(4902),
+      },
       ageMs: 2 * HOUR_MS,
     },
   ];

@@ -27,7 +27,12 @@ export function NoShopsState({ search }: { search: ShopSearch }): ReactElement {
     >
       <Button label={t(`shops.empty.${filter}.action`)} onPress={actions[filter]} />
       {filter !== "open" && (
-        <Button label={t("shops.form.addTitle")} variant="plain" size="small" onPress={() => navigation.navigate("ShopForm", {})} />
+        <Button
+          label={t("shops.form.addTitle")}
+          variant="plain"
+          size="small"
+          onPress={() => navigation.navigate("ShopForm", {})}
+        />
       )}
     </EmptyState>
   );

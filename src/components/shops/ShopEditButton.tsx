@@ -27,7 +27,9 @@ export function ShopEditButton({ shop }: { shop: Shop }): ReactElement {
       icon={missingDetails ? Plus : Pencil}
       variant={missingDetails ? "soft" : "outline"}
       size="small"
-      onPress={() => navigation.navigate("ShopForm", { shop: { id: shop.id, fields: toShopFields(shop) } })}
+      onPress={() =>
+        navigation.navigate("ShopForm", { shop: { id: shop.id, fields: toShopFields(shop) } })
+      }
     />
   );
 }

@@ -42,7 +42,9 @@ export function ShopFormScreen({ route: { params } }: RootScreenProps<"ShopForm"
         />
       }
     >
-      <Text color="$textSecondary">{t(isModerator ? "shops.form.moderatorIntro" : "shops.form.intro")}</Text>
+      <Text color="$textSecondary">
+        {t(isModerator ? "shops.form.moderatorIntro" : "shops.form.intro")}
+      </Text>
       {/* A listed shop most often lacks its phone and hours, so they come first. */}
       {!shop && <IdentityFields form={form} />}
       {!isClosed && <ContactFields form={form} />}

@@ -6,7 +6,10 @@ import type { ShopSuggestionItem } from "@/api/generated/endpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
-import { useSuggestionDecision, type SuggestionAction } from "@/features/shops/useSuggestionDecision";
+import {
+  useSuggestionDecision,
+  type SuggestionAction,
+} from "@/features/shops/useSuggestionDecision";
 
 interface ShopSuggestionActionsProps {
   item: ShopSuggestionItem;
@@ -32,14 +35,25 @@ export function ShopSuggestionActions({ item, onEdit }: ShopSuggestionActionsPro
   if (state !== "open") {
     return (
       <XStack alignItems="center" justifyContent="space-between" gap={8} flexWrap="wrap">
-        <Pill label={t(`shops.suggestions.states.${state}`)} tone={state === "applied" ? "success" : "neutral"} />
+        <Pill
+          label={t(`shops.suggestions.states.${state}`)}
+          tone={state === "applied" ? "success" : "neutral"}
+        />
         {item.can_undo && <Button {...describeButton("undo")} icon={Undo2} />}
       </XStack>
     );
   }
 
-  const editButton: ButtonProps = { label: t("shops.suggestions.edit"), variant: "outline", size: "small", onPress: onEdit };
-  const buttons = [describeButton("reject"), ...(item.can_apply ? [editButton, describeButton("apply")] : [])];
+  const editButton: ButtonProps = {
+    label: t("shops.suggestions.edit"),
+    variant: "outline",
+    size: "small",
+    onPress: onEdit,
+  };
+  const buttons = [
+    describeButton("reject"),
+    ...(item.can_apply ? [editButton, describeButton("apply")] : []),
+  ];
   return (
     <>
       {!item.can_apply && <Text variant="caption">{t("shops.suggestions.obsolete")}</Text>}

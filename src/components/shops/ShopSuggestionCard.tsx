@@ -48,7 +48,9 @@ export function ShopSuggestionCard({ item }: { item: ShopSuggestionItem }): Reac
       >
         <IconTile {...SHOP_TYPE_STYLES[type]} size={44} />
         <YStack flex={1}>
-          <Text variant="subtitle" numberOfLines={2}>{name}</Text>
+          <Text variant="subtitle" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="caption">{`${kind} · ${relativeTime}`}</Text>
         </YStack>
         {canOpen && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
@@ -90,10 +92,14 @@ function ChangeLine({ label, oldValue, newValue }: ChangeRow): ReactElement {
             <Icon icon={ArrowRight} size={15} />
           </>
         )}
-        <Text variant="bodyStrong" flexShrink={1}>{newValue}</Text>
+        <Text variant="bodyStrong" flexShrink={1}>
+          {newValue}
+        </Text>
       </XStack>
     </YStack>
   );
 }
 
-const styles = StyleSheet.create({ header: { flexDirection: "row", alignItems: "center", gap: GAP } });
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: GAP },
+});

@@ -13,7 +13,11 @@ function renderSuggestion(item: ShopSuggestionItem): ReactElement {
   return <ShopSuggestionCard item={item} />;
 }
 
-export function ShopSuggestionList({ list }: { list: PagedListState<ShopSuggestionItem> }): ReactElement {
+export function ShopSuggestionList({
+  list,
+}: {
+  list: PagedListState<ShopSuggestionItem>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList

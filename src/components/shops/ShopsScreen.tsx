@@ -49,10 +49,16 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
         <>
           <TabHeader
             title={t("tabs.shops")}
-            actions={<XStack flexShrink={1} alignItems="center" gap={8}>
-{isNarrow ? <LocationButton /> : <LocationChip />}
-<IconButton icon={Plus} label={t("shops.form.addTitle")} onPress={() => navigation.navigate("ShopForm", {})} />
-</XStack>}
+            actions={
+              <XStack flexShrink={1} alignItems="center" gap={8}>
+                {isNarrow ? <LocationButton /> : <LocationChip />}
+                <IconButton
+                  icon={Plus}
+                  label={t("shops.form.addTitle")}
+                  onPress={() => navigation.navigate("ShopForm", {})}
+                />
+              </XStack>
+            }
           />
           <ShopTypeChips
             value={search.type}

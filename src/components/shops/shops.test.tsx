@@ -67,7 +67,9 @@ describe("shop list", () => {
 
   it("shows the closing time of yesterday's hours after midnight", async () => {
     await openList({ today: "sunday", overnight_closes_at: "02:00" });
-    expect(screen.getByRole("button", { name: /Rang Olami/ })).toHaveTextContent(/OpenUntil 02:00$/);
+    expect(screen.getByRole("button", { name: /Rang Olami/ })).toHaveTextContent(
+      /OpenUntil 02:00$/,
+    );
   });
 
   it("does not claim that shops without hours are closed", async () => {

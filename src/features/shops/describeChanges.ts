@@ -12,7 +12,11 @@ export interface ChangeRow {
 }
 
 /** One row for each run of weekdays that change in the same way. */
-function describeDayChanges(t: TFunction, oldHours: WeeklyHours, newHours: WeeklyHours): ChangeRow[] {
+function describeDayChanges(
+  t: TFunction,
+  oldHours: WeeklyHours,
+  newHours: WeeklyHours,
+): ChangeRow[] {
   const runs: { first: Weekday; last: Weekday; oldValue: string; newValue: string }[] = [];
   for (const weekday of WEEKDAYS) {
     const oldValue = formatDayHours(t, oldHours[weekday]);
@@ -24,13 +28,19 @@ function describeDayChanges(t: TFunction, oldHours: WeeklyHours, newHours: Weekl
   return runs
     .filter((run) => run.oldValue !== run.newValue)
     .map(({ first, last, ...values }) => ({
-      label: [...new Set([first, last])].map((weekday) => t(`shops.weekdays.${weekday}`)).join(" – "),
+      label: [...new Set([first, last])]
+        .map((weekday) => t(`shops.weekdays.${weekday}`))
+        .join(" – "),
       ...values,
     }));
 }
 
 /** The old value beside the new one. `previous` is null for a new shop, whose card has its name and type. */
-export function describeChanges(t: TFunction, changes: ShopChanges, previous: ShopFields | null): ChangeRow[] {
+export function describeChanges(
+  t: TFunction,
+  changes: ShopChanges,
+  previous: ShopFields | null,
+): ChangeRow[] {
   function describeField<Key extends "name" | "type" | "address" | "phone" | "hours">(
     key: Key,
     label: string,
@@ -41,7 +51,13 @@ export function describeChanges(t: TFunction, changes: ShopChanges, previous: Sh
       return value ? format(value) : t("shops.suggestions.notListed");
     };
     if (changes[key] === undefined || (!previous && !changes[key])) return [];
-    return [{ label, oldValue: previous ? formatValue(previous) : undefined, newValue: formatValue(changes) }];
+    return [
+      {
+        label,
+        oldValue: previous ? formatValue(previous) : undefined,
+        newValue: formatValue(changes),
+      },
+    ];
   }
 
   const { lat, lng, hours } = changes;
@@ -56,9 +72,13 @@ export function describeChanges(t: TFunction, changes: ShopChanges, previous: Sh
 
   if (lat !== undefined && lng !== undefined) {
     const metres = Math.round(estimateDistanceKm(previous, { lat, lng }) * 1000);
-    rows.unshift({ label: t("shops.form.point"), newValue: t("shops.suggestions.moved", { metres }) });
+    rows.unshift({
+      label: t("shops.form.point"),
+      newValue: t("shops.suggestions.moved", { metres }),
+    });
   }
-  if (changes.is_closed) rows.push({ label: t("shops.suggestions.status"), newValue: t("shops.form.closed") });
+  if (changes.is_closed)
+    rows.push({ label: t("shops.suggestions.status"), newValue: t("shops.form.closed") });
   return [
     ...describeField("name", t("shops.form.name"), String),
     ...describeField("type", t("shops.typeLabel"), (type) => t(`shops.types.${type}`)),

@@ -3,7 +3,13 @@ import type { TFunction } from "i18next";
 import type { Resolver } from "react-hook-form";
 import { z } from "zod";
 import { CONSTRAINTS } from "@/api/generated/constraints";
-import type { Shop, ShopChanges, ShopFields, ShopType, WeeklyHours } from "@/api/generated/endpoints";
+import type {
+  Shop,
+  ShopChanges,
+  ShopFields,
+  ShopType,
+  WeeklyHours,
+} from "@/api/generated/endpoints";
 import { createWeeklyHoursSchema } from "@/features/hours/hoursEditing";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import { coordinatesSchema, type Coordinates } from "@/utils/geography";
@@ -48,7 +54,10 @@ export function createShopResolver(t: TFunction): Resolver<ShopFormValues, unkno
   const schema = z
     .object({
       name: createTextSchema(t, LIMITS.name),
-      type: z.enum(SHOP_TYPES).nullable().pipe(z.enum(SHOP_TYPES, t("shops.form.typeRequired"))),
+      type: z
+        .enum(SHOP_TYPES)
+        .nullable()
+        .pipe(z.enum(SHOP_TYPES, t("shops.form.typeRequired"))),
       point: coordinatesSchema.nullable().refine(Boolean, t("shops.form.pointRequired")),
       address: createTextSchema(t, { ...LIMITS.address, minLength: 0 }),
       phone: z

@@ -7,7 +7,9 @@ function computeHue(color: string) {
 }
 
 it("gives each pin a hue of its own", () => {
-  const hues = Object.values(PIN_COLORS).map(computeHue).sort((first, second) => first - second);
+  const hues = Object.values(PIN_COLORS)
+    .map(computeHue)
+    .sort((first, second) => first - second);
   const gaps = hues.map((hue, index) => (hues[index + 1] ?? hues[0] + 360) - hue);
   expect(Math.min(...gaps)).toBeGreaterThanOrEqual(25);
 });

@@ -42,7 +42,10 @@ export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): 
 
   function sendChanges(changes: ShopChanges) {
     const { applyShopSuggestion, createShopEdit, createShopSuggestion } = api.endpoints;
-    if (suggestion) return dispatch(applyShopSuggestion.initiate({ id: suggestion.id, body: { changes } }, { track: false }));
+    if (suggestion)
+      return dispatch(
+        applyShopSuggestion.initiate({ id: suggestion.id, body: { changes } }, { track: false }),
+      );
     const args = { shopSuggestionInput: { ...changes, shop_id: shop?.id } };
     return isModerator
       ? dispatch(createShopEdit.initiate(args, { track: false }))

@@ -18,18 +18,21 @@ export function useSuggestionDecision(): SuggestionDecision {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showSuccess, showFailure } = useFeedback();
-  const [pendingDecision, setPendingDecision] = useState<SuggestionDecision["pendingDecision"]>(null);
+  const [pendingDecision, setPendingDecision] =
+    useState<SuggestionDecision["pendingDecision"]>(null);
 
   function sendDecision(id: string, action: SuggestionAction) {
     const { applyShopSuggestion, rejectShopSuggestion, undoShopSuggestion } = api.endpoints;
     const options = { track: false };
-    if (action === "apply") return dispatch(applyShopSuggestion.initiate({ id, body: {} }, options));
+    if (action === "apply")
+      return dispatch(applyShopSuggestion.initiate({ id, body: {} }, options));
     if (action === "reject") return dispatch(rejectShopSuggestion.initiate({ id }, options));
     return dispatch(undoShopSuggestion.initiate({ id }, options));
   }
 
   function confirmDecision({ id, state }: ShopSuggestion): void {
-    if (state === "open" || state === "undone") return showSuccess(t("shops.suggestions.toasts.undone"));
+    if (state === "open" || state === "undone")
+      return showSuccess(t("shops.suggestions.toasts.undone"));
     showSuccess(t(`shops.suggestions.toasts.${state}`), {
       label: t("shops.suggestions.undo"),
       onPress: () => decideSuggestion(id, "undo"),

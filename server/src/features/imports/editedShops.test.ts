@@ -15,7 +15,9 @@ let shopId: string;
 beforeEach(async () => {
   client = await createUser(server);
   moderator = await createModerator(server);
-  shopId = (await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })).id;
+  shopId = (
+    await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })
+  ).id;
 });
 
 const getShop = async (id = shopId) => (await client.api.get(`/shops/${id}`)).body;
@@ -23,7 +25,11 @@ const suggestChanges = (changes: object) => suggestShop(client, { shop_id: shopI
 
 function importShop(id = "osm:1", name = "Rang Olami") {
   const row = [id, name, "paint", TASHKENT.lat, TASHKENT.lng, "Imported 1", "+998712000000"];
-  return importShops(server.pool, `id,name,type,lat,lng,address,phone\n${row.join()}`, server.clock.now());
+  return importShops(
+    server.pool,
+    `id,name,type,lat,lng,address,phone\n${row.join()}`,
+    server.clock.now(),
+  );
 }
 
 async function applyChanges(changes: object) {

@@ -21,7 +21,10 @@ export function normalizeChanges(changes: ShopChanges): ShopChanges {
 export function toNewShopFields(changes: ShopChanges): ShopFields {
   const { name, type, lat, lng, is_closed } = changes;
   if (!name || !type || lat === undefined || lng === undefined || is_closed)
-    throw new ApiError("invalid_value", "a new shop needs name, type, lat and lng, and is not closed");
+    throw new ApiError(
+      "invalid_value",
+      "a new shop needs name, type, lat and lng, and is not closed",
+    );
   return { ...NEW_SHOP_DEFAULTS, ...changes, name, type, lat, lng };
 }
 
@@ -32,7 +35,8 @@ export function toShopFields(shop: StoredShop & Partial<ShopWithStatus>): ShopFi
 
 /** The part of `changes` that differs from `fields`. `lat` and `lng` stay together. */
 export function omitUnchanged(changes: ShopChanges, fields: ShopFields): ShopChanges {
-  const isChanged = (key: keyof ShopFields): boolean => !isDeepStrictEqual(changes[key], fields[key]);
+  const isChanged = (key: keyof ShopFields): boolean =>
+    !isDeepStrictEqual(changes[key], fields[key]);
   const keys = (Object.keys(changes) as (keyof ShopFields)[]).filter((key) =>
     key === "lat" || key === "lng" ? isChanged("lat") || isChanged("lng") : isChanged(key),
   );

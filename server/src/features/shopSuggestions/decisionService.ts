@@ -21,10 +21,17 @@ interface Decider {
   decided_at: Date;
 }
 
-type Decide = (transaction: Database, row: SuggestionRow, decider: Decider) => Promise<SuggestionRow>;
+type Decide = (
+  transaction: Database,
+  row: SuggestionRow,
+  decider: Decider,
+) => Promise<SuggestionRow>;
 
 function createConflict(row: SuggestionRow): ApiError {
-  return new ApiError("decision_conflict", `the suggestion is ${row.state}, or its shop has changed`);
+  return new ApiError(
+    "decision_conflict",
+    `the suggestion is ${row.state}, or its shop has changed`,
+  );
 }
 
 /** Runs `decide` under the suggestion's lock. */
@@ -63,7 +70,8 @@ export async function applyChanges(
   const shop = await selectLockedShop(transaction, row.shop_id);
   if (shop?.status !== "visible") throw createConflict(row);
   const applied_changes = omitUnchanged(changes, toShopFields(shop));
-  if (isEmpty(applied_changes)) throw new ApiError("shop_unchanged", "no field differs from the shop");
+  if (isEmpty(applied_changes))
+    throw new ApiError("shop_unchanged", "no field differs from the shop");
   await changeShop(transaction, shop, applied_changes, decider.decided_at);
   return saveDecision(transaction, { ...applied, applied_changes, previous_shop: shop });
 }
@@ -87,7 +95,11 @@ export function applySuggestion(
   });
 }
 
-export function rejectSuggestion(context: Context, moderatorId: string, id: string): Promise<Suggestion> {
+export function rejectSuggestion(
+  context: Context,
+  moderatorId: string,
+  id: string,
+): Promise<Suggestion> {
   return runDecision(context, moderatorId, id, async (transaction, row, decider) => {
     if (row.state === "rejected") return row;
     if (row.state !== "open") throw createConflict(row);
@@ -96,7 +108,11 @@ export function rejectSuggestion(context: Context, moderatorId: string, id: stri
 }
 
 /** Restores the shop. A user's suggestion returns to the queue, and a direct edit does not. */
-export function undoSuggestion(context: Context, moderatorId: string, id: string): Promise<Suggestion> {
+export function undoSuggestion(
+  context: Context,
+  moderatorId: string,
+  id: string,
+): Promise<Suggestion> {
   return runDecision(context, moderatorId, id, async (transaction, row, { decided_at: now }) => {
     if (row.state === "open" || row.state === "undone") return row;
 

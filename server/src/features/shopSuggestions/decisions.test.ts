@@ -2,7 +2,12 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { createUser, type TestUser } from "../../../test/factories.ts";
 import { createModerator } from "../../../test/moderationFactories.ts";
 import { buildDailyHours, createShop } from "../../../test/shopFactories.ts";
-import { decideSuggestion, listSuggestions, NEW_SHOP, suggestShop } from "../../../test/shopSuggestionFactories.ts";
+import {
+  decideSuggestion,
+  listSuggestions,
+  NEW_SHOP,
+  suggestShop,
+} from "../../../test/shopSuggestionFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 
 const PHONE = "+998712001234";
@@ -14,7 +19,9 @@ let shopId: string;
 beforeEach(async () => {
   client = await createUser(server);
   moderator = await createModerator(server);
-  shopId = (await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })).id;
+  shopId = (
+    await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })
+  ).id;
 });
 
 const getShop = async (id = shopId) => (await client.api.get(`/shops/${id}`)).body;
@@ -29,7 +36,9 @@ async function applyChanges(changes: object) {
 describe("apply", () => {
   it("makes the shop match the open_now filter", async () => {
     await applyChanges({ phone: PHONE, hours: buildDailyHours("00:00-24:00") });
-    const { body } = await client.api.get("/shops").query({ ...NEW_SHOP, type: "paint", open_now: true });
+    const { body } = await client.api
+      .get("/shops")
+      .query({ ...NEW_SHOP, type: "paint", open_now: true });
     expect(body.items).toMatchObject([{ phone: PHONE, open_status: { state: "open" } }]);
   });
 
@@ -116,7 +125,10 @@ describe("undo", () => {
 
 describe("POST /moderation/shop-edits", () => {
   const editShop = () =>
-    moderator.api.post("/moderation/shop-edits").send({ shop_id: shopId, phone: PHONE }).expect(201);
+    moderator.api
+      .post("/moderation/shop-edits")
+      .send({ shop_id: shopId, phone: PHONE })
+      .expect(201);
 
   it("changes the shop at once", async () => {
     await editShop();
@@ -129,6 +141,9 @@ describe("POST /moderation/shop-edits", () => {
 
   it("is undone without entering the queue", async () => {
     await decideSuggestion(moderator, (await editShop()).body.id, "undo").expect(200);
-    expect(await listSuggestions(moderator)).toMatchObject({ open_count: 0, items: [{ state: "undone" }] });
+    expect(await listSuggestions(moderator)).toMatchObject({
+      open_count: 0,
+      items: [{ state: "undone" }],
+    });
   });
 });

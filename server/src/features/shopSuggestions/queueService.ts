@@ -2,7 +2,11 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { buildPage, getPageBounds } from "../../domain/paging.ts";
 import { selectEnabledCities } from "../places/repository.ts";
-import { selectShopsByIds, selectShopsNear, type ShopWithStatus } from "../shops/recordRepository.ts";
+import {
+  selectShopsByIds,
+  selectShopsNear,
+  type ShopWithStatus,
+} from "../shops/recordRepository.ts";
 import {
   getShopId,
   isEmpty,
@@ -20,9 +24,14 @@ import {
 } from "./repository.ts";
 import type { QueueItem, QueuePage, ShopFields } from "./schemas.ts";
 
-async function selectPageRows(database: Database, page: number, openCount: number): Promise<SuggestionRow[]> {
+async function selectPageRows(
+  database: Database,
+  page: number,
+  openCount: number,
+): Promise<SuggestionRow[]> {
   const { limit, offset } = getPageBounds(page);
-  const openRows = offset < openCount ? await selectOpenSuggestions(database, { limit, offset }) : [];
+  const openRows =
+    offset < openCount ? await selectOpenSuggestions(database, { limit, offset }) : [];
   if (openRows.length === limit) return openRows;
   const decidedBounds = { limit: limit - openRows.length, offset: Math.max(0, offset - openCount) };
   return [...openRows, ...(await selectDecidedSuggestions(database, decidedBounds))];

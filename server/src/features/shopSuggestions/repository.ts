@@ -26,12 +26,18 @@ interface Bounds {
   offset: number;
 }
 
-type NewSuggestion = Pick<SuggestionRow, "id" | "shop_id" | "changes" | "is_direct_edit" | "created_at"> & {
+type NewSuggestion = Pick<
+  SuggestionRow,
+  "id" | "shop_id" | "changes" | "is_direct_edit" | "created_at"
+> & {
   author_id: string;
   request_hash: string;
 };
 
-export async function insertSuggestion(transaction: Database, suggestion: NewSuggestion): Promise<void> {
+export async function insertSuggestion(
+  transaction: Database,
+  suggestion: NewSuggestion,
+): Promise<void> {
   await executeStatement(
     transaction,
     `INSERT INTO shop_suggestions
@@ -74,7 +80,10 @@ export async function countOpenSuggestions(database: Database): Promise<number> 
   return row.open_count;
 }
 
-export function selectOpenSuggestions(database: Database, bounds: Bounds): Promise<SuggestionRow[]> {
+export function selectOpenSuggestions(
+  database: Database,
+  bounds: Bounds,
+): Promise<SuggestionRow[]> {
   return selectRows(
     database,
     suggestionRowSchema,
@@ -84,7 +93,10 @@ export function selectOpenSuggestions(database: Database, bounds: Bounds): Promi
   );
 }
 
-export function selectDecidedSuggestions(database: Database, bounds: Bounds): Promise<SuggestionRow[]> {
+export function selectDecidedSuggestions(
+  database: Database,
+  bounds: Bounds,
+): Promise<SuggestionRow[]> {
   return selectRows(
     database,
     suggestionRowSchema,
@@ -125,7 +137,10 @@ export async function recordUndo(
 }
 
 /** An applied suggestion is the shop's history, so it stays without its author. */
-export async function eraseUserShopSuggestions(transaction: Database, userId: string): Promise<void> {
+export async function eraseUserShopSuggestions(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
   await executeStatement(
     transaction,
     "DELETE FROM shop_suggestions WHERE author_id = :userId AND state <> 'applied'",

@@ -4,7 +4,12 @@ import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { applySuggestion, rejectSuggestion, undoSuggestion } from "./decisionService.ts";
 import { listSuggestions } from "./queueService.ts";
-import { applyInputSchema, queuePageSchema, suggestionInputSchema, suggestionSchema } from "./schemas.ts";
+import {
+  applyInputSchema,
+  queuePageSchema,
+  suggestionInputSchema,
+  suggestionSchema,
+} from "./schemas.ts";
 import { createSuggestion } from "./service.ts";
 
 const paramsSchema = z.object({ id: idSchema });

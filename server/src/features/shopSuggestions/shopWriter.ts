@@ -25,7 +25,8 @@ export async function selectLockedShop(
 
 export async function requireCityId(database: Database, point: Coordinates): Promise<string> {
   const city = findServingCity(await selectEnabledCities(database), point);
-  if (!city) throw new ApiError("outside_service_area", "lat and lng are outside every service area");
+  if (!city)
+    throw new ApiError("outside_service_area", "lat and lng are outside every service area");
   return city.id;
 }
 

@@ -3,7 +3,12 @@ import { deleteAccount } from "../../../test/accountFactories.ts";
 import { createUser, TASHKENT, type TestUser } from "../../../test/factories.ts";
 import { createModerator } from "../../../test/moderationFactories.ts";
 import { createShop } from "../../../test/shopFactories.ts";
-import { decideSuggestion, listSuggestions, NEW_SHOP, suggestShop } from "../../../test/shopSuggestionFactories.ts";
+import {
+  decideSuggestion,
+  listSuggestions,
+  NEW_SHOP,
+  suggestShop,
+} from "../../../test/shopSuggestionFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 
 const PHONE = "+998712001234";
@@ -15,7 +20,9 @@ let shopId: string;
 beforeEach(async () => {
   client = await createUser(server);
   moderator = await createModerator(server);
-  shopId = (await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })).id;
+  shopId = (
+    await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })
+  ).id;
 });
 
 const getShop = async (id = shopId) => (await client.api.get(`/shops/${id}`)).body;
@@ -108,7 +115,10 @@ describe("GET /moderation/shop-suggestions", () => {
 
   it.each([
     ["another name", () => NEW_SHOP],
-    ["a namesake 1 km away", () => ({ ...NEW_SHOP, name: "Rang Olami", lat: TASHKENT.lat + 0.009 })],
+    [
+      "a namesake 1 km away",
+      () => ({ ...NEW_SHOP, name: "Rang Olami", lat: TASHKENT.lat + 0.009 }),
+    ],
     ["the shop itself", () => ({ shop_id: shopId, name: "Rang Olami 2" })],
   ])("does not warn of %s", async (_name, buildInput) => {
     await suggestShop(client, buildInput());
@@ -118,7 +128,10 @@ describe("GET /moderation/shop-suggestions", () => {
   it("offers no Apply once the shop has the suggested values", async () => {
     await suggestShop(await createUser(server), { shop_id: shopId, phone: PHONE });
     await decideSuggestion(moderator, await suggestChanges({ phone: PHONE }), "apply");
-    expect((await listSuggestions(moderator)).items[0]).toMatchObject({ state: "open", can_apply: false });
+    expect((await listSuggestions(moderator)).items[0]).toMatchObject({
+      state: "open",
+      can_apply: false,
+    });
   });
 });
 

@@ -13,7 +13,12 @@ import { toWeekIntervals } from "../hours/weekIntervals.ts";
 import { computeCellKey } from "../../domain/cellKeys.ts";
 import { formatProbeSql } from "../../domain/probeSearch.ts";
 import type { Coordinates } from "../../domain/distance.ts";
-import { editedFieldSchema, shopRecordSchema, streetNamesSchema, type ShopInput } from "./schemas.ts";
+import {
+  editedFieldSchema,
+  shopRecordSchema,
+  streetNamesSchema,
+  type ShopInput,
+} from "./schemas.ts";
 
 const HOURS_KEY_LENGTH = 24;
 
@@ -36,9 +41,14 @@ export function selectAllShops(database: Database): Promise<StoredShop[]> {
   return selectRows(database, storedShopSchema, "SELECT * FROM shops FOR UPDATE");
 }
 
-export async function selectShopsByIds(database: Database, ids: string[]): Promise<ShopWithStatus[]> {
+export async function selectShopsByIds(
+  database: Database,
+  ids: string[],
+): Promise<ShopWithStatus[]> {
   if (ids.length === 0) return [];
-  return selectRows(database, shopWithStatusSchema, "SELECT * FROM shops WHERE id IN (:ids)", { ids });
+  return selectRows(database, shopWithStatusSchema, "SELECT * FROM shops WHERE id IN (:ids)", {
+    ids,
+  });
 }
 
 /** At least the visible shops within `radiusKm` of any of `points`. */
