@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
+import { buildAccount, buildPage } from "@/test-utils/factories";
+import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import { buildShop, buildShopSuggestion } from "@/test-utils/shopFactories";
+import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
+
+const SUGGEST = "POST /shop-suggestions";
+const SEND = "Send for review";
+const SHOP = buildShop({ phone: null, hours: null, open_status: null });
+
+async function openShops(routes: StubRoutes = {}, account = buildAccount()) {
+  const app = await renderApp({
+    account,
+    routes: {
+      "GET /shops": buildPage([SHOP]),
+      "GET /shops/shop-1": SHOP,
+      [SUGGEST]: buildShopSuggestion(),
+      ...routes,
+    },
+  });
+  await pressControl("tab", "Shops");
+  return app;
+}
+
+async function openCorrection(...options: Parameters<typeof openShops>) {
+  const app = await openShops(...options);
+  await pressButton(/Rang Olami/);
+  await pressButton("Add the phone and hours");
+  return app;
+}
+
+describe("a correction", () => {
+  it("sends only the changed fields", async () => {
+    const { api } = await openCorrection();
+    await typeText("Phone", "+998 71 200-01-01");
+    await pressControl("radio", /^By day/);
+    await pressButton(SEND);
+    expect(api.listRequests(SUGGEST).map((request) => request.body)).toEqual([
+      { shop_id: "shop-1", phone: "+998712000101", hours: DEFAULT_HOURS },
+    ]);
+  });
+
+  it("returns to the shop with a confirmation", async () => {
+    await openCorrection();
+    await typeText("Address", "Muqimiy 44");
+    await pressButton(SEND);
+    expect(await screen.findByText("Thank you. A moderator will check it.")).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Copy address" })).toBeOnTheScreen();
+  });
+
+  it("is sent once on a double tap", async () => {
+    const { api } = await openCorrection();
+    await typeText("Address", "Muqimiy 44");
+    const button = screen.getByRole("button", { name: SEND });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(0);
+    expect(api.listRequests(SUGGEST)).toHaveLength(1);
+  });
+
+  it("is not sent without a change", async () => {
+    const { api } = await openCorrection();
+    await pressButton(SEND);
+    expect(await screen.findByText("The shop already has these details.")).toBeOnTheScreen();
+    expect(api.listRequests(SUGGEST)).toEqual([]);
+  });
+
+  it("sends a closure alone, whatever else was typed", async () => {
+    const { api } = await openCorrection();
+    await typeText("Phone", "12");
+    await pressControl("switch", /Closed for good/);
+    await pressButton(SEND);
+    expect(api.listRequests(SUGGEST)[0].body).toEqual({ shop_id: "shop-1", is_closed: true });
+  });
+
+  it("keeps the typed text after a failure", async () => {
+    await openCorrection({ [SUGGEST]: failWithNetworkError });
+    await typeText("Address", "Muqimiy 44");
+    await pressButton(SEND);
+    expect(screen.getByLabelText("Address")).toHaveDisplayValue("Muqimiy 44");
+  });
+
+  it("asks before discarding typed text", async () => {
+    await openCorrection();
+    await typeText("Address", "Muqimiy 44");
+    await pressButton("Back");
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("is applied at once for a moderator", async () => {
+    const route = "POST /moderation/shop-edits";
+    const { api } = await openCorrection(
+      { [route]: buildShopSuggestion({ state: "applied" }) },
+      buildAccount({ role: "moderator" }),
+    );
+    await typeText("Address", "");
+    await pressButton("Save");
+    expect(api.listRequests(route)[0].body).toEqual({ shop_id: "shop-1", address: null });
+  });
+});
+
+it("asks for the name, type and point of a new shop", async () => {
+  await openShops();
+  await pressButton("Add a shop");
+  await pressButton(SEND);
+  for (const message of [/at least 2 characters/, /Choose the shop’s type/, /Show where the shop is/])
+    expect(screen.getByText(message)).toBeOnTheScreen();
+});
