@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
   "react-redux",
   "tamagui",
 ];
+const LAYOUT_TESTS = "**/*.layout.test.tsx";
 const [untransformedPackages, ...untransformedFiles] = expoPreset.transformIgnorePatterns;
 
 function defineProject(platform) {
@@ -18,7 +19,7 @@ function defineProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
-    testMatch: ["**/*.test.{ts,tsx}"],
+    testMatch: ["**/*.test.{ts,tsx}", `!${LAYOUT_TESTS}`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/src/test-utils/setUp.ts"],
@@ -33,4 +34,20 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(defineProject), testTimeout: 120_000 };
+/** Runs React Native's own ScrollView, for tests that send layout and touch events. */
+function defineLayoutProject() {
+  const project = defineProject("android");
+  return {
+    ...project,
+    displayName: "layout",
+    testMatch: [LAYOUT_TESTS],
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, "<rootDir>/src/test-utils/setUpLayout.ts"],
+  };
+}
+
+const prebuildProject = { displayName: "prebuild", roots: ["<rootDir>/scripts"] };
+
+module.exports = {
+  projects: [defineProject("ios"), defineProject("android"), defineLayoutProject(), prebuildProject],
+  testTimeout: 120_000,
+};
