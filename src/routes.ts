@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Shop, ShopType, Trade, WorkerCard } from "./api/generated/endpoints";
+import type { Shop, ShopChanges, ShopFields, ShopType, Trade, WorkerCard } from "./api/generated/endpoints";
 import type { WorkerSection } from "./features/workerSetup/sections";
 import type { Coordinates } from "./utils/geography";
 
@@ -40,6 +40,11 @@ export type RootStackParams = {
   RecentCalls: undefined;
   /** `shop` fills the screen until the details have loaded. */
   ShopDetail: { shopId: string; shop?: Shop };
+  /** Without `shop` it adds one. `suggestion` is what a moderator edits before applying it. */
+  ShopForm: {
+    shop?: { id: string; fields: ShopFields };
+    suggestion?: { id: string; changes: ShopChanges };
+  };
   Hidden: undefined;
   Moderation: undefined;
   DeleteAccount: undefined;

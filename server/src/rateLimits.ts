@@ -41,6 +41,7 @@ export const DEFAULT_RATE_LIMITS = {
   uploads: { points: 60, windowMs: HOUR_MS },
   orders: { points: 100, windowMs: DAY_MS },
   reports: { points: 100, windowMs: DAY_MS },
+  shopSuggestions: { points: 30, windowMs: DAY_MS },
   profileUpdates: { points: 120, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 

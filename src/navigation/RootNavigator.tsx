@@ -17,6 +17,7 @@ import { AboutScreen } from "@/components/settings/AboutScreen";
 import { DeleteAccountScreen } from "@/components/settings/DeleteAccountScreen";
 import { LegalScreen } from "@/components/settings/LegalScreen";
 import { ShopDetailScreen } from "@/components/shops/ShopDetailScreen";
+import { ShopFormScreen } from "@/components/shops/ShopFormScreen";
 import { PhotoViewerScreen } from "@/components/ui/PhotoViewerScreen";
 import { SavedWorkersScreen } from "@/components/workers/SavedWorkersScreen";
 import { WorkerProfileScreen } from "@/components/workers/WorkerProfileScreen";
@@ -37,7 +38,6 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === "language" && <Stack.Screen name="Language" component={LanguageScreen} />}
@@ -72,6 +72,7 @@ export function RootNavigator(): ReactElement {
               options={{ animation: "fade" }}
             />
             <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
+            <Stack.Screen name="ShopForm" component={ShopFormScreen} />
             <Stack.Screen name="Hidden" component={HiddenScreen} />
             <Stack.Screen name="Moderation" component={ModerationScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -14,6 +14,7 @@ import { createShops } from "./createShops.ts";
 import { insertOrders } from "./insertOrders.ts";
 import { insertPeople } from "./insertPeople.ts";
 import { insertReports } from "./insertReports.ts";
+import { insertShopSuggestions } from "./insertShopSuggestions.ts";
 
 const SAVED_TRADES = ["electrician", "appliance", "carpenter"] as const;
 
@@ -42,6 +43,7 @@ export async function seedDemoData(
     await insertOrders(transaction, orders, now);
     await upsertShops(transaction, shops, now);
     await insertReports(transaction, { people, orders, shops }, now);
+    await insertShopSuggestions(transaction, people.client.id, shops, now);
     for (const trade of SAVED_TRADES) {
       const workerId = findNeighbour(people, trade).id;
       await insertSavedWorker(transaction, { userId: people.client.id, workerId, now });

@@ -26,6 +26,7 @@ export const ERROR_STATUSES = {
   objectionable_text: 422,
   name_reserved: 422,
   invalid_phone: 422,
+  shop_unchanged: 422,
   country_not_supported: 422,
   wrong_code: 422,
   code_expired: 422,

@@ -26,6 +26,7 @@ import { reviewRoutes } from "./reviews/routes.ts";
 import { savedWorkerRoutes } from "./savedWorkers/routes.ts";
 import { searchRoutes } from "./search/routes.ts";
 import { shopRoutes } from "./shops/routes.ts";
+import { shopSuggestionRoutes } from "./shopSuggestions/routes.ts";
 import { purgeInteractionsJob } from "./statistics/jobs.ts";
 import { statisticsRoutes } from "./statistics/routes.ts";
 import { supportRoutes } from "./support/routes.ts";
@@ -52,6 +53,7 @@ export const routes: Route[] = [
   ...deletionRoutes,
   ...supportRoutes,
   ...shopRoutes,
+  ...shopSuggestionRoutes,
   ...geocodingRoutes,
   ...savedWorkerRoutes,
   ...sharingRoutes,

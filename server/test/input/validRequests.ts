@@ -12,6 +12,7 @@ import {
 } from "../orderFactories.ts";
 import { getIds } from "../responses.ts";
 import { buildDailyHours, createShop } from "../shopFactories.ts";
+import { NEW_SHOP, suggestShop } from "../shopSuggestionFactories.ts";
 import type { TestServer } from "../testServer.ts";
 import type { Operation } from "./operations.ts";
 
@@ -79,6 +80,12 @@ const addNotice: CreateOverrides = async (_server, parties) => {
   return { notice_ids: getIds(await fetchNotices(parties.client)) };
 };
 
+const addShopSuggestion: CreateOverrides = async (server, { client }) => ({
+  caller: await createModerator(server),
+  id: await suggestShop(client),
+  changes: NEW_SHOP,
+});
+
 const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   verifyCode: addSignInCode,
   deleteAccount: addSignInCode,
@@ -120,6 +127,16 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   createDecision: addReport,
   listDecisions: addDecision,
   undoDecision: addDecision,
+  createShopSuggestion: async () => ({ ...NEW_SHOP, hours: buildDailyHours("09:00-18:00") }),
+  createShopEdit: async (server) => ({
+    caller: await createModerator(server),
+    shop_id: (await createShop(server)).id,
+    ...NEW_SHOP,
+  }),
+  listShopSuggestions: addShopSuggestion,
+  applyShopSuggestion: addShopSuggestion,
+  rejectShopSuggestion: addShopSuggestion,
+  undoShopSuggestion: addShopSuggestion,
   getShop: async (server) => ({ id: (await createShop(server)).id }),
 };
 

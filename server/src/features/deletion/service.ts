@@ -18,6 +18,7 @@ import { deleteUserReports } from "../reports/repository.ts";
 import { eraseUserReviews } from "../reviews/removalService.ts";
 import { selectReviewedWorkerIds } from "../reviews/repository.ts";
 import { deleteUserSavedWorkers } from "../savedWorkers/repository.ts";
+import { eraseUserShopSuggestions } from "../shopSuggestions/repository.ts";
 import { deleteUserInteractions } from "../statistics/repository.ts";
 import { deleteWorkerProfile, lockWorkerProfiles } from "../workers/repository.ts";
 
@@ -32,6 +33,7 @@ const ERASURE_STEPS: ((transaction: Database, userId: string) => Promise<void>)[
   deleteUserNotices,
   deleteUserHides,
   deleteUserSavedWorkers,
+  eraseUserShopSuggestions,
   deleteUserInteractions,
   deleteWorkerProfile,
   deleteUserSessions,
