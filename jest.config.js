@@ -48,6 +48,11 @@ function defineLayoutProject() {
 const prebuildProject = { displayName: "prebuild", roots: ["<rootDir>/scripts"] };
 
 module.exports = {
-  projects: [defineProject("ios"), defineProject("android"), defineLayoutProject(), prebuildProject],
+  projects: [
+    defineProject("ios"),
+    defineProject("android"),
+    defineLayoutProject(),
+    prebuildProject,
+  ],
   testTimeout: 120_000,
 };

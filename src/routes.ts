@@ -1,6 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Shop, ShopChanges, ShopFields, ShopType, Trade, WorkerCard } from "./api/generated/endpoints";
+import type {
+  Shop,
+  ShopChanges,
+  ShopFields,
+  ShopType,
+  Trade,
+  WorkerCard,
+} from "./api/generated/endpoints";
 import type { WorkerSection } from "./features/workerSetup/sections";
 import type { Coordinates } from "./utils/geography";
 

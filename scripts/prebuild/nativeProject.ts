@@ -22,7 +22,11 @@ export function createProjectCopy(): string {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), "yaqin-usta-prebuild-"));
   for (const name of SOURCE_NAMES)
     fs.cpSync(path.join(PROJECT_ROOT, name), path.join(directory, name), { recursive: true });
-  fs.symlinkSync(path.join(PROJECT_ROOT, "node_modules"), path.join(directory, "node_modules"), "junction");
+  fs.symlinkSync(
+    path.join(PROJECT_ROOT, "node_modules"),
+    path.join(directory, "node_modules"),
+    "junction",
+  );
 
   const packageFile = path.join(directory, "package.json");
   const packageJson = JSON.parse(fs.readFileSync(packageFile, "utf8"));
@@ -30,7 +34,11 @@ export function createProjectCopy(): string {
   return directory;
 }
 
-export function runExpo(directory: string, args: string[], environment: object = {}): SpawnSyncReturns<string> {
+export function runExpo(
+  directory: string,
+  args: string[],
+  environment: object = {},
+): SpawnSyncReturns<string> {
   return spawnSync(process.execPath, [path.join(EXPO_BIN_DIRECTORY, "cli"), ...args], {
     cwd: directory,
     env: { ...ENVIRONMENT, ...environment },
@@ -49,8 +57,13 @@ export function listLinkedPackages(platform: "android" | "ios"): string[] {
       ),
     );
   const expoModules = Object.values<{ path: string }>(runAutolinking("search"));
-  const otherModules = Object.values<{ root: string }>(runAutolinking("react-native-config").dependencies);
-  return [...expoModules.map((module) => module.path), ...otherModules.map((module) => module.root)];
+  const otherModules = Object.values<{ root: string }>(
+    runAutolinking("react-native-config").dependencies,
+  );
+  return [
+    ...expoModules.map((module) => module.path),
+    ...otherModules.map((module) => module.root),
+  ];
 }
 
 /** The contents of the files under `directory` whose relative paths match `pattern`. */

@@ -84,7 +84,9 @@ describe("the Android project", () => {
   it("opens the links of workers", () => {
     const filters = manifest.application[0].activity[0]["intent-filter"];
     expect(filters.find((filter) => filter.$?.["android:autoVerify"] === "true").data).toEqual([
-      { $: { "android:scheme": "https", "android:host": "links.test", "android:pathPrefix": "/w/" } },
+      {
+        $: { "android:scheme": "https", "android:host": "links.test", "android:pathPrefix": "/w/" },
+      },
     ]);
   });
 
@@ -101,7 +103,9 @@ describe("the Android project", () => {
 describe("the iOS project", () => {
   const readPlist = (name: string) => plist.parse(readText(`ios/YaqinUsta/${name}`));
   const listPurposeKeys = () =>
-    Object.keys(readPlist("Info.plist")).filter((key) => key.endsWith("UsageDescription")).sort();
+    Object.keys(readPlist("Info.plist"))
+      .filter((key) => key.endsWith("UsageDescription"))
+      .sort();
 
   it("adopts the scene lifecycle", () => {
     const { UISceneConfigurations } = readPlist("Info.plist").UIApplicationSceneManifest;

@@ -12,7 +12,10 @@ export function listHostAncestors(node: ReactTestInstance | null): ReactTestInst
   return [...(typeof node.type === "string" ? [node] : []), ...listHostAncestors(node.parent)];
 }
 
-export async function emitLayout(views: ReactTestInstance[], size: { width: number; height: number }) {
+export async function emitLayout(
+  views: ReactTestInstance[],
+  size: { width: number; height: number },
+) {
   const nativeEvent = { layout: { x: 0, y: 0, ...size } };
   await act(async () => views.forEach((view) => view.props.onLayout?.({ nativeEvent })));
 }

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "Hides",
   "Shops",
   "Reports",
+  "ShopSuggestions",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -534,6 +535,71 @@ const injectedRtkApi = api
         }),
         providesTags: ["Shops"],
       }),
+      createShopSuggestion: build.mutation<
+        CreateShopSuggestionApiResponse,
+        CreateShopSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shop-suggestions`,
+          method: "POST",
+          body: queryArg.shopSuggestionInput,
+        }),
+        invalidatesTags: ["ShopSuggestions"],
+      }),
+      createShopEdit: build.mutation<
+        CreateShopEditApiResponse,
+        CreateShopEditApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shop-edits`,
+          method: "POST",
+          body: queryArg.shopSuggestionInput,
+        }),
+        invalidatesTags: ["ShopSuggestions", "Shops"],
+      }),
+      listShopSuggestions: build.query<
+        ListShopSuggestionsApiResponse,
+        ListShopSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shop-suggestions`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["ShopSuggestions"],
+      }),
+      applyShopSuggestion: build.mutation<
+        ApplyShopSuggestionApiResponse,
+        ApplyShopSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shop-suggestions/${encodeURIComponent(String(queryArg.id))}/apply`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ShopSuggestions", "Shops"],
+      }),
+      rejectShopSuggestion: build.mutation<
+        RejectShopSuggestionApiResponse,
+        RejectShopSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shop-suggestions/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ShopSuggestions"],
+      }),
+      undoShopSuggestion: build.mutation<
+        UndoShopSuggestionApiResponse,
+        UndoShopSuggestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shop-suggestions/${encodeURIComponent(String(queryArg.id))}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ShopSuggestions", "Shops"],
+      }),
       geocodeAddress: build.query<
         GeocodeAddressApiResponse,
         GeocodeAddressApiArg
@@ -850,6 +916,51 @@ export type GetShopApiArg = {
   lat?: number;
   lng?: number;
 };
+export type CreateShopSuggestionApiResponse =
+  /** status 201 Success */ ShopSuggestion;
+export type CreateShopSuggestionApiArg = {
+  shopSuggestionInput: ShopSuggestionInput;
+};
+export type CreateShopEditApiResponse =
+  /** status 201 Success */ ShopSuggestion;
+export type CreateShopEditApiArg = {
+  shopSuggestionInput: ShopSuggestionInput;
+};
+export type ListShopSuggestionsApiResponse = /** status 200 Success */ {
+  items: ShopSuggestionItem[];
+  next_page: number | null;
+  open_count: number;
+};
+export type ListShopSuggestionsApiArg = {
+  page?: number;
+};
+export type ApplyShopSuggestionApiResponse =
+  /** status 200 Success */ ShopSuggestion;
+export type ApplyShopSuggestionApiArg = {
+  id: string;
+  body: {
+    changes?: {
+      name?: string;
+      type?: ShopType;
+      lat?: number;
+      lng?: number;
+      address?: string | null;
+      phone?: string | null;
+      hours?: WeeklyHours | null;
+      is_closed?: boolean;
+    };
+  };
+};
+export type RejectShopSuggestionApiResponse =
+  /** status 200 Success */ ShopSuggestion;
+export type RejectShopSuggestionApiArg = {
+  id: string;
+};
+export type UndoShopSuggestionApiResponse =
+  /** status 200 Success */ ShopSuggestion;
+export type UndoShopSuggestionApiArg = {
+  id: string;
+};
 export type GeocodeAddressApiResponse = /** status 200 Success */ {
   items: GeocodeResult[];
   next_page: number | null;
@@ -911,6 +1022,7 @@ export type ErrorCode =
   | "objectionable_text"
   | "name_reserved"
   | "invalid_phone"
+  | "shop_unchanged"
   | "country_not_supported"
   | "wrong_code"
   | "code_expired"
@@ -1611,6 +1723,7 @@ export type Shop = {
   type: ShopType;
   address: string | null;
   district: string | null;
+  district_id: string | null;
   near_street: string | null;
   phone: string | null;
   lat: number;
@@ -1618,7 +1731,64 @@ export type Shop = {
   hours: WeeklyHoursOutput | null;
   open_status: OpenStatus | null;
   today: Weekday;
+  overnight_closes_at: string | null;
   distance_km: number | null;
+};
+export type ShopSuggestionState = "open" | "applied" | "rejected" | "undone";
+export type ShopChanges = {
+  name?: string;
+  type?: ShopType;
+  lat?: number;
+  lng?: number;
+  address?: string | null;
+  phone?: string | null;
+  hours?: WeeklyHoursOutput | null;
+  is_closed?: boolean;
+};
+export type ShopSuggestion = {
+  id: string;
+  shop_id: string | null;
+  state: ShopSuggestionState;
+  changes: ShopChanges;
+  created_at: string;
+};
+export type ShopSuggestionInput = {
+  name?: string;
+  type?: ShopType;
+  lat?: number;
+  lng?: number;
+  address?: string | null;
+  phone?: string | null;
+  hours?: WeeklyHours | null;
+  is_closed?: boolean;
+  shop_id?: string;
+};
+export type ShopFields = {
+  name: string;
+  type: ShopType;
+  lat: number;
+  lng: number;
+  address: string | null;
+  phone: string | null;
+  hours: WeeklyHoursOutput | null;
+  is_closed: boolean;
+};
+export type ShopSuggestionItem = {
+  id: string;
+  shop_id: string | null;
+  state: ShopSuggestionState;
+  changes: ShopChanges;
+  created_at: string;
+  is_direct_edit: boolean;
+  decided_at: string | null;
+  previous: ShopFields | null;
+  duplicate: {
+    id: string;
+    name: string;
+    distance_m: number;
+  } | null;
+  can_apply: boolean;
+  can_undo: boolean;
 };
 export type LocationKind =
   | "city"
@@ -1728,6 +1898,12 @@ export const {
   useGetSupportQuery,
   useListShopsQuery,
   useGetShopQuery,
+  useCreateShopSuggestionMutation,
+  useCreateShopEditMutation,
+  useListShopSuggestionsQuery,
+  useApplyShopSuggestionMutation,
+  useRejectShopSuggestionMutation,
+  useUndoShopSuggestionMutation,
   useGeocodeAddressQuery,
   useListSavedWorkersQuery,
   useSaveWorkerMutation,

@@ -98,6 +98,16 @@ export const pagedApi = api.injectEndpoints({
       }),
       providesTags: ["Shops"],
     }),
+    listShopSuggestionsPages: build.infiniteQuery<Api.ListShopSuggestionsApiResponse, void, number>(
+      {
+        infiniteQueryOptions,
+        query: ({ pageParam }) => ({
+          url: `/moderation/shop-suggestions`,
+          params: { page: pageParam },
+        }),
+        providesTags: ["ShopSuggestions"],
+      },
+    ),
     listSavedWorkersPages: build.infiniteQuery<
       Api.ListSavedWorkersApiResponse,
       Omit<Api.ListSavedWorkersApiArg, "page">,
@@ -121,5 +131,6 @@ export const {
   useListModerationQueuePagesInfiniteQuery,
   useListDecisionsPagesInfiniteQuery,
   useListShopsPagesInfiniteQuery,
+  useListShopSuggestionsPagesInfiniteQuery,
   useListSavedWorkersPagesInfiniteQuery,
 } = pagedApi;

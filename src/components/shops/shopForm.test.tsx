@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
 import { buildAccount, buildPage } from "@/test-utils/factories";
-import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "@/test-utils/renderApp";
 import { buildShop, buildShopSuggestion } from "@/test-utils/shopFactories";
 import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
 
@@ -106,6 +112,10 @@ it("asks for the name, type and point of a new shop", async () => {
   await openShops();
   await pressButton("Add a shop");
   await pressButton(SEND);
-  for (const message of [/at least 2 characters/, /Choose the shop’s type/, /Show where the shop is/])
+  for (const message of [
+    /at least 2 characters/,
+    /Choose the shop’s type/,
+    /Show where the shop is/,
+  ])
     expect(screen.getByText(message)).toBeOnTheScreen();
 });

@@ -19,7 +19,9 @@ async function openForm(fieldTop: number) {
   const scrollHost = scrollView.instance.getNativeScrollRef();
   scrollHost.measureInWindow = (report) => report(0, VIEWPORT.top, 320, VIEWPORT.height);
   scrollHost.scrollTo = jest.fn();
-  View.prototype.measureInWindow.mockImplementation((report) => report(0, fieldTop, 320, FIELD_HEIGHT));
+  View.prototype.measureInWindow.mockImplementation((report) =>
+    report(0, fieldTop, 320, FIELD_HEIGHT),
+  );
   return { scrollView, scrollTo: scrollHost.scrollTo };
 }
 

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { buildAccount } from "@/test-utils/factories";
-import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "@/test-utils/renderApp";
 import { dragDown, emitLayout, listHostAncestors } from "@/test-utils/touches";
 
 const SHEET_HEIGHT = 480;

@@ -4,6 +4,7 @@ import { shopTypeSchema } from "../../domain/shopType.ts";
 import { computeNameKey, getLocalName } from "../geocoding/names.ts";
 import { parseName } from "../geocoding/parseName.ts";
 import type { LocationNames } from "../geocoding/schemas.ts";
+import { keepEditedFields } from "../shops/editedFields.ts";
 import { shopRecordSchema, type ShopRecord } from "../shops/schemas.ts";
 import { compareShopNamesake } from "./compareShopNamesake.ts";
 import { findNearStreet, parsePosition, type Geography } from "./geography.ts";
@@ -102,6 +103,9 @@ export function createShopImporter(geography: Geography): Importer<ShopRecord> {
       [shop.name, ...shop.alt_names].map((name) => computeNameKey(parseName(name)) || name),
     parseRow: (cells, addWarning) => parseShopRow(cells, geography, addWarning),
     mergeRecord: (stored, incoming, cells) =>
-      mergeShop(stored ?? incoming, incoming, cells, geography),
+      keepEditedFields(
+        stored ?? incoming,
+        mergeShop(stored ?? incoming, incoming, cells, geography),
+      ),
   };
 }
