@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { buildWorkerCard } from "@/test-utils/factories";
 import { createUser } from "./support/api";
 import { expect, getButton, getText, launchApp, test } from "./support/app";
@@ -14,8 +15,7 @@ function buildResultPage(page: number) {
   return { items, next_page: page < PAGE_COUNT ? page + 1 : null };
 }
 
-test("500 cards scroll without growth in mounted rows", async ({ page }) => {
-  test.slow();
+async function openLongList(page: Page) {
   await page.route(/\/workers\?/, (route) =>
     route.fulfill({
       headers: { "Access-Control-Allow-Origin": "*" },
@@ -25,6 +25,11 @@ test("500 cards scroll without growth in mounted rows", async ({ page }) => {
   await launchApp(page, { user: await createUser() });
   await getButton(page, /^Plumber/).click();
   await getText(page, /^Worker 1$/).hover();
+}
+
+test("500 cards scroll without growth in mounted rows", async ({ page }) => {
+  test.slow();
+  await openLongList(page);
 
   const mountedCounts = [];
   while (!(await getText(page, "Worker 500").isVisible())) {
@@ -33,4 +38,18 @@ test("500 cards scroll without growth in mounted rows", async ({ page }) => {
   }
 
   expect(Math.max(...mountedCounts)).toBeLessThanOrEqual(MAX_MOUNTED_CARDS);
+});
+
+test("a list that was scrolled far starts at its top after a change of location", async ({
+  page,
+}) => {
+  await openLongList(page);
+  while (!(await getText(page, "Worker 100").isVisible())) await page.mouse.wheel(0, 600);
+
+  await getButton(page, /^Location:/).click();
+  await getButton(page, /^Yunus/)
+    .first()
+    .click();
+
+  await expect(getText(page, /^Worker 1$/)).toBeInViewport();
 });

@@ -6,6 +6,7 @@ const QUERIES_BY_SCREENSHOT = {
   "problem-suggestions": "стиральная машина течёт, залило розетку и трубу под раковиной",
   "problem-no-match": "pizza",
   "problem-gas": "запах газа от плиты",
+  "problem-flood": "прорвало трубу",
   "problem-fire": "yong'in",
 };
 

@@ -1,7 +1,7 @@
 import { isEmptyList } from "@/api/paging";
 import { coordinatesSchema, estimateDistanceKm, type Coordinates } from "@/utils/geography";
 import type { RootState } from "./rootReducer";
-import { isUsableEntry, type CacheEntry } from "./storedCache";
+import { listUsableEntries, type CacheEntry } from "./storedCache";
 
 export type QueryArguments = Partial<Coordinates> & { radius?: number } & Record<string, unknown>;
 
@@ -39,8 +39,8 @@ export function findNearestEntry(
   endpointName: string,
   requested: QueryArguments,
 ): CacheEntry | undefined {
-  const candidates = Object.values(queries)
-    .filter(isUsableEntry)
+  const candidates = listUsableEntries(queries)
+    .map(([, entry]) => entry)
     .filter((entry) => entry.endpointName === endpointName && !isEmptyList(entry.data))
     .map((entry) => ({ entry, ...compareQueries(entry.originalArgs as QueryArguments, requested) }))
     .filter(({ hasOtherSubject }) => !hasOtherSubject);

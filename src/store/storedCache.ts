@@ -52,18 +52,24 @@ export interface CacheEntry {
   fulfilledTimeStamp: number;
 }
 
-/** Whether `query` holds a response whose subject has not since been reported missing. */
-export function isUsableEntry<Query extends ApiState["queries"][string]>(
-  query: Query,
-): query is Query & CacheEntry {
-  return query?.data !== undefined && !hasFailureCode(query.error, "not_found");
+function getSubjectKey({ endpointName, originalArgs }: Partial<CacheEntry>): string {
+  return `${endpointName}:${(originalArgs as { id?: string } | undefined)?.id}`;
+}
+
+/** The entries that hold a response, by cache key, without any whose subject has answered 404. */
+export function listUsableEntries(queries: ApiState["queries"]): [string, CacheEntry][] {
+  const missingSubjects = Object.values(queries).flatMap((query) =>
+    query && hasFailureCode(query.error, "not_found") ? [getSubjectKey(query)] : [],
+  );
+  return Object.entries(queries).filter(
+    ([, query]) => query?.data !== undefined && !missingSubjects.includes(getSubjectKey(query)),
+  ) as [string, CacheEntry][];
 }
 
 /** The entries within OFFLINE_ENTRY_LIMITS, by cache key. An empty list displaces no other. */
 export function listStoredEntries(queries: ApiState["queries"]): [string, CacheEntry][] {
   const countsByGroup = new Map<string, number>();
-  return Object.entries(queries)
-    .flatMap(([key, query]): [string, CacheEntry][] => (isUsableEntry(query) ? [[key, query]] : []))
+  return listUsableEntries(queries)
     .sort(
       ([, first], [, second]) =>
         Number(isEmptyList(first.data)) - Number(isEmptyList(second.data)) ||

@@ -1,9 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeDevice, type FakeDevice } from "@/test-utils/createFakeDevice";
-import { buildAccount, buildPage, buildWorkerCard, CHILONZOR } from "@/test-utils/factories";
+import {
+  buildAccount,
+  buildPage,
+  buildWorkerCard,
+  buildWorkerDetails,
+  CHILONZOR,
+} from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
-import { buildOrder } from "@/test-utils/orderFactories";
-import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { buildCompletedOrder, buildOrder } from "@/test-utils/orderFactories";
+import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
@@ -135,4 +141,40 @@ it("keeps stored orders through an online launch that does not open them", async
   await advanceTime(1000);
   await pressControl("tab", /Orders/);
   expect(await screen.findByText(/Kitchen tap/)).toBeOnTheScreen();
+});
+
+it("stores no copy of a profile that has answered 404 at any centre", async () => {
+  const { api, device } = await storePlumbers({
+    "GET /workers/worker-1": buildWorkerDetails(),
+    "GET /workers/worker-1/reviews": buildPage([]),
+    "GET /workers/wider-radius": failWithNetworkError,
+    "POST /workers/worker-1/interactions": null,
+  });
+  await openPlumbers();
+  await pressButton(/^Bahodir Karimov/);
+  await advanceTime(1000);
+  api.routes["GET /workers/worker-1"] = replyWithError(404, "not_found");
+  await moveNorth(device, 0.3);
+  await advanceTime(1000);
+  expect(device.storedValues.get("state:api")).not.toContain("Bahodir Karimov");
+});
+
+it("opens a stored review draft after an offline restart", async () => {
+  const order = buildCompletedOrder();
+  const { device } = await renderApp({
+    routes: { "GET /orders": buildPage([order]), "GET /orders/order-1": order },
+  });
+  await pressControl("tab", /Orders/);
+  await pressButton("Leave review");
+  await typeText("Comment", "Quick and tidy");
+  await advanceTime(1000);
+  screen.unmount();
+
+  await renderApp({
+    device,
+    routes: { "GET /orders": failWithNetworkError, "GET /orders/order-1": failWithNetworkError },
+  });
+  await pressControl("tab", /Orders/);
+  await pressButton(/review/);
+  expect(await screen.findByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
 });
