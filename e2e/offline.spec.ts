@@ -50,9 +50,7 @@ test("saved workers stay after one more is saved", async ({ page }) => {
   await storePlumbers(page);
   await getText(page, "Bahodir Karimov").click();
   await getButton(page, "Save this worker").click();
-  await getText(page, "Added to saved workers")
-    .first()
-    .waitFor();
+  await getText(page, "Added to saved workers").first().waitFor();
   await page.reload();
   await getButton(page, "Saved workers").click();
   await expect(getCallButton(page)).toBeVisible();

@@ -99,3 +99,8 @@ it.each([
     preferences: PREFERENCES,
   });
 });
+
+it("restores the server's clock offset for an offline launch", async () => {
+  const serverClock = JSON.stringify({ version: 2, state: { offsetMs: 60_000 } });
+  expect((await restoreState({ serverClock })).serverClock.offsetMs).toBe(60_000);
+});

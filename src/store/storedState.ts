@@ -6,6 +6,7 @@ import { recentCallsSchema } from "./recentCallsSlice";
 import { reviewDraftsSchema } from "./reviewDraftsSlice";
 import type { RootState } from "./rootReducer";
 import { searchStateSchema } from "./searchSlice";
+import { serverClockSchema } from "./serverClockSlice";
 import { selectStoredCache, storedCacheSchema } from "./storedCache";
 import { verificationSchema } from "./verificationSlice";
 import { workerDraftSchema } from "./workerDraftSlice";
@@ -22,6 +23,7 @@ const SLICE_SCHEMAS = {
   reviewDrafts: reviewDraftsSchema,
   workerDraft: workerDraftSchema,
   capture: captureSchema,
+  serverClock: serverClockSchema,
   verification: verificationSchema,
 } satisfies Partial<Record<keyof RootState, z.ZodType>>;
 

@@ -9,7 +9,13 @@ import {
 } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import { buildCompletedOrder, buildOrder } from "@/test-utils/orderFactories";
-import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "@/test-utils/renderApp";
 import {
   failWithNetworkError,
   neverReply,
