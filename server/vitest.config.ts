@@ -7,7 +7,7 @@ const MAX_WORKER_COUNT = 3;
 export default defineConfig({
   test: {
     include: ["{src,dev,test}/**/*.test.ts"],
-    exclude: ["test/cluster/**"],
+    exclude: ["test/cluster/**", "test/deployment/**"],
     globalSetup: "test/globalSetup.ts",
     maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     // A worker imports the server once for all of its files, so tests must not mock modules.

@@ -74,7 +74,11 @@ async function captureVariants(page: Page, name: string) {
  */
 function buildLargeTextCss(page: Page) {
   return page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>(".is_Text, input, textarea")];
+    const texts = [
+      ...document.querySelectorAll<HTMLElement>(
+        ".is_Text, input, textarea, main :is(h1, h2, p, label, a, button)",
+      ),
+    ];
     const rules = texts.map((text, index) => {
       const { fontSize, lineHeight } = getComputedStyle(text);
       text.dataset.textIndex = String(index);

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { expect, it, vi } from "vitest";
+import packageJson from "../package.json" with { type: "json" };
 import { buildWorkerProfile, createWorker, TASHKENT } from "../test/factories.ts";
 import { KANNEL_ACCEPTED, startHttpStub, waitForever } from "../test/faults/httpStub.ts";
 import {
@@ -11,8 +12,11 @@ import {
   startServerProcess,
   WAIT_OPTIONS,
 } from "../test/faults/serverProcess.ts";
+import { createOrder, createParties } from "../test/orderFactories.ts";
 import { setUpTestServer } from "../test/testServer.ts";
 import { CHECK_FILE_NAME } from "./checkDependencies.ts";
+import { HOUR_MS } from "./domain/time.ts";
+import { buildWeeklyHours } from "./features/hours/weekIntervals.ts";
 
 const PHONE = "+998935550101";
 const S3_CREDENTIALS = { S3_ACCESS_KEY_ID: "key", S3_SECRET_ACCESS_KEY: "secret" };
@@ -119,6 +123,29 @@ it("finishes a request in progress before it exits on SIGTERM", async () => {
 
   await server.api.post("/auth/otp/request").send({ phone: PHONE }).expect(204);
   expect(await server.exitCode).toBe(0);
+});
+
+it("leaves a backlog of reminders for the next start on SIGTERM", async () => {
+  testServer.clock.setTime(new Date(Date.now() - HOUR_MS));
+  // Workers who are always available get reminders at night too.
+  const working_hours = buildWeeklyHours(() => [{ opens_at: "00:00", closes_at: "24:00" }]);
+  for (let index = 0; index < 3; index += 1) {
+    await createOrder(await createParties(testServer, { working_hours }));
+  }
+  const { variables } = await createTestEnvironment();
+  const kannel = await startHttpStub(async () => {
+    void server.stopProcess("SIGTERM");
+    await server.waitForOutput(/shutting down/);
+    return KANNEL_ACCEPTED;
+  });
+  const server = spawnServer({ ...variables, KANNEL_URL: kannel.url });
+
+  expect(await server.exitCode).toBe(0);
+  expect(kannel.requests).toHaveLength(1);
+});
+
+it("has a start script without POSIX shell syntax, so that it runs on Windows", () => {
+  expect(packageJson.scripts.start).toMatch(/^node [\w ./-]+$/);
 });
 
 it("exits on SIGTERM while the translator hangs", async () => {

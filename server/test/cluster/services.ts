@@ -6,16 +6,12 @@ import path from "node:path";
 import { AwsClient } from "aws4fetch";
 import { expect, vi } from "vitest";
 import { createTemporaryDirectory, startProcess, WAIT_OPTIONS } from "../faults/serverProcess.ts";
+import { readDocumentedBlock } from "../readDocumentedBlock.ts";
 
 const HOST = "127.0.0.1";
 const WARM_UP_ROUND_COUNT = 3;
-const CREATE_ACCOUNT_SQL = `
-CREATE DATABASE yaqin_usta CHARACTER SET utf8mb4;
-CREATE USER yaqin@'127.0.0.1' IDENTIFIED BY 'database-password';
-GRANT ALL ON yaqin_usta.* TO yaqin@'127.0.0.1';
-`;
 
-async function findFreePorts(count: number) {
+export async function findFreePorts(count: number) {
   const servers = Array.from({ length: count }, () => net.createServer().listen(0, HOST));
   await Promise.all(servers.map((server) => once(server, "listening")));
   const ports = servers.map((server) => (server.address() as net.AddressInfo).port);
@@ -76,7 +72,7 @@ export async function startMysql(extraArgs: string[] = []) {
     "--skip-name-resolve",
   ];
   const initFile = path.join(directory, "init.sql");
-  await fs.writeFile(initFile, CREATE_ACCOUNT_SQL);
+  await fs.writeFile(initFile, readDocumentedBlock("CREATE USER"));
   const initialization = startProcess(command, [
     ...args,
     "--initialize-insecure",
