@@ -10,6 +10,7 @@ import { ToastHost } from "./components/ui/ToastHost";
 import { DeviceContext, useDevice } from "./device/DeviceContext";
 import type { DeviceServices } from "./device/types";
 import { useDeferredRevocations } from "./features/session/useDeferredRevocations";
+import { useWorkerLinkListener } from "./features/sharing/useWorkerLinks";
 import { ToastProvider } from "./hooks/ToastProvider";
 import { useDeviceStatusSync } from "./hooks/useDeviceStatusSync";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -47,6 +48,7 @@ function StartupGate(): ReactElement | null {
 function AppContent(): ReactElement {
   const device = useDevice();
   useDeviceStatusSync();
+  useWorkerLinkListener();
   useDeferredRevocations();
   useEffect(() => device.hideSplashScreen(), [device]);
 

@@ -7,6 +7,7 @@ import type {
   ShopType,
   Trade,
   WorkerCard,
+  WorkerDetails,
 } from "./api/generated/endpoints";
 import type { WorkerSection } from "./features/workerSetup/sections";
 import type { Coordinates } from "./utils/geography";
@@ -44,6 +45,12 @@ export type RootStackParams = {
   Order: { orderId: string };
   ReviewComposer: { orderId: string; wasInterrupted?: boolean };
   PhotoViewer: { photoUrl: string; caption: string };
+  /** The viewer. `photoCount` includes the photos of pages that have not loaded. */
+  ReviewPhotos: { workerId: string; photoUrl: string; maxStars?: number; photoCount?: number };
+  ReviewGallery: { workerId: string; photoCount: number };
+  WorkPhotoViewer: { worker: WorkerDetails; photoUrl: string };
+  WorkPhotos: { wasInterrupted?: boolean } | undefined;
+  MyCard: undefined;
   RecentCalls: undefined;
   /** `shop` fills the screen until the details have loaded. */
   ShopDetail: { shopId: string; shop?: Shop };

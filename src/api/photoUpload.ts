@@ -6,7 +6,7 @@ import { getRequestHeaders, type RequestContext } from "./requestContext";
 const STALL_TIMEOUT_MS = 30_000;
 
 export interface PhotoUpload {
-  path: "/account/worker-profile/photo" | "/reviews/photo";
+  path: "/account/worker-profile/photo" | "/account/work-photos" | "/reviews/photo";
   fileUri: string;
   fields?: Record<string, string>;
   onProgress(fraction: number): void;

@@ -23,8 +23,13 @@ export function formatDistance(t: TFunction, distanceKm: number): string {
   });
 }
 
+/** In Russian the name is in the genitive, as it stands after a day or "since". */
+export function formatMonth(t: TFunction, date: Date): string {
+  return t("formats.months").split(",")[date.getMonth()] ?? "";
+}
+
 function formatDate(t: TFunction, date: Date, now: Date): string {
-  const month = t("formats.months").split(",")[date.getMonth()];
+  const month = formatMonth(t, date);
   const key = date.getFullYear() === now.getFullYear() ? "formats.date" : "formats.dateWithYear";
   return t(key, { day: date.getDate(), month, year: date.getFullYear() });
 }

@@ -13,6 +13,11 @@ import { ProfileSetupScreen } from "@/components/onboarding/ProfileSetupScreen";
 import { OrderScreen } from "@/components/orders/OrderScreen";
 import { RecentCallsScreen } from "@/components/orders/RecentCallsScreen";
 import { ReviewComposerScreen } from "@/components/reviews/ReviewComposerScreen";
+import { ReviewGalleryScreen } from "@/components/reviews/ReviewGalleryScreen";
+import { ReviewPhotosScreen } from "@/components/reviews/ReviewPhotosScreen";
+import { MyCardScreen } from "@/components/sharing/MyCardScreen";
+import { WorkPhotosScreen } from "@/components/workPhotos/WorkPhotosScreen";
+import { WorkPhotoViewerScreen } from "@/components/workPhotos/WorkPhotoViewerScreen";
 import { AboutScreen } from "@/components/settings/AboutScreen";
 import { DeleteAccountScreen } from "@/components/settings/DeleteAccountScreen";
 import { LegalScreen } from "@/components/settings/LegalScreen";
@@ -66,11 +71,15 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Order" component={OrderScreen} />
             <Stack.Screen name="RecentCalls" component={RecentCallsScreen} />
             <Stack.Screen name="ReviewComposer" component={ReviewComposerScreen} />
-            <Stack.Screen
-              name="PhotoViewer"
-              component={PhotoViewerScreen}
-              options={{ animation: "fade" }}
-            />
+            <Stack.Screen name="ReviewGallery" component={ReviewGalleryScreen} />
+            <Stack.Screen name="WorkPhotos" component={WorkPhotosScreen} />
+            <Stack.Screen name="MyCard" component={MyCardScreen} />
+            {/* iOS's swipe back would take the swipe to the previous photo. */}
+            <Stack.Group screenOptions={{ animation: "fade", gestureEnabled: false }}>
+              <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+              <Stack.Screen name="ReviewPhotos" component={ReviewPhotosScreen} />
+              <Stack.Screen name="WorkPhotoViewer" component={WorkPhotoViewerScreen} />
+            </Stack.Group>
             <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
             <Stack.Screen name="ShopForm" component={ShopFormScreen} />
             <Stack.Screen name="Hidden" component={HiddenScreen} />

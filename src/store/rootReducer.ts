@@ -11,6 +11,7 @@ import { draftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
+import { sharedLinkSlice } from "./sharedLinkSlice";
 import { verificationSlice } from "./verificationSlice";
 import { workerDraftSlice } from "./workerDraftSlice";
 
@@ -27,6 +28,7 @@ const combinedReducer = combineSlices(
   reviewDraftsSlice,
   workerDraftSlice,
   captureSlice,
+  sharedLinkSlice,
   serverClockSlice,
 );
 
@@ -43,10 +45,11 @@ const isUserContentAction = isAnyOf(orderPromptOpened, draftChanged);
 /** The end of a session resets every slice but the preferences. `endSession` resets the API cache. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && sessionEnded.match(action)) {
-    // A launch without a token ends no session, and returns to the code that was pending.
-    const verification = state.session.isRestored ? undefined : state.verification;
+    // A launch without a token ends no session, and keeps the code and the link that were pending.
+    const { verification, sharedLink } = state;
+    const pendingState = state.session.isRestored ? {} : { verification, sharedLink };
     return combinedReducer(
-      { api: state.api, preferences: state.preferences, verification },
+      { api: state.api, preferences: state.preferences, ...pendingState },
       action,
     );
   }

@@ -7,6 +7,7 @@ import { reviewDraftsSchema } from "./reviewDraftsSlice";
 import type { RootState } from "./rootReducer";
 import { searchStateSchema } from "./searchSlice";
 import { serverClockSchema } from "./serverClockSlice";
+import { sharedLinkSchema } from "./sharedLinkSlice";
 import { selectStoredCache, storedCacheSchema } from "./storedCache";
 import { verificationSchema } from "./verificationSlice";
 import { workerDraftSchema } from "./workerDraftSlice";
@@ -23,6 +24,7 @@ const SLICE_SCHEMAS = {
   reviewDrafts: reviewDraftsSchema,
   workerDraft: workerDraftSchema,
   capture: captureSchema,
+  sharedLink: sharedLinkSchema,
   serverClock: serverClockSchema,
   verification: verificationSchema,
 } satisfies Partial<Record<keyof RootState, z.ZodType>>;

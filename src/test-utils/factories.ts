@@ -81,6 +81,13 @@ export function buildWorkerDetails(overrides: Partial<WorkerDetails> = {}): Work
     working_hours: null,
     is_taking_orders: true,
     is_saved: false,
+    is_hidden: false,
+    reviewer_count: 34,
+    rating_distribution: [33, 4, 0, 0, 0].map((count, index) => ({ stars: 5 - index, count })),
+    review_photo_count: 0,
+    work_photos: [],
+    share_url: "https://usta.test/w/worker-1",
+    created_at: "2026-03-15T09:00:00.000Z",
     ...overrides,
   };
 }

@@ -7,9 +7,14 @@ import type { DemoWorker } from "./createPeople.ts";
 import { JOBS } from "./jobTexts.ts";
 import { getCyclicItem, Random } from "./random.ts";
 
+const WORK_PHOTO_COUNTS = [4, 0, 2, 1, 0, 3];
+/** Steps over the colour variants of a scene, so that a worker's photos show different jobs. */
+const SCENE_STRIDE = 3;
+
 export interface DemoPhotos {
   illustrationsByPhotoId: Map<string, Illustration>;
   portraitIdsByWorkerId: Map<string, string>;
+  workPhotos: { id: string; workerId: string }[];
 }
 
 export function createPhotos(
@@ -21,6 +26,7 @@ export function createPhotos(
   const photos: DemoPhotos = {
     illustrationsByPhotoId: new Map(),
     portraitIdsByWorkerId: new Map(),
+    workPhotos: [],
   };
 
   const portraits = illustrations.filter(({ subject }) => subject === "portrait");
@@ -37,6 +43,15 @@ export function createPhotos(
         subject === trade && sceneIndex === jobIndex % JOBS[trade].length,
     );
     photos.illustrationsByPhotoId.set(review.photoId, random.pickItem(variants));
+  }
+
+  for (const [index, worker] of workers.entries()) {
+    const scenes = illustrations.filter(({ subject }) => subject === worker.trades[0]);
+    for (let count = 0; count < getCyclicItem(WORK_PHOTO_COUNTS, index); count += 1) {
+      const id = random.createPhotoId();
+      photos.workPhotos.push({ id, workerId: worker.id });
+      photos.illustrationsByPhotoId.set(id, getCyclicItem(scenes, index + count * SCENE_STRIDE));
+    }
   }
   return photos;
 }

@@ -39,6 +39,18 @@ export async function insertPeople(
   );
   await upsertRows(
     transaction,
+    "photos",
+    photos.workPhotos.map(({ id, workerId }, index) => ({
+      id,
+      owner_id: workerId,
+      purpose: "work",
+      state: "attached",
+      captured_at: addMilliseconds(createdAt, index),
+      created_at: createdAt,
+    })),
+  );
+  await upsertRows(
+    transaction,
     "worker_profiles",
     workers.map((worker) => ({
       user_id: worker.id,

@@ -94,6 +94,8 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
     return { file_name: body.photo_url.split("/").at(-1) };
   },
   getOwnWorkerProfile: callAsWorker,
+  addWorkPhoto: callAsWorker,
+  lookUpWorker: async (_server, { worker }) => ({ phone: worker.phone }),
   updateWorkerProfile: callAsWorker,
   getWorkerStatistics: callAsWorker,
   recordInteraction: async () => ({ kind: "view" }),

@@ -1236,6 +1236,7 @@ export type WorkerLookup = {
 };
 export type WorkPhotoList = {
   items: WorkPhoto[];
+  max_count: number;
 };
 export type UploadedPhoto = {
   photo_url: string;

@@ -34,6 +34,7 @@ export function ReplyButton({ reviewId }: { reviewId: string }): ReactElement {
           name="text"
           label={t("reviews.reply.field")}
           characterLimit={REPLY_LIMITS.maxLength}
+          submitError={form.error}
           multiline
         />
       </FormSheet>

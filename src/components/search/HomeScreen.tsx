@@ -16,11 +16,14 @@ import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { SearchField } from "@/components/ui/SearchField";
 import { Heading } from "@/components/ui/Text";
+import { isPhoneQuery } from "@/features/search/usePhoneLookup";
 import { useProblemSearch } from "@/features/search/useProblemSearch";
 import { useTradeCounts } from "@/features/search/useTradeCounts";
 import type { SearchStackParams } from "@/routes";
 import { GAP } from "@/theme/metrics";
 import { EmergencyNotice } from "./EmergencyNotice";
+import { NoWorkersNotice } from "./NoWorkersNotice";
+import { PhoneLookupResult } from "./PhoneLookupResult";
 import { RadiusSelector } from "./RadiusSelector";
 import { TradeGrid } from "./TradeGrid";
 import { TradeSuggestions } from "./TradeSuggestions";
@@ -31,7 +34,7 @@ const MIN_HEIGHT_FOR_HEADER = 740;
 export function HomeScreen({
   navigation,
 }: NativeStackScreenProps<SearchStackParams, "Home">): ReactElement {
-  const { getCount, isOutsideServiceArea } = useTradeCounts();
+  const { getCount, hasNoWorkers, isOutsideServiceArea } = useTradeCounts();
 
   function openResults(trade: Trade): void {
     Keyboard.dismiss();
@@ -43,6 +46,7 @@ export function HomeScreen({
       <UpdateNotice />
       <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
       <RadiusSelector />
+      {hasNoWorkers && <NoWorkersNotice />}
       <TradeGrid getCount={getCount} onSelect={openResults} />
       <KnownWorkers />
     </ProblemSearchLayout>
@@ -104,7 +108,11 @@ function ProblemSearchLayout({
           <Heading marginTop={8}>{t("problems.allTrades")}</Heading>
         </>
       )}
-      {isUnmatched && <Banner tone="accent" icon={SearchX} message={t("problems.noMatch")} />}
+      {isPhoneQuery(query) ? (
+        <PhoneLookupResult query={query} />
+      ) : (
+        isUnmatched && <Banner tone="accent" icon={SearchX} message={t("problems.noMatch")} />
+      )}
       {children}
     </HeroScreen>
   );

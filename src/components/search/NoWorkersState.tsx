@@ -1,26 +1,34 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
+import { InvitationButtons } from "@/components/sharing/InvitationButtons";
+import { WorkerFaces } from "@/components/sharing/WorkerFaces";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Heading, Text } from "@/components/ui/Text";
 import { formatWorkerCount } from "@/features/search/useTradeCounts";
 import type { WorkerSearch } from "@/features/search/useWorkerSearch";
 import { TRADE_STYLES } from "@/features/trades/trades";
 import { useAppDispatch } from "@/store/hooks";
 import { radiusSelected } from "@/store/searchSlice";
 
-export function NoWorkersState({
-  trade,
-  search,
-}: {
+/** On a shorter screen the full sizes would push the actions under the tab bar. */
+const MIN_REGULAR_HEIGHT = 700;
+
+interface NoWorkersStateProps {
   trade: Trade;
   search: WorkerSearch;
-}): ReactElement {
+}
+
+export function NoWorkersState({ trade, search }: NoWorkersStateProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { radius, widerRadius, widerCount, isAvailableOnly, setIsAvailableOnly } = search;
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { radius, widerRadius, widerCount, isAvailableOnly, isTopRatedOnly } = search;
+  const mayFindWider = widerRadius !== undefined && widerCount !== 0;
+  const size = isShort ? "small" : "large";
 
   function getMessage(): string {
     if (widerCount)
@@ -29,41 +37,49 @@ export function NoWorkersState({
         value: formatWorkerCount(widerCount),
         radius: widerRadius,
       });
+    if (isTopRatedOnly) return t("profile.topRated.emptyMessage");
     if (isAvailableOnly) return t("search.empty.noneAvailable");
-    return t(
-      widerRadius && widerCount === undefined
-        ? "search.empty.tryWider"
-        : "search.empty.tryElsewhere",
+    return t(mayFindWider ? "search.empty.tryWider" : "sharing.invite.message");
+  }
+
+  const widenButton = widerRadius && (
+    <Button
+      label={t("search.empty.widen", { radius: widerRadius })}
+      variant={mayFindWider ? "primary" : "plain"}
+      size={size}
+      onPress={() => dispatch(radiusSelected(widerRadius))}
+    />
+  );
+
+  if (isAvailableOnly || isTopRatedOnly) {
+    const titleKey = isTopRatedOnly ? "profile.topRated.emptyTitle" : "search.empty.availableTitle";
+    return (
+      <EmptyState {...TRADE_STYLES[trade]} title={t(titleKey, { radius })} message={getMessage()}>
+        {mayFindWider && widenButton}
+        <Button
+          label={t("search.empty.showAll")}
+          variant={mayFindWider ? "plain" : "primary"}
+          size={size}
+          onPress={search.clearFilters}
+        />
+      </EmptyState>
     );
   }
 
   return (
-    <EmptyState
-      {...TRADE_STYLES[trade]}
-      title={t(isAvailableOnly ? "search.empty.availableTitle" : "search.empty.title", { radius })}
-      message={getMessage()}
-    >
-      {widerRadius && (
-        <Button
-          label={t("search.empty.widen", { radius: widerRadius })}
-          onPress={() => dispatch(radiusSelected(widerRadius))}
-        />
-      )}
-      {isAvailableOnly ? (
-        <Button
-          label={t("search.empty.showAll")}
-          variant="plain"
-          size="small"
-          onPress={() => setIsAvailableOnly(false)}
-        />
-      ) : (
-        <Button
-          label={t("location.choose")}
-          variant={widerRadius ? "plain" : "primary"}
-          size={widerRadius ? "small" : "large"}
-          onPress={() => navigation.navigate("LocationPicker")}
-        />
-      )}
-    </EmptyState>
+    <YStack gap={isShort ? 8 : 12} paddingTop={isShort ? 0 : 32}>
+      <YStack alignItems="center" gap={isShort ? 4 : 10} marginBottom={isShort ? 0 : 12}>
+        <WorkerFaces size={isShort ? 44 : 76} />
+        <Heading variant={isShort ? "subtitle" : "title"} textAlign="center">
+          {t("search.empty.title", { radius })}
+        </Heading>
+        <Text color="$textSecondary" textAlign="center">
+          {getMessage()}
+        </Text>
+      </YStack>
+      {mayFindWider && widenButton}
+      <InvitationButtons isPrimary={!mayFindWider} size={size} />
+      {!mayFindWider && widenButton}
+    </YStack>
   );
 }

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import Clock from "lucide-react-native/icons/clock";
+import Star from "lucide-react-native/icons/star";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
@@ -25,7 +26,9 @@ export function ResultsScreen({
   const centreLabel = useSearchCentreLabel();
   const { trade } = route.params;
   const search = useWorkerSearch(trade, route.params.isAvailableOnly);
-  const { list, searchKey, isAvailableOnly, setIsAvailableOnly } = search;
+  const { list, searchKey, isAvailableOnly, isTopRatedOnly } = search;
+  const isEmpty = list.status === "loaded" && list.items.length === 0;
+  const hasFilterChips = !isEmpty || isAvailableOnly || isTopRatedOnly;
   const renderWorker = useCallback(
     (worker: WorkerCard) => <WorkerListItem worker={worker} trade={trade} />,
     [trade],
@@ -52,14 +55,22 @@ export function ResultsScreen({
           list={list}
           renderItem={renderWorker}
           header={
-            <XStack marginVertical={-3}>
-              <Chip
-                label={t("workers.availableNow")}
-                icon={Clock}
-                isSelected={isAvailableOnly}
-                onPress={() => setIsAvailableOnly(!isAvailableOnly)}
-              />
-            </XStack>
+            hasFilterChips && (
+              <XStack marginVertical={-3} columnGap={8} flexWrap="wrap">
+                <Chip
+                  label={t("workers.availableNow")}
+                  icon={Clock}
+                  isSelected={isAvailableOnly}
+                  onPress={() => search.setIsAvailableOnly(!isAvailableOnly)}
+                />
+                <Chip
+                  label={t("profile.topRated.filter")}
+                  icon={Star}
+                  isSelected={isTopRatedOnly}
+                  onPress={() => search.setIsTopRatedOnly(!isTopRatedOnly)}
+                />
+              </XStack>
+            )
           }
           skeleton={<WorkerListSkeleton />}
           emptyState={<NoWorkersState trade={trade} search={search} />}

@@ -12,6 +12,7 @@ const ICON_COLORS = {
   soft: "accent",
   plain: "textPrimary",
   onBrand: "onBrand",
+  overlay: "onBrand",
 } as const;
 
 interface IconButtonProps {
@@ -48,6 +49,7 @@ export function IconButton({
         },
         variant === "soft" && { backgroundColor: colors.accentSoft },
         variant === "onBrand" && { backgroundColor: BRAND_OVERLAY },
+        variant === "overlay" && { backgroundColor: colors.scrim },
         isDisabled && styles.disabled,
       ]}
     >

@@ -12,7 +12,7 @@ export function SaveWorkerButton({ worker }: { worker: WorkerDetails }): ReactEl
     <IconButton
       icon={Heart}
       label={t(isSaved ? "workers.saved.remove" : "workers.saved.add")}
-      color={isSaved ? "danger" : "textPrimary"}
+      variant="overlay"
       isFilled={isSaved}
       onPress={toggleSaved}
     />

@@ -1,14 +1,12 @@
 import Languages from "lucide-react-native/icons/languages";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { TextLink } from "@/components/ui/TextLink";
 import { useLanguage } from "@/i18n/languages";
-import { TOUCH_TARGET } from "@/theme/metrics";
 
 export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +24,7 @@ export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactE
   }
 
   return (
-    <Card gap={6}>
+    <YStack gap={4}>
       <Text>{isOriginalShown ? worker.original_description : worker.description}</Text>
       {(isConverted || worker.translation_unavailable) && (
         <XStack alignItems="center" gap={6} minHeight={24}>
@@ -35,26 +33,17 @@ export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactE
             {getNote()}
           </Text>
           {isConverted && (
-            <Touchable
+            <TextLink
+              label={t(
+                isOriginalShown
+                  ? "workers.translation.showTranslation"
+                  : "workers.translation.showOriginal",
+              )}
               onPress={() => setIsOriginalShown(!isOriginalShown)}
-              style={{
-                minHeight: TOUCH_TARGET,
-                maxWidth: "50%",
-                justifyContent: "center",
-                marginVertical: -10,
-              }}
-            >
-              <Text variant="captionStrong" color="$accent" textAlign="right">
-                {t(
-                  isOriginalShown
-                    ? "workers.translation.showTranslation"
-                    : "workers.translation.showOriginal",
-                )}
-              </Text>
-            </Touchable>
+            />
           )}
         </XStack>
       )}
-    </Card>
+    </YStack>
   );
 }

@@ -18,6 +18,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
 import { formatTradeNames } from "@/features/trades/trades";
+import { isPaused, type ListedWorker } from "@/features/workers/listedWorker";
 import { useIsAvailableNow } from "@/features/workers/useIsAvailableNow";
 import { formatDecimal, formatDistance, formatInteger } from "@/i18n/formatters";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
@@ -26,7 +27,7 @@ const PHOTO_SLOTS = [0, 1, 2];
 const PHOTO_HEIGHT = 72;
 
 interface WorkerListItemProps {
-  worker: WorkerCard;
+  worker: ListedWorker;
   /** The trade that was searched for. */
   trade?: Trade;
 }
@@ -110,13 +111,14 @@ function WorkerFacts({ worker, isSelf }: { worker: WorkerCard; isSelf: boolean }
   );
 }
 
-function WorkerOffer({ worker }: { worker: WorkerCard }): ReactElement | null {
+function WorkerOffer({ worker }: { worker: ListedWorker }): ReactElement | null {
   const { t } = useTranslation();
   const isAvailable = useIsAvailableNow(worker);
-  if (!isAvailable && worker.price_from === null) return null;
+  if (!isAvailable && !isPaused(worker) && worker.price_from === null) return null;
 
   return (
     <XStack gap={6} flexWrap="wrap">
+      {isPaused(worker) && <Pill label={t("profile.paused")} tone="warning" />}
       {isAvailable && <Pill label={t("workers.availableNow")} tone="success" />}
       {worker.price_from !== null && (
         <Pill
@@ -134,7 +136,11 @@ function JobPhotos({ urls }: { urls: string[] }): ReactElement {
       {PHOTO_SLOTS.map((index) => (
         <YStack key={index} flex={1}>
           {urls[index] && (
-            <Photo url={urls[index]} style={{ height: PHOTO_HEIGHT, borderRadius: 12 }} />
+            <Photo
+              url={urls[index]}
+              size="card"
+              style={{ height: PHOTO_HEIGHT, borderRadius: 12 }}
+            />
           )}
         </YStack>
       ))}

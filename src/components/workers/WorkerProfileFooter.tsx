@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
+import { isPaused, type ListedWorker } from "@/features/workers/listedWorker";
 import { useAppDispatch } from "@/store/hooks";
 import { orderPromptOpened } from "@/store/orderPromptSlice";
 import type { WorkerContact } from "@/store/recentCallsSlice";
@@ -15,7 +16,7 @@ export function WorkerProfileFooter({
   worker,
   isSelf,
 }: {
-  worker: WorkerContact;
+  worker: WorkerContact & ListedWorker;
   isSelf: boolean;
 }): ReactElement {
   const { t } = useTranslation();
@@ -37,21 +38,24 @@ export function WorkerProfileFooter({
       <Button
         label={t("orders.prompt.title.callBack")}
         icon={PhoneIncoming}
+        isDisabled={isPaused(worker)}
         onPress={() => dispatch(orderPromptOpened({ worker, reason: "callBack" }))}
       />
     );
   }
   return (
     <XStack gap={8}>
-      <XStack flex={1}>
-        <Button
-          label={t("orders.recordShort")}
-          variant="soft"
-          isFlexible
-          onPress={() => dispatch(orderPromptOpened({ worker, reason: "record" }))}
-        />
-      </XStack>
-      <XStack minWidth="50%">
+      {!isPaused(worker) && (
+        <XStack flex={1}>
+          <Button
+            label={t("orders.recordShort")}
+            variant="soft"
+            isFlexible
+            onPress={() => dispatch(orderPromptOpened({ worker, reason: "record" }))}
+          />
+        </XStack>
+      )}
+      <XStack minWidth="50%" flexGrow={isPaused(worker) ? 1 : 0}>
         <Button
           label={t("workers.call")}
           icon={Phone}

@@ -1,19 +1,27 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
+import { styled, XStack, YStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
-import { Avatar } from "@/components/ui/Avatar";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
 import { Heading, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { TRADE_STYLES } from "@/features/trades/trades";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
+import { formatTradeNames } from "@/features/trades/trades";
 import { formatDecimal, formatDistance } from "@/i18n/formatters";
 import { useAppSelector } from "@/store/hooks";
-import { TOUCH_TARGET } from "@/theme/metrics";
+import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
+
+/** A part of the profile, set off by a rule instead of a card. */
+export const ProfileSection = styled(YStack, {
+  gap: GAP,
+  marginTop: 4,
+  paddingTop: 16,
+  borderTopWidth: 1,
+  borderColor: "$border",
+});
 
 interface WorkerIdentityProps {
   worker: WorkerCard;
@@ -23,56 +31,47 @@ interface WorkerIdentityProps {
 
 export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const phoneText = worker.phone && (
     <Text variant="bodyStrong" color="$accent">
       {formatPhone(worker.phone)}
     </Text>
   );
 
-  const hasManyTrades = worker.trades.length > 2;
-  const tradePills = (
-    <XStack gap={6} flexWrap="wrap" maxWidth="100%">
-      {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
-      {worker.trades.map((trade) => (
-        <Pill key={trade} label={t(`trades.name.${trade}`)} icon={TRADE_STYLES[trade].icon} />
-      ))}
-    </XStack>
-  );
-
   return (
-    <>
-      <XStack gap={14}>
-        <Avatar name={worker.display_name} photoUrl={worker.photo_url} size={76} />
-        <YStack flex={1} gap={6} alignItems="flex-start">
-          <Heading level={1} variant="title" maxWidth="100%">
-            {worker.display_name}
-          </Heading>
-          {!phoneText && <Text variant="caption">{t("workers.privateNumber")}</Text>}
-          {phoneText && isSelf && phoneText}
-          {phoneText && !isSelf && (
-            <Touchable
-              role="link"
-              onPress={onCall}
-              style={{ minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -13 }}
-            >
-              {phoneText}
-            </Touchable>
-          )}
-          {!hasManyTrades && tradePills}
-        </YStack>
+    <YStack gap={4} marginTop={-8}>
+      <XStack alignItems="center" columnGap={8} flexWrap="wrap">
+        <Heading level={1} variant={isNarrow ? "title" : "largeTitle"} maxWidth="100%">
+          {worker.display_name}
+        </Heading>
+        {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
       </XStack>
-      {hasManyTrades && tradePills}
-    </>
+      <XStack alignItems="center" columnGap={GAP} rowGap={4} flexWrap="wrap">
+        <Text color="$textSecondary" maxWidth="100%">
+          {formatTradeNames(t, worker.trades)}
+        </Text>
+        {phoneText && isSelf && phoneText}
+        {phoneText && !isSelf && (
+          <Touchable
+            role="link"
+            onPress={onCall}
+            style={{ minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -GAP }}
+          >
+            {phoneText}
+          </Touchable>
+        )}
+      </XStack>
+      {!phoneText && <Text variant="caption">{t("workers.privateNumber")}</Text>}
+    </YStack>
   );
 }
 
-export function WorkerStats({
-  worker,
-  details,
-}: {
+interface WorkerStatsProps {
   worker: WorkerCard;
   details: WorkerDetails | undefined;
-}): ReactElement {
+}
+
+export function WorkerStats({ worker, details }: WorkerStatsProps): ReactElement {
   const { t } = useTranslation();
   const isFromDevice = useAppSelector((state) => state.search.centre?.mode === "gps");
 
@@ -83,14 +82,18 @@ export function WorkerStats({
   }
 
   return (
-    <Card flexDirection="row" flexWrap="wrap" justifyContent="space-around" paddingHorizontal={10}>
+    <XStack gap={8} flexWrap="wrap" justifyContent="space-around" marginTop={4}>
       {worker.rating_avg === null ? (
         <Stat value={t("workers.new")} label={t("workers.noReviews")} />
       ) : (
         <Stat
           value={formatDecimal(t, worker.rating_avg)}
-          label={t("workers.reviewCount", { count: worker.rating_count })}
-          icon={<Icon icon={Star} size={17} color="star" isFilled />}
+          label={
+            details
+              ? t("profile.reviewerCount", { count: details.reviewer_count })
+              : t("workers.reviewCount", { count: worker.rating_count })
+          }
+          icon={<Icon icon={Star} size={18} color="star" isFilled />}
         />
       )}
       <Stat value={formatJobs()} label={t("workers.jobsCompleted")} />
@@ -100,28 +103,27 @@ export function WorkerStats({
           label={t(isFromDevice ? "workers.fromYou" : "workers.distance")}
         />
       )}
-    </Card>
+    </XStack>
   );
 }
 
-function Stat({
-  value,
-  label,
-  icon,
-}: {
+interface StatProps {
   value: string;
   label: string;
   icon?: ReactNode;
-}): ReactElement {
+}
+
+function Stat({ value, label, icon }: StatProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <YStack accessible alignItems="center" gap={2}>
+    <YStack accessible alignItems="center">
       <XStack alignItems="center" gap={4}>
         {icon}
-        <Text variant="title" fontSize={20}>
+        <Text variant="title" fontSize={isNarrow ? 19 : 22}>
           {value}
         </Text>
       </XStack>
-      <Text variant="caption" fontSize={12}>
+      <Text variant="caption" fontSize={isNarrow ? 12 : 13}>
         {label}
       </Text>
     </YStack>

@@ -1,66 +1,54 @@
 import type { LucideIcon } from "lucide-react-native";
 import Banknote from "lucide-react-native/icons/banknote";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Clock from "lucide-react-native/icons/clock";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { formatWeeklyHours } from "@/features/hours/weeklyHours";
-import { useIsAvailableNow } from "@/features/workers/useIsAvailableNow";
-import { formatInteger } from "@/i18n/formatters";
-import type { Tone } from "@/theme/colors";
-import { GAP } from "@/theme/metrics";
+import { formatInteger, formatMonth } from "@/i18n/formatters";
 
-/** Working hours and the call-out price, where the worker lists them. */
-export function WorkerTerms({ worker }: { worker: WorkerDetails }): ReactElement | null {
+/** The call-out price and the hours, where the worker lists them, and when the worker joined. */
+export function WorkerTerms({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
   const { working_hours: hours, price_from: price } = worker;
-  const isAvailable = useIsAvailableNow(worker);
-  if (!hours && price === null) return null;
+  const joinedAt = new Date(worker.created_at);
 
   return (
-    <Card gap={GAP}>
-      {hours && (
-        <Term
-          icon={Clock}
-          tone={isAvailable ? "success" : "neutral"}
-          title={t(isAvailable ? "workers.availableNow" : "workers.workingHours")}
-          note={formatWeeklyHours(t, hours)}
-        />
-      )}
+    <YStack gap={8}>
       {price !== null && (
-        <Term
-          icon={Banknote}
-          tone="accent"
-          title={t("workers.callOutFrom", { value: formatInteger(t, price) })}
-          note={t("workers.priceNote")}
-        />
+        <Term icon={Banknote}>
+          <Text variant="bodyStrong">
+            {t("workers.callOutFrom", { value: formatInteger(t, price) })}
+          </Text>
+          <Text variant="caption">{t("workers.priceNote")}</Text>
+        </Term>
       )}
-    </Card>
+      {hours && (
+        <Term icon={Clock}>
+          <Text>{formatWeeklyHours(t, hours)}</Text>
+        </Term>
+      )}
+      <Term icon={CalendarDays}>
+        <Text>
+          {t("profile.memberSince", {
+            month: formatMonth(t, joinedAt),
+            year: joinedAt.getFullYear(),
+          })}
+        </Text>
+      </Term>
+    </YStack>
   );
 }
 
-function Term({
-  icon,
-  tone,
-  title,
-  note,
-}: {
-  icon: LucideIcon;
-  tone: Tone;
-  title: string;
-  note: string;
-}): ReactElement {
+function Term({ icon, children }: { icon: LucideIcon; children: ReactNode }): ReactElement {
   return (
-    <XStack gap={GAP}>
-      <IconTile icon={icon} tone={tone} size={38} />
-      <YStack flex={1}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption">{note}</Text>
-      </YStack>
+    <XStack gap={10}>
+      <Icon icon={icon} color="textSecondary" />
+      <YStack flex={1}>{children}</YStack>
     </XStack>
   );
 }

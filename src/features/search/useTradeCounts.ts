@@ -3,6 +3,7 @@ import { hasFailureCode } from "@/api/failures";
 import { useCountWorkersQuery, type Trade } from "@/api/generated/endpoints";
 import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
+import { TRADES } from "@/features/trades/trades";
 import { useAppSelector } from "@/store/hooks";
 
 const MAX_SHOWN_COUNT = 99;
@@ -14,6 +15,8 @@ export function formatWorkerCount(count: number): string {
 interface TradeCounts {
   /** Undefined while the count is unknown. */
   getCount(trade: Trade): number | undefined;
+  /** Every trade is known to have no worker within the radius. */
+  hasNoWorkers: boolean;
   isOutsideServiceArea: boolean;
 }
 
@@ -28,6 +31,8 @@ export function useTradeCounts(): TradeCounts {
 
   return {
     getCount: (trade) => counts?.items.find((item) => item.trade === trade)?.count,
+    hasNoWorkers:
+      counts?.items.length === TRADES.length && counts.items.every(({ count }) => count === 0),
     isOutsideServiceArea: hasFailureCode(error, "outside_service_area"),
   };
 }

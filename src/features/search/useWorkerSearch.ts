@@ -8,6 +8,8 @@ import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedLi
 import { useAppSelector } from "@/store/hooks";
 import { SEARCH_RADII_KM, type SearchRadius } from "@/store/searchSlice";
 
+const MIN_TOP_RATING = 4.5;
+
 export interface WorkerSearch {
   list: PagedListState<WorkerCard>;
   /** Differs between searches. */
@@ -15,6 +17,9 @@ export interface WorkerSearch {
   radius: SearchRadius;
   isAvailableOnly: boolean;
   setIsAvailableOnly(isAvailableOnly: boolean): void;
+  isTopRatedOnly: boolean;
+  setIsTopRatedOnly(isTopRatedOnly: boolean): void;
+  clearFilters(): void;
   /** Where an empty search widens to: the nearest radius with workers, or else the next one. */
   widerRadius: SearchRadius | undefined;
   /** The workers within `widerRadius`, where 0 means none at any radius. Undefined while unknown. */
@@ -25,11 +30,13 @@ export function useWorkerSearch(trade: Trade, startsAvailableOnly = false): Work
   const centre = useSearchCentre();
   const radius = useAppSelector((state) => state.search.radiusKm);
   const [isAvailableOnly, setIsAvailableOnly] = useState(startsAvailableOnly);
+  const [isTopRatedOnly, setIsTopRatedOnly] = useState(false);
   const filters = centre && {
     ...centre,
     trade,
     radius,
     availableNow: isAvailableOnly || undefined,
+    minRating: isTopRatedOnly ? MIN_TOP_RATING : undefined,
   };
 
   const list = usePagedList(
@@ -47,6 +54,12 @@ export function useWorkerSearch(trade: Trade, startsAvailableOnly = false): Work
     radius,
     isAvailableOnly,
     setIsAvailableOnly,
+    isTopRatedOnly,
+    setIsTopRatedOnly,
+    clearFilters() {
+      setIsAvailableOnly(false);
+      setIsTopRatedOnly(false);
+    },
     widerRadius: wider?.radius ?? nextRadius,
     widerCount: wider?.count,
   };

@@ -4,6 +4,7 @@ import { useBackgroundNotifications } from "@/features/notifications/useBackgrou
 import { useNoticeAnnouncer } from "@/features/notifications/useNoticeAnnouncer";
 import { useOrderEvents } from "@/features/orders/useOrderEvents";
 import { useInterruptedCapture } from "@/features/photos/useInterruptedCapture";
+import { useLinkedWorkerNavigation } from "@/features/sharing/useWorkerLinks";
 import { usePendingWorkerSetup } from "@/features/workerSetup/usePendingWorkerSetup";
 
 /** The effects that run while a user is signed in. */
@@ -15,4 +16,5 @@ export function useSessionEffects(): void {
   useBackgroundNotifications();
   usePendingWorkerSetup();
   useInterruptedCapture();
+  useLinkedWorkerNavigation();
 }

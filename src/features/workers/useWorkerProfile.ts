@@ -1,26 +1,30 @@
 import { hasFailureCode } from "@/api/failures";
-import { useGetWorkerQuery, type WorkerCard, type WorkerDetails } from "@/api/generated/endpoints";
+import { useGetWorkerQuery, type WorkerDetails } from "@/api/generated/endpoints";
+import { useNearestCopy } from "@/features/location/useNearestCopy";
 import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { getLoadState, type LoadState } from "@/hooks/getLoadState";
+import { useStoredCopy } from "@/hooks/useStoredCopy";
 
-interface WorkerProfile {
-  /** The details once they have loaded, and until then the card that the profile was opened from. */
-  worker: WorkerCard | undefined;
+export interface WorkerProfile {
   details: WorkerDetails | undefined;
   /** The worker was suspended or deleted. */
   isNotFound: boolean;
   loadState: LoadState;
+  updatedAt: number | undefined;
+  /** Set while `details` is a stored copy whose distance is from another place. */
+  copyNote: string | undefined;
 }
 
-export function useWorkerProfile(workerId: string, card: WorkerCard | undefined): WorkerProfile {
-  const centre = useSearchCentre();
-  const query = useGetWorkerQuery({ id: workerId, ...centre });
-  const { data: details, error } = query;
+export function useWorkerProfile(workerId: string): WorkerProfile {
+  const queryArguments = { id: workerId, ...useSearchCentre() };
+  const query = useGetWorkerQuery(queryArguments);
+  const { copy, isOverdue } = useStoredCopy(query, useNearestCopy("getWorker", queryArguments));
 
   return {
-    worker: details ?? card,
-    details,
-    isNotFound: hasFailureCode(error, "not_found"),
+    details: query.currentData ?? copy?.data,
+    isNotFound: hasFailureCode(query.error, "not_found"),
     loadState: getLoadState(query),
+    updatedAt: copy?.updatedAt ?? query.fulfilledTimeStamp,
+    copyNote: isOverdue ? copy?.note : undefined,
   };
 }

@@ -8,7 +8,12 @@ import { defineRoute } from "../../http/defineRoute.ts";
 import { livePhotoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
 import { savedWorkerSchema } from "../savedWorkers/schemas.ts";
 import { lookUpWorker } from "./lookupService.ts";
-import { workerDetailsSchema, workerLookupSchema, workPhotoListSchema } from "./schemas.ts";
+import {
+  MAX_WORK_PHOTO_COUNT,
+  workerDetailsSchema,
+  workerLookupSchema,
+  workPhotoListSchema,
+} from "./schemas.ts";
 import { getWorkerDetails } from "./service.ts";
 import { addWorkPhoto, deleteWorkPhoto, listWorkPhotos } from "./workPhotoService.ts";
 
@@ -60,6 +65,7 @@ export const profileRoutes = [
     response: workPhotoListSchema,
     handle: async ({ session }, { pool }) => ({
       items: await listWorkPhotos(pool, session.userId),
+      max_count: MAX_WORK_PHOTO_COUNT,
     }),
   }),
   defineRoute({

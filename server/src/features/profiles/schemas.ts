@@ -13,7 +13,7 @@ const workPhotoSchema = z
 export type WorkPhoto = z.infer<typeof workPhotoSchema>;
 
 export const workPhotoListSchema = z
-  .object({ items: z.array(workPhotoSchema).max(MAX_WORK_PHOTO_COUNT) })
+  .object({ items: z.array(workPhotoSchema), max_count: z.int() })
   .meta({ id: "WorkPhotoList" });
 
 export const workerLookupSchema = z

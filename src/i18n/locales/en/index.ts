@@ -10,9 +10,11 @@ import offline from "./offline.json";
 import orders from "./orders.json";
 import photos from "./photos.json";
 import problems from "./problems.json";
+import profile from "./profile.json";
 import reviews from "./reviews.json";
 import search from "./search.json";
 import settings from "./settings.json";
+import sharing from "./sharing.json";
 import shops from "./shops.json";
 import tabs from "./tabs.json";
 import trades from "./trades.json";
@@ -33,9 +35,11 @@ export const en = {
   orders,
   photos,
   problems,
+  profile,
   reviews,
   search,
   settings,
+  sharing,
   shops,
   tabs,
   trades,

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
+import { PhotoViewer } from "@/components/ui/PhotoViewer";
+import { formatUserName } from "@/features/account/formatUserName";
+import { hasPhoto, useCachedWorkerReviews } from "@/features/reviews/useWorkerReviews";
+import type { RootScreenProps } from "@/routes";
+
+/** The viewer for the photos of a worker's reviews. */
+export function ReviewPhotosScreen({ route }: RootScreenProps<"ReviewPhotos">): ReactElement {
+  const { t } = useTranslation();
+  const { workerId, photoUrl, maxStars, photoCount } = route.params;
+  const list = useCachedWorkerReviews(workerId, maxStars);
+
+  const photos = list.items.filter(hasPhoto).map(({ id, author, stars, comment, photo_url }) => ({
+    url: photo_url,
+    caption: t("reviews.photoBy", { name: formatUserName(t, author) }),
+    note: `${"★".repeat(stars).padEnd(5, "☆")}  ${comment}`,
+    action: <ContentMenuButton key={id} target={{ type: "review", id, author }} />,
+  }));
+
+  return (
+    <PhotoViewer
+      photos={photos}
+      initialUrl={photoUrl}
+      totalCount={photoCount}
+      onEndReached={list.loadNextPage}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { skipToken } from "@reduxjs/toolkit/query";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Share2 from "lucide-react-native/icons/share-2";
+import Star from "lucide-react-native/icons/star";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import { hasFailureCode } from "@/api/failures";
+import { useGetWorkerQuery, type WorkerDetails } from "@/api/generated/endpoints";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/features/account/useAccount";
+import { useWorkerSharing } from "@/features/sharing/useSharing";
+import { getLoadState } from "@/hooks/getLoadState";
+import { useCopyText } from "@/hooks/useCopyText";
+import { GAP } from "@/theme/metrics";
+import { QR_CARD_RADIUS, QrCard } from "./QrCard";
+
+export function MyCardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const query = useGetWorkerQuery(account ? { id: account.id } : skipToken);
+  const isUnlisted = hasFailureCode(query.error, "not_found");
+  const worker = isUnlisted ? undefined : query.data;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t("sharing.card.title")} subtitle={t("sharing.card.subtitle")} />
+      }
+      footer={worker && <CardActions worker={worker} />}
+    >
+      {isUnlisted && (
+        <EmptyState
+          icon={EyeOff}
+          title={t("sharing.card.unlistedTitle")}
+          message={t("sharing.card.unlistedMessage")}
+        />
+      )}
+      {!worker && !isUnlisted && (
+        <LoadPlaceholder state={getLoadState(query)}>
+          <Skeleton>
+            <SkeletonBlock height={440} borderRadius={QR_CARD_RADIUS} />
+          </Skeleton>
+        </LoadPlaceholder>
+      )}
+      {worker && (
+        <>
+          <QrCard worker={worker} />
+          <XStack alignItems="center" gap={GAP} marginTop={4}>
+            <Icon icon={Star} color="textSecondary" />
+            <YStack flex={1}>
+              <Text variant="bodyStrong">{t("sharing.card.tipTitle")}</Text>
+              <Text variant="caption">{t("sharing.card.tipMessage")}</Text>
+            </YStack>
+          </XStack>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function CardActions({ worker }: { worker: WorkerDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { url, shareWorker } = useWorkerSharing(worker);
+  const copyText = useCopyText();
+
+  return (
+    <ButtonRow flexWrap="nowrap">
+      <Button
+        label={t("sharing.copyLink")}
+        variant="soft"
+        isFlexible
+        onPress={() => copyText(url, t("sharing.linkCopied"))}
+      />
+      <XStack minWidth="50%">
+        <Button label={t("sharing.share")} icon={Share2} isFlexible onPress={shareWorker} />
+      </XStack>
+    </ButtonRow>
+  );
+}

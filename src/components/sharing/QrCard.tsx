@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { YStack } from "tamagui";
+import type { WorkerDetails } from "@/api/generated/endpoints";
+import { Avatar } from "@/components/ui/Avatar";
+import { BrandSurface } from "@/components/ui/BrandSurface";
+import { Heading, Text } from "@/components/ui/Text";
+import { useWorkerSharing } from "@/features/sharing/useSharing";
+import { formatTradeNames } from "@/features/trades/trades";
+import { formatDecimal } from "@/i18n/formatters";
+import { PALETTES } from "@/theme/colors";
+import { CARD_RADIUS, GAP, GUTTER } from "@/theme/metrics";
+
+export const QR_CARD_RADIUS = 28;
+
+/** On a shorter screen the photo would push the code under the footer. */
+const MIN_HEIGHT_FOR_PHOTO = 700;
+
+export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { url } = useWorkerSharing(worker);
+  const hasPhoto = useWindowDimensions().height >= MIN_HEIGHT_FOR_PHOTO;
+  const rating =
+    worker.rating_avg === null ? "" : ` · ★\u00a0${formatDecimal(t, worker.rating_avg)}`;
+
+  return (
+    <BrandSurface
+      alignItems="center"
+      gap={GAP}
+      paddingHorizontal={GUTTER}
+      paddingVertical={hasPhoto ? 24 : 16}
+      borderRadius={QR_CARD_RADIUS}
+    >
+      {hasPhoto && (
+        <YStack position="relative" padding={3} borderRadius={42} backgroundColor="$onBrand">
+          <Avatar name={worker.display_name} photoUrl={worker.photo_url} size={78} />
+        </YStack>
+      )}
+      <YStack gap={2}>
+        <Heading variant="title" color="$onBrand" textAlign="center">
+          {worker.display_name}
+        </Heading>
+        <Text color="$onBrand" textAlign="center">
+          {formatTradeNames(t, worker.trades) + rating}
+        </Text>
+      </YStack>
+      {/* Scanners need dark modules inside a white margin, so the code ignores the theme. */}
+      <YStack
+        accessible
+        role="img"
+        aria-label={t("sharing.card.qrLabel")}
+        position="relative"
+        padding={GUTTER}
+        borderRadius={CARD_RADIUS}
+        backgroundColor="white"
+      >
+        <QRCode value={url} size={hasPhoto ? 176 : 156} color={PALETTES.light.textPrimary} />
+      </YStack>
+      <Text variant="bodyStrong" color="$onBrand">
+        Yaqin Usta
+      </Text>
+    </BrandSurface>
+  );
+}

@@ -1,0 +1,93 @@
+import Camera from "lucide-react-native/icons/camera";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
+import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import { UploadFeedback } from "@/components/ui/UploadFeedback";
+import { useWorkPhotos } from "@/features/workers/useWorkPhotos";
+import type { RootScreenProps } from "@/routes";
+import { WorkPhotoGrid } from "./WorkPhotoGrid";
+
+/** Where a worker adds and deletes the photos of their own work. */
+export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): ReactElement {
+  const { t } = useTranslation();
+  const editor = useWorkPhotos(route.params?.wasInterrupted ?? false);
+  const { photos, maxCount, pendingUri, uploadStatus, takePhoto } = editor;
+  const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
+  const count = photos?.length ?? 0;
+  const isFull = count === maxCount;
+
+  async function confirmDeletion(): Promise<void> {
+    if (photoIdToDelete) await editor.deletePhoto(photoIdToDelete);
+    setPhotoIdToDelete(null);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t("profile.workPhotos.editorTitle")}
+          subtitle={photos && t("profile.viewer.position", { position: count, total: maxCount })}
+        />
+      }
+      footer={
+        <Button
+          label={t("photos.take")}
+          icon={Camera}
+          isDisabled={!photos || isFull}
+          isLoading={uploadStatus.progress !== undefined}
+          onPress={takePhoto}
+        />
+      }
+    >
+      {editor.isCameraDenied && (
+        <CameraDeniedBanner message={t("profile.workPhotos.cameraDenied")} />
+      )}
+      {uploadStatus.failure?.code === "photo_stale" ? (
+        <Banner message={t("profile.workPhotos.stale")} />
+      ) : (
+        <UploadFeedback status={uploadStatus} onRetry={editor.retryUpload} onRetake={takePhoto} />
+      )}
+      {!photos && (
+        <LoadPlaceholder state={editor.loadState}>
+          <Skeleton>
+            <SkeletonBlock height={168} />
+          </Skeleton>
+        </LoadPlaceholder>
+      )}
+      {photos?.length === 0 && !pendingUri && (
+        <EmptyState
+          icon={Camera}
+          title={t("profile.workPhotos.emptyTitle")}
+          message={t("profile.workPhotos.hint")}
+        />
+      )}
+      {photos && (count > 0 || pendingUri) && (
+        <>
+          <Text variant="caption">
+            {t(isFull ? "errors.work_photo_limit_reached" : "profile.workPhotos.hint")}
+          </Text>
+          <WorkPhotoGrid photos={photos} pendingUri={pendingUri} onDelete={setPhotoIdToDelete} />
+        </>
+      )}
+      <ConfirmSheet
+        isOpen={photoIdToDelete !== null}
+        onClose={() => setPhotoIdToDelete(null)}
+        title={t("profile.workPhotos.deleteTitle")}
+        description={t("profile.workPhotos.deleteMessage")}
+        confirmLabel={t("profile.workPhotos.delete")}
+        onConfirm={confirmDeletion}
+      />
+      <UnsavedChangesGuard hasChanges={pendingUri !== undefined} />
+    </Screen>
+  );
+}

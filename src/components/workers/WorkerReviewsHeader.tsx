@@ -1,0 +1,55 @@
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import type { StarCount, WorkerCard } from "@/api/generated/endpoints";
+import { RatingSummary } from "@/components/reviews/RatingSummary";
+import { Chip } from "@/components/ui/Chip";
+import { Pill } from "@/components/ui/Pill";
+import { Heading } from "@/components/ui/Text";
+import { ProfileSection } from "./WorkerSummary";
+
+interface WorkerReviewsHeaderProps {
+  worker: WorkerCard;
+  distribution: StarCount[] | undefined;
+  /** The reviews with 3 stars or fewer. Without any there is no filter. */
+  lowCount: number;
+  isLowOnly: boolean;
+  onFilterChange(isLowOnly: boolean): void;
+}
+
+export function WorkerReviewsHeader({
+  worker: { rating_avg: average, rating_count: count },
+  distribution,
+  lowCount,
+  isLowOnly,
+  onFilterChange,
+}: WorkerReviewsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ProfileSection paddingBottom={4}>
+      <XStack alignItems="center" justifyContent="space-between" gap={8} flexWrap="wrap">
+        <Heading>{t("reviews.title")}</Heading>
+        {count > 0 && <Pill label={t("reviews.verified")} tone="success" icon={BadgeCheck} />}
+      </XStack>
+      {distribution && <RatingSummary rating={{ average, count, distribution }} />}
+      {lowCount > 0 && (
+        <XStack role="radiogroup" aria-label={t("reviews.title")} columnGap={8} flexWrap="wrap">
+          <Chip
+            role="radio"
+            label={t("profile.reviews.newest")}
+            isSelected={!isLowOnly}
+            onPress={() => onFilterChange(false)}
+          />
+          <Chip
+            role="radio"
+            label={t("profile.reviews.lowOnly", { total: lowCount })}
+            isSelected={isLowOnly}
+            onPress={() => onFilterChange(true)}
+          />
+        </XStack>
+      )}
+    </ProfileSection>
+  );
+}
