@@ -3,7 +3,7 @@ import { defineScene } from "./defineScene";
 
 const QUERIES_BY_SCREENSHOT = {
   "problem-empty": "",
-  "problem-suggestions": "стиральная машина течёт, залило розетку и трубу под раковиной",
+  "problem-suggestions": "стиральная машина течёт, намокла розетка и труба под раковиной",
   "problem-no-match": "pizza",
   "problem-gas": "запах газа от плиты",
   "problem-flood": "прорвало трубу",

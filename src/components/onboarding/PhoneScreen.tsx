@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
-import HandCoins from "lucide-react-native/icons/hand-coins";
 import Camera from "lucide-react-native/icons/camera";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import HandCoins from "lucide-react-native/icons/hand-coins";
 import Languages from "lucide-react-native/icons/languages";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
@@ -27,11 +28,6 @@ const BENEFITS = [
   { name: "reviews", icon: Camera },
   { name: "noCommission", icon: HandCoins },
 ] as const;
-
-const END_MESSAGE_KEYS = {
-  expired: "errors.unauthenticated",
-  deleted: "settings.deletion.done",
-} as const;
 
 export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElement {
   const { t } = useTranslation();
@@ -71,7 +67,10 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
         <Button label={t("auth.phone.submit")} isLoading={isSubmitting} onPress={submitForm} />
       }
     >
-      {endReason && <Banner tone="warning" message={t(END_MESSAGE_KEYS[endReason])} />}
+      {endReason === "expired" && <Banner tone="warning" message={t("errors.unauthenticated")} />}
+      {endReason === "deleted" && (
+        <Banner tone="success" icon={CircleCheck} message={t("settings.deletion.done")} />
+      )}
       <TextField
         control={control}
         name="phone"

@@ -171,7 +171,7 @@ it("opens a stored review draft after an offline restart", async () => {
     routes: { "GET /orders": buildPage([order]), "GET /orders/order-1": order },
   });
   await pressControl("tab", /Orders/);
-  await pressButton("Leave review");
+  await pressButton(/^Leave review/);
   await typeText("Comment", "Quick and tidy");
   await advanceTime(1000);
   screen.unmount();

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
+import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { FIELD_CLEARANCE, ScreenFooter } from "./Screen";
 import { useBottomInset } from "./useBottomInset";
 
@@ -22,16 +23,21 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { errorScroll, scrollProps } = useErrorScroll();
 
   return (
     <YStack flex={1} backgroundColor="$background">
       {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
+        ref={scrollProps.ref}
         bounces={false}
         bottomOffset={footer ? footerHeight + FIELD_CLEARANCE : 0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        onScroll={(event) => {
+          scrollProps.onScroll(event);
+          setIsScrolled(event.nativeEvent.contentOffset.y > 0);
+        }}
         contentContainerStyle={{ paddingBottom: footer ? GUTTER : bottomInset }}
       >
         <BrandSurface
@@ -45,7 +51,7 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
           {hero}
         </BrandSurface>
         <YStack gap={GAP} paddingHorizontal={GUTTER} paddingTop={14}>
-          {children}
+          <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>
         </YStack>
       </KeyboardAwareScrollView>
       {isScrolled && (

@@ -19,8 +19,8 @@ export function useProblemSearch(): ProblemSearch {
 
   return useMemo(() => {
     const emergency = detectEmergency(query);
-    // A notice names whom to call, and a suggested trade would compete with it.
-    const trades = emergency ? [] : matchTrades(query);
+    // A suggested trade would compete with the emergency number.
+    const trades = emergency === "fire" || emergency === "gas" ? [] : matchTrades(query);
     const isUnmatched =
       trades.length === 0 && !emergency && query.trim().length >= MIN_UNMATCHED_QUERY_LENGTH;
     return { query, setQuery, trades, emergency, isUnmatched };
