@@ -23,7 +23,7 @@ const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
   </form>`);
 
 const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
-  <p class="muted"><%= it.codeSentTo %> <strong style="white-space: nowrap"><%= it.phone %></strong></p>
+  <p class="muted"><%= it.codeSentTo %> <strong class="phone"><%= it.phone %></strong></p>
   <form class="card" method="post" action="/delete-account/confirm?lang=<%= it.language %>">
     <label for="code"><%= it.codeLabel %></label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus ${ERROR_ATTRIBUTES}>
@@ -31,6 +31,7 @@ const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
     ${ERROR_MESSAGE}
     <button class="button danger"><%= it.confirm %></button>
     <button class="button secondary" formaction="/delete-account?lang=<%= it.language %>" formnovalidate><%= it.resendCode %></button>
+    <nav><a href="/delete-account?lang=<%= it.language %>"><%= it.changeNumber %></a></nav>
   </form>`);
 
 function renderStep(renderForm: typeof renderPhoneForm, form: DeletionForm): string {

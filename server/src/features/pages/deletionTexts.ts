@@ -10,6 +10,7 @@ export interface DeletionTexts {
   codeLabel: string;
   confirm: string;
   resendCode: string;
+  changeNumber: string;
   doneTitle: string;
   doneBody: string;
   errors: Partial<Record<ErrorCode, (details: FailureDetails) => string>>;
@@ -19,6 +20,8 @@ interface FailureDetails {
   attemptsLeft: number;
   retryMinutes: number;
 }
+
+const EXAMPLE_PHONE = "+998 90 123 45 67".replaceAll(" ", "\u00A0");
 
 // No text depends on whether the number has an account.
 export const DELETION_TEXTS: Record<Language, DeletionTexts> = {
@@ -31,10 +34,11 @@ export const DELETION_TEXTS: Record<Language, DeletionTexts> = {
     codeLabel: "SMS dagi kod",
     confirm: "Butunlay oʻchirish",
     resendCode: "Kodni qayta yuborish",
+    changeNumber: "Raqamni oʻzgartirish",
     doneTitle: "Tayyor",
     doneBody: "Agar bu raqamda hisob boʻlgan boʻlsa, u oʻchirildi.",
     errors: {
-      invalid_phone: () => "Raqamni tekshiring. Masalan: +998 90 123 45 67.",
+      invalid_phone: () => `Raqamni tekshiring. Masalan: ${EXAMPLE_PHONE}.`,
       country_not_supported: () => "Bu mamlakat raqamlariga SMS yubora olmaymiz.",
       rate_limited: ({ retryMinutes }) =>
         `Kod juda koʻp soʻraldi. ${retryMinutes} daqiqadan soʻng urinib koʻring.`,
@@ -54,10 +58,11 @@ export const DELETION_TEXTS: Record<Language, DeletionTexts> = {
     codeLabel: "Код из SMS",
     confirm: "Удалить навсегда",
     resendCode: "Отправить код ещё раз",
+    changeNumber: "Изменить номер",
     doneTitle: "Готово",
     doneBody: "Если на этом номере был аккаунт, он удалён.",
     errors: {
-      invalid_phone: () => "Проверьте номер. Например: +998 90 123 45 67.",
+      invalid_phone: () => `Проверьте номер. Например: ${EXAMPLE_PHONE}.`,
       country_not_supported: () => "Мы не можем отправить SMS на номер этой страны.",
       rate_limited: ({ retryMinutes }) =>
         `Слишком много запросов кода. Попробуйте через ${retryMinutes} мин.`,
@@ -77,10 +82,11 @@ export const DELETION_TEXTS: Record<Language, DeletionTexts> = {
     codeLabel: "Code from the SMS",
     confirm: "Delete permanently",
     resendCode: "Resend the code",
+    changeNumber: "Change number",
     doneTitle: "Done",
     doneBody: "If this number had an account, it has been deleted.",
     errors: {
-      invalid_phone: () => "Check the number. For example: +998 90 123 45 67.",
+      invalid_phone: () => `Check the number. For example: ${EXAMPLE_PHONE}.`,
       country_not_supported: () => "We can’t send an SMS to this country.",
       rate_limited: ({ retryMinutes }) =>
         `Too many code requests. Try again in ${retryMinutes} min.`,

@@ -29,12 +29,14 @@ const PAGE_TITLES: Record<Language, Record<StorePagePath, string>> = {
 };
 
 const STYLES = `
-main { padding-top: 12px; }
+main { padding-top: 16px; }
 nav { display: flex; flex-wrap: wrap; gap: 0 4px; }
 nav a { display: flex; align-items: center; min-height: 44px; font-size: 15px; font-weight: 600;
   text-decoration: none; }
-.languages { margin-bottom: 12px; }
-.languages a { padding: 0 12px; border-radius: 22px; color: var(--secondary); font-size: 14px; }
+.languages { gap: 0; margin-bottom: 16px; padding: 3px; border: 1px solid var(--border);
+  border-radius: 26px; background: var(--card); }
+.languages a { flex: auto; justify-content: center; border-radius: 22px; color: var(--secondary);
+  font-size: 14px; }
 .languages [aria-current] { background: var(--accent-soft); color: var(--accent); }
 footer nav { gap: 0 24px; margin-top: 20px; }
 .card { display: block; margin-top: 12px; padding: 16px; border: 1px solid var(--border);
@@ -43,7 +45,10 @@ footer nav { gap: 0 24px; margin-top: 20px; }
 .card > :last-child { margin-bottom: 0; }
 .card h2 { font-size: 17px; }
 .error { margin: 8px 0 0; }
-[aria-invalid] { border: 2px solid var(--danger); }`;
+input:focus { outline: 2px solid var(--accent); outline-offset: -1px; }
+input[aria-invalid] { outline: 2px solid var(--danger); outline-offset: -1px; }
+.card nav { justify-content: center; }
+.phone { color: var(--text); white-space: nowrap; }`;
 
 const renderFrame = defineTemplate<{
   path: StorePagePath;
