@@ -24,7 +24,7 @@ async function openComposer(page: Page) {
   await createOrder(client, worker, ["accept", "complete"]);
   await launchApp(page, { user: client });
   await page.getByRole("tab", { name: "Orders, 1" }).click();
-  await getButton(page, "Leave review").click();
+  await getButton(page, /^Leave review/).click();
   return worker;
 }
 
@@ -143,7 +143,8 @@ test("a private number appears once the call-back request is accepted", async ({
   const { items } = await worker.callApi("GET", "/orders?participant_role=worker");
   await worker.callApi("POST", `/orders/${items[0].id}/accept`);
   await getButton(page, /^Your order was accepted/).click();
-  await getButton(page, `Call ${worker.name}`).click();
+  await getText(page, "The worker accepted").waitFor();
+  await getButton(page, "Call").click();
 
   expect(await listDeviceEvents(page)).toEqual([`Dialer: tel:${worker.phone}`]);
 });
@@ -157,7 +158,7 @@ test("a review draft survives a restart", async ({ page }) => {
   );
   await page.reload();
   await page.getByRole("tab", { name: /Orders/ }).click();
-  await getButton(page, "Leave review").click();
+  await getButton(page, /^Leave review/).click();
 
   await expect(page.getByLabel("Comment")).toHaveValue("Half-written");
   await expect(getButton(page, "Submit review")).toBeEnabled();
@@ -202,4 +203,15 @@ test("a worker who stops taking orders leaves the search", async ({ page }) => {
 
   await expect(getText(page, "Nearest first")).toBeVisible();
   await expect(getText(page, worker.name)).toBeHidden();
+});
+
+test("an open profile shows a private number once the order is accepted", async ({ page }) => {
+  const client = await createUser();
+  const { worker, position } = await createRemoteWorker(0.09, { show_phone: false });
+  const order = await createOrder(client, worker);
+  await openProfile(page, client, worker, position);
+  await getButton(page, /^Your order: Pipe leaks/).waitFor();
+  await worker.callApi("POST", `/orders/${order.id}/accept`);
+
+  await expect(getButton(page, "Call")).toBeVisible();
 });

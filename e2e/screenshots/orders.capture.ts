@@ -28,7 +28,9 @@ defineScene("call", async ({ page, t, launch, press, capture }) => {
     .getByRole("button", { name: t("orders.record") })
     .click();
   await press(t("orders.view"));
-  await capture("order");
+  await capture("order-requested");
+  await press(t("orders.transitions.cancel.label"));
+  await capture("order-cancel-sheet");
 });
 
 defineScene("orders and review", async ({ page, language, t, launch, press, capture }) => {
@@ -38,13 +40,10 @@ defineScene("orders and review", async ({ page, language, t, launch, press, capt
   await createOrder(user, await createWorker(), ["accept", "complete"]);
   await launch({ user, device: { notifications: "granted" } });
   await page.getByRole("tab", { name: t("tabs.orders") }).click();
-  await getButton(page, t("orders.leaveReview")).waitFor();
+  await getButton(page, t("orders.leaveReview", { count: 30 })).waitFor();
   await capture("orders");
-  await press(t("orders.transitions.cancel.label"));
-  await capture("order-cancel-sheet");
-  await press(t("common.back"));
 
-  await press(t("orders.leaveReview"));
+  await press(t("orders.leaveReview", { count: 30 }));
   await getText(page, t("reviews.composer.takePhoto")).waitFor();
   await capture("review-composer");
   await page.getByRole("slider").click({ position: { x: 220, y: 22 } });
@@ -62,7 +61,7 @@ defineScene("camera denied", async ({ page, language, t, launch, press, capture 
   await createOrder(user, await createWorker(), ["accept", "complete"]);
   await launch({ user, device: { camera: "blocked" } });
   await page.getByRole("tab", { name: t("tabs.orders") }).click();
-  await press(t("orders.leaveReview"));
+  await press(t("orders.leaveReview", { count: 30 }));
   await getText(page, t("reviews.composer.cameraDenied")).waitFor();
   await capture("review-composer-denied");
   await press(t("common.back"));

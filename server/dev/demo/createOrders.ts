@@ -16,6 +16,8 @@ interface OrderPlan {
   state: OrderState;
   ageHours: number;
   stars?: number;
+  /** The worker accepted the order and then ended it. Its client has not seen that. */
+  isWithdrawn?: boolean;
 }
 
 export interface DemoReview {
@@ -102,7 +104,7 @@ function planLoginOrders(people: DemoPeople): OrderPlan[] {
     planClientOrder("electrician", "requested", 0.5),
     planClientOrder("air_conditioning", "accepted", 20),
     planClientOrder("painter", "completed", 3 * HOURS_PER_DAY),
-    planClientOrder("welder", "cancelled", 26 * HOURS_PER_DAY),
+    { ...planClientOrder("welder", "cancelled", 30), isWithdrawn: true },
     planClientOrder("day_laborer", "declined", 48 * HOURS_PER_DAY),
     planClientOrder("appliance", "reviewed", (HISTORY_DAYS + 10) * HOURS_PER_DAY),
     planClientOrder("carpenter", "reviewed", (HISTORY_DAYS + 25) * HOURS_PER_DAY),

@@ -15,6 +15,14 @@ const EVENT_DELAY_HOURS = {
   replied: 27,
 };
 
+const ADDRESS = {
+  address: "Chilonzor-9, 14-uy, 32-xonadon",
+  address_lat: 41.2756,
+  address_lng: 69.2043,
+  district_id: "chilonzor",
+};
+const NO_ADDRESS = { address: null, address_lat: null, address_lng: null, district_id: null };
+
 export async function insertOrders(
   transaction: Database,
   orders: DemoOrder[],
@@ -29,7 +37,9 @@ export async function insertOrders(
     "orders",
     orders.map((order) => {
       const isCompleted = order.state === "completed" || order.state === "reviewed";
-      const isAccepted = isCompleted || order.state === "accepted";
+      const isAccepted = isCompleted || order.state === "accepted" || order.isWithdrawn;
+      const isOpen = order.state === "requested" || order.state === "accepted";
+      const cancellingRole = order.isWithdrawn ? "worker" : "client";
       return {
         id: order.id,
         client_id: order.client.id,
@@ -41,8 +51,26 @@ export async function insertOrders(
         updated_at: getEventTime(order, order.state),
         accepted_at: isAccepted ? getEventTime(order, "accepted") : null,
         completed_at: isCompleted ? getEventTime(order, "completed") : null,
+        cancelled_by: order.state === "cancelled" ? cancellingRole : null,
+        cancellation_reason: order.isWithdrawn ? "withdrawn" : null,
+        ...(isOpen ? ADDRESS : NO_ADDRESS),
       };
     }),
+  );
+  // Announced and without an SMS time, so they show only as badges.
+  await upsertRows(
+    transaction,
+    "notices",
+    orders
+      .filter((order) => order.state === "requested" || order.isWithdrawn)
+      .map((order) => ({
+        id: order.id,
+        order_id: order.id,
+        user_id: order.isWithdrawn ? order.client.id : order.worker.id,
+        kind: `order_${order.state}`,
+        created_at: getEventTime(order, order.state),
+        announced_at: now,
+      })),
   );
   await upsertRows(
     transaction,

@@ -3,7 +3,13 @@ import type { Contact } from "@/api/generated/endpoints";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage } from "@/test-utils/factories";
 import { buildContact, buildOrder } from "@/test-utils/orderFactories";
-import { advanceTime, pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from "@/test-utils/renderApp";
 import { failWithNetworkError } from "@/test-utils/stubApi";
 
 const POINT = { lat: 41.27, lng: 69.2 };
@@ -30,7 +36,10 @@ async function callWorker(overrides: Partial<Contact> = {}, device = createFakeD
 
 function createDeviceWithAddress() {
   const device = createFakeDevice();
-  device.storedValues.set("state:lastAddress", JSON.stringify({ address: "Qatortol 14", point: POINT }));
+  device.storedValues.set(
+    "state:lastAddress",
+    JSON.stringify({ address: "Qatortol 14", point: POINT }),
+  );
   return device;
 }
 
@@ -130,7 +139,10 @@ describe("recent calls", () => {
   });
 
   it.each([
-    ["has an open order", { items: [buildContact({ latest_order: buildOrder({ state: "accepted" }) })] }],
+    [
+      "has an open order",
+      { items: [buildContact({ latest_order: buildOrder({ state: "accepted" }) })] },
+    ],
     ["does not answer", failWithNetworkError],
   ])("claims no missing order when the server %s", async (_name, reply) => {
     await openOrdersAfterCall(reply);

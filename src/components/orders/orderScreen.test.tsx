@@ -9,11 +9,19 @@ const ORDER_ROUTE = "GET /orders/order-1";
 const TERMINATE_ROUTE = "POST /orders/order-1/terminate";
 const ACCEPTED = { state: "accepted", accepted_at: new Date().toISOString() } as const;
 const DISTRICT = { name_uz: "Chilonzor", name_ru: "Чиланзар", name_en: "Chilonzor" };
-const ADDRESS = { address: "Qatortol 14", address_lat: 41.27, address_lng: 69.2, district: DISTRICT };
+const ADDRESS = {
+  address: "Qatortol 14",
+  address_lat: 41.27,
+  address_lng: 69.2,
+  district: DISTRICT,
+};
 
 async function openOrder(overrides: Partial<OrderDetails>, role: ParticipantRole = "client") {
   const order = buildOrder({ ...(role === "worker" && { worker_contact: null }), ...overrides });
-  const app = await renderApp({ account: buildAccount({ id: `${role}-1` }), routes: { [ORDER_ROUTE]: order } });
+  const app = await renderApp({
+    account: buildAccount({ id: `${role}-1` }),
+    routes: { [ORDER_ROUTE]: order },
+  });
   await screen.findByText("What needs fixing?");
   await app.device.pressNotification("order-1");
   await screen.findByText("The tap leaks");
@@ -74,7 +82,13 @@ describe("ending an accepted order", () => {
   it.each([
     ["client", "client", "no_show", "You ended the order", "Nobody came"],
     ["worker", "client", "no_show", "The client ended the order", "Nobody came"],
-    ["client", "worker", "suspension", "The order was cancelled", "Moderators suspended the worker"],
+    [
+      "client",
+      "worker",
+      "suspension",
+      "The order was cancelled",
+      "Moderators suspended the worker",
+    ],
     ["worker", "client", "deletion", "The order was cancelled", "The client deleted their account"],
   ] as const)("tells the %s of the %s's %s", async (role, party, reason, label, detail) => {
     await openOrder({ state: "cancelled", cancelled_by: party, cancellation_reason: reason }, role);
@@ -131,7 +145,10 @@ describe("a finished order", () => {
   });
 
   it("offers no other order with a paused worker", async () => {
-    await openOrder({ state: "declined", worker_contact: buildContact({ is_taking_orders: false }) });
+    await openOrder({
+      state: "declined",
+      worker_contact: buildContact({ is_taking_orders: false }),
+    });
     expect(screen.queryByText("Order again")).toBeNull();
   });
 });

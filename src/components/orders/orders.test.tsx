@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import type { Notice, OrderDetails } from "@/api/generated/endpoints";
 import { buildPage } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
-import { buildCompletedOrder, buildNotice, buildOrder, buildOrderSummary } from "@/test-utils/orderFactories";
+import {
+  buildCompletedOrder,
+  buildNotice,
+  buildOrder,
+  buildOrderSummary,
+} from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
 import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
@@ -91,13 +96,16 @@ describe("the socket", () => {
     expect(getSocket().options).toMatchObject({ auth: { token: "test-token" } });
   });
 
-  it.each(["order:accepted", "notice:created", "connect"])("refetches the orders on %s", async (event) => {
-    const { api } = await openOrders(buildOrder());
-    await getSocket().receive("connect");
-    api.routes["GET /orders"] = buildPage([buildOrder({ state: "accepted" })]);
-    await getSocket().receive(event);
-    expect(await screen.findByText("Accepted just now")).toBeOnTheScreen();
-  });
+  it.each(["order:accepted", "notice:created", "connect"])(
+    "refetches the orders on %s",
+    async (event) => {
+      const { api } = await openOrders(buildOrder());
+      await getSocket().receive("connect");
+      api.routes["GET /orders"] = buildPage([buildOrder({ state: "accepted" })]);
+      await getSocket().receive(event);
+      expect(await screen.findByText("Accepted just now")).toBeOnTheScreen();
+    },
+  );
 
   it("reconnects on return to the foreground", async () => {
     const { device } = await openOrders(buildOrder());

@@ -29,7 +29,7 @@ function renderWithOrder(routes: StubRoutes = {}, device = createFakeDevice()) {
 async function openComposer(routes: StubRoutes = {}) {
   const app = await renderWithOrder(routes);
   await pressControl("tab", /^Orders/);
-  await pressButton("Leave review");
+  await pressButton(/^Leave review/);
   await typeText("Comment", "Quick and tidy");
   return app;
 }
@@ -121,6 +121,16 @@ it("asks for a new photo when the server no longer has the uploaded one", async 
   await pressButton("Submit review");
   expect(await screen.findByRole("button", { name: /^Take a photo/ })).toBeOnTheScreen();
   expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
+});
+
+it("stops saying that the photo cannot be used once there is a new one", async () => {
+  await openComposer({ "POST /reviews": replyWithError(422, "photo_not_available") });
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  await screen.findByText(/can no longer be used/);
+  await takePhoto();
+  expect(screen.queryByText(/can no longer be used/)).toBeNull();
 });
 
 it("uploads the same photo again after a network failure", async () => {

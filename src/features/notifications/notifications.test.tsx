@@ -36,7 +36,10 @@ describe("the open app", () => {
 
   it("announces once when its report to the server is lost", async () => {
     const { api, device } = await launchApp({
-      routes: { "GET /notices": { items: [DECLINE] }, "POST /notices/announced": failWithNetworkError },
+      routes: {
+        "GET /notices": { items: [DECLINE] },
+        "POST /notices/announced": failWithNetworkError,
+      },
     });
     await device.leaveAndReturn();
     await advanceTime(100);
@@ -64,7 +67,9 @@ describe("the open app", () => {
 
   it("lists several changes in one toast without the permission", async () => {
     await launchWithoutPermission([DECLINE, { ...buildNotice("review_removed"), order: null }]);
-    expect(screen.getByText("A moderator removed your review Your order was declined")).toBeOnTheScreen();
+    expect(
+      screen.getByText("A moderator removed your review Your order was declined"),
+    ).toBeOnTheScreen();
   });
 
   it("opens the order of a toast", async () => {
@@ -112,7 +117,9 @@ describe("the background check", () => {
   it("raises a notification and reports it", async () => {
     const { api, notifications } = await runCheck();
     expect(notifications.showNotification.mock.calls).toEqual([[DECLINE_NOTIFICATION]]);
-    expect(api.listRequests("POST /notices/announced")).toMatchObject([{ body: { notice_ids: [DECLINE.id] } }]);
+    expect(api.listRequests("POST /notices/announced")).toMatchObject([
+      { body: { notice_ids: [DECLINE.id] } },
+    ]);
   });
 
   it("writes in the account's language", async () => {
@@ -135,7 +142,9 @@ describe("the background check", () => {
   });
 
   it("raises nothing while notifications are off", async () => {
-    const { notifications } = await runCheck({ "GET /account": buildAccount({ notifications_enabled: false }) });
+    const { notifications } = await runCheck({
+      "GET /account": buildAccount({ notifications_enabled: false }),
+    });
     expect(notifications.showNotification).not.toHaveBeenCalled();
   });
 
