@@ -6,6 +6,15 @@
     sans-serif;
 }
 
+/* The app draws its own focus border, and a phone reserves no scrollbar behind a sheet. */
+body input,
+body textarea {
+  outline: none;
+}
+html {
+  scrollbar-gutter: auto !important;
+}
+
 /* On a wide window the body is the phone. Its transform keeps sheets and modals inside it. */
 @media (min-width: 760px) {
   html {

@@ -11,7 +11,7 @@ import { createRequestLogger, createRequestTimer } from "./observeRequests.ts";
 
 /** A list loads dozens of photos, so they omit the 700 bytes of headers that only documents need. */
 function createSecurityHeaders(): RequestHandler {
-  const setAllHeaders = helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } });
+  const setAllHeaders = helmet();
   return (request, response, next) => {
     if (!request.path.startsWith("/photos/")) return setAllHeaders(request, response, next);
     response.set("X-Content-Type-Options", "nosniff");

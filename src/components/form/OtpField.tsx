@@ -91,8 +91,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderBottomWidth: 2,
     borderRadius: FIELD_RADIUS,
-    outlineStyle: "solid",
-    outlineWidth: 0,
     fontFamily: FONT_FAMILIES.heading,
     fontWeight: "normal",
     fontSize: 24,

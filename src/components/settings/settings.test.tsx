@@ -81,12 +81,24 @@ describe("notifications", () => {
   it("follows a permission that is granted in system settings", async () => {
     const device = createFakeDevice();
     device.notifications.getPermission.mockResolvedValue("blocked");
+    device.notifications.requestPermission.mockResolvedValue("blocked");
     await openSettings({ device });
     await pressButton(/Not allowed on this phone/);
     await pressButton("Open settings");
+    expect(device.openSystemSettings).toHaveBeenCalled();
     device.notifications.getPermission.mockResolvedValue("granted");
     await device.leaveAndReturn();
     expect(screen.queryByText(/doesn’t allow notifications/)).toBeNull();
+  });
+
+  it("prompts again after Back on Android's first prompt", async () => {
+    const device = createFakeDevice();
+    device.notifications.getPermission.mockResolvedValue("blocked");
+    await openSettings({ device });
+    await pressButton(/Not allowed on this phone/);
+    await pressButton("Open settings");
+    expect(device.notifications.requestPermission).toHaveBeenCalled();
+    expect(device.openSystemSettings).not.toHaveBeenCalled();
   });
 
   it("keeps the switch on when saving fails", async () => {

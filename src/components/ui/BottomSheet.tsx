@@ -63,7 +63,6 @@ export function BottomSheet({
       snapPointsMode="fit"
       transition="slide"
       moveOnKeyboardChange
-      disableRemoveScroll
       dismissOnSnapToBottom
       dismissOnOverlayPress={!isDismissLocked}
       disableDrag={isDismissLocked}

@@ -26,7 +26,5 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.body,
     fontSize: 15,
     padding: 0,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 });

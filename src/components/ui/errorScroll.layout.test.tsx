@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { buildPage } from "@/test-utils/factories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
@@ -15,8 +15,8 @@ async function openForm(fieldTop: number) {
   fireEvent.press((await screen.findAllByRole("button", { name: "Add a shop" }))[0]);
   await advanceTime(0);
 
-  const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
-  const scrollHost = scrollView.instance.getNativeScrollRef();
+  const scrollView = screen.UNSAFE_getAllByType("RCTScrollView").at(-1);
+  const scrollHost = scrollView.parent.instance;
   scrollHost.measureInWindow = (report) => report(0, VIEWPORT.top, 320, VIEWPORT.height);
   scrollHost.scrollTo = jest.fn();
   View.prototype.measureInWindow.mockImplementation((report) =>
@@ -38,7 +38,7 @@ it("scrolls down to an error below the viewport", async () => {
 
 it("scrolls up to an error above the viewport", async () => {
   const { scrollView, scrollTo } = await openForm(-200);
-  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 500 } } });
+  scrollView.props.onScroll({ nativeEvent: { contentOffset: { y: 500 } } });
   await submitForm();
   expect(scrollTo).toHaveBeenCalledWith({ y: 200 - GAP });
 });

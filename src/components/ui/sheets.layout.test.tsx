@@ -1,23 +1,27 @@
-import { screen } from "@testing-library/react-native";
-import { getAnimatedStyle } from "react-native-reanimated";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { buildAccount } from "@/test-utils/factories";
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  renderApp,
-  typeText,
-} from "@/test-utils/renderApp";
+import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
 import { dragDown, emitLayout, listHostAncestors } from "@/test-utils/touches";
 
+const WINDOW_HEIGHT = 844;
 const SHEET_HEIGHT = 480;
-const SETTLE_MS = 2000;
 
 const getDialog = () => screen.root.findAll((node) => node.props.role === "dialog").at(-1);
 
+const getFrame = () => listHostAncestors(getDialog()).find((view) => view.props.jestAnimatedStyle);
+
+/** In steps, because each render can start the next animation. */
+async function finishAnimations() {
+  for (let step = 0; step < 10; step += 1) await advanceTime(200);
+}
+
+async function typeName() {
+  fireEvent.changeText(screen.getByDisplayValue("Madina"), "Madina Karimova");
+  await finishAnimations();
+}
+
 function getSheetOffset() {
-  const frame = listHostAncestors(getDialog()).find((view) => view.props.jestAnimatedStyle);
-  return getAnimatedStyle(frame).transform[0].translateY;
+  return getFrame().props.jestAnimatedStyle.value.transform[0].translateY;
 }
 
 async function openNameSheet() {
@@ -25,31 +29,30 @@ async function openNameSheet() {
   await pressControl("tab", "Settings");
   await pressButton(/Madina/);
   await advanceTime(0);
+  const [, portal] = listHostAncestors(getFrame());
+  await emitLayout(portal.findAllByType("View"), { width: 390, height: WINDOW_HEIGHT });
   await emitLayout(listHostAncestors(getDialog()), { width: 390, height: SHEET_HEIGHT });
-  await advanceTime(SETTLE_MS);
+  await finishAnimations();
 }
 
 it("closes an untouched form sheet that is dragged down", async () => {
   await openNameSheet();
   await dragDown(getDialog(), SHEET_HEIGHT);
-  await advanceTime(SETTLE_MS);
-  await advanceTime(SETTLE_MS);
+  await finishAnimations();
   expect(getDialog()).toBeUndefined();
 });
 
 it("keeps a form sheet with typed text in position when it is dragged down", async () => {
   await openNameSheet();
-  await typeText(/name/i, "Madina Karimova");
-  const offset = getSheetOffset();
-
+  await typeName();
   await dragDown(getDialog(), 300);
 
-  expect(getSheetOffset()).toBe(offset);
+  expect(getSheetOffset()).toBe(WINDOW_HEIGHT - SHEET_HEIGHT);
 });
 
 it("does not bounce the content of a form sheet with typed text", async () => {
   await openNameSheet();
-  await typeText(/name/i, "Madina Karimova");
+  await typeName();
   const scrollView = listHostAncestors(getDialog()).find((view) => view.type === "RCTScrollView");
   expect(scrollView).toHaveProp("bounces", false);
 });

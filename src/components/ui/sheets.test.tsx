@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
 import { buildPage, buildWorkerCard } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
+import { buildOrder } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { neverReply } from "@/test-utils/stubApi";
 
@@ -67,6 +68,40 @@ describe("a form sheet", () => {
     await pressButton("Not now");
     await pressButton("Discard");
     expect(await screen.findByRole("button", { name: "Call Bahodir Karimov" })).toBeOnTheScreen();
+  });
+});
+
+describe("a tapped notification", () => {
+  async function pressNotification({ api, device }) {
+    api.routes["GET /orders/order-1"] = buildOrder();
+    await device.pressNotification("order-1");
+    await advanceTime(500);
+  }
+
+  it("closes the sheet and opens the order", async () => {
+    await pressNotification(await openOrderSheet());
+    expect(await screen.findByText(/The tap leaks/)).toBeOnTheScreen();
+    await advanceTime(500);
+    expect(screen.queryByText(SHEET_TITLE, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("opens the order once the user discards the typed text", async () => {
+    const app = await openOrderSheet();
+    await typeText(NOTE_LABEL, NOTE);
+    await pressNotification(app);
+    await pressButton("Discard");
+    expect(await screen.findByText(/The tap leaks/)).toBeOnTheScreen();
+  });
+
+  it("is dropped when the user keeps editing", async () => {
+    const app = await openOrderSheet();
+    await typeText(NOTE_LABEL, NOTE);
+    await pressNotification(app);
+    await pressButton("Keep editing");
+    await pressButton("Not now");
+    await pressButton("Discard");
+    expect(await screen.findByRole("button", { name: "Call Bahodir Karimov" })).toBeOnTheScreen();
+    expect(app.api.listRequests("GET /orders/order-1")).toEqual([]);
   });
 });
 

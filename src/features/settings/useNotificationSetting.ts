@@ -13,7 +13,7 @@ export interface NotificationSetting {
   error: unknown;
   setEnabled(isEnabled: boolean): Promise<void>;
   /** Shows the system prompt, or opens system settings once the prompt is exhausted. */
-  requestAccess(): void;
+  requestAccess(): Promise<void>;
 }
 
 export function useNotificationSetting(): NotificationSetting {
@@ -29,13 +29,17 @@ export function useNotificationSetting(): NotificationSetting {
     if (isSaved && shouldEnable && permission === "askable") await requestPermission();
   }
 
+  async function requestAccess(): Promise<void> {
+    const newPermission = await requestPermission();
+    if (permission === "blocked" && newPermission === "blocked") await device.openSystemSettings();
+  }
+
   return {
     isEnabled,
     status: isEnabled ? enabledStatus : "off",
     permission,
     error,
     setEnabled,
-    requestAccess: () =>
-      void (permission === "askable" ? requestPermission() : device.openSystemSettings()),
+    requestAccess,
   };
 }

@@ -1,0 +1,41 @@
+import { createWorker } from "../support/api";
+import { getButton } from "../support/app";
+import { getModerator } from "../support/moderation";
+import { defineScene, scrollBy } from "./defineScene";
+
+defineScene("shop form", async ({ page, t, language, launch, press, capture }) => {
+  const worker = await createWorker();
+  await worker.callApi("PATCH", "/account", { ui_lang: language });
+  await launch({ user: worker, device: { position: { lat: 41.2879, lng: 69.1512 } } });
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await getButton(page, /Oʻrikzor/)
+    .first()
+    .waitFor();
+  await capture("shops-five-tabs");
+  await press("Oʻrikzor");
+  await scrollBy(page, 900);
+  await capture("shop-without-details");
+  await press(t("shops.form.add.phoneAndHours"));
+  await capture("shop-correction");
+  await scrollBy(page, 900);
+  await capture("shop-correction-end");
+  await press(t("common.back"));
+  await press(t("common.back"));
+  await press(t("shops.form.addTitle"));
+  await press(t("shops.form.send"));
+  await capture("shop-new-errors");
+});
+
+defineScene("shop suggestions", async ({ page, t, language, launch, press, capture }) => {
+  const moderator = await getModerator();
+  await moderator.callApi("PATCH", "/account", { ui_lang: language });
+  await launch({ user: moderator });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("moderation.console.title"));
+  await page.getByRole("radio", { name: t("shops.suggestions.tab") }).click();
+  await capture("shop-suggestions");
+  await press(t("shops.suggestions.apply"));
+  await scrollBy(page, 900);
+  await capture("shop-suggestions-decided");
+  await press(t("shops.suggestions.undo"));
+});
