@@ -60,7 +60,10 @@ export type RootStackParams = {
     suggestion?: { id: string; changes: ShopChanges };
   };
   Hidden: undefined;
+  Blocked: undefined;
+  Standing: undefined;
   Moderation: undefined;
+  ModeratedUser: { userId: string; isFromLookup?: boolean };
   DeleteAccount: undefined;
   About: undefined;
   Legal: undefined;

@@ -40,6 +40,7 @@ export const DEFAULT_RATE_LIMITS = {
   pagesPerAddress: { points: 1200, windowMs: HOUR_MS, isPerProcess: true },
   uploads: { points: 60, windowMs: HOUR_MS },
   orders: { points: 100, windowMs: DAY_MS },
+  userLookups: { points: 120, windowMs: HOUR_MS },
   reports: { points: 100, windowMs: DAY_MS },
   shopSuggestions: { points: 30, windowMs: DAY_MS },
   profileUpdates: { points: 120, windowMs: HOUR_MS },

@@ -10,6 +10,7 @@ const PUBLIC_OPERATIONS = [
   "GET /health",
   "GET /photos/{file_name}",
   "GET /places",
+  "GET /report-photos/{file_name}",
   "GET /support",
   "POST /auth/otp/request",
   "POST /auth/otp/verify",

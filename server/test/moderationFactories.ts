@@ -1,5 +1,5 @@
 import { updateRole } from "../src/features/account/repository.ts";
-import type { Action } from "../src/features/moderation/schemas.ts";
+import type { Action, DecisionInput } from "../src/features/moderation/schemas.ts";
 import type { ReportInput, Target } from "../src/features/reports/schemas.ts";
 import { createUser, type TestUser } from "./factories.ts";
 import type { TestServer } from "./testServer.ts";
@@ -23,10 +23,28 @@ export async function createReport(server: TestServer, input: Target & Partial<R
   return (await postReport(await createUser(server), input).expect(201)).body;
 }
 
-export function postDecision(moderator: TestUser, target: Target, action: Action) {
-  return moderator.api.post("/moderation/decisions").send({ ...target, action });
+type DecisionFields = Pick<DecisionInput, "target_type" | "target_id"> & Partial<DecisionInput>;
+
+export function postDecision(moderator: TestUser, fields: DecisionFields, action: Action) {
+  return moderator.api.post("/moderation/decisions").send({ ...fields, action });
+}
+
+export async function createDecision(moderator: TestUser, fields: DecisionFields, action: Action) {
+  return (await postDecision(moderator, fields, action).expect(201)).body;
+}
+
+export function postUndo(moderator: TestUser, decision: { id: string }) {
+  return moderator.api.post(`/moderation/decisions/${decision.id}/undo`);
 }
 
 export async function fetchQueue(moderator: TestUser) {
   return (await moderator.api.get("/moderation/reports").expect(200)).body;
+}
+
+export async function fetchStanding(user: TestUser) {
+  return (await user.api.get("/account/standing").expect(200)).body;
+}
+
+export function postBlock(blocker: TestUser, blocked: { id: string }) {
+  return blocker.api.post("/blocks").send({ user_id: blocked.id });
 }

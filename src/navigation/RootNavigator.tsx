@@ -3,8 +3,11 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { LocationPickerScreen } from "@/components/location/LocationPickerScreen";
 import { PointPickerScreen } from "@/components/location/PointPickerScreen";
+import { BlockedScreen } from "@/components/moderation/BlockedScreen";
 import { HiddenScreen } from "@/components/moderation/HiddenScreen";
+import { ModeratedUserScreen } from "@/components/moderation/ModeratedUserScreen";
 import { ModerationScreen } from "@/components/moderation/ModerationScreen";
+import { StandingScreen } from "@/components/moderation/StandingScreen";
 import { AccountLoadingScreen } from "@/components/onboarding/AccountLoadingScreen";
 import { CodeScreen } from "@/components/onboarding/CodeScreen";
 import { LanguageScreen } from "@/components/onboarding/LanguageScreen";
@@ -83,7 +86,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ShopDetail" component={ShopDetailScreen} />
             <Stack.Screen name="ShopForm" component={ShopFormScreen} />
             <Stack.Screen name="Hidden" component={HiddenScreen} />
+            <Stack.Screen name="Blocked" component={BlockedScreen} />
+            <Stack.Screen name="Standing" component={StandingScreen} />
             <Stack.Screen name="Moderation" component={ModerationScreen} />
+            <Stack.Screen name="ModeratedUser" component={ModeratedUserScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

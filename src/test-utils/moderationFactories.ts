@@ -1,9 +1,12 @@
 import type {
   Hide,
+  ModeratedReview,
+  ModeratedUser,
   ModerationDecision,
   ModerationQueueItem,
   Report,
   ReviewPreview,
+  Standing,
   WorkerPreview,
 } from "@/api/generated/endpoints";
 
@@ -22,6 +25,7 @@ export const REVIEW_PREVIEW: ReviewPreview = {
   created_at: CREATED_AT,
   author: { id: "author-1", display_name: "Rustam" },
   worker: { id: "worker-1", display_name: "Bahodir Karimov" },
+  is_worker_active: true,
   reply: null,
   is_reply_removed: false,
 };
@@ -36,6 +40,8 @@ export const WORKER_PREVIEW: WorkerPreview = {
   description: "I fix leaks and replace taps.",
   rating_avg: null,
   rating_count: 0,
+  work_photo_urls: [],
+  profile_status: "active",
 };
 
 export function buildHide(overrides: Partial<Hide> = {}): Hide {
@@ -55,7 +61,11 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
     ...REVIEW_TARGET,
     id: "report-1",
     reason: "spam",
+    reasons: ["spam"],
     text: "An advert",
+    subjects: [],
+    automatic_rule: null,
+    review_count: null,
     state: "open",
     created_at: CREATED_AT,
     ...overrides,
@@ -70,6 +80,7 @@ export function buildQueueItem(overrides: Partial<ModerationQueueItem> = {}): Mo
     last_reported_at: CREATED_AT,
     reason_counts: [{ reason: "spam", count: 1 }],
     reports: [buildReport()],
+    snapshots: [],
     preview: REVIEW_PREVIEW,
     actions: ["dismiss", "remove_review"],
     ...overrides,
@@ -85,7 +96,56 @@ export function buildDecision(overrides: Partial<ModerationDecision> = {}): Mode
     created_at: CREATED_AT,
     undone_at: null,
     can_undo: true,
+    reason: "spam",
+    comment: null,
+    review_count: 1,
+    reports: [buildReport({ state: "actioned" })],
+    snapshots: [],
     preview: REVIEW_PREVIEW,
+    ...overrides,
+  };
+}
+
+export function buildStanding(overrides: Partial<Standing> = {}): Standing {
+  return { restrictions: [], decisions: [], ...overrides };
+}
+
+export function buildModeratedReview(overrides: Partial<ModeratedReview> = {}): ModeratedReview {
+  return {
+    id: "review-1",
+    other_party: { id: "author-1", display_name: "Sardor" },
+    stars: 5,
+    comment: "",
+    photo_url: null,
+    thumbnail_url: null,
+    is_removed: false,
+    ordered_at: "2027-01-05T08:58:00.000Z",
+    created_at: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildModeratedUser(overrides: Partial<ModeratedUser> = {}): ModeratedUser {
+  return {
+    id: "worker-1",
+    display_name: "Bahodir Karimov",
+    photo_url: null,
+    created_at: CREATED_AT,
+    profile_status: "active",
+    is_account_suspended: false,
+    earlier_suspension_reason: null,
+    received_review_count: 1,
+    reviewer_count: 1,
+    given_review_count: 0,
+    reviewed_worker_count: 0,
+    received_reviews: [buildModeratedReview()],
+    given_reviews: [],
+    open_report_count: 0,
+    last_reported_at: null,
+    reports: [],
+    decisions: [],
+    profile_actions: ["require_edit", "suspend_profile"],
+    account_actions: ["remove_reviews", "suspend_account"],
     ...overrides,
   };
 }

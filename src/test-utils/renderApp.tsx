@@ -34,6 +34,8 @@ export async function renderApp({
 
   const api = stubApi({
     "GET /account": account,
+    "GET /account/standing": { restrictions: [], decisions: [] },
+    "GET /account/list-counts": { saved_worker_count: 0, hide_count: 0, block_count: 0 },
     "GET /cities": buildPage([TASHKENT]),
     "GET /places": buildPage([buildPlace()]),
     "GET /workers/counts": { items: [] },

@@ -1,7 +1,10 @@
 import type { Database } from "../../src/database/queries.ts";
 import { addMilliseconds, HOUR_MS } from "../../src/domain/time.ts";
-import { upsertOpenReport } from "../../src/features/reports/repository.ts";
-import type { ReportInput } from "../../src/features/reports/schemas.ts";
+import { selectPreview } from "../../src/features/moderation/previewRepository.ts";
+import { takeSnapshot } from "../../src/features/moderation/snapshots.ts";
+import type { NewEntry } from "../../src/features/reports/repository.ts";
+import type { Target } from "../../src/features/reports/schemas.ts";
+import { fileReport } from "../../src/features/reports/service.ts";
 import type { DemoOrder } from "./createOrders.ts";
 import type { DemoPeople } from "./createPeople.ts";
 import type { DemoShop } from "./createShops.ts";
@@ -9,7 +12,13 @@ import { getCyclicItem } from "./random.ts";
 
 const REPORT_INTERVAL_MS = 3 * HOUR_MS;
 
-/** Open reports on a shop, a worker and a review. The review has three, which makes it a priority. */
+type DemoReport = Pick<NewEntry, "reason"> &
+  Partial<NewEntry> & { target: Target; reporterId?: string };
+
+/**
+ * Open reports on a shop, a worker, a review and an order. The review has three, which makes it a
+ * priority, and the worker has changed the description since.
+ */
 export async function insertReports(
   transaction: Database,
   { people, orders, shops }: { people: DemoPeople; orders: DemoOrder[]; shops: DemoShop[] },
@@ -17,24 +26,41 @@ export async function insertReports(
 ): Promise<void> {
   // The last items are in outlying towns, so a decision changes none of the acceptance checks.
   const oneStarReviews = orders.flatMap(({ review }) => (review?.stars === 1 ? [review] : []));
-  const review = { target_type: "review", target_id: getLastId(oneStarReviews) } as const;
-  const worker = { target_type: "worker", target_id: getLastId(people.otherWorkers) } as const;
-  const shop = { target_type: "shop", target_id: getLastId(shops) } as const;
-  const reports: ReportInput[] = [
-    { ...review, reason: "fake", text: "Rasmda ish yaxshi bajarilgan, baho esa bir yulduz." },
-    { ...worker, reason: "wrong_info", text: "По этому номеру отвечает другой человек." },
-    { ...review, reason: "fake", text: "Похоже, отзыв написал конкурент." },
-    { ...shop, reason: "wrong_info", text: "Doʻkon boshqa manzilga koʻchib ketgan." },
-    { ...review, reason: "other" },
-    { ...worker, reason: "spam", text: "He keeps calling to offer other services." },
+  const lastOrder = getLastItem(orders);
+  const review = { target_type: "review", target_id: getLastItem(oneStarReviews).id } as const;
+  const worker = { target_type: "worker", target_id: getLastItem(people.otherWorkers).id } as const;
+  const shop = { target_type: "shop", target_id: getLastItem(shops).id } as const;
+  const reports: DemoReport[] = [
+    { target: review, reason: "fake", text: "Rasmda ish yaxshi bajarilgan, baho esa bir yulduz." },
+    { target: worker, reason: "wrong_info", text: "По этому номеру отвечает другой человек." },
+    { target: review, reason: "fake", text: "Похоже, отзыв написал конкурент." },
+    { target: shop, reason: "wrong_info", text: "Doʻkon boshqa manzilga koʻchib ketgan." },
+    { target: review, reason: "other" },
+    {
+      target: worker,
+      reason: "spam",
+      text: "He keeps calling to offer other services.",
+      snapshot_text: "Кредиты без залога и быстрый заработок. Пишите в личные сообщения.",
+    },
+    {
+      target: { target_type: "order", target_id: lastOrder.id },
+      reporterId: lastOrder.worker.id,
+      subject: "client",
+      reason: "abusive",
+      text: "Mijoz kechasi qoʻngʻiroq qilib, haqorat qildi.",
+    },
   ];
-  for (const [index, report] of reports.entries()) {
-    const reporter = getCyclicItem(people.otherClients, index);
-    const createdAt = addMilliseconds(now, -(index + 1) * REPORT_INTERVAL_MS);
-    await upsertOpenReport(transaction, reporter.id, report, createdAt);
+  for (const [index, { target, reporterId, ...fields }] of reports.entries()) {
+    const snapshot = takeSnapshot(await selectPreview(transaction, target));
+    await fileReport(transaction, {
+      target,
+      reporterId: reporterId ?? getCyclicItem(people.otherClients, index).id,
+      entry: { text: null, subject: null, ...snapshot, ...fields },
+      now: addMilliseconds(now, -(index + 1) * REPORT_INTERVAL_MS),
+    });
   }
 }
 
-function getLastId(items: { id: string }[]): string {
-  return getCyclicItem(items, items.length - 1).id;
+function getLastItem<Item>(items: Item[]): Item {
+  return getCyclicItem(items, items.length - 1);
 }

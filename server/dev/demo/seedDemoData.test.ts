@@ -133,10 +133,10 @@ it("gives the demo client an order in every state", async () => {
   expect(new Set(orders.map(({ state }) => state))).toEqual(new Set(orderStateSchema.options));
 });
 
-it("queues a priority review, a worker and a shop for the moderator", async () => {
+it("queues a priority review, a worker, a shop and an order for the moderator", async () => {
   const queue = await listItems("/moderation/reports", {}, await signIn(DEMO_LOGINS.moderator));
   const priorities = Object.fromEntries(queue.map((item) => [item.target_type, item.is_priority]));
-  expect(priorities).toEqual({ review: true, worker: false, shop: false });
+  expect(priorities).toEqual({ review: true, worker: false, shop: false, order: false });
 });
 
 it("causes no reminder SMS", async () => {

@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   review_window_closed: 409,
   reply_already_exists: 409,
   decision_conflict: 409,
+  reports_changed: 409,
   work_photo_limit_reached: 409,
   user_blocked: 409,
   order_unavailable: 409,

@@ -9,6 +9,7 @@ import { geocodingRoutes } from "./geocoding/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { hideRoutes } from "./hides/routes.ts";
 import { moderationRoutes } from "./moderation/routes.ts";
+import { safetyRoutes } from "./moderation/safetyRoutes.ts";
 import { purgeSeenNoticesJob } from "./notices/jobs.ts";
 import { noticeRoutes } from "./notices/routes.ts";
 import { orderDetailsRoutes } from "./orderDetails/routes.ts";
@@ -21,7 +22,6 @@ import { photoRoutes } from "./photos/routes.ts";
 import { placeRoutes } from "./places/routes.ts";
 import { profileRoutes } from "./profiles/routes.ts";
 import { sendOrderRemindersJob } from "./reminders/jobs.ts";
-import { reportRoutes } from "./reports/routes.ts";
 import { reviewRoutes } from "./reviews/routes.ts";
 import { savedWorkerRoutes } from "./savedWorkers/routes.ts";
 import { searchRoutes } from "./search/routes.ts";
@@ -30,6 +30,7 @@ import { shopSuggestionRoutes } from "./shopSuggestions/routes.ts";
 import { purgeInteractionsJob } from "./statistics/jobs.ts";
 import { statisticsRoutes } from "./statistics/routes.ts";
 import { supportRoutes } from "./support/routes.ts";
+import { purgeExpiredSuspensionsJob } from "./suspensions/jobs.ts";
 import { translatePendingDescriptionsJob } from "./translations/jobs.ts";
 import { workerRoutes } from "./workers/routes.ts";
 
@@ -48,7 +49,7 @@ export const routes: Route[] = [
   ...contactRoutes,
   ...reviewRoutes,
   ...hideRoutes,
-  ...reportRoutes,
+  ...safetyRoutes,
   ...moderationRoutes,
   ...deletionRoutes,
   ...supportRoutes,
@@ -65,6 +66,7 @@ export const routes: Route[] = [
 export const jobs: Job[] = [
   purgeExpiredCredentialsJob,
   purgeInteractionsJob,
+  purgeExpiredSuspensionsJob,
   purgePhotosJob,
   purgeSeenNoticesJob,
   sendOrderRemindersJob,

@@ -68,6 +68,11 @@ const addDecision: CreateOverrides = async (server, { worker }) => {
   return { caller, id: (await postDecision(caller, target, "suspend_profile")).body.id };
 };
 
+const addBlockTarget: CreateOverrides = async (_server, parties) => {
+  await createOrder(parties);
+  return { user_id: parties.worker.id };
+};
+
 function addOrder(role: keyof Parties, state: "requested" | "accepted"): CreateOverrides {
   return async (_server, parties) => ({
     caller: parties[role],
@@ -129,6 +134,16 @@ const OVERRIDES_BY_OPERATION: Record<string, CreateOverrides> = {
   createDecision: addReport,
   listDecisions: addDecision,
   undoDecision: addDecision,
+  getModeratedUser: addReport,
+  lookUpUser: addReport,
+  createBlock: addBlockTarget,
+  deleteBlock: addBlockTarget,
+  getReportPhoto: async (server, parties) => {
+    const target = toTarget("review", await createReview(server, parties));
+    await createReport(server, target);
+    const { body } = await postDecision(await createModerator(server), target, "remove_review");
+    return { file_name: body.snapshots[0].photo_url.split("/").at(-1) };
+  },
   createShopSuggestion: async () => ({ ...NEW_SHOP, hours: buildDailyHours("09:00-18:00") }),
   createShopEdit: async (server) => ({
     caller: await createModerator(server),

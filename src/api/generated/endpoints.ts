@@ -10,6 +10,7 @@ export const addTagTypes = [
   "Notices",
   "Hides",
   "Shops",
+  "Blocks",
   "Reports",
   "ShopSuggestions",
 ] as const;
@@ -443,6 +444,12 @@ const injectedRtkApi = api
           "Reviews",
         ],
       }),
+      getListCounts: build.query<GetListCountsApiResponse, GetListCountsApiArg>(
+        {
+          query: () => ({ url: `/account/list-counts` }),
+          providesTags: ["SavedWorkers", "Hides", "Blocks"],
+        },
+      ),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
           query: (queryArg) => ({
@@ -453,6 +460,43 @@ const injectedRtkApi = api
           invalidatesTags: ["Reports"],
         },
       ),
+      getReportPhoto: build.query<
+        GetReportPhotoApiResponse,
+        GetReportPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-photos/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: [],
+      }),
+      listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["Blocks"],
+      }),
+      createBlock: build.mutation<CreateBlockApiResponse, CreateBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          method: "POST",
+          body: queryArg.blockInput,
+        }),
+        invalidatesTags: ["Blocks", "Orders", "Workers"],
+      }),
+      deleteBlock: build.mutation<DeleteBlockApiResponse, DeleteBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Blocks", "Orders", "Workers"],
+      }),
+      getStanding: build.query<GetStandingApiResponse, GetStandingApiArg>({
+        query: () => ({ url: `/account/standing` }),
+        providesTags: ["Account", "OwnWorkerProfile"],
+      }),
       listModerationQueue: build.query<
         ListModerationQueueApiResponse,
         ListModerationQueueApiArg
@@ -508,6 +552,23 @@ const injectedRtkApi = api
           ],
         },
       ),
+      getModeratedUser: build.query<
+        GetModeratedUserApiResponse,
+        GetModeratedUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/users/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Reports"],
+      }),
+      lookUpUser: build.mutation<LookUpUserApiResponse, LookUpUserApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/user-lookups`,
+          method: "POST",
+          body: queryArg.userLookupInput,
+        }),
+        invalidatesTags: [],
+      }),
       getSupport: build.query<GetSupportApiResponse, GetSupportApiArg>({
         query: () => ({ url: `/support` }),
         providesTags: [],
@@ -873,10 +934,30 @@ export type DeleteHideApiArg = {
   targetType: HideTargetType;
   targetId: string;
 };
+export type GetListCountsApiResponse = /** status 200 Success */ ListCounts;
+export type GetListCountsApiArg = void;
 export type CreateReportApiResponse = /** status 201 Success */ Report;
 export type CreateReportApiArg = {
   reportInput: ReportInput;
 };
+export type GetReportPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetReportPhotoApiArg = {
+  fileName: string;
+};
+export type ListBlocksApiResponse = /** status 200 Success */ BlockPage;
+export type ListBlocksApiArg = {
+  page?: number;
+};
+export type CreateBlockApiResponse = /** status 201 Success */ Block;
+export type CreateBlockApiArg = {
+  blockInput: BlockInput;
+};
+export type DeleteBlockApiResponse = unknown;
+export type DeleteBlockApiArg = {
+  userId: string;
+};
+export type GetStandingApiResponse = /** status 200 Success */ Standing;
+export type GetStandingApiArg = void;
 export type ListModerationQueueApiResponse =
   /** status 200 Success */ ModerationQueuePage;
 export type ListModerationQueueApiArg = {
@@ -896,6 +977,15 @@ export type UndoDecisionApiResponse =
   /** status 200 Success */ ModerationDecision;
 export type UndoDecisionApiArg = {
   id: string;
+};
+export type GetModeratedUserApiResponse =
+  /** status 200 Success */ ModeratedUser;
+export type GetModeratedUserApiArg = {
+  id: string;
+};
+export type LookUpUserApiResponse = /** status 200 Success */ ModeratedUser;
+export type LookUpUserApiArg = {
+  userLookupInput: UserLookupInput;
 };
 export type GetSupportApiResponse = /** status 200 Success */ Support;
 export type GetSupportApiArg = void;
@@ -1012,6 +1102,7 @@ export type ErrorCode =
   | "review_window_closed"
   | "reply_already_exists"
   | "decision_conflict"
+  | "reports_changed"
   | "work_photo_limit_reached"
   | "user_blocked"
   | "order_unavailable"
@@ -1587,15 +1678,31 @@ export type HideInput = {
   target_type: HideTargetType;
   target_id: string;
 };
-export type ReportTargetType = "worker" | "shop" | "review";
+export type ListCounts = {
+  saved_worker_count: number;
+  hide_count: number;
+  block_count: number;
+};
+export type ReportTargetType = "worker" | "shop" | "review" | "order";
 export type ReportReason = "fake" | "abusive" | "wrong_info" | "spam" | "other";
+export type ReportSubject = "review" | "reply" | "photo" | "client" | "worker";
+export type AutomaticReportRule =
+  "repeat_client" | "new_accounts" | "returning_account";
 export type ReportState = "open" | "dismissed" | "actioned";
 export type Report = {
   target_type: ReportTargetType;
   target_id: string;
   id: string;
+  /** The first of `reasons` */
   reason: ReportReason;
+  reasons: ReportReason[];
+  /** Every text sent, joined by line breaks */
   text: string | null;
+  subjects: ReportSubject[];
+  /** Null for a user's report */
+  automatic_rule: AutomaticReportRule | null;
+  /** The reviews that `automatic_rule` found */
+  review_count: number | null;
   state: ReportState;
   created_at: string;
 };
@@ -1604,34 +1711,96 @@ export type ReportInput = {
   target_id: string;
   reason: ReportReason;
   text?: string | null;
+  /** For a review: whether the report is about it or its reply */
+  subject?: "review" | "reply";
+  /** For a worker: the work photo that the report is about */
+  photo_url?: string;
+};
+export type Block = {
+  user_id: string;
+  display_name: string;
+  photo_url: string | null;
+  created_at: string;
+};
+export type BlockPage = {
+  items: Block[];
+  next_page: number | null;
+};
+export type BlockInput = {
+  user_id: string;
+};
+export type RestrictionKind =
+  "account_suspended" | "suspended" | "edit_required" | "pending_approval";
+export type Restriction = {
+  kind: RestrictionKind;
+  reason: ReportReason;
+  comment: string | null;
+};
+export type ModerationAction =
+  | "dismiss"
+  | "remove_review"
+  | "remove_reviews"
+  | "remove_reply"
+  | "remove_photo"
+  | "require_edit"
+  | "approve_profile"
+  | "suspend_profile"
+  | "suspend_account"
+  | "restore_account"
+  | "hide_shop";
+export type OwnDecision = {
+  id: string;
+  action: ModerationAction;
+  reason: ReportReason;
+  comment: string | null;
+  /** The removed review or reply */
+  review_text: string | null;
+  created_at: string;
+};
+export type Standing = {
+  restrictions: Restriction[];
+  /** The latest 100 that were not undone, newest first */
+  decisions: OwnDecision[];
 };
 export type ReasonCount = {
   reason: ReportReason;
   count: number;
 };
+export type ReportSnapshot = {
+  name: string | null;
+  text: string | null;
+  photo_url: string | null;
+  thumbnail_url: string | null;
+  /** The `photo_url` for `remove_photo`, while the profile shows it */
+  work_photo_url: string | null;
+  created_at: string;
+};
 export type WorkerPreview = {
   type: "worker";
   id: string;
-  /** False once suspended, hidden or removed */
+  /** False while other users cannot see the target */
   is_visible: boolean;
   display_name: string;
   photo_url: string | null;
+  work_photo_urls: string[];
   trades: Trade[];
   description: string;
   rating_avg: number | null;
   rating_count: number;
+  profile_status: WorkerProfileStatus;
 };
 export type ShopPreview = {
   type: "shop";
   id: string;
-  /** False once suspended, hidden or removed */
+  /** False while other users cannot see the target */
   is_visible: boolean;
   name: string;
   shop_type: ShopType;
   address: string | null;
+  phone: string | null;
+  hours: WeeklyHoursOutput | null;
 };
 export type ReviewPreview = {
-  id: string;
   trade: Trade;
   stars: number;
   comment: string;
@@ -1641,22 +1810,53 @@ export type ReviewPreview = {
   created_at: string;
   /** Null when deleted */
   author: UserName | null;
-  /** 2 for the author's second job with this worker */
-  order_number: number;
   reply: ReviewReply | null;
   type: "review";
-  /** False once suspended, hidden or removed */
+  id: string;
+  /** False while other users cannot see the target */
   is_visible: boolean;
   worker: UserName;
+  is_worker_active: boolean;
   is_reply_removed: boolean;
 };
-export type TargetPreview = WorkerPreview | ShopPreview | ReviewPreview;
-export type ModerationAction =
-  | "dismiss"
-  | "remove_review"
-  | "remove_reply"
-  | "suspend_profile"
-  | "hide_shop";
+export type OrderPreview = {
+  trade: Trade;
+  note: string;
+  state: OrderState;
+  created_at: string;
+  /** The last change of state */
+  updated_at: string;
+  accepted_at: string | null;
+  completed_at: string | null;
+  /** The party whose action, suspension or deletion cancelled the order */
+  cancelled_by: ParticipantRole | null;
+  /** Null for a withdrawn request. Only the blocker sees `block`. */
+  cancellation_reason: CancellationReason | null;
+  type: "order";
+  id: string;
+  /** False while other users cannot see the target */
+  is_visible: boolean;
+  /** Null without a profile */
+  profile_status: WorkerProfileStatus | null;
+  is_account_suspended: boolean;
+  client: UserName;
+  worker: UserName;
+};
+export type UserPreview = {
+  type: "user";
+  id: string;
+  /** False while other users cannot see the target */
+  is_visible: boolean;
+  /** Null without a profile */
+  profile_status: WorkerProfileStatus | null;
+  is_account_suspended: boolean;
+  /** Null until the user enters one */
+  display_name: string | null;
+  photo_url: string | null;
+  created_at: string;
+};
+export type TargetPreview =
+  WorkerPreview | ShopPreview | ReviewPreview | OrderPreview | UserPreview;
 export type ModerationQueueItem = {
   target_type: ReportTargetType;
   target_id: string;
@@ -1667,6 +1867,7 @@ export type ModerationQueueItem = {
   reason_counts: ReasonCount[];
   /** The latest 20, newest first */
   reports: Report[];
+  snapshots: ReportSnapshot[];
   /** Null when the target no longer exists */
   preview: TargetPreview | null;
   /** What the caller may decide; empty for their own content */
@@ -1678,16 +1879,25 @@ export type ModerationQueuePage = {
   /** The number of items on all pages */
   open_count: number;
 };
+export type DecisionTargetType =
+  "worker" | "shop" | "review" | "order" | "user";
 export type ModerationDecision = {
-  target_type: ReportTargetType;
+  target_type: DecisionTargetType;
   target_id: string;
   id: string;
   action: ModerationAction;
+  reason: ReportReason;
+  comment: string | null;
+  /** The reviews that the decision concerns */
+  review_count: number;
   /** Null when deleted */
   moderator: UserName | null;
   created_at: string;
   undone_at: string | null;
   can_undo: boolean;
+  /** The latest 20, newest first */
+  reports: Report[];
+  snapshots: ReportSnapshot[];
   /** Null when the target no longer exists */
   preview: TargetPreview | null;
 };
@@ -1696,9 +1906,66 @@ export type ModerationDecisionPage = {
   next_page: number | null;
 };
 export type ModerationDecisionInput = {
-  target_type: ReportTargetType;
+  target_type: DecisionTargetType;
   target_id: string;
   action: ModerationAction;
+  /** Shown to the person. Defaults to the most frequent in the resolved reports. */
+  reason?: ReportReason;
+  /** Shown to the person */
+  comment?: string;
+  /** The reports that the moderator saw. Defaults to every open one. */
+  report_ids?: string[];
+  /** As the moderator saw it. A report that was sent or added to later stays open. */
+  last_reported_at?: string;
+  /** For `remove_reviews`: reviews by or of the user */
+  review_ids?: string[];
+  /** For `remove_photo` */
+  photo_url?: string;
+};
+export type ModeratedReview = {
+  id: string;
+  /** Null when deleted */
+  other_party: UserName | null;
+  stars: number;
+  comment: string;
+  photo_url: string | null;
+  thumbnail_url: string | null;
+  is_removed: boolean;
+  ordered_at: string;
+  created_at: string;
+};
+export type ModeratedUser = {
+  id: string;
+  /** Null without a profile */
+  profile_status: WorkerProfileStatus | null;
+  is_account_suspended: boolean;
+  /** Null until the user enters one */
+  display_name: string | null;
+  photo_url: string | null;
+  created_at: string;
+  received_review_count: number;
+  reviewer_count: number;
+  given_review_count: number;
+  reviewed_worker_count: number;
+  /** Set when a suspended account with this phone number was deleted */
+  earlier_suspension_reason: ReportReason | null;
+  /** At most 50: visible ones first, then newest first */
+  received_reviews: ModeratedReview[];
+  /** At most 50: visible ones first, then newest first */
+  given_reviews: ModeratedReview[];
+  open_report_count: number;
+  last_reported_at: string | null;
+  /** At most 20: open ones first */
+  reports: Report[];
+  /** The latest 20, newest first */
+  decisions: ModerationDecision[];
+  /** For the target type `worker` */
+  profile_actions: ModerationAction[];
+  /** For the target type `user` */
+  account_actions: ModerationAction[];
+};
+export type UserLookupInput = {
+  phone: string;
 };
 export type Support = {
   /** A phone number, email address or link */
@@ -1891,11 +2158,19 @@ export const {
   useListHidesQuery,
   useCreateHideMutation,
   useDeleteHideMutation,
+  useGetListCountsQuery,
   useCreateReportMutation,
+  useGetReportPhotoQuery,
+  useListBlocksQuery,
+  useCreateBlockMutation,
+  useDeleteBlockMutation,
+  useGetStandingQuery,
   useListModerationQueueQuery,
   useListDecisionsQuery,
   useCreateDecisionMutation,
   useUndoDecisionMutation,
+  useGetModeratedUserQuery,
+  useLookUpUserMutation,
   useGetSupportQuery,
   useListShopsQuery,
   useGetShopQuery,

@@ -62,6 +62,14 @@ export const pagedApi = api.injectEndpoints({
       }),
       providesTags: ["Hides"],
     }),
+    listBlocksPages: build.infiniteQuery<Api.ListBlocksApiResponse, void, number>({
+      infiniteQueryOptions,
+      query: ({ pageParam }) => ({
+        url: `/blocks`,
+        params: { page: pageParam },
+      }),
+      providesTags: ["Blocks"],
+    }),
     listModerationQueuePages: build.infiniteQuery<Api.ListModerationQueueApiResponse, void, number>(
       {
         infiniteQueryOptions,
@@ -128,6 +136,7 @@ export const {
   useListOrdersPagesInfiniteQuery,
   useListWorkerReviewsPagesInfiniteQuery,
   useListHidesPagesInfiniteQuery,
+  useListBlocksPagesInfiniteQuery,
   useListModerationQueuePagesInfiniteQuery,
   useListDecisionsPagesInfiniteQuery,
   useListShopsPagesInfiniteQuery,

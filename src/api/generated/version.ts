@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "34f31be6a7e9ebce";
+export const API_VERSION = "a91460759ee90f21";

@@ -1,10 +1,11 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import { useState, type ReactElement } from "react";
+import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import type { MenuTarget } from "@/features/moderation/targets";
+import { BlockSheet } from "./BlockSheet";
 import { ContentMenuSheet } from "./ContentMenuSheet";
 import { ReportSheet } from "./ReportSheet";
 
@@ -12,19 +13,21 @@ interface ContentMenuButtonProps {
   target: MenuTarget;
   /** Called when the target itself has been hidden, so that its screen can close. */
   onHidden?(): void;
+  variant?: ComponentProps<typeof IconButton>["variant"];
 }
 
-/** Opens Report and Hide. It renders nothing for the user's own profile. */
+/** Opens Report, and Hide or Block. It renders nothing for the user's own profile or a deleted party. */
 export function ContentMenuButton({
   target,
   onHidden,
+  variant,
 }: ContentMenuButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const isOwnProfile = useIsCurrentUser(target.id);
   // A list can recycle this row while a sheet is open, so the sheets keep the target that was pressed.
   const [pressedTarget, setPressedTarget] = useState<MenuTarget | null>(null);
-  const [openSheet, setOpenSheet] = useState<"menu" | "report" | null>(null);
-  if (isOwnProfile) return null;
+  const [openSheet, setOpenSheet] = useState<"menu" | "report" | "block" | null>(null);
+  if (isOwnProfile || (target.type === "order" && !target.otherParty)) return null;
 
   const isReview = target.type === "review";
   const closeSheet = (sheet: typeof openSheet) =>
@@ -34,7 +37,7 @@ export function ContentMenuButton({
     <>
       <IconButton
         icon={isReview ? EllipsisVertical : Ellipsis}
-        variant={isReview ? "plain" : "outline"}
+        variant={variant ?? (isReview ? "plain" : "outline")}
         color={isReview ? "textSecondary" : undefined}
         label={t(isReview ? "moderation.menu.reviewActions" : "moderation.menu.actions")}
         onPress={() => {
@@ -49,6 +52,7 @@ export function ContentMenuButton({
             isOpen={openSheet === "menu"}
             onClose={() => closeSheet("menu")}
             onReport={() => setOpenSheet("report")}
+            onBlock={() => setOpenSheet("block")}
             onHidden={isReview ? undefined : onHidden}
           />
           <ReportSheet
@@ -57,6 +61,13 @@ export function ContentMenuButton({
             isOpen={openSheet === "report"}
             onClose={() => closeSheet("report")}
           />
+          {pressedTarget.type === "order" && pressedTarget.otherParty && (
+            <BlockSheet
+              user={pressedTarget.otherParty}
+              isOpen={openSheet === "block"}
+              onClose={() => closeSheet("block")}
+            />
+          )}
         </>
       )}
     </>

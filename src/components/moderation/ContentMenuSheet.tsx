@@ -1,6 +1,10 @@
+import type { TFunction } from "i18next";
+import Ban from "lucide-react-native/icons/ban";
+import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
-import type { ReactElement } from "react";
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
@@ -8,33 +12,77 @@ import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { formatUserName } from "@/features/account/formatUserName";
 import { useAccount } from "@/features/account/useAccount";
 import { getHideTarget, type MenuTarget } from "@/features/moderation/targets";
+import { useBlockActions } from "@/features/moderation/useBlockActions";
 import { useHideActions } from "@/features/moderation/useHideActions";
 
 interface ContentMenuSheetProps extends SheetControlProps {
   target: MenuTarget;
   onReport(): void;
+  onBlock(): void;
   onHidden?(): void;
 }
 
-export function ContentMenuSheet({
+function formatTitle(t: TFunction, target: MenuTarget): string {
+  if (target.type === "order") return formatUserName(t, target.otherParty);
+  if (target.type !== "review") return target.name;
+  return t("moderation.menu.reviewBy", { name: formatUserName(t, target.author) });
+}
+
+/** The row under Report: Hide, Unhide, Block or Unblock. */
+function useSecondRow({
   target,
-  isOpen,
-  onClose,
-  onReport,
+  onBlock,
   onHidden,
-}: ContentMenuSheetProps): ReactElement {
+}: ContentMenuSheetProps): ComponentProps<typeof ListRow> | null {
   const { t } = useTranslation();
-  const { hideTarget } = useHideActions();
+  const { hideTarget, unhideTarget } = useHideActions();
+  const { unblockUser } = useBlockActions();
   const targetToHide = getHideTarget(target, useAccount()?.id);
-  const title =
-    target.type === "review"
-      ? t("moderation.menu.reviewBy", {
-          name: formatUserName(t, target.author),
-        })
-      : target.name;
+
+  if (target.type === "order") {
+    const { otherParty, isBlocked } = target;
+    if (isBlocked && otherParty) {
+      return {
+        icon: UserRoundCheck,
+        label: t("moderation.block.unblock"),
+        description: t("moderation.menu.unblockHint"),
+        onPress: () => unblockUser(otherParty),
+      };
+    }
+    return {
+      icon: Ban,
+      label: t("moderation.block.block"),
+      description: t("moderation.menu.blockHint"),
+      onPress: onBlock,
+    };
+  }
+  if (!targetToHide) return null;
+  if (target.type !== "review" && target.isHidden) {
+    return {
+      icon: Eye,
+      label: t("moderation.hidden.unhide"),
+      description: t("moderation.menu.unhideHint"),
+      onPress: () => unhideTarget(targetToHide),
+    };
+  }
+  return {
+    icon: EyeOff,
+    label: t(target.type === "review" ? "moderation.menu.hideAuthor" : "moderation.menu.hide"),
+    description: t(`moderation.menu.hideHint.${target.type}`),
+    onPress() {
+      void hideTarget(targetToHide);
+      onHidden?.();
+    },
+  };
+}
+
+export function ContentMenuSheet(props: ContentMenuSheetProps): ReactElement {
+  const { target, isOpen, onClose, onReport } = props;
+  const { t } = useTranslation();
+  const secondRow = useSecondRow(props);
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={formatTitle(t, target)}>
       <ListGroup>
         <ListRow
           icon={Flag}
@@ -44,20 +92,15 @@ export function ContentMenuSheet({
           trailingIcon={null}
           onPress={onReport}
         />
-        {targetToHide && (
+        {secondRow && (
           <ListRow
-            icon={EyeOff}
-            label={t(
-              target.type === "review" ? "moderation.menu.hideAuthor" : "moderation.menu.hide",
-            )}
-            description={t(`moderation.menu.hideHint.${target.type}`)}
+            {...secondRow}
             trailingIcon={null}
             onPress={() => {
               // The row stays pressable while the sheet slides out.
               if (!isOpen) return;
               onClose();
-              void hideTarget(targetToHide);
-              onHidden?.();
+              secondRow.onPress();
             }}
           />
         )}

@@ -1,26 +1,29 @@
 import History from "lucide-react-native/icons/history";
 import Lock from "lucide-react-native/icons/lock";
+import Search from "lucide-react-native/icons/search";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ModerationDecision, ModerationQueueItem } from "@/api/generated/endpoints";
+import { ShopSuggestionList } from "@/components/shops/ShopSuggestionList";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
 import { CONSOLE_TABS, useModerationConsole } from "@/features/moderation/useModerationConsole";
+import { useShopSuggestions } from "@/features/shops/useShopSuggestions";
 import type { RootScreenProps } from "@/routes";
 import { TILE_GRADIENTS } from "@/theme/colors";
 import { TOUCH_TARGET } from "@/theme/metrics";
 import { DecisionCard } from "./DecisionCard";
 import { QueueCard } from "./QueueCard";
-
-function renderQueueItem(item: ModerationQueueItem): ReactElement {
-  return <QueueCard item={item} />;
-}
+import { SanctionSheet } from "./SanctionSheet";
+import { UserLookupSheet } from "./UserLookupSheet";
 
 function renderDecision(decision: ModerationDecision): ReactElement {
   return <DecisionCard decision={decision} />;
@@ -35,6 +38,15 @@ const SKELETON = (
 export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">): ReactElement {
   const { t } = useTranslation();
   const { tab, setTab, queue, decisions, openCount, hasAccess } = useModerationConsole();
+  const shops = useShopSuggestions();
+  const decisionFlow = useDecisionFlow();
+  const { startDecision } = decisionFlow;
+  const renderQueueItem = useCallback(
+    (item: ModerationQueueItem) => <QueueCard item={item} onDecide={startDecision} />,
+    [startDecision],
+  );
+  const [isLookupOpen, setIsLookupOpen] = useState(false);
+  const shopsLabel = [t("shops.suggestions.tab"), shops.openCount].filter(Boolean).join(" · ");
   const title = t("moderation.console.title");
 
   if (!hasAccess) {
@@ -65,12 +77,19 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
             subtitle={
               openCount ? t("moderation.console.openCount", { count: openCount }) : undefined
             }
+            actions={
+              <IconButton
+                icon={Search}
+                label={t("moderation.lookup.title")}
+                onPress={() => setIsLookupOpen(true)}
+              />
+            }
           />
           <SegmentedControl
             label={title}
             options={CONSOLE_TABS.map((value) => ({
               value,
-              label: t(`moderation.console.${value}.tab`),
+              label: value === "shops" ? shopsLabel : t(`moderation.console.${value}.tab`),
             }))}
             value={tab}
             onChange={setTab}
@@ -92,6 +111,7 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
           }
         />
       )}
+      {tab === "shops" && <ShopSuggestionList list={shops.list} />}
       {tab === "resolved" && (
         <PagedList
           list={decisions}
@@ -106,6 +126,8 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
           }
         />
       )}
+      <SanctionSheet flow={decisionFlow} />
+      <UserLookupSheet isOpen={isLookupOpen} onClose={() => setIsLookupOpen(false)} />
     </Screen>
   );
 }

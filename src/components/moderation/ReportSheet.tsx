@@ -2,11 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CONSTRAINTS, ENUMS } from "@/api/generated/constraints";
 import { FormSheet } from "@/components/form/FormSheet";
+import { SegmentedField } from "@/components/form/SegmentedField";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { type SheetControlProps } from "@/components/ui/BottomSheet";
 import type { MenuTarget } from "@/features/moderation/targets";
-import { useReportForm } from "@/features/moderation/useReportForm";
+import { REVIEW_SUBJECTS, useReportForm } from "@/features/moderation/useReportForm";
 
 export function ReportSheet({
   target,
@@ -15,6 +16,7 @@ export function ReportSheet({
 }: SheetControlProps & { target: MenuTarget }): ReactElement {
   const { t } = useTranslation();
   const form = useReportForm(target, onClose);
+  const isPhoto = target.type === "worker" && target.photoUrl !== undefined;
 
   return (
     <FormSheet
@@ -22,9 +24,24 @@ export function ReportSheet({
       isOpen={isOpen}
       onClose={onClose}
       submitLabel={t("moderation.form.submit")}
-      title={t(`moderation.form.title.${target.type}`)}
-      description={t("moderation.form.description")}
+      title={t(`moderation.form.title.${isPhoto ? "photo" : target.type}`)}
+      description={t(
+        target.type === "order"
+          ? "moderation.form.orderDescription"
+          : "moderation.form.description",
+      )}
     >
+      {target.type === "review" && target.hasReply && (
+        <SegmentedField
+          control={form.control}
+          name="subject"
+          label={t("moderation.form.subject")}
+          options={REVIEW_SUBJECTS.map((value) => ({
+            value,
+            label: t(`moderation.form.subjects.${value}`),
+          }))}
+        />
+      )}
       <SelectField
         control={form.control}
         name="reason"

@@ -1,26 +1,35 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
-import type { ModerationQueueItem } from "@/api/generated/endpoints";
+import type { ModerationDecision } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
+import { SnapshotPanel } from "./SnapshotPanel";
+import { TargetLinks } from "./TargetLinks";
 import { TargetPreviewPanel } from "./TargetPreviewPanel";
 
 interface TargetCardProps {
-  target: Pick<ModerationQueueItem, "target_type" | "preview">;
+  target: Pick<ModerationDecision, "target_type" | "preview" | "snapshots">;
   /** Precedes the pill of the target's type. */
   statusPill: ReactNode;
   time: string;
+  onRemovePhoto?(photoUrl: string): void;
   children: ReactNode;
 }
 
 /** The frame that the cards of both console lists share. */
-export function TargetCard({ target, statusPill, time, children }: TargetCardProps): ReactElement {
+export function TargetCard({
+  target: { target_type, preview, snapshots },
+  statusPill,
+  time,
+  onRemovePhoto,
+  children,
+}: TargetCardProps): ReactElement {
   const { t } = useTranslation();
   const relativeTime = useRelativeTime(time);
-  const type = t(`moderation.targetTypes.${target.target_type}`);
+  const type = t(`moderation.targetTypes.${target_type}`);
 
   return (
     <Card role="group" aria-label={type}>
@@ -31,7 +40,14 @@ export function TargetCard({ target, statusPill, time, children }: TargetCardPro
           {relativeTime}
         </Text>
       </XStack>
-      <TargetPreviewPanel preview={target.preview} />
+      {snapshots.map((snapshot, index) => (
+        <SnapshotPanel key={index} snapshot={snapshot} onRemovePhoto={onRemovePhoto} />
+      ))}
+      <TargetPreviewPanel
+        preview={preview}
+        title={snapshots.length > 0 ? t("moderation.preview.current") : undefined}
+      />
+      {preview && <TargetLinks preview={preview} />}
       {children}
     </Card>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
@@ -11,38 +10,16 @@ import type {
 import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
 import { Divider } from "@/components/ui/ListGroup";
-import { Photo } from "@/components/ui/Photo";
 import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { formatUserName } from "@/features/account/formatUserName";
+import { formatWeeklyHours } from "@/features/hours/weeklyHours";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { formatTradeNames } from "@/features/trades/trades";
 import { FIELD_RADIUS, GAP } from "@/theme/metrics";
-
-const PHOTO_SIZE = 72;
-
-interface PreviewPhotoProps {
-  photoUrl: string;
-  thumbnailUrl?: string | null;
-  caption: string;
-}
-
-function PreviewPhoto({ photoUrl, thumbnailUrl, caption }: PreviewPhotoProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Touchable
-      aria-label={t("moderation.preview.openPhoto")}
-      onPress={() => navigation.navigate("PhotoViewer", { photoUrl, caption })}
-    >
-      <Photo
-        url={thumbnailUrl ?? photoUrl}
-        style={{ width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: 12 }}
-      />
-    </Touchable>
-  );
-}
+import { formatPhone } from "@/utils/phone";
+import { OrderEvidence } from "./OrderEvidence";
+import { PreviewPhoto } from "./PreviewPhoto";
 
 function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
   const { t } = useTranslation();
@@ -62,6 +39,13 @@ function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
       <Text variant="caption" color="$textPrimary">
         {worker.description}
       </Text>
+      {worker.work_photo_urls.length > 0 && (
+        <XStack gap={6} flexWrap="wrap">
+          {worker.work_photo_urls.map((url) => (
+            <PreviewPhoto key={url} photoUrl={url} caption={worker.display_name} size={44} />
+          ))}
+        </XStack>
+      )}
     </>
   );
 }
@@ -69,11 +53,17 @@ function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
 function ShopContent({ shop }: { shop: ShopPreview }): ReactElement {
   const { t } = useTranslation();
   return (
-    <XStack alignItems="center" gap={GAP}>
+    <XStack alignItems="flex-start" gap={GAP}>
       <IconTile {...SHOP_TYPE_STYLES[shop.shop_type]} />
       <YStack flex={1}>
         <Text variant="bodyStrong">{shop.name}</Text>
         <Text variant="caption">{shop.address ?? t(`shops.types.${shop.shop_type}`)}</Text>
+        <Text variant="caption" color="$textPrimary">
+          {shop.phone ? formatPhone(shop.phone) : t("moderation.preview.noPhone")}
+        </Text>
+        <Text variant="caption" color="$textPrimary">
+          {shop.hours ? formatWeeklyHours(t, shop.hours) : t("moderation.preview.noHours")}
+        </Text>
       </YStack>
     </XStack>
   );
@@ -126,17 +116,34 @@ function ReviewContent({ review }: { review: ReviewPreview }): ReactElement {
 }
 
 /** The reported content, untruncated and in its original language. */
-export function TargetPreviewPanel({ preview }: { preview: TargetPreview | null }): ReactElement {
+export function TargetPreviewPanel({
+  preview,
+  title,
+}: {
+  preview: TargetPreview | null;
+  title?: string;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <YStack gap={8} padding={10} borderRadius={FIELD_RADIUS} backgroundColor="$background">
+      {title && (
+        <Text variant="captionStrong" color="$textSecondary">
+          {title}
+        </Text>
+      )}
       {preview === null && <Text variant="caption">{t("moderation.preview.deleted")}</Text>}
       {preview?.type === "worker" && <WorkerContent worker={preview} />}
       {preview?.type === "shop" && <ShopContent shop={preview} />}
       {preview?.type === "review" && <ReviewContent review={preview} />}
+      {preview?.type === "order" && <OrderEvidence order={preview} />}
+      {preview?.type === "user" && (
+        <Text variant="bodyStrong">{preview.display_name ?? t("moderation.user.noName")}</Text>
+      )}
       {preview?.is_visible === false && (
         <Text variant="captionStrong" color="$warning">
-          {t("moderation.preview.notVisible")}
+          {preview.type === "worker"
+            ? t(`moderation.user.statuses.${preview.profile_status}`)
+            : t("moderation.preview.notVisible")}
         </Text>
       )}
     </YStack>

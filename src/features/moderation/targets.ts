@@ -1,8 +1,16 @@
 import type { HideInput, UserName } from "@/api/generated/endpoints";
 
 export type MenuTarget =
-  | { type: "worker" | "shop"; id: string; name: string }
-  | { type: "review"; id: string; author: UserName | null };
+  | {
+      type: "worker" | "shop";
+      id: string;
+      name: string;
+      isHidden?: boolean;
+      /** The work photo that a report is about. */
+      photoUrl?: string;
+    }
+  | { type: "review"; id: string; author: UserName | null; hasReply?: boolean }
+  | { type: "order"; id: string; otherParty: UserName | null; isBlocked?: boolean };
 
 export type HideTarget = HideInput & { display_name: string };
 
@@ -13,6 +21,7 @@ export function getTargetKey(target: { target_type: string; target_id: string })
 
 /** A review is hidden through its author. Null when that is a deleted user or `viewerId`. */
 export function getHideTarget(target: MenuTarget, viewerId: string | undefined): HideTarget | null {
+  if (target.type === "order") return null;
   if (target.type !== "review")
     return { target_type: target.type, target_id: target.id, display_name: target.name };
 

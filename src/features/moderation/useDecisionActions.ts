@@ -1,69 +1,91 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  api,
-  type ModerationAction,
-  type ModerationDecisionInput,
-  type ModerationQueueItem,
-} from "@/api/generated/endpoints";
+import { api, type ModerationDecisionInput } from "@/api/generated/endpoints";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch } from "@/store/hooks";
 import { removeCachedItems } from "@/store/removeCachedItems";
-import { getTargetKey } from "./targets";
+import { isSanction, type DecisionRequest } from "./decisionRequests";
 
-interface UndoAction {
-  undoDecision(decisionId: string): Promise<void>;
-  pendingDecisionId: string | null;
-}
-
-export function useUndoDecision(): UndoAction {
+export function useUndoDecision(): (decisionId: string) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showSuccess, showFailure } = useFeedback();
-  const [pendingDecisionId, setPendingDecisionId] = useState<string | null>(null);
 
-  async function undoDecision(id: string): Promise<void> {
-    setPendingDecisionId(id);
-    const { error } = await dispatch(api.endpoints.undoDecision.initiate({ id }, { track: false }));
-    setPendingDecisionId(null);
-    if (error) showFailure(error);
-    else showSuccess(t("moderation.console.undone"));
-  }
-
-  return { undoDecision, pendingDecisionId };
+  return useCallback(
+    async (id) => {
+      const { error } = await dispatch(
+        api.endpoints.undoDecision.initiate({ id }, { track: false }),
+      );
+      if (error) showFailure(error);
+      else showSuccess(t("moderation.console.undone"));
+    },
+    [dispatch, showFailure, showSuccess, t],
+  );
 }
 
-interface DecisionAction {
-  createDecision(action: ModerationAction): Promise<void>;
-  /** The action that is being sent for this item. */
-  pendingAction: ModerationAction | null;
-}
-
-/** A refused decision also refetches the queue, so a conflict shows the target's current state. */
-export function useCreateDecision(item: ModerationQueueItem): DecisionAction {
+/**
+ * The function resolves to the request's failure, if any. A refused decision also refetches the
+ * queue, so a conflict shows the target's current state.
+ */
+export function useSendDecision(): (input: ModerationDecisionInput) => Promise<unknown> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showSuccess, showFailure } = useFeedback();
-  const { undoDecision } = useUndoDecision();
-  const [pendingInput, setPendingInput] = useState<ModerationDecisionInput | null>(null);
-  const isSameTarget = (other: Omit<ModerationDecisionInput, "action">) =>
-    getTargetKey(other) === getTargetKey(item);
+  const { showSuccess } = useFeedback();
+  const undoDecision = useUndoDecision();
 
-  async function createDecision(action: ModerationAction): Promise<void> {
-    const input = { target_type: item.target_type, target_id: item.target_id, action };
-    setPendingInput(input);
-    const { data: decision, error } = await dispatch(
-      api.endpoints.createDecision.initiate({ moderationDecisionInput: input }, { track: false }),
-    );
-    setPendingInput(null);
-    if (!decision) return showFailure(error);
+  return useCallback(
+    async (input) => {
+      const { data: decision, error } = await dispatch(
+        api.endpoints.createDecision.initiate({ moderationDecisionInput: input }, { track: false }),
+      );
+      if (!decision) return error;
 
-    dispatch(removeCachedItems("listModerationQueuePages", isSameTarget));
-    const undoAction = { label: t("moderation.undo"), onPress: () => undoDecision(decision.id) };
-    showSuccess(t(`moderation.outcomes.${action}`), decision.can_undo ? undoAction : undefined);
-  }
+      const resolvedIds = new Set(decision.reports.map((report) => report.id));
+      dispatch(
+        removeCachedItems("listModerationQueuePages", (item) =>
+          item.reports.every((report) => resolvedIds.has(report.id)),
+        ),
+      );
+      const undoAction = { label: t("moderation.undo"), onPress: () => undoDecision(decision.id) };
+      showSuccess(
+        t(`moderation.outcomes.${input.action}`),
+        decision.can_undo ? undoAction : undefined,
+      );
+      return undefined;
+    },
+    [dispatch, showSuccess, t, undoDecision],
+  );
+}
 
-  // The list can recycle the row for another item while the request is pending.
-  const pendingAction = pendingInput && isSameTarget(pendingInput) ? pendingInput.action : null;
-  return { createDecision, pendingAction };
+export type StartDecision = (request: DecisionRequest) => Promise<void>;
+
+export interface DecisionFlow {
+  /** Opens the reason form for a sanction, and sends any other decision at once. */
+  startDecision: StartDecision;
+  /** The last sanction, which stays while its sheet slides out. `key` changes with each one. */
+  sanction: (DecisionRequest & { key: number }) | null;
+  isFormOpen: boolean;
+  closeForm(): void;
+}
+
+/** A screen owns the flow, so a list that moves or recycles a row cannot change its target. */
+export function useDecisionFlow(): DecisionFlow {
+  const sendDecision = useSendDecision();
+  const { showFailure } = useFeedback();
+  const [sanction, setSanction] = useState<DecisionFlow["sanction"]>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  const startDecision = useCallback<StartDecision>(
+    async (request) => {
+      if (isSanction(request.input.action)) {
+        setSanction((previous) => ({ ...request, key: (previous?.key ?? 0) + 1 }));
+        return setIsFormOpen(true);
+      }
+      const error = await sendDecision(request.input);
+      if (error) showFailure(error);
+    },
+    [sendDecision, showFailure],
+  );
+
+  return { startDecision, sanction, isFormOpen, closeForm: () => setIsFormOpen(false) };
 }

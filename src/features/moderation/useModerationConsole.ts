@@ -10,7 +10,7 @@ import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedLi
 import { useAppDispatch } from "@/store/hooks";
 import { getTargetKey } from "./targets";
 
-export const CONSOLE_TABS = ["open", "resolved"] as const;
+export const CONSOLE_TABS = ["open", "shops", "resolved"] as const;
 type ConsoleTab = (typeof CONSOLE_TABS)[number];
 
 interface ModerationConsole {

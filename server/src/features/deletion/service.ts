@@ -7,7 +7,11 @@ import { lockAccountWithUsers } from "../account/lockRepository.ts";
 import { anonymizeAccount, selectAccount } from "../account/repository.ts";
 import { redeemCode } from "../auth/codeService.ts";
 import { deleteUserSessions } from "../auth/sessionRepository.ts";
+import { deleteUserBlocks } from "../blocks/repository.ts";
 import { deleteUserHides } from "../hides/repository.ts";
+import { anonymizeUserDecisions } from "../moderation/decisionRepository.ts";
+import { retainStanding } from "../moderation/standingService.ts";
+import { deleteUserLookups } from "../moderation/userRepository.ts";
 import { deleteUserNotices } from "../notices/repository.ts";
 import { eraseOrderNotes, selectOpenOrders } from "../orders/repository.ts";
 import type { OrderReference } from "../orders/schemas.ts";
@@ -27,6 +31,9 @@ const PURGE_TIMEOUT_MS = 2 * SECOND_MS;
 /** Each feature erases its own rows. Reports precede the reviews by which they are found. */
 const ERASURE_STEPS: ((transaction: Database, userId: string) => Promise<void>)[] = [
   deleteUserReports,
+  anonymizeUserDecisions,
+  deleteUserLookups,
+  deleteUserBlocks,
   eraseUserReviews,
   discardUserPhotos,
   eraseOrderNotes,
@@ -54,18 +61,19 @@ async function selectAffectedUserIds(database: Database, userId: string): Promis
 /** Returns the orders that it cancelled. */
 async function eraseAccount(
   transaction: Database,
-  { clock }: Context,
+  context: Context,
   userId: string,
 ): Promise<OrderReference[]> {
   await lockAccountWithUsers(transaction, userId, await selectAffectedUserIds(transaction, userId));
   const reviewedWorkerIds = await selectReviewedWorkerIds(transaction, userId);
   await lockWorkerProfiles(transaction, [userId, ...reviewedWorkerIds]);
 
-  const now = clock.now();
+  const now = context.clock.now();
   const cancelledOrders = [
     ...(await cancelOpenOrders(transaction, { role: "client", userId, reason: "deletion", now })),
     ...(await cancelOpenOrders(transaction, { role: "worker", userId, reason: "deletion", now })),
   ];
+  await retainStanding(transaction, userId, context);
   for (const eraseData of ERASURE_STEPS) await eraseData(transaction, userId);
   await anonymizeAccount(transaction, userId, now);
   return cancelledOrders;

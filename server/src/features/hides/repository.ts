@@ -9,7 +9,13 @@ import {
 import { getPageBounds } from "../../domain/paging.ts";
 import { getThumbnailUrl } from "../photos/photoFiles.ts";
 import { formatIsHiddenSql } from "./hideFilter.ts";
-import { hideSchema, type Hide, type HideTarget } from "./schemas.ts";
+import {
+  hideSchema,
+  listCountsSchema,
+  type Hide,
+  type HideTarget,
+  type ListCounts,
+} from "./schemas.ts";
 
 type UserHide = HideTarget & { userId: string };
 
@@ -52,6 +58,20 @@ export function selectHides(database: Database, userId: string, page: number): P
      ORDER BY hides.created_at DESC, hides.target_type, hides.target_id
      LIMIT :limit OFFSET :offset`,
     { userId, ...getPageBounds(page) },
+  );
+}
+
+export function selectListCounts(database: Database, userId: string): Promise<ListCounts> {
+  return selectRow(
+    database,
+    listCountsSchema,
+    `SELECT
+       (SELECT COUNT(*) FROM saved_workers JOIN worker_profiles ON worker_profiles.user_id = worker_id
+        WHERE saved_workers.user_id = :viewerId AND status = 'active'
+          AND NOT ${formatIsHiddenSql("worker", "worker_id")}) AS saved_worker_count,
+       (SELECT COUNT(*) FROM (${SELECT_USER_HIDES_SQL}) AS listed) AS hide_count,
+       (SELECT COUNT(*) FROM blocks WHERE blocker_id = :userId) AS block_count`,
+    { userId, viewerId: userId },
   );
 }
 

@@ -2,167 +2,206 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { buildPage, type Page } from "../../domain/paging.ts";
 import { selectOpenOrders } from "../orders/repository.ts";
-import type { OrderReference } from "../orders/schemas.ts";
-import { cancelOpenOrders } from "../orders/service.ts";
-import { selectPreviews } from "../reports/previewRepository.ts";
-import type { Preview } from "../reports/previewSchemas.ts";
-import { hasOpenReports, reopenReports, resolveOpenReports } from "../reports/repository.ts";
-import type { Target } from "../reports/schemas.ts";
-import { lockTarget } from "../reports/service.ts";
-import { setReviewVisibility } from "../reviews/removalService.ts";
-import { updateReplyStatus } from "../reviews/repository.ts";
-import { updateShopStatus } from "../shops/recordRepository.ts";
-import { updateWorkerProfile } from "../workers/repository.ts";
+import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
+import { selectOpenReports, selectUserReports } from "../reports/readRepository.ts";
+import { reopenReports, resolveReports } from "../reports/repository.ts";
+import type { StoredReport } from "../reports/storedReport.ts";
+import { filterAnsweredReports, findCommonestReason } from "./answeredReports.ts";
 import {
   insertDecision,
   markDecisionUndone,
   selectCurrentDecision,
   selectDecision,
-  selectDecisions,
+  selectDecisionSubjects,
+  type DecisionRecord,
   type DecisionRow,
 } from "./decisionRepository.ts";
-import { canUndoDecision, isOwnContent, listAllowedActions } from "./permissions.ts";
-import type { Decision, DecisionInput } from "./schemas.ts";
+import { setDecisionEffect, SUSPENDED_ROLES, type DecisionEvents } from "./effectService.ts";
+import { getDecision } from "./historyService.ts";
+import { canUndoDecision, getConcernedUserIds, isApplicable } from "./permissions.ts";
+import { selectPreviews } from "./previewRepository.ts";
+import type { Preview, PreviewTarget } from "./previewSchemas.ts";
+import type { Action, Decision, DecisionInput } from "./schemas.ts";
+import { listSubjects } from "./subjects.ts";
+import { lockTarget } from "./targetService.ts";
 
-function toDecision(row: DecisionRow, previews: Preview[], viewerId: string): Decision {
-  const preview = previews.find(({ id }) => id === row.target_id) ?? null;
-  const { moderator_id: id, moderator_name: name } = row;
-  return {
-    ...row,
-    moderator: name === null ? null : { id, display_name: name },
-    can_undo: canUndoDecision(row, preview, viewerId),
-    preview,
-  };
+const NO_EVENTS: DecisionEvents = { cancelledOrders: [], notifiedUserIds: [] };
+
+interface LockedTarget {
+  preview: Preview | null;
+  /** The reviews of a `remove_reviews` decision. */
+  reviews: Preview[];
 }
 
-async function getDecision(database: Database, id: string, viewerId: string): Promise<Decision> {
-  const row = await selectDecision(database, id);
-  if (!row) throw new ApiError("not_found", "decision not found");
-  return toDecision(row, await selectPreviews(database, [row]), viewerId);
-}
-
-export async function listDecisions(
-  { pool }: Context,
-  viewerId: string,
-  page: number,
-): Promise<Page<Decision>> {
-  const rows = await selectDecisions(pool, page);
-  const previews = await selectPreviews(pool, rows);
-  return buildPage(
-    rows.map((row) => toDecision(row, previews, viewerId)),
-    page,
-  );
-}
-
-/** Also locks the clients whose orders a suspension would cancel. */
+/** Also locks the parties of `reviewIds`, and those of the orders that a suspension would cancel. */
 async function lockDecisionTarget(
   transaction: Database,
   moderatorId: string,
-  target: Target,
-): Promise<Preview | null> {
-  const openOrders = await selectOpenOrders(transaction, "worker", target.target_id);
-  const clientIds = openOrders.map((order) => order.client_id);
-  const preview = await lockTarget(transaction, moderatorId, target, clientIds);
-  if (isOwnContent(preview, moderatorId)) {
-    throw new ApiError("own_content", "moderators cannot decide on their own profile or reviews");
+  decision: PreviewTarget & { action: Action },
+  reviewIds: string[],
+): Promise<LockedTarget> {
+  const reviewTargets = reviewIds.map((id) => ({ target_type: "review", target_id: id }) as const);
+  const role = SUSPENDED_ROLES[decision.action];
+  const preview = await lockTarget(transaction, moderatorId, decision, async (unlocked) => {
+    const userId = role && listSubjects(decision.action, unlocked, [])[0]?.user_id;
+    const orders = role && userId ? await selectOpenOrders(transaction, role, userId) : [];
+    return [
+      ...orders.flatMap((order) => [order.client_id, order.worker_id]),
+      ...(await selectPreviews(transaction, reviewTargets)).flatMap(getConcernedUserIds),
+    ];
+  });
+  const reviews = await selectPreviews(transaction, reviewTargets);
+  if ([preview, ...reviews].flatMap(getConcernedUserIds).includes(moderatorId)) {
+    throw new ApiError("own_content", "moderators cannot decide on what concerns themselves");
   }
-  return preview;
+  return { preview, reviews };
 }
 
-/** Applies or reverts `action`. */
-async function setTargetVisibility(
+/** The open reports on the target that the moderator saw. */
+async function selectSeenReports(
   transaction: Database,
-  { action, target_id: id }: DecisionInput,
-  isVisible: boolean,
-): Promise<void> {
-  switch (action) {
-    case "dismiss":
-      return;
-    case "remove_review":
-      return setReviewVisibility(transaction, id, isVisible);
-    case "remove_reply":
-      return updateReplyStatus(transaction, id, isVisible ? "visible" : "removed");
-    case "suspend_profile":
-      return updateWorkerProfile(transaction, id, { status: isVisible ? "active" : "suspended" });
-    case "hide_shop":
-      return updateShopStatus(transaction, id, isVisible ? "visible" : "hidden");
-  }
+  { target_type, target_id, report_ids }: DecisionInput,
+): Promise<StoredReport[]> {
+  const selectReports = target_type === "user" ? selectUserReports : selectOpenReports;
+  return (await selectReports(transaction, target_id)).filter(
+    ({ id, state }) => state === "open" && (report_ids?.includes(id) ?? true),
+  );
 }
 
-/** Once a target's reports are resolved, the same action returns that decision and another is 409. */
-async function findRepeatedDecision(
+function hasEffect(input: DecisionInput, { preview, reviews }: LockedTarget): boolean {
+  if (input.review_ids) return reviews.some((review) => review.is_visible);
+  if (!input.photo_url) return isApplicable(input.action, preview);
+  return preview?.type === "worker" && preview.work_photo_urls.includes(input.photo_url);
+}
+
+/** Whether the reports that the moderator decided on were resolved in the meantime. */
+function isOutdated(
+  input: DecisionInput,
+  seenReports: StoredReport[],
+  current: DecisionRow | null,
+): boolean {
+  if (seenReports.length > 0) return false;
+  if (input.action === "dismiss") return true;
+  return input.report_ids ? input.report_ids.length > 0 : current?.action === "dismiss";
+}
+
+async function isRetry(
   transaction: Database,
   input: DecisionInput,
-  preview: Preview | null,
-): Promise<DecisionRow | null> {
-  if (await hasOpenReports(transaction, input)) return null;
+  current: DecisionRow,
+): Promise<boolean> {
+  if (current.action !== input.action) return false;
+  if (input.photo_url) return current.photo_id === getPhotoIdFromUrl(input.photo_url);
+  const subjects = await selectDecisionSubjects(transaction, current.id);
+  return subjects.every(({ review_id }) => input.review_ids?.includes(review_id ?? "") ?? true);
+}
+
+function requireTarget(input: DecisionInput, { preview, reviews }: LockedTarget): void {
   if (!preview) throw new ApiError("not_found", `${input.target_type} not found`);
-  const current = await selectCurrentDecision(transaction, input);
-  if (current && current.action !== input.action) {
-    throw new ApiError("decision_conflict", `reports were resolved with "${current.action}"`);
+  const userReviews = reviews.filter((review) => getConcernedUserIds(review).includes(preview.id));
+  if (userReviews.length !== new Set(input.review_ids).size) {
+    throw new ApiError("not_found", "review_ids must name reviews by or of the user");
   }
-  return current;
+}
+
+function buildRecord(
+  input: DecisionInput,
+  { preview, reviews }: LockedTarget,
+  answeredReports: StoredReport[],
+): DecisionRecord {
+  return {
+    target_type: input.target_type,
+    target_id: input.target_id,
+    action: input.action,
+    reason: input.reason ?? findCommonestReason(answeredReports),
+    comment: input.comment || null,
+    photo_id: input.photo_url ? getPhotoIdFromUrl(input.photo_url) : null,
+    previous_status: preview && "profile_status" in preview ? preview.profile_status : null,
+    subjects: preview ? listSubjects(input.action, preview, reviews) : [],
+  };
 }
 
 async function recordDecision(
   transaction: Database,
-  request: DecisionInput & { moderatorId: string; now: Date },
-): Promise<{ id: string; cancelledOrders: OrderReference[] }> {
-  const { action, moderatorId, now } = request;
-  const preview = await lockDecisionTarget(transaction, moderatorId, request);
-  const repeated = await findRepeatedDecision(transaction, request, preview);
-  if (repeated) return { id: repeated.id, cancelledOrders: [] };
-  if (!listAllowedActions(preview, moderatorId).includes(action)) {
-    throw new ApiError("decision_conflict", `"${action}" does not apply to the target's state`);
+  { clock }: Context,
+  moderatorId: string,
+  input: DecisionInput,
+): Promise<DecisionEvents & { id: string }> {
+  const target = await lockDecisionTarget(transaction, moderatorId, input, input.review_ids ?? []);
+  const seenReports = await selectSeenReports(transaction, input);
+  if (target.preview || seenReports.length === 0) requireTarget(input, target);
+
+  const current = await selectCurrentDecision(transaction, input);
+  if (!hasEffect(input, target) || isOutdated(input, seenReports, current)) {
+    if (current && (await isRetry(transaction, input, current))) {
+      return { id: current.id, ...NO_EVENTS };
+    }
+    throw new ApiError("decision_conflict", `"${input.action}" does not fit the target's state`);
   }
 
-  const id = await insertDecision(transaction, request);
-  const state = action === "dismiss" ? "dismissed" : "actioned";
-  await resolveOpenReports(transaction, { ...request, decisionId: id, state });
-  await setTargetVisibility(transaction, request, false);
-  const cancelledOrders =
-    action === "suspend_profile"
-      ? await cancelOpenOrders(transaction, {
-          role: "worker",
-          userId: request.target_id,
-          reason: "suspension",
-          now,
-        })
-      : [];
-  return { id, cancelledOrders };
+  const now = clock.now();
+  const answeredReports = filterAnsweredReports(seenReports, input);
+  if (input.action === "dismiss" && answeredReports.length === 0) {
+    throw new ApiError("reports_changed", "the reports were added to after last_reported_at");
+  }
+  const record = buildRecord(input, target, answeredReports);
+  const id = await insertDecision(transaction, record, moderatorId, now);
+  await resolveReports(transaction, {
+    reportIds: answeredReports.map((report) => report.id),
+    decisionId: id,
+    state: input.action === "dismiss" ? "dismissed" : "actioned",
+  });
+  return { id, ...(await setDecisionEffect(transaction, record, { isApplied: true, now })) };
 }
 
+function publishEvents({ realtime }: Context, events: DecisionEvents): void {
+  for (const order of events.cancelledOrders) realtime.publishOrderEvent("order:cancelled", order);
+  for (const userId of events.notifiedUserIds) realtime.publishNotice(userId);
+}
+
+/** A decision that is already in effect is returned unchanged, so a retry succeeds. */
 export async function createDecision(
-  { pool, clock, realtime }: Context,
+  context: Context,
   moderatorId: string,
   input: DecisionInput,
 ): Promise<Decision> {
-  const { id, cancelledOrders } = await runInTransaction(pool, (transaction) =>
-    recordDecision(transaction, { ...input, moderatorId, now: clock.now() }),
+  const { id, ...events } = await runInTransaction(context.pool, (transaction) =>
+    recordDecision(transaction, context, moderatorId, input),
   );
-  for (const order of cancelledOrders) realtime.publishOrderEvent("order:cancelled", order);
-  return getDecision(pool, id, moderatorId);
+  publishEvents(context, events);
+  return getDecision(context.pool, id, moderatorId);
 }
 
-/** Restores the target and reopens its reports. Orders that a suspension cancelled stay cancelled. */
+async function requireDecision(
+  database: Database,
+  id: string,
+): Promise<DecisionRow & DecisionRecord> {
+  const row = await selectDecision(database, id);
+  if (!row) throw new ApiError("not_found", "decision not found");
+  return { ...row, subjects: await selectDecisionSubjects(database, id) };
+}
+
+/** Restores the target and reopens its reports. */
 export async function undoDecision(
-  { pool, clock }: Context,
+  context: Context,
   moderatorId: string,
   id: string,
 ): Promise<Decision> {
-  const target = await getDecision(pool, id, moderatorId);
-  await runInTransaction(pool, async (transaction) => {
-    await lockDecisionTarget(transaction, moderatorId, target);
-    const decision = await getDecision(transaction, id, moderatorId);
-    if (decision.undone_at) return;
-    if (!decision.can_undo) {
-      throw new ApiError("decision_conflict", "target was deleted, or removed by a later decision");
+  const events = await runInTransaction(context.pool, async (transaction) => {
+    const unlocked = await requireDecision(transaction, id);
+    const reviewIds = unlocked.subjects.flatMap(({ review_id }) => review_id ?? []);
+    const { preview } = await lockDecisionTarget(transaction, moderatorId, unlocked, reviewIds);
+    const decision = await requireDecision(transaction, id);
+    if (decision.undone_at) return NO_EVENTS;
+    if (!canUndoDecision(decision, preview, moderatorId)) {
+      throw new ApiError("decision_conflict", "target was deleted or has changed since");
     }
-    await markDecisionUndone(transaction, { id, moderatorId, now: clock.now() });
+    const now = context.clock.now();
+    await markDecisionUndone(transaction, { id, moderatorId, now });
     await reopenReports(transaction, id);
-    await setTargetVisibility(transaction, decision, true);
+    return setDecisionEffect(transaction, decision, { isApplied: false, now });
   });
-  return getDecision(pool, id, moderatorId);
+  publishEvents(context, events);
+  return getDecision(context.pool, id, moderatorId);
 }

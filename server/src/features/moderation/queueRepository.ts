@@ -1,17 +1,18 @@
 import { z } from "zod";
 import { booleanColumn, selectRow, selectRows, type Database } from "../../database/queries.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import { reportSchema, type Report } from "../reports/schemas.ts";
 import { queueItemSchema, reasonCountSchema } from "./schemas.ts";
 
 const PRIORITY_REPORT_COUNT = 3;
-const MAX_REPORTS_PER_TARGET = 20;
 
 const queueRowSchema = queueItemSchema
-  .pick({ target_type: true, target_id: true, report_count: true, last_reported_at: true })
+  .pick({ target_type: true, target_id: true, report_count: true })
   .extend({ is_priority: booleanColumn });
 
-const reasonRowSchema = reasonCountSchema.extend({ target_id: z.string() });
+const reasonRowSchema = reasonCountSchema.extend({
+  target_id: z.string(),
+  last_reported_at: z.date(),
+});
 
 /** Targets with open reports: priority first, then the longest waiting. */
 export function selectReportedTargets(
@@ -21,7 +22,7 @@ export function selectReportedTargets(
   return selectRows(
     database,
     queueRowSchema,
-    `SELECT target_type, target_id, COUNT(*) AS report_count, MAX(created_at) AS last_reported_at,
+    `SELECT target_type, target_id, COUNT(*) AS report_count,
        COUNT(*) >= ${PRIORITY_REPORT_COUNT} AS is_priority
      FROM reports WHERE open_flag = TRUE GROUP BY target_id, target_type
      ORDER BY is_priority DESC, MIN(created_at), target_id LIMIT :limit OFFSET :offset`,
@@ -39,6 +40,7 @@ export async function countReportedTargets(database: Database): Promise<number> 
   return row.target_count;
 }
 
+/** A report counts once for each of its reasons. */
 export function selectReasonCounts(
   database: Database,
   targetIds: string[],
@@ -46,25 +48,11 @@ export function selectReasonCounts(
   return selectRows(
     database,
     reasonRowSchema,
-    `SELECT target_id, reason, COUNT(*) AS count FROM reports
+    `SELECT target_id, reason, COUNT(DISTINCT report_id) AS count,
+       MAX(entries.created_at) AS last_reported_at
+     FROM reports STRAIGHT_JOIN report_entries AS entries ON entries.report_id = reports.id
      WHERE target_id IN (:targetIds) AND open_flag = TRUE
      GROUP BY target_id, reason ORDER BY count DESC, reason`,
     { targetIds },
-  );
-}
-
-export function selectLatestOpenReports(
-  database: Database,
-  targetIds: string[],
-): Promise<Report[]> {
-  return selectRows(
-    database,
-    reportSchema,
-    `SELECT * FROM (
-       SELECT reports.*,
-         ROW_NUMBER() OVER (PARTITION BY target_id ORDER BY created_at DESC, id) AS report_number
-       FROM reports WHERE target_id IN (:targetIds) AND open_flag = TRUE
-     ) AS numbered WHERE report_number <= :maxCount ORDER BY report_number`,
-    { targetIds, maxCount: MAX_REPORTS_PER_TARGET },
   );
 }

@@ -1,14 +1,15 @@
 import type { Context } from "../../context.ts";
 import { buildPage } from "../../domain/paging.ts";
-import { selectPreviews } from "../reports/previewRepository.ts";
+import { selectLatestOpenReports } from "../reports/readRepository.ts";
 import { listAllowedActions } from "./permissions.ts";
+import { findPreview, selectPreviews } from "./previewRepository.ts";
 import {
   countReportedTargets,
-  selectLatestOpenReports,
   selectReasonCounts,
   selectReportedTargets,
 } from "./queueRepository.ts";
 import type { QueuePage } from "./schemas.ts";
+import { listSnapshots } from "./snapshots.ts";
 
 export async function getModerationQueue(
   { pool }: Context,
@@ -21,20 +22,26 @@ export async function getModerationQueue(
   ]);
   if (targets.length === 0) return { items: [], next_page: null, open_count: openCount };
 
+  // The counts precede the reports, so `last_reported_at` never covers an entry that is not listed.
   const targetIds = targets.map((target) => target.target_id);
-  const [previews, reasonCounts, reports] = await Promise.all([
+  const allReasonCounts = await selectReasonCounts(pool, targetIds);
+  const [previews, allReports] = await Promise.all([
     selectPreviews(pool, targets),
-    selectReasonCounts(pool, targetIds),
     selectLatestOpenReports(pool, targetIds),
   ]);
   const items = targets.map((target) => {
-    const preview = previews.find(({ id }) => id === target.target_id) ?? null;
+    const preview = findPreview(previews, target);
+    const reasonCounts = allReasonCounts.filter((row) => row.target_id === target.target_id);
+    const reports = allReports.filter((report) => report.target_id === target.target_id);
+    const times = reasonCounts.map((row) => row.last_reported_at.getTime());
     return {
       ...target,
-      reason_counts: reasonCounts.filter((row) => row.target_id === target.target_id),
-      reports: reports.filter((report) => report.target_id === target.target_id),
+      last_reported_at: new Date(Math.max(0, ...times)),
+      reason_counts: reasonCounts,
+      reports,
       preview,
-      actions: listAllowedActions(preview, moderatorId),
+      snapshots: listSnapshots(reports, preview),
+      actions: listAllowedActions(preview, reports, moderatorId),
     };
   });
   return { ...buildPage(items, page), open_count: openCount };

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../domain/paging.ts";
 import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { createDecision, listDecisions, undoDecision } from "./decisionService.ts";
+import { createDecision, undoDecision } from "./decisionService.ts";
+import { listDecisions } from "./historyService.ts";
 import { getModerationQueue } from "./queueService.ts";
 import {
   decisionInputSchema,
@@ -10,6 +11,8 @@ import {
   decisionSchema,
   queuePageSchema,
 } from "./schemas.ts";
+import { moderatedUserSchema, userLookupInputSchema } from "./userSchemas.ts";
+import { getModeratedUser, lookUpUser } from "./userService.ts";
 
 const MODERATED_TAGS = ["Reports", "Workers", "SavedWorkers", "Shops", "Reviews"];
 
@@ -41,7 +44,7 @@ export const moderationRoutes = [
     method: "post",
     path: "/moderation/decisions",
     operationId: "createDecision",
-    summary: "Resolves every open report on a target",
+    summary: "Acts on a target, and resolves the reports that the moderator saw and it answers",
     tags: MODERATED_TAGS,
     access: "moderator",
     body: decisionInputSchema,
@@ -59,5 +62,28 @@ export const moderationRoutes = [
     params: z.object({ id: idSchema }),
     response: decisionSchema,
     handle: ({ session, params }, context) => undoDecision(context, session.userId, params.id),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/moderation/users/:id",
+    operationId: "getModeratedUser",
+    summary: "An account's standing and history. Each call is recorded.",
+    tags: ["Reports"],
+    access: "moderator",
+    params: z.object({ id: idSchema }),
+    response: moderatedUserSchema,
+    handle: ({ session, params }, context) => getModeratedUser(context, session.userId, params.id),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/moderation/user-lookups",
+    operationId: "lookUpUser",
+    summary: "The standing and history of the account with a phone number. Each call is recorded.",
+    tags: [],
+    access: "moderator",
+    rateLimit: "userLookups",
+    body: userLookupInputSchema,
+    response: moderatedUserSchema,
+    handle: ({ session, body }, context) => lookUpUser(context, session.userId, body.phone),
   }),
 ];

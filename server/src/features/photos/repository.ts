@@ -73,11 +73,13 @@ export async function discardUnusedPhotos(database: Database, cutoff: Date): Pro
   );
 }
 
+/** Omits a photo while a report's snapshot holds it. */
 export async function selectDiscardedPhotoIds(database: Database): Promise<string[]> {
   const rows = await selectRows(
     database,
     z.object({ id: z.string() }),
-    "SELECT id FROM photos WHERE state = 'discarded'",
+    `SELECT id FROM photos WHERE state = 'discarded'
+       AND NOT EXISTS (SELECT 1 FROM report_entries WHERE snapshot_photo_id = photos.id)`,
   );
   return rows.map((row) => row.id);
 }

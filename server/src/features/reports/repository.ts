@@ -1,61 +1,111 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { z } from "zod";
-import {
-  booleanColumn,
-  executeStatement,
-  selectRow,
-  type Database,
-} from "../../database/queries.ts";
-import { reportSchema, type Report, type ReportInput, type Target } from "./schemas.ts";
+import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
+import type { RecentReview } from "./paddingRules.ts";
+import type { AutomaticRule, Target } from "./schemas.ts";
+import type { ReportEntry, Snapshot } from "./storedReport.ts";
 
-const IS_OPEN_ON_TARGET_SQL =
-  "target_id = :target_id AND target_type = :target_type AND open_flag = TRUE";
+export type NewEntry = Pick<ReportEntry, "reason" | "text" | "subject"> & Snapshot;
 
-/** Returns the reporter's open report on the target, which is the new one unless one existed. */
-export async function upsertOpenReport(
+/** Returns the id of the new report, which needs an entry. */
+export async function insertReport(
   transaction: Database,
+  { target_type, target_id }: Target,
   reporterId: string,
-  input: ReportInput,
   now: Date,
-): Promise<Report> {
-  const parameters = { ...input, text: input.text || null, id: randomUUID(), reporterId, now };
+): Promise<string> {
+  const id = randomUUID();
   await executeStatement(
     transaction,
-    `INSERT INTO reports (id, reporter_id, target_type, target_id, reason, text, created_at)
-     VALUES (:id, :reporterId, :target_type, :target_id, :reason, :text, :now)
-     ON DUPLICATE KEY UPDATE id = id`,
-    parameters,
+    `INSERT INTO reports (id, reporter_id, target_type, target_id, created_at)
+     VALUES (:id, :reporterId, :target_type, :target_id, :now)`,
+    { id, reporterId, target_type, target_id, now },
   );
-  return selectRow(
-    transaction,
-    reportSchema,
-    `SELECT * FROM reports WHERE ${IS_OPEN_ON_TARGET_SQL} AND reporter_id = :reporterId`,
-    parameters,
-  );
+  return id;
 }
 
-export async function hasOpenReports(database: Database, target: Target): Promise<boolean> {
-  const row = await selectRow(
-    database,
-    z.object({ has_reports: booleanColumn }),
-    `SELECT EXISTS (SELECT 1 FROM reports WHERE ${IS_OPEN_ON_TARGET_SQL}) AS has_reports`,
-    target,
-  );
-  return row.has_reports;
-}
-
-export async function resolveOpenReports(
+export async function insertReportEntry(
   transaction: Database,
-  resolution: Target & { decisionId: string; state: "dismissed" | "actioned" },
+  reportId: string,
+  entry: NewEntry,
+  now: Date,
 ): Promise<void> {
+  const photoToken = entry.snapshot_photo_id && randomBytes(16).toString("hex");
   await executeStatement(
     transaction,
-    `UPDATE reports SET state = :state, decision_id = :decisionId WHERE ${IS_OPEN_ON_TARGET_SQL}`,
+    `INSERT INTO report_entries (report_id, reason, text, subject, snapshot_name, snapshot_text,
+       snapshot_photo_id, photo_token, created_at)
+     VALUES (:reportId, :reason, :text, :subject, :snapshot_name, :snapshot_text,
+       :snapshot_photo_id, :photoToken, :now)`,
+    { ...entry, reportId, photoToken, now },
+  );
+}
+
+/** A rule has one open report on a worker, with the latest count. The caller locks the worker. */
+export async function upsertAutomaticReport(
+  transaction: Database,
+  report: { workerId: string; rule: AutomaticRule; reviewCount: number | null; now: Date },
+): Promise<void> {
+  const rowCount = await executeStatement(
+    transaction,
+    `UPDATE report_entries SET review_count = :reviewCount, created_at = :now
+     WHERE report_id = (
+       SELECT id FROM reports
+       WHERE target_id = :workerId AND automatic_rule = :rule AND open_flag = TRUE
+     )`,
+    report,
+  );
+  if (rowCount > 0) return;
+
+  const reason = report.rule === "returning_account" ? "other" : "fake";
+  const parameters = { ...report, reason, id: randomUUID() };
+  await executeStatement(
+    transaction,
+    `INSERT INTO reports (id, target_type, target_id, automatic_rule, created_at)
+     VALUES (:id, 'worker', :workerId, :rule, :now)`,
+    parameters,
+  );
+  await executeStatement(
+    transaction,
+    `INSERT INTO report_entries (report_id, reason, review_count, created_at)
+     VALUES (:id, :reason, :reviewCount, :now)`,
+    parameters,
+  );
+}
+
+/** Includes removed reviews and those of deleted authors, so that neither resets a count. */
+export function selectRecentReviews(
+  database: Database,
+  workerId: string,
+  cutoff: Date,
+): Promise<RecentReview[]> {
+  return selectRows(
+    database,
+    z.object({ client_id: z.string(), client_created_at: z.date(), created_at: z.date() }),
+    `SELECT orders.client_id, users.created_at AS client_created_at, reviews.created_at
+     FROM reviews FORCE INDEX (reviews_by_worker)
+     STRAIGHT_JOIN orders ON orders.id = reviews.order_id
+     STRAIGHT_JOIN users ON users.id = orders.client_id
+     WHERE reviews.worker_id = :workerId AND reviews.status IN ('visible', 'removed')
+       AND reviews.created_at > :cutoff`,
+    { workerId, cutoff },
+  );
+}
+
+export async function resolveReports(
+  transaction: Database,
+  resolution: { reportIds: string[]; decisionId: string; state: "dismissed" | "actioned" },
+): Promise<void> {
+  if (resolution.reportIds.length === 0) return;
+  await executeStatement(
+    transaction,
+    `UPDATE reports FORCE INDEX (PRIMARY) SET state = :state, decision_id = :decisionId
+     WHERE id IN (:reportIds) AND state = 'open'`,
     resolution,
   );
 }
 
-/** IGNORE skips a report whose reporter has since opened another on the same target. */
+/** IGNORE skips a report whose reporter or rule has since opened another on the same target. */
 export async function reopenReports(transaction: Database, decisionId: string): Promise<void> {
   await executeStatement(
     transaction,
@@ -64,13 +114,22 @@ export async function reopenReports(transaction: Database, decisionId: string): 
   );
 }
 
-/** Deletes the reports by the user, on the user, and on reviews of the user's work. */
+/**
+ * Deletes the reports by the user, on the user, on their orders and on reviews of their work.
+ * A review that they wrote stays without its photo, and so do the snapshots of it.
+ */
 export async function deleteUserReports(transaction: Database, userId: string): Promise<void> {
   for (const sql of [
     "DELETE FROM reports WHERE reporter_id = :userId",
     "DELETE FROM reports WHERE target_id = :userId",
     `DELETE reports FROM reviews JOIN reports ON reports.target_id = reviews.id
      WHERE reviews.worker_id = :userId`,
+    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
+     WHERE orders.client_id = :userId`,
+    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
+     WHERE orders.worker_id = :userId`,
+    `UPDATE report_entries JOIN photos ON photos.id = snapshot_photo_id
+     SET snapshot_photo_id = NULL, photo_token = NULL WHERE photos.owner_id = :userId`,
   ]) {
     await executeStatement(transaction, sql, { userId });
   }

@@ -1,15 +1,37 @@
 import { z } from "zod";
 import { reportReasonSchema } from "../../domain/reportReason.ts";
 import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
+import { photoUrlSchema } from "../photos/schemas.ts";
 
-const targetTypeSchema = z.enum(["worker", "shop", "review"]).meta({ id: "ReportTargetType" });
-export type TargetType = z.infer<typeof targetTypeSchema>;
-
-export const targetSchema = z.object({ target_type: targetTypeSchema, target_id: idSchema });
+export const targetSchema = z.object({
+  target_type: z.enum(["worker", "shop", "review", "order"]).meta({ id: "ReportTargetType" }),
+  target_id: idSchema,
+});
 export type Target = z.infer<typeof targetSchema>;
 
+/** The part of the target that a report is about. For an order, it is the reported party. */
+export const subjectSchema = z
+  .enum(["review", "reply", "photo", "client", "worker"])
+  .meta({ id: "ReportSubject" });
+export type Subject = z.infer<typeof subjectSchema>;
+
+export const automaticRuleSchema = z
+  .enum(["repeat_client", "new_accounts", "returning_account"])
+  .meta({ id: "AutomaticReportRule" });
+export type AutomaticRule = z.infer<typeof automaticRuleSchema>;
+
 export const reportInputSchema = targetSchema
-  .extend({ reason: reportReasonSchema, text: createTextSchema(0, 500).nullish() })
+  .extend({
+    reason: reportReasonSchema,
+    text: createTextSchema(0, 500).nullish(),
+    subject: z
+      .enum(["review", "reply"])
+      .optional()
+      .meta({ description: "For a review: whether the report is about it or its reply" }),
+    photo_url: photoUrlSchema
+      .optional()
+      .meta({ description: "For a worker: the work photo that the report is about" }),
+  })
   .meta({ id: "ReportInput" });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
@@ -17,8 +39,17 @@ export type ReportInput = z.infer<typeof reportInputSchema>;
 export const reportSchema = targetSchema
   .extend({
     id: z.string(),
-    reason: reportReasonSchema,
-    text: z.string().nullable(),
+    reason: reportReasonSchema.meta({ description: "The first of `reasons`" }),
+    reasons: z.array(reportReasonSchema),
+    text: z.string().nullable().meta({ description: "Every text sent, joined by line breaks" }),
+    subjects: z.array(subjectSchema),
+    automatic_rule: automaticRuleSchema
+      .nullable()
+      .meta({ description: "Null for a user's report" }),
+    review_count: z
+      .int()
+      .nullable()
+      .meta({ description: "The reviews that `automatic_rule` found" }),
     state: z.enum(["open", "dismissed", "actioned"]).meta({ id: "ReportState" }),
     created_at: timestampSchema,
   })

@@ -1,48 +1,67 @@
-import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
-import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../account/lockRepository.ts";
-import { lockShop } from "../shops/recordRepository.ts";
-import { selectPreviews } from "./previewRepository.ts";
-import type { Preview } from "./previewSchemas.ts";
-import { upsertOpenReport } from "./repository.ts";
-import type { Report, ReportInput, Target } from "./schemas.ts";
+import { addMilliseconds } from "../../domain/time.ts";
+import { detectRatingPadding, LONGEST_WINDOW_MS } from "./paddingRules.ts";
+import { selectOwnOpenReport } from "./readRepository.ts";
+import {
+  insertReport,
+  insertReportEntry,
+  selectRecentReviews,
+  upsertAutomaticReport,
+  type NewEntry,
+} from "./repository.ts";
+import type { Report, Target } from "./schemas.ts";
 
-/** The worker of a profile, or the worker and the author of a review. */
-export function getConcernedUserIds(preview: Preview | null): string[] {
-  if (preview?.type === "worker") return [preview.id];
-  if (preview?.type !== "review") return [];
-  return preview.author ? [preview.worker.id, preview.author.id] : [preview.worker.id];
-}
+const MAX_ENTRY_COUNT = 10;
 
-/** Serializes the reports and decisions on `target`, and returns its preview under that lock. */
-export async function lockTarget(
+/**
+ * Adds `entry` to the reporter's open report on `target`, or opens one. An entry that the report
+ * already has is not added again, so a retry succeeds. The caller holds the lock on `reporterId`.
+ */
+export async function fileReport(
   transaction: Database,
-  callerId: string,
-  target: Target,
-  otherUserIds: string[] = [],
-): Promise<Preview | null> {
-  const [unlockedPreview = null] = await selectPreviews(transaction, [target]);
-  const userIds = [...getConcernedUserIds(unlockedPreview), ...otherUserIds];
-  await lockAccountWithUsers(transaction, callerId, userIds);
-  if (target.target_type === "shop") await lockShop(transaction, target.target_id);
-  const [preview = null] = await selectPreviews(transaction, [target]);
-  return preview;
+  request: { target: Target; reporterId: string; entry: NewEntry; now: Date },
+): Promise<Report> {
+  const { target, reporterId, entry, now } = request;
+  const ids = { targetId: target.target_id, reporterId };
+  const existing = await selectOwnOpenReport(transaction, ids);
+  const fields = Object.keys(entry) as (keyof NewEntry)[];
+  if (existing?.entries.some((stored) => fields.every((name) => stored[name] === entry[name]))) {
+    return existing;
+  }
+  if (existing && existing.entries.length >= MAX_ENTRY_COUNT) {
+    throw new ApiError("report_limit_reached", `an open report takes ${MAX_ENTRY_COUNT} entries`);
+  }
+
+  const reportId = existing?.id ?? (await insertReport(transaction, target, reporterId, now));
+  await insertReportEntry(transaction, reportId, entry, now);
+  const report = await selectOwnOpenReport(transaction, ids);
+  if (!report) throw new Error(`Report ${reportId} is not open after its entry was added`);
+  return report;
 }
 
-/** An author may report their own review, because the worker's reply is part of it. */
-export async function createReport(
-  { pool, clock }: Context,
-  reporterId: string,
-  input: ReportInput,
-): Promise<Report> {
-  if (input.target_id === reporterId) {
-    throw new ApiError("own_profile", "target_id must not be the caller's own");
+/** Call it in the transaction that inserted the review of `authorId` at `now`. It removes nothing. */
+export async function reportRatingPadding(
+  transaction: Database,
+  { workerId, authorId, now }: { workerId: string; authorId: string; now: Date },
+): Promise<void> {
+  const cutoff = addMilliseconds(now, -LONGEST_WINDOW_MS);
+  const reviews = await selectRecentReviews(transaction, workerId, cutoff);
+  const newReview = reviews.find(
+    (review) => review.client_id === authorId && review.created_at.getTime() === now.getTime(),
+  );
+  if (!newReview) return;
+  for (const finding of detectRatingPadding(reviews, newReview)) {
+    await upsertAutomaticReport(transaction, { ...finding, workerId, now });
   }
-  return runInTransaction(pool, async (transaction) => {
-    const preview = await lockTarget(transaction, reporterId, input);
-    if (!preview?.is_visible) throw new ApiError("not_found", `${input.target_type} not found`);
-    return upsertOpenReport(transaction, reporterId, input, clock.now());
-  });
+}
+
+/** Puts a profile that waits for approval in the moderation queue. */
+export function reportReturningAccount(
+  transaction: Database,
+  workerId: string,
+  now: Date,
+): Promise<void> {
+  const rule = "returning_account";
+  return upsertAutomaticReport(transaction, { workerId, rule, reviewCount: null, now });
 }

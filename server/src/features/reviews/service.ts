@@ -10,6 +10,8 @@ import type { Order } from "../orders/schemas.ts";
 import { changeOrderStates, lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
 import { attachPhoto } from "../photos/service.ts";
+import { reportRatingPadding } from "../reports/service.ts";
+import { requireActiveAccount } from "../suspensions/service.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import { syncWorkerRating } from "./ratingService.ts";
 import {
@@ -42,6 +44,7 @@ export async function createReview(
     if (order.state === "reviewed") {
       return { order, review: await getRepeatedReview(transaction, input) };
     }
+    await requireActiveAccount(transaction, authorId);
     requireReviewable(order);
 
     const workerId = order.worker_id;
@@ -52,6 +55,7 @@ export async function createReview(
     const id = await insertReview(transaction, { ...input, authorId, workerId, photoId, now });
     await changeOrderStates(transaction, [order], { state: "reviewed", role: "client" }, now);
     await syncWorkerRating(transaction, workerId);
+    await reportRatingPadding(transaction, { workerId, authorId, now });
     return { order, review: await getVisibleReview(transaction, id) };
   });
   if (order.state === "completed") realtime.publishOrderEvent("order:reviewed", order);

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Database } from "../../database/queries.ts";
+import { reportReturningAccount } from "../reports/service.ts";
 import { selectSuspensions } from "../suspensions/repository.ts";
 import { selectWorkerProfile, updateWorkerProfile, type WorkerProfileRow } from "./repository.ts";
 
@@ -24,11 +25,12 @@ export async function markProfileEdited(transaction: Database, userId: string): 
 /** Call it in the transaction that saved the profile. `previous` is null for a new profile. */
 export async function syncProfileStatus(
   transaction: Database,
-  { userId, previous }: { userId: string; previous: WorkerProfileRow | null; now: Date },
+  { userId, previous, now }: { userId: string; previous: WorkerProfileRow | null; now: Date },
 ): Promise<void> {
   if (previous === null) {
     if ((await selectSuspensions(transaction, userId)).length === 0) return;
     await updateWorkerProfile(transaction, userId, { status: "pending_approval" });
+    await reportReturningAccount(transaction, userId, now);
   } else if (previous.status === "edit_required") {
     const saved = await selectWorkerProfile(transaction, userId);
     if (PUBLIC_FIELDS.every((field) => isDeepStrictEqual(saved?.[field], previous[field]))) return;

@@ -16,6 +16,7 @@ import search from "./search.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import shops from "./shops.json";
+import standing from "./standing.json";
 import tabs from "./tabs.json";
 import trades from "./trades.json";
 import work from "./work.json";
@@ -41,6 +42,7 @@ export const en = {
   settings,
   sharing,
   shops,
+  standing,
   tabs,
   trades,
   work,

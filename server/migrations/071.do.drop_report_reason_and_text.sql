@@ -1,0 +1,1 @@
+ALTER TABLE reports DROP COLUMN reason, DROP COLUMN text;

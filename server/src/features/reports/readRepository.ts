@@ -1,0 +1,97 @@
+import { z } from "zod";
+import {
+  selectOptionalRow,
+  selectRows,
+  type Database,
+  type SqlParameters,
+} from "../../database/queries.ts";
+import { entryRowSchema, groupEntries, type StoredReport } from "./storedReport.ts";
+
+const MAX_LISTED_REPORTS = 20;
+
+/** The reports on a user's profile, on reviews by or of them, and on their orders, by others. */
+const USER_REPORTS_SQL = `
+  SELECT reports.* FROM (
+    SELECT user_id AS id FROM worker_profiles WHERE user_id = :userId
+    UNION ALL SELECT id FROM reviews WHERE author_id = :userId
+    UNION ALL SELECT id FROM reviews WHERE worker_id = :userId
+    UNION ALL SELECT id FROM orders WHERE client_id = :userId
+    UNION ALL SELECT id FROM orders WHERE worker_id = :userId
+  ) AS targets STRAIGHT_JOIN reports ON reports.target_id = targets.id
+  WHERE NOT reports.reporter_id <=> :userId`;
+
+/** The reports that `reportsSql` selects, open ones first, then newest first. */
+async function selectReports(
+  database: Database,
+  reportsSql: string,
+  parameters: SqlParameters,
+): Promise<StoredReport[]> {
+  const rows = await selectRows(
+    database,
+    entryRowSchema,
+    `SELECT entries.*, target_type, target_id, automatic_rule, state, decision_id
+     FROM (${reportsSql}) AS selected
+     STRAIGHT_JOIN report_entries AS entries ON entries.report_id = selected.id
+     ORDER BY open_flag DESC, selected.created_at DESC, selected.id, entries.sequence_number`,
+    parameters,
+  );
+  return groupEntries(rows);
+}
+
+function formatLatestReportsSql(groupColumn: string, condition: string): string {
+  return `SELECT * FROM (
+    SELECT reports.*,
+      ROW_NUMBER() OVER (PARTITION BY ${groupColumn} ORDER BY created_at DESC, id) AS report_number
+    FROM reports WHERE ${condition}
+  ) AS numbered WHERE report_number <= ${MAX_LISTED_REPORTS}`;
+}
+
+export function selectOpenReports(database: Database, targetId: string): Promise<StoredReport[]> {
+  const sql = "SELECT * FROM reports WHERE target_id = :targetId AND open_flag = TRUE";
+  return selectReports(database, sql, { targetId });
+}
+
+export async function selectOwnOpenReport(
+  database: Database,
+  ids: { targetId: string; reporterId: string },
+): Promise<StoredReport | null> {
+  const sql = `SELECT * FROM reports
+    WHERE target_id = :targetId AND open_flag = TRUE AND reporter_id = :reporterId`;
+  return (await selectReports(database, sql, ids))[0] ?? null;
+}
+
+/** The latest 20 of each target. */
+export function selectLatestOpenReports(
+  database: Database,
+  targetIds: string[],
+): Promise<StoredReport[]> {
+  const sql = formatLatestReportsSql("target_id", "target_id IN (:targetIds) AND open_flag = TRUE");
+  return selectReports(database, sql, { targetIds });
+}
+
+/** The latest 20 of each decision. */
+export function selectResolvedReports(
+  database: Database,
+  decisionIds: string[],
+): Promise<StoredReport[]> {
+  const sql = formatLatestReportsSql("decision_id", "decision_id IN (:decisionIds)");
+  return selectReports(database, sql, { decisionIds });
+}
+
+/** Every report about the user. */
+export function selectUserReports(database: Database, userId: string): Promise<StoredReport[]> {
+  return selectReports(database, USER_REPORTS_SQL, { userId });
+}
+
+export async function selectSnapshotPhotoId(
+  database: Database,
+  photoToken: string,
+): Promise<string | null> {
+  const row = await selectOptionalRow(
+    database,
+    z.object({ snapshot_photo_id: z.string() }),
+    "SELECT snapshot_photo_id FROM report_entries WHERE photo_token = :photoToken",
+    { photoToken },
+  );
+  return row?.snapshot_photo_id ?? null;
+}

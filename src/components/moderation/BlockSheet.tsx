@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { UserName } from "@/api/generated/endpoints";
+import type { SheetControlProps } from "@/components/ui/BottomSheet";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { useBlockActions } from "@/features/moderation/useBlockActions";
+
+/** A block asks first, because the orders that it ends stay cancelled. */
+export function BlockSheet({
+  user,
+  isOpen,
+  onClose,
+}: SheetControlProps & { user: UserName }): ReactElement {
+  const { t } = useTranslation();
+  const { blockUser } = useBlockActions();
+  const [isSending, setIsSending] = useState(false);
+
+  async function confirmBlock(): Promise<void> {
+    setIsSending(true);
+    await blockUser(user);
+    setIsSending(false);
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("moderation.block.title", { name: user.display_name })}
+      description={t("moderation.block.description")}
+      confirmLabel={t("moderation.block.confirm")}
+      isLoading={isSending}
+      onConfirm={confirmBlock}
+    />
+  );
+}

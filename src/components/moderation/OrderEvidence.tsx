@@ -1,0 +1,60 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { OrderPreview } from "@/api/generated/endpoints";
+import { Divider } from "@/components/ui/ListGroup";
+import { Text } from "@/components/ui/Text";
+import { formatTradeNames } from "@/features/trades/trades";
+import { formatDateTime } from "@/i18n/formatters";
+
+function formatEnding(t: TFunction, order: OrderPreview): string | null {
+  const { state, cancelled_by: role, cancellation_reason: reason } = order;
+  if (state === "declined" || state === "reviewed") return t(`moderation.timeline.${state}`);
+  if (state !== "cancelled") return null;
+  const label = t(
+    role ? `moderation.timeline.cancelledBy.${role}` : "moderation.timeline.cancelled",
+  );
+  return reason ? `${label}: ${t(`moderation.timeline.reasons.${reason}`)}` : label;
+}
+
+/** A reported order's parties, note and timeline. */
+export function OrderEvidence({ order }: { order: OrderPreview }): ReactElement {
+  const { t } = useTranslation();
+  const events: [label: string | null, time: string | null][] = [
+    [t("moderation.timeline.requested"), order.created_at],
+    [t("moderation.timeline.accepted"), order.accepted_at],
+    [t("moderation.timeline.completed"), order.completed_at],
+    [formatEnding(t, order), order.updated_at],
+  ];
+
+  return (
+    <>
+      <YStack>
+        <Text variant="bodyStrong">{formatTradeNames(t, [order.trade])}</Text>
+        <Text variant="caption">
+          {t("moderation.preview.parties", {
+            client: order.client.display_name,
+            worker: order.worker.display_name,
+          })}
+        </Text>
+      </YStack>
+      <Text variant="caption" color="$textPrimary">
+        {order.note || t("moderation.preview.noNote")}
+      </Text>
+      <Divider />
+      {events.map(
+        ([label, time]) =>
+          label &&
+          time && (
+            <XStack key={label} columnGap={8} flexWrap="wrap" justifyContent="space-between">
+              <Text variant="captionStrong" flexShrink={1}>
+                {label}
+              </Text>
+              <Text variant="caption">{formatDateTime(t, time)}</Text>
+            </XStack>
+          ),
+      )}
+    </>
+  );
+}

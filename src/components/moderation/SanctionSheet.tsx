@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CONSTRAINTS, ENUMS } from "@/api/generated/constraints";
+import { FormSheet } from "@/components/form/FormSheet";
+import { SelectField } from "@/components/form/SelectField";
+import { TextField } from "@/components/form/TextField";
+import type { SheetControlProps } from "@/components/ui/BottomSheet";
+import type { DecisionRequest, Sanction } from "@/features/moderation/decisionRequests";
+import type { DecisionFlow } from "@/features/moderation/useDecisionActions";
+import { useSanctionForm } from "@/features/moderation/useSanctionForm";
+
+function SanctionForm({
+  request: { input, name },
+  isOpen,
+  onClose,
+}: SheetControlProps & { request: DecisionRequest }): ReactElement {
+  const { t } = useTranslation();
+  const form = useSanctionForm(input, onClose);
+  const prefix = `moderation.sanctions.${input.action as Sanction}` as const;
+  const values = { name: name ?? t("common.deletedUser"), total: input.review_ids?.length };
+
+  return (
+    <FormSheet
+      form={form}
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`${prefix}.title`, values)}
+      description={t(`${prefix}.description`, values)}
+      submitLabel={t(`${prefix}.confirm`)}
+    >
+      <SelectField
+        control={form.control}
+        name="reason"
+        label={t("moderation.form.reason")}
+        placeholder={t("moderation.form.reasonPlaceholder")}
+        options={ENUMS.ReportReason.map((value) => ({
+          value,
+          label: t(`standing.reasons.${value}`),
+        }))}
+      />
+      <TextField
+        control={form.control}
+        name="comment"
+        label={t("moderation.sanctions.comment")}
+        hint={t("moderation.sanctions.commentHint")}
+        characterLimit={CONSTRAINTS.ModerationDecisionInput.comment.maxLength}
+        multiline
+      />
+    </FormSheet>
+  );
+}
+
+/** Asks for the reason of a decision against a person. */
+export function SanctionSheet({ flow }: { flow: DecisionFlow }): ReactElement | null {
+  const { sanction, isFormOpen, closeForm } = flow;
+  if (!sanction) return null;
+  return (
+    <SanctionForm key={sanction.key} request={sanction} isOpen={isFormOpen} onClose={closeForm} />
+  );
+}

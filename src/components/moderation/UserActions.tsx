@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
+import type { ModeratedUser, ModerationAction } from "@/api/generated/endpoints";
+import { Banner } from "@/components/ui/Banner";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { buildUserRequest } from "@/features/moderation/decisionRequests";
+import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
+import { SanctionSheet } from "./SanctionSheet";
+
+const MENU_ACTIONS = [
+  "approve_profile",
+  "restore_account",
+  "require_edit",
+  "suspend_profile",
+  "suspend_account",
+] as const satisfies ModerationAction[];
+
+interface UserActionsProps {
+  user: ModeratedUser;
+  selectedReviewIds: string[];
+}
+
+/** The footer of the account screen, with its sheets. */
+export function UserActions({ user, selectedReviewIds }: UserActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const flow = useDecisionFlow();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const actions = [...user.profile_actions, ...user.account_actions];
+  if (actions.length === 0) return <Banner tone="neutral" message={t("errors.own_content")} />;
+
+  const count = selectedReviewIds.length;
+  const hasReviews = user.received_review_count + user.given_review_count > 0;
+
+  function selectMenuAction(action: ModerationAction): void {
+    // The row stays pressable while the sheet slides out.
+    if (!isMenuOpen) return;
+    setIsMenuOpen(false);
+    void flow.startDecision(buildUserRequest(user, action));
+  }
+
+  return (
+    <>
+      <XStack gap={8}>
+        <Button
+          label={t(hasReviews ? "moderation.user.more" : "moderation.user.decide")}
+          variant="outline"
+          isFlexible={!hasReviews}
+          onPress={() => setIsMenuOpen(true)}
+        />
+        {hasReviews && (
+          <Button
+            label={
+              count > 0
+                ? t("moderation.user.removeReviews", { count })
+                : t("moderation.user.selectReviews")
+            }
+            variant="soft"
+            isFlexible
+            isDisabled={count === 0}
+            onPress={() =>
+              flow.startDecision(buildUserRequest(user, "remove_reviews", selectedReviewIds))
+            }
+          />
+        )}
+      </XStack>
+      <BottomSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={user.display_name ?? t("moderation.user.noName")}
+      >
+        <ListGroup>
+          {MENU_ACTIONS.filter((action) => actions.includes(action)).map((action) => (
+            <ListRow
+              key={action}
+              label={t(`moderation.actions.${action}`)}
+              description={t(`moderation.user.actionHints.${action}`)}
+              onPress={() => selectMenuAction(action)}
+            />
+          ))}
+        </ListGroup>
+        <Button
+          label={t("common.cancel")}
+          variant="plain"
+          size="small"
+          onPress={() => setIsMenuOpen(false)}
+        />
+      </BottomSheet>
+      <SanctionSheet flow={flow} />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import Gavel from "lucide-react-native/icons/gavel";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
+import type { ModeratedUser, Report } from "@/api/generated/endpoints";
+import { Card } from "@/components/ui/Card";
+import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
+import { Icon } from "@/components/ui/Icon";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { Pill } from "@/components/ui/Pill";
+import { Heading, Text } from "@/components/ui/Text";
+import { formatAutomaticReason, formatReportReasons } from "@/features/moderation/formatEvidence";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
+import { DecisionCard } from "./DecisionCard";
+
+function ReportRow({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const time = useRelativeTime(report.created_at);
+
+  return (
+    <YStack gap={4} paddingHorizontal={16} paddingVertical={12}>
+      <XStack alignItems="center" gap={8} flexWrap="wrap">
+        <Pill
+          tone={report.state === "open" ? "warning" : "neutral"}
+          label={t(`moderation.user.reportStates.${report.state}`)}
+        />
+        <Text variant="caption">{`${t(`moderation.targetTypes.${report.target_type}`)} · ${time}`}</Text>
+      </XStack>
+      <Text variant="captionStrong">
+        {formatAutomaticReason(t, report) ?? formatReportReasons(t, report)}
+      </Text>
+      {report.text && (
+        <Text variant="caption">{t("moderation.console.quote", { text: report.text })}</Text>
+      )}
+    </YStack>
+  );
+}
+
+/** The reports about an account, and the decisions on it. */
+export function UserHistory({
+  user: { reports, decisions },
+}: {
+  user: ModeratedUser;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {reports.length > 0 && (
+        <>
+          <Heading>{t("moderation.console.title")}</Heading>
+          <ListGroup>
+            {reports.map((report) => (
+              <ReportRow key={report.id} report={report} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      {decisions.length > 0 ? (
+        <DoubleTapGuard>
+          <Heading>{t("moderation.user.decisions")}</Heading>
+          {decisions.map((decision) => (
+            <GuardedRow key={decision.id}>
+              <DecisionCard decision={decision} />
+            </GuardedRow>
+          ))}
+        </DoubleTapGuard>
+      ) : (
+        <Card flexDirection="row" alignItems="center">
+          <Icon icon={Gavel} color="textSecondary" />
+          <Text variant="bodyStrong" flex={1}>
+            {t("moderation.user.noDecisions")}
+          </Text>
+        </Card>
+      )}
+    </>
+  );
+}
