@@ -29,7 +29,7 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
     <YStack flex={1} backgroundColor="$background">
       {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
-        ref={scrollProps.ref}
+        {...scrollProps}
         bounces={false}
         bottomOffset={footer ? footerHeight + FIELD_CLEARANCE : 0}
         keyboardShouldPersistTaps="handled"
