@@ -76,7 +76,7 @@ defineScene("a client's order", async ({ page, language, t, launch, press, captu
   await capture("order-ended");
 });
 
-defineScene("a reviewed order", async ({ page, language, t, launch, press, capture }) => {
+defineScene("a reviewed order", async ({ page, language, t, launch, capture }) => {
   const user = await silenceUser(await createUser(), language);
   const worker = await createWorker();
   const review = await createReview(user, worker);
@@ -86,20 +86,21 @@ defineScene("a reviewed order", async ({ page, language, t, launch, press, captu
   await page.getByRole("radio", { name: t("orders.groups.history") }).click();
   await getText(page, NOTE).waitFor();
   await capture("orders-history");
-  await stallRequests(page, ORDER_URL);
   await getText(page, NOTE).click();
-  await capture("order-loading");
-
-  await failRequests(page, ORDER_URL);
-  await page.reload();
-  await page.getByRole("tab", { name: t("tabs.orders") }).click();
-  await page.getByRole("radio", { name: t("orders.groups.history") }).click();
-  await getText(page, NOTE).click();
-  await capture("order-error");
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-  await press(t("common.retry"));
   await getText(page, "Thank you!").waitFor();
   await capture("order-reviewed");
+});
+
+defineScene("an order from a notification", async ({ page, t, launch, press, capture }) => {
+  const [user, worker] = [await createUser(), await createWorker()];
+  await createOrder(user, worker, ["accept"]);
+  await failRequests(page, ORDER_URL);
+  await launch({ user, device: { notifications: "blocked" } });
+  await press(t("orders.view"));
+  await capture("order-error");
+  await stallRequests(page, ORDER_URL);
+  await press(t("common.retry"));
+  await capture("order-loading");
 });
 
 defineScene("a worker's orders", async ({ page, language, t, launch, press, capture }) => {

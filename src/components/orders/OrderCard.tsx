@@ -51,6 +51,7 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
     <Card position="relative" borderColor={isChanged ? "$accent" : "$border"}>
       <Touchable
         style={styles.summary}
+        accessibilityHint={tradeName}
         onPress={() => navigation.navigate("Order", { orderId: order.id })}
       >
         <XStack alignItems="center" gap={GAP} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>

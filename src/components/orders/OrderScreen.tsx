@@ -4,7 +4,6 @@ import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  useGetOrderQuery,
   type OrderDetails,
   type ParticipantRole,
 } from "@/api/generated/endpoints";
@@ -21,8 +20,8 @@ import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useDialer } from "@/features/calls/useDialer";
 import { isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderAgain } from "@/features/orders/useOrderAgain";
+import { useOrderDetails } from "@/features/orders/useOrderDetails";
 import { useSeenChanges } from "@/features/orders/useUnseenChanges";
-import { getLoadState } from "@/hooks/getLoadState";
 import { formatDateTime } from "@/i18n/formatters";
 import type { RootScreenProps } from "@/routes";
 import { CARD_RADIUS } from "@/theme/metrics";
@@ -35,19 +34,18 @@ import { OrderTimeline } from "./OrderTimeline";
 
 export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
   const { t } = useTranslation();
-  const query = useGetOrderQuery({ id: route.params.orderId });
-  const { currentData: order, error, fulfilledTimeStamp, refetch } = query;
+  const { order, isPartial, updatedAt, ...loadState } = useOrderDetails(route.params.orderId);
 
   if (order) {
     return (
-      <OrderContent key={order.id} order={order}>
-        <StaleDataBanner error={error} updatedAt={fulfilledTimeStamp} onRetry={refetch} />
+      <OrderContent key={order.id} order={order} isPartial={isPartial}>
+        <StaleDataBanner error={loadState.error} updatedAt={updatedAt} onRetry={loadState.reloadData} />
       </OrderContent>
     );
   }
   return (
     <Screen header={<ScreenHeader title={t("orders.order")} />}>
-      <LoadPlaceholder state={getLoadState(query)}>
+      <LoadPlaceholder state={loadState}>
         <Skeleton>
           {[80, 100, 160].map((height) => (
             <SkeletonBlock key={height} height={height} borderRadius={CARD_RADIUS} />
@@ -80,13 +78,13 @@ function useMainAction(order: OrderDetails, role: ParticipantRole): ReactElement
   return orderAgain && <Button label={t("orders.orderAgain")} icon={Repeat} onPress={orderAgain} />;
 }
 
-function OrderContent({
-  order,
-  children,
-}: {
+interface OrderContentProps {
   order: OrderDetails;
+  isPartial: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+function OrderContent({ order, isPartial, children }: OrderContentProps): ReactElement {
   const { t } = useTranslation();
   const role = useIsCurrentUser(order.worker_id) ? "worker" : "client";
   const mainAction = useMainAction(order, role);
@@ -106,7 +104,7 @@ function OrderContent({
       <OrderPartyCard order={order} role={role} />
       <OrderJobCard order={order} role={role} />
       {order.review && <ReviewCard review={order.review} />}
-      {order.state === "reviewed" && !order.review && (
+      {order.state === "reviewed" && !order.review && !isPartial && (
         <Banner tone="neutral" icon={Info} message={t("orders.reviewRemoved")} />
       )}
       <OrderTimeline order={order} role={role} />

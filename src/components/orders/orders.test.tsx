@@ -9,7 +9,7 @@ import {
   buildOrderSummary,
 } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
-import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
+import { failWithNetworkError, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 async function openOrders(order: OrderDetails, routes: StubRoutes = {}) {
   const app = await renderApp({
@@ -48,6 +48,26 @@ describe("my orders", () => {
     await openOrders(buildOrder());
     await pressButton(/The tap leaks/);
     expect(await screen.findByText("You recorded the order")).toBeOnTheScreen();
+  });
+
+  it("opens an order from its row when the order cannot be fetched", async () => {
+    await openOrders(buildOrder(), { "GET /orders/order-1": failWithNetworkError });
+    await pressButton(/The tap leaks/);
+    expect(await screen.findByText("You recorded the order")).toBeOnTheScreen();
+  });
+
+  it("erases the stored address of an order that has been cancelled", async () => {
+    const { api, device } = await openOrders(buildOrder({ address: "Qatortol 14" }));
+    await pressButton(/The tap leaks/);
+    await pressButton("Back");
+    await advanceTime(1000);
+    expect(device.storedValues.get("state:api")).toContain("Qatortol");
+    api.routes["GET /orders"] = failWithNetworkError;
+    api.routes["GET /notices"] = { items: [buildNotice("order_cancelled")] };
+    await getSocket().receive("order:cancelled");
+    await advanceTime(100);
+    await advanceTime(1000);
+    expect(device.storedValues.get("state:api")).not.toContain("Qatortol");
   });
 });
 
