@@ -10,6 +10,7 @@ import type { RequestContext } from "@/api/requestContext";
 import type { DeviceServices } from "@/device/types";
 import { selectDefaultLanguage } from "@/i18n/languages";
 import { removeMissingWorkers, retainStoredCopies } from "./cacheMiddleware";
+import { eraseEndedAddresses } from "./eraseEndedAddresses";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { clockOffsetMeasured } from "./serverClockSlice";
@@ -37,7 +38,7 @@ export function createAppStore(device: DeviceServices): AppStore {
         // Both checks walk the whole API cache on every action in development.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(retainStoredCopies, removeMissingWorkers, api.middleware),
+      }).concat(retainStoredCopies, removeMissingWorkers, eraseEndedAddresses, api.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(device.storage)),
   });

@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import Flag from "lucide-react-native/icons/flag";
 import Repeat from "lucide-react-native/icons/repeat";
 import Store from "lucide-react-native/icons/store";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
+import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import type { MenuTarget } from "@/features/moderation/targets";
 import { isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderAgain } from "@/features/orders/useOrderAgain";
 import { useOrderTransitions } from "@/features/orders/useOrderTransitions";
@@ -17,10 +20,11 @@ import { TransitionSheet } from "./TransitionSheet";
 interface OrderOptionsProps {
   order: OrderDetails;
   role: ParticipantRole;
+  reportTarget: MenuTarget;
 }
 
 /** What a party can do with an order besides the footer's main action. */
-export function OrderOptions({ order, role }: OrderOptionsProps): ReactElement {
+export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const transitions = useOrderTransitions(order.id);
@@ -55,6 +59,14 @@ export function OrderOptions({ order, role }: OrderOptionsProps): ReactElement {
         }
       />
     ),
+    isClient && order.cancellation_reason === "unfinished" && (
+      <ListRow
+        key="report"
+        icon={Flag}
+        label={t("orders.termination.report")}
+        onPress={() => setOpenSheet("report")}
+      />
+    ),
     // The footer holds Order again unless it holds Leave review.
     orderAgain && order.review_deadline && (
       <ListRow key="again" icon={Repeat} label={t("orders.orderAgain")} onPress={orderAgain} />
@@ -87,6 +99,7 @@ export function OrderOptions({ order, role }: OrderOptionsProps): ReactElement {
         isOpen={openSheet === "termination" && isAccepted}
         onClose={closeSheet}
       />
+      <ReportSheet target={reportTarget} isOpen={openSheet === "report"} onClose={closeSheet} />
     </>
   );
 }

@@ -3,10 +3,8 @@ import Phone from "lucide-react-native/icons/phone";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type OrderDetails,
-  type ParticipantRole,
-} from "@/api/generated/endpoints";
+import { type OrderDetails, type ParticipantRole } from "@/api/generated/endpoints";
+import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { ReviewCard } from "@/components/reviews/ReviewCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -18,7 +16,8 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useDialer } from "@/features/calls/useDialer";
-import { isOrderOpen } from "@/features/orders/orderRules";
+import type { MenuTarget } from "@/features/moderation/targets";
+import { getOtherParty, isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderAgain } from "@/features/orders/useOrderAgain";
 import { useOrderDetails } from "@/features/orders/useOrderDetails";
 import { useSeenChanges } from "@/features/orders/useUnseenChanges";
@@ -39,7 +38,11 @@ export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
   if (order) {
     return (
       <OrderContent key={order.id} order={order} isPartial={isPartial}>
-        <StaleDataBanner error={loadState.error} updatedAt={updatedAt} onRetry={loadState.reloadData} />
+        <StaleDataBanner
+          error={loadState.error}
+          updatedAt={updatedAt}
+          onRetry={loadState.reloadData}
+        />
       </OrderContent>
     );
   }
@@ -88,6 +91,12 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
   const { t } = useTranslation();
   const role = useIsCurrentUser(order.worker_id) ? "worker" : "client";
   const mainAction = useMainAction(order, role);
+  const target: MenuTarget = {
+    type: "order",
+    id: order.id,
+    otherParty: getOtherParty(order, role),
+    isBlocked: order.has_blocked,
+  };
   useSeenChanges([order]);
 
   return (
@@ -96,6 +105,7 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
         <ScreenHeader
           title={t(`orders.stateNames.${order.state}`)}
           subtitle={`${t(`trades.name.${order.trade}`)} · ${formatDateTime(t, order.updated_at)}`}
+          actions={<ContentMenuButton target={target} />}
         />
       }
       footer={mainAction}
@@ -109,7 +119,7 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
       )}
       <OrderTimeline order={order} role={role} />
       {isOrderOpen(order) && <NotificationPrompt />}
-      <OrderOptions order={order} role={role} />
+      <OrderOptions order={order} role={role} reportTarget={target} />
     </Screen>
   );
 }

@@ -79,6 +79,16 @@ describe("ending an accepted order", () => {
     expect(screen.getByRole("radio", { name: /^Nobody came/ })).toBeChecked();
   });
 
+  it("offers a report after an unfinished job", async () => {
+    await openOrder({
+      state: "cancelled",
+      cancelled_by: "client",
+      cancellation_reason: "unfinished",
+    });
+    await pressButton("Tell the moderators");
+    expect(await screen.findByRole("button", { name: "Send report" })).toBeOnTheScreen();
+  });
+
   it.each([
     ["client", "client", "no_show", "You ended the order", "Nobody came"],
     ["worker", "client", "no_show", "The client ended the order", "Nobody came"],

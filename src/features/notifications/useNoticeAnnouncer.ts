@@ -26,9 +26,7 @@ export function useNoticeAnnouncer(): void {
 
   function openNotice(orderId: string | null): void {
     runAfterSheetsClose(() =>
-      orderId
-        ? navigation.navigate("Order", { orderId })
-        : navigation.navigate("Tabs", { screen: "Settings" }, { pop: true }),
+      orderId ? navigation.navigate("Order", { orderId }) : navigation.navigate("Standing"),
     );
   }
 

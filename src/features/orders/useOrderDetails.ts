@@ -32,7 +32,11 @@ export function useOrderDetails(id: string): OrderDetailsState {
   const loadState = getLoadState(query);
 
   if (listed.order && (!details || listed.order.updated_at > details.updated_at)) {
-    const order = { ...listed.order, review: null, worker_contact: details?.worker_contact ?? null };
+    const order = {
+      ...listed.order,
+      review: null,
+      worker_contact: details?.worker_contact ?? null,
+    };
     return { ...loadState, order, isPartial: true, updatedAt: listed.updatedAt };
   }
   return { ...loadState, order: details, isPartial: false, updatedAt: query.fulfilledTimeStamp };
