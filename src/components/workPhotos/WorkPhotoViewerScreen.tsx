@@ -10,7 +10,7 @@ export function WorkPhotoViewerScreen({
 }: RootScreenProps<"WorkPhotoViewer">): ReactElement {
   const { t } = useTranslation();
   const { worker, photoUrl } = route.params;
-  const { id, display_name: name } = worker;
+  const { id, display_name: name, is_hidden: isHidden } = worker;
 
   const photos = worker.work_photos.map(({ photo_url: url }) => ({
     url,
@@ -19,7 +19,8 @@ export function WorkPhotoViewerScreen({
     action: (
       <ContentMenuButton
         key={url}
-        target={{ type: "worker", id, name }}
+        target={{ type: "worker", id, name, isHidden, photoUrl: url }}
+        variant="overlay"
         onHidden={() => navigation.goBack()}
       />
     ),

@@ -79,7 +79,8 @@ export function WorkerProfileBar({
         {details && (isSelf || !isCollapsed) && <ShareButton worker={details} variant={variant} />}
         {details && !isSelf && !isCollapsed && <SaveWorkerButton worker={details} />}
         <ContentMenuButton
-          target={{ type: "worker", id, name }}
+          target={{ type: "worker", id, name, isHidden: details?.is_hidden }}
+          variant={isCollapsed ? undefined : "overlay"}
           onHidden={() => navigation.goBack()}
         />
       </XStack>
