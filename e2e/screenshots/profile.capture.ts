@@ -5,7 +5,7 @@ import { getButton, getText } from "../support/app";
 import { fetchIllustration, openLink, uploadPhoto } from "../support/sharing";
 import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
 
-const DEMO_WORKER = { name: "Bahodir Karimov", phone: "+998900001234" };
+const DEMO_WORKER = { name: "Bahodir Karimov", phone: "+998900000002" };
 const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 defineScene("profile", async ({ page, t, launch, press, capture }) => {

@@ -58,6 +58,7 @@ export function ReviewList({
       list={{ ...list, refreshList }}
       renderItem={renderReview}
       isSection
+      hasPhotos
       emptyState={reviewCount > 0 ? <HiddenReviewsNotice /> : <NoReviewsState />}
       skeleton={<ReviewListSkeleton />}
     />

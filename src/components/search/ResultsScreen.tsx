@@ -54,6 +54,7 @@ export function ResultsScreen({
           key={searchKey}
           list={list}
           renderItem={renderWorker}
+          hasPhotos
           header={
             hasFilterChips && (
               <XStack marginVertical={-3} columnGap={8} flexWrap="wrap">

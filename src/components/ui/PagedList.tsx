@@ -14,6 +14,8 @@ import { ListHeroContext } from "./HeroListScreen";
 import { StaleDataBanner } from "./StaleDataBanner";
 import { useBottomInset } from "./useBottomInset";
 
+const PHOTO_ROW_DRAW_DISTANCE = 100;
+
 interface PagedListProps<Item> {
   list: PagedListState<Item>;
   /** Must keep its identity between renders, or every row renders again. */
@@ -24,6 +26,8 @@ interface PagedListProps<Item> {
   /** The list is a section under a tall header, so its error state is compact. */
   isSection?: boolean;
   offlineHint?: string;
+  /** Rows download photos, so fewer are rendered ahead of the scroll. */
+  hasPhotos?: boolean;
 }
 
 interface RowProps {
@@ -50,6 +54,7 @@ export function PagedList<Item>({
   header,
   isSection,
   offlineHint,
+  hasPhotos,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -72,6 +77,7 @@ export function PagedList<Item>({
         data={list.items}
         renderItem={renderRow}
         keyExtractor={list.getKey}
+        drawDistance={hasPhotos ? PHOTO_ROW_DRAW_DISTANCE : undefined}
         // A new first row, such as a new order, must be seen rather than scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -31,6 +31,7 @@ export function SavedWorkersScreen(): ReactElement {
       <PagedList
         list={list}
         renderItem={renderWorker}
+        hasPhotos
         skeleton={<WorkerListSkeleton />}
         offlineHint={t("search.offlineHint")}
         emptyState={

@@ -55,7 +55,7 @@ export function WorkerProfileFooter({
           />
         </XStack>
       )}
-      <XStack minWidth="50%" flexGrow={isPaused(worker) ? 1 : 0}>
+      <XStack minWidth="46%" flexGrow={isPaused(worker) ? 1 : 0}>
         <Button
           label={t("workers.call")}
           icon={Phone}

@@ -139,7 +139,7 @@ describe("photos", () => {
     await pressButton("The worker’s own photo 1");
     await pressButton("More actions");
     await pressButton(/^Report/);
-    await pressControl("radio", /^Spam/);
+    fireEvent(await screen.findByLabelText(/^Reason/), "change", { value: "spam" });
     await pressButton("Send report");
     expect(api.listRequests("POST /reports")[0].body).toMatchObject({ photo_url: "/photos/own" });
   });
@@ -175,7 +175,7 @@ it("offers Unhide on a hidden worker's profile", async () => {
 });
 
 it("drops the card of a worker whose profile returned 404", async () => {
-  await openProfile({}, { [PROFILE_ROUTE]: replyWithError(404, "not_found") });
+  await openProfile({}, { [PROFILE_ROUTE]: replyWithError(404, "not_found"), "GET /workers/wider-radius": { radius: null, count: 0 } });
   await screen.findByText("This profile is unavailable");
   fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]);
   await screen.findByText("Welders");

@@ -31,6 +31,7 @@ async function openProfile(details: Partial<WorkerDetails> = {}, routes: StubRou
       "GET /workers": buildPage([buildWorkerCard()]),
       [PROFILE_ROUTE]: buildWorkerDetails(details),
       [REVIEWS_ROUTE]: buildPage([]),
+      "GET /workers/wider-radius": { radius: null, count: 0 },
       "POST /orders": buildOrder(),
       ...routes,
     },
@@ -127,6 +128,7 @@ describe("after a call", () => {
       worker_id: "worker-1",
       trade: "welder",
       note: "The gate sags",
+      address: "",
     });
   });
 
