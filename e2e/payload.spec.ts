@@ -49,7 +49,6 @@ async function measureStep(page: Page, runStep: () => Promise<unknown>) {
       urls.set(requestId, request.url);
   });
   session.on("Network.loadingFinished", ({ requestId, encodedDataLength }) => {
-    if (urls.has(requestId)) console.log("DBG", urls.get(requestId)!.slice(21,60), urls.get(requestId)!.slice(-10), encodedDataLength);
     if (urls.has(requestId)) byteCount += encodedDataLength;
   });
   await session.send("Network.enable");
