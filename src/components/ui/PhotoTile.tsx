@@ -3,6 +3,9 @@ import { FIELD_RADIUS } from "@/theme/metrics";
 import { Photo } from "./Photo";
 import { Touchable } from "./Touchable";
 
+/** A larger square needs more pixels than the photo size "tile" has. */
+const MAX_SMALL_SIDE = 128;
+
 interface PhotoTileProps {
   url: string;
   label: string;
@@ -17,7 +20,7 @@ export function PhotoTile({ url, label, side, onPress }: PhotoTileProps): ReactE
     <Touchable aria-label={label} onPress={onPress}>
       <Photo
         url={url}
-        size="tile"
+        size={side > MAX_SMALL_SIDE ? "cover" : "tile"}
         style={{ width: side, height: side, borderRadius: FIELD_RADIUS }}
       />
     </Touchable>

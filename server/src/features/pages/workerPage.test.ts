@@ -4,6 +4,7 @@ import { createUser, createWorker, TASHKENT } from "../../../test/factories.ts";
 import { createParties, createReview } from "../../../test/orderFactories.ts";
 import { createTestSettings, setUpTestServer } from "../../../test/testServer.ts";
 import { updateAccount } from "../account/repository.ts";
+import { PHOTO_SIZES } from "../photos/resizeService.ts";
 import { updateWorkerProfile } from "../workers/repository.ts";
 
 const PUBLIC_URL = "https://usta.example";
@@ -101,7 +102,7 @@ describe("a worker's page", () => {
       await createReview(server, parties, { comment: "ж".repeat(1000) });
     }
     const { text } = await fetchPage(parties.worker.id);
-    const maxPhotoBytes = 20_000 + 5000 * (1 + text.match(/size=tile/g)!.length);
+    const maxPhotoBytes = PHOTO_SIZES.cover.maxBytes + PHOTO_SIZES.tile.maxBytes * (1 + text.match(/size=tile/g)!.length);
     expect(Buffer.byteLength(text) + maxPhotoBytes).toBeLessThan(100_000);
   });
 

@@ -12,8 +12,8 @@ const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 export const PHOTO_SIZES: Record<PhotoSize, ImageSize & { getSourceName(id: string): string }> = {
   avatar: { width: 144, height: 144, maxBytes: 2500, getSourceName: getThumbnailFileName },
   card: { width: 192, height: 136, maxBytes: 3000, getSourceName: getThumbnailFileName },
-  tile: { width: 216, height: 216, maxBytes: 5000, getSourceName: getThumbnailFileName },
-  cover: { width: 720, height: 420, maxBytes: 20_000, getSourceName: getPhotoFileName },
+  tile: { width: 192, height: 192, maxBytes: 4000, getSourceName: getThumbnailFileName },
+  cover: { width: 720, height: 420, maxBytes: 16_000, getSourceName: getPhotoFileName },
 };
 
 // Sizes are derived on demand and never stored, so they need no migration, backup or erasure.
