@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
 import { buildPage, buildWorkerCard } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
-import { buildOrder } from "@/test-utils/orderFactories";
+import { buildNotice, buildOrder } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { neverReply } from "@/test-utils/stubApi";
 
@@ -35,8 +35,10 @@ it("dismisses the keyboard of the screen under a sheet", async () => {
 });
 
 it("shows a toast above an open sheet", async () => {
-  const { device } = await openOrderSheet();
+  const { api, device } = await openOrderSheet();
   device.notifications.getPermission.mockResolvedValue("blocked");
+  api.routes["GET /notices"] = { items: [buildNotice("order_accepted")] };
+  api.routes["POST /notices/announced"] = null;
   await getSocket().receive("order:accepted", { order_id: "order-1", client_id: "client-1" });
   await screen.findByText("Your order was accepted");
   expect(getMaxZIndex("Your order was accepted")).toBeGreaterThan(getMaxZIndex(SHEET_TITLE));
