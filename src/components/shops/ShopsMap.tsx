@@ -40,7 +40,7 @@ export function ShopsMap({ search: { list, hasNextPage }, centre }: ShopsMapProp
   const markers = [
     { id: "centre", label: centreLabel, color: PIN_COLORS.centre, ...centre },
     ...list.items.map((shop) => toMarker(shop, PIN_COLORS[shop.type])),
-    ...(selectedShop ? [toMarker(selectedShop, PIN_COLORS.selected)] : []),
+    ...(selectedShop ? [toMarker({ ...selectedShop, id: "selection" }, PIN_COLORS.selected)] : []),
   ];
   const region = computeMapRegion(markers);
 
