@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createReview, createUser, createWorker, PLACES } from "./support/api";
 import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { getModerator, openSettingsRow } from "./support/moderation";
+import { findCard, getModerator, openConsole, openSettingsRow } from "./support/moderation";
 
 // No other test creates carpenters, so the first page of results holds this file's workers.
 const createCarpenter = () => createWorker({ trades: ["carpenter", "plumber"] });
@@ -31,7 +31,7 @@ test("check 8: hide and unhide", async ({ page }) => {
   await expect(getText(page, "Carpenters")).toBeVisible();
   await expect(getWorkerCard(page, worker.name)).toHaveCount(0);
 
-  await openSettingsRow(page, "Hidden");
+  await openSettingsRow(page, /^Hidden/);
   await expect(getText(page, new RegExp(`^${worker.name}$`))).toBeVisible();
   await expectAccessible(page);
   await getButton(page, "Unhide").click();
@@ -68,7 +68,7 @@ test("check 9: report", async ({ page, browser }) => {
   const moderatorPage = await browser.newPage();
   await openConsole(moderatorPage);
   await expect(moderatorPage.getByRole("radio", { name: "Open" })).toBeChecked();
-  await expect(moderatorPage.getByRole("group").filter({ hasText: comment })).toContainText(
+  await expect(await findCard(moderatorPage, comment)).toContainText(
     "Spam“An advert, not a review”",
   );
   await moderatorPage.close();
@@ -83,18 +83,13 @@ async function createReportedReview() {
   return { comment, target, listReviews };
 }
 
-async function openConsole(page: Page) {
-  await launchApp(page, { user: await getModerator() });
-  await openSettingsRow(page, "Reports");
-}
-
 test("a moderator removes a review", async ({ page }) => {
   const { comment, listReviews } = await createReportedReview();
   await openConsole(page);
-  const card = page.getByRole("group").filter({ hasText: comment });
-  await card.waitFor();
+  const card = await findCard(page, comment);
   await expectAccessible(page);
   await card.getByRole("button", { name: "Remove review" }).click();
+  await getButton(page, "Remove and notify").click();
 
   await expect.poll(listReviews).toEqual([]);
 });

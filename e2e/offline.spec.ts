@@ -52,7 +52,7 @@ test("saved workers stay after one more is saved", async ({ page }) => {
   await getButton(page, "Save this worker").click();
   await getText(page, "Added to saved workers").first().waitFor();
   await page.reload();
-  await getButton(page, "Saved workers").click();
+  await getButton(page, /^Saved workers/).click();
   await expect(getCallButton(page)).toBeVisible();
   await getButton(page, "Back").click();
 
@@ -63,7 +63,7 @@ test("saved workers stay after one more is saved", async ({ page }) => {
   await saved;
   await cutOffServer(page);
   await page.reload();
-  await getButton(page, "Saved workers").click();
+  await getButton(page, /^Saved workers/).click();
 
   await expect(getCallButton(page)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { DEMO_LOGINS } from "../../server/dev/demo/logins";
 import { signIn } from "./api";
-import { getButton } from "./app";
+import { expect, getButton, launchApp } from "./app";
 
 let moderator: ReturnType<typeof signIn> | undefined;
 
@@ -11,7 +11,25 @@ export function getModerator() {
   return moderator;
 }
 
-export async function openSettingsRow(page: Page, name: string) {
+export async function openSettingsRow(page: Page, name: string | RegExp) {
   await page.getByRole("tab", { name: "Settings" }).click();
   await getButton(page, name).click();
+}
+
+export async function openConsole(page: Page) {
+  await launchApp(page, { user: await getModerator() });
+  await openSettingsRow(page, "Reports");
+}
+
+/** Scrolls down the console's list, which renders only the rows near the screen. */
+export async function findCard(page: Page, text: string) {
+  const card = page.getByRole("group").filter({ hasText: text }).first();
+  await page.getByRole("group").first().waitFor();
+  await page.mouse.move(10, 330);
+  await expect(async () => {
+    if ((await card.count()) === 0) await page.mouse.wheel(0, 500);
+    await expect(card).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await card.evaluate((element) => element.scrollIntoView());
+  return card;
 }

@@ -28,6 +28,7 @@ export const storedCacheSchema = z
 const OFFLINE_ENTRY_LIMITS: Record<string, number> = {
   getAccount: 1,
   getOwnWorkerProfile: 1,
+  getStanding: 1,
   listPlaces: 1,
   listCities: 1,
   searchWorkersPages: 3,

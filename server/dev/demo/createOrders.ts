@@ -34,6 +34,7 @@ export interface DemoOrder extends OrderPlan {
   review: DemoReview | null;
 }
 
+export const PADDED_REVIEW_COUNT = 4;
 const HOURS_PER_DAY = 24;
 const HISTORY_DAYS = 300;
 
@@ -50,6 +51,7 @@ export function createOrders(people: DemoPeople): DemoOrder[] {
     ...[people.worker, ...people.otherWorkers].flatMap((worker) =>
       planHistory(random, worker, people),
     ),
+    ...planPaddedRating(people),
   ];
   return plans.map((plan) => {
     const job = getCyclicItem(JOBS[plan.trade], plan.jobIndex);
@@ -112,6 +114,19 @@ function planLoginOrders(people: DemoPeople): OrderPlan[] {
     planWorkerOrder(1, "accepted", 5),
     planWorkerOrder(3, "accepted", 9 * HOURS_PER_DAY),
   ];
+}
+
+/** One client's 5-star reviews, within days, of a worker in an outlying town. They end the list. */
+function planPaddedRating({ otherClients, otherWorkers }: DemoPeople): OrderPlan[] {
+  const worker = getCyclicItem(otherWorkers, otherWorkers.length - 2);
+  return Array.from({ length: PADDED_REVIEW_COUNT }, (_, index) => ({
+    client: getCyclicItem(otherClients, otherClients.length - 1),
+    worker,
+    trade: getCyclicItem(worker.trades, 0),
+    jobIndex: index,
+    state: "reviewed",
+    ageHours: 2 * HOURS_PER_DAY - index,
+  }));
 }
 
 /** Newest first. Consecutive reviews show different jobs, so the photos on a card differ. */

@@ -1,6 +1,7 @@
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import ClipboardX from "lucide-react-native/icons/clipboard-x";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -60,6 +61,10 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
             <Text flex={1}>{t(`settings.deletion.consequences.${name}`)}</Text>
           </XStack>
         ))}
+        <XStack gap={GAP}>
+          <IconTile icon={ShieldAlert} size={34} tone="neutral" />
+          <Text flex={1}>{t("standing.retention")}</Text>
+        </XStack>
       </Card>
       <TextField
         control={control}

@@ -1,5 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import Database from "lucide-react-native/icons/database";
+import Gavel from "lucide-react-native/icons/gavel";
 import Handshake from "lucide-react-native/icons/handshake";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Phone from "lucide-react-native/icons/phone";
@@ -22,6 +23,7 @@ import { SupportSheet } from "./SupportSheet";
 const SECTIONS = [
   { name: "service", icon: Handshake },
   { name: "rules", icon: Scale },
+  { name: "moderation", icon: Gavel },
   { name: "stored", icon: Database },
   { name: "phone", icon: Phone },
   { name: "location", icon: MapPin },

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
+import Gavel from "lucide-react-native/icons/gavel";
 import Heart from "lucide-react-native/icons/heart";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
@@ -14,6 +16,8 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useGetListCountsQuery, useGetStandingQuery } from "@/api/generated/endpoints";
+import { StandingNotice } from "@/components/moderation/StandingNotice";
 import type { SheetControlProps } from "@/components/ui/BottomSheet";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
@@ -33,6 +37,10 @@ import { SupportSheet } from "./SupportSheet";
 
 type SheetName = "name" | "language" | "appearance" | "notifications" | "support" | "signOut";
 
+function formatCount(count: number | undefined): string | undefined {
+  return count ? String(count) : undefined;
+}
+
 export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,6 +49,8 @@ export function SettingsScreen(): ReactElement | null {
   const appearance = useAppSelector((state) => state.preferences.appearance);
   const notifications = useNotificationSetting();
   const { signOut, isSigningOut } = useSignOut();
+  const { data: counts } = useGetListCountsQuery();
+  const { data: standing } = useGetStandingQuery();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   if (!account) return null;
 
@@ -51,6 +61,7 @@ export function SettingsScreen(): ReactElement | null {
   return (
     <Screen header={<TabHeader title={t("tabs.settings")} />}>
       <AccountCard account={account} onPress={() => setOpenSheet("name")} />
+      <StandingNotice />
       {account.has_worker_profile ? (
         <ListGroup>
           <ListRow
@@ -97,6 +108,7 @@ export function SettingsScreen(): ReactElement | null {
         <ListRow
           icon={Heart}
           label={t("workers.saved.title")}
+          value={formatCount(counts?.saved_worker_count)}
           onPress={() => navigation.navigate("SavedWorkers")}
         />
         <ListRow
@@ -107,8 +119,22 @@ export function SettingsScreen(): ReactElement | null {
         <ListRow
           icon={EyeOff}
           label={t("moderation.hidden.title")}
+          value={formatCount(counts?.hide_count)}
           onPress={() => navigation.navigate("Hidden")}
         />
+        <ListRow
+          icon={Ban}
+          label={t("moderation.blocked.title")}
+          value={formatCount(counts?.block_count)}
+          onPress={() => navigation.navigate("Blocked")}
+        />
+        {standing && standing.decisions.length > 0 && (
+          <ListRow
+            icon={Gavel}
+            label={t("standing.title")}
+            onPress={() => navigation.navigate("Standing")}
+          />
+        )}
       </ListGroup>
       <ListGroup>
         <ListRow
