@@ -38,7 +38,7 @@ async function startKannel(host: Host, releaseDirectory: string) {
       .getOutput()
       .split("\n")
       .filter((line) => line.includes(phone))
-      .map((line) => /\d{6}/.exec(line.split(phone)[1]!.replaceAll("%00", ""))?.[0]);
+      .map((line) => /\d{6}/.exec(line.slice(line.indexOf(phone) + phone.length).replaceAll("%00", ""))?.[0]);
   return { listCodes };
 }
 
@@ -70,21 +70,21 @@ async function startNginx(host: Host, releaseDirectory: string) {
 /** Does what systemd does with the shipped unit, apart from its sandbox. */
 async function prepareService(host: Host, releaseDirectory: string) {
   const unit = await readShippedFile(releaseDirectory, "yaqin-usta.service");
-  const readSetting = (name: string) => new RegExp(`^${name}=(.*)$`, "m").exec(unit)![1]!;
+  const readSetting = (name: string) => new RegExp(`^${name}=(.*)$`, "m").exec(unit)?.[1] ?? "";
   await host.createDirectory(`/var/lib/${readSetting("StateDirectory")}`);
   const variables = parseEnv(
     await fs.readFile(host.getPath(readSetting("EnvironmentFile")), "utf8"),
   );
-  const [command, ...args] = readSetting("ExecStart").split(" ");
+  const [command = "", ...args] = readSetting("ExecStart").split(" ");
   const runs: ReturnType<Host["startService"]>[] = [];
 
   return {
     async startServer() {
-      const run = host.startService(command!, args, variables, releaseDirectory);
+      const run = host.startService(command, args, variables, releaseDirectory);
       runs.push(run);
       await run.waitForOutput(/"listening"/);
     },
-    stopServer: () => runs.at(-1)!.stopProcess("SIGTERM"),
+    stopServer: () => runs.at(-1)?.stopProcess("SIGTERM"),
     getServerLog: () => runs.map((run) => run.getOutput()).join(""),
   };
 }
