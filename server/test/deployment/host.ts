@@ -20,7 +20,8 @@ export async function createHost() {
   await fs.chown(rootDirectory, uid, gid);
   const freePorts = await findFreePorts(DOCUMENTED_PORTS.length);
 
-  const getPort = (documentedPort: number) => Number(freePorts[DOCUMENTED_PORTS.indexOf(documentedPort)]);
+  const getPort = (documentedPort: number) =>
+    Number(freePorts[DOCUMENTED_PORTS.indexOf(documentedPort)]);
   const getPath = (documentedPath: string) => path.join(rootDirectory, documentedPath);
 
   /** Replaces the documented paths and ports in `text` with this host's. */

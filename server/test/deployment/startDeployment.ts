@@ -38,7 +38,10 @@ async function startKannel(host: Host, releaseDirectory: string) {
       .getOutput()
       .split("\n")
       .filter((line) => line.includes(phone))
-      .map((line) => /\d{6}/.exec(line.slice(line.indexOf(phone) + phone.length).replaceAll("%00", ""))?.[0]);
+      .map(
+        (line) =>
+          /\d{6}/.exec(line.slice(line.indexOf(phone) + phone.length).replaceAll("%00", ""))?.[0],
+      );
   return { listCodes };
 }
 
