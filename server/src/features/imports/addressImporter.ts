@@ -7,7 +7,7 @@ import {
   BUNDLED_REF_PREFIX,
   type AddressRecord,
 } from "../geocoding/schemas.ts";
-import { inferDistrictId, parsePosition, type Geography } from "./geography.ts";
+import { parsePosition, type Geography } from "./geography.ts";
 import { parseEnumCell, parseNameList, requireCell, validateRecord } from "./parseCells.ts";
 import { isBundled, type Importer } from "./planImport.ts";
 import type { Cells } from "./sourceRows.ts";
@@ -67,10 +67,6 @@ export function createAddressImporter(geography: Geography): Importer<AddressRec
     matchRadiusMetres: 400,
     listNameKeys,
     parseRow: (cells, addWarning) => parseAddressRow(cells, geography, addWarning),
-    mergeRecord(stored, incoming, cells) {
-      const address = mergeAddress(stored ?? incoming, incoming);
-      if (!cells.district_id) address.district_id ??= inferDistrictId(geography, address);
-      return address;
-    },
+    mergeRecord: (stored, incoming) => mergeAddress(stored ?? incoming, incoming),
   };
 }

@@ -8,7 +8,6 @@ import { RowError } from "./errors.ts";
 import { parseCoordinates } from "./parseCells.ts";
 import type { Cells } from "./sourceRows.ts";
 
-const DISTRICT_RADIUS_METRES = 300;
 const STREET_RADIUS_METRES = 150;
 
 /** The stored cities, places and addresses. */
@@ -16,7 +15,7 @@ export interface Geography {
   cities: CityRow[];
   places: PlaceRow[];
   addresses: StoredAddress[];
-  addressGrid: PointGrid<StoredAddress>;
+  streetGrid: PointGrid<StoredAddress>;
 }
 
 export interface RowPosition extends Coordinates {
@@ -28,12 +27,11 @@ export async function lockGeography(transaction: Database): Promise<Geography> {
   const cities = await lockCities(transaction);
   const places = await selectAllPlaces(transaction);
   const addresses = await selectAllAddresses(transaction);
-  const addressGrid = new PointGrid<StoredAddress>();
+  const streetGrid = new PointGrid<StoredAddress>();
   for (const address of addresses) {
-    if (address.district_id) addressGrid.addPoint("district", address);
-    if (address.kind === "street") addressGrid.addPoint("street", address);
+    if (address.kind === "street") streetGrid.addPoint("street", address);
   }
-  return { cities, places, addresses, addressGrid };
+  return { cities, places, addresses, streetGrid };
 }
 
 /** A disabled city owns the points that no enabled city serves, so it can be filled before launch. */
@@ -69,13 +67,9 @@ export function parsePosition(
   return { ...point, city_id: cityId, district_id: district?.id ?? null };
 }
 
-export function inferDistrictId({ addressGrid }: Geography, point: Coordinates): string | null {
-  return addressGrid.findNearest(["district"], point, DISTRICT_RADIUS_METRES)?.district_id ?? null;
-}
-
 export function findNearStreet(
-  { addressGrid }: Geography,
+  { streetGrid }: Geography,
   point: Coordinates,
 ): StoredAddress | undefined {
-  return addressGrid.findNearest(["street"], point, STREET_RADIUS_METRES);
+  return streetGrid.findNearest(["street"], point, STREET_RADIUS_METRES);
 }
