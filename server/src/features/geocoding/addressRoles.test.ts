@@ -31,6 +31,7 @@ const QUERIES_BY_KIND: Record<string, Record<string, string[]>> = {
     "Sharof Rashidov shoh koʻchasi": ["Sh. Rashidov shox k. 16A", "Ш.Рашидов кўч. 16"],
     "Qoʻyliq-4": ["Ташкент, м-в Куйлюк 4", "ж/м Куйлюк-4", "Toshkent sh., Mirobod t., Qo'yliq-4"],
   },
+  "a contracted district name": { "Yunusobod-11": ["Ю-Абад 11"], "Chilonzor-20": ["Ч-зар 20"] },
   "the country, city and district as context": {
     "Kalandar koʻchasi": [
       "улица Каландар, Узбекистан",
@@ -72,6 +73,8 @@ const QUERIES_BY_KIND: Record<string, Record<string, string[]>> = {
   "е as ё": { "Qiyot (C-5)": ["Киет", "Qiyet"], "Bunyodkor shoh koʻchasi": ["пр. Бунедкор"] },
   "directions after the address as directions": {
     "Chilonzor-9": ["Чиланзар 9, возле Корзинки", "Chilonzor 9, mo'ljal: Qatortol bozori"],
+    "Oybek metrosi": ["у метро Айбек", "Oybek metrosi oldida"],
+    "Oloy bozori": ["за Алайским базаром"],
   },
 };
 

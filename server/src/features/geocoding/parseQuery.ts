@@ -1,7 +1,7 @@
 import type { Place } from "../places/schemas.ts";
 import { resolveAbbreviations } from "./abbreviations.ts";
 import { groupTokens, type ParsedName } from "./parseName.ts";
-import { extractAreas, type Area } from "./queryContext.ts";
+import { expandAreaContractions, extractAreas, type Area } from "./queryContext.ts";
 import { tokenizeAddress, type Token } from "./tokenize.ts";
 import { isLocationType } from "./typeWords.ts";
 import { removeUnitNumbers } from "./unitNumbers.ts";
@@ -56,7 +56,7 @@ function isAddressPart(part: Token[]): boolean {
 /** The interpretations of `text`, cheapest first. */
 export function parseQuery(text: string, areas: Area[]): Interpretation[] {
   const tokens = resolveAbbreviations(removeUnitNumbers(tokenizeAddress(text)));
-  const { parts, mention } = extractAreas(splitParts(tokens), areas);
+  const { parts, mention } = extractAreas(splitParts(expandAreaContractions(tokens, areas)), areas);
   const place = mention?.area.place;
   const area = place && place.kind !== "city" ? place : null;
   const interpretations: Interpretation[] = [];

@@ -1,7 +1,7 @@
 import type { Place } from "../places/schemas.ts";
 import { parseName } from "./parseName.ts";
 import type { Token } from "./tokenize.ts";
-import { countTypos, getMaxTypoCount, getWord } from "./words.ts";
+import { countTypos, getMaxTypoCount, getWord, type Word } from "./words.ts";
 
 /** A district, a town, the city or the country: where an address is, rather than what it is. */
 export interface Area {
@@ -75,6 +75,27 @@ function findMarkedArea(areas: Area[], part: Token[], index: number): AreaMentio
 
 function isLocal({ area: { place } }: AreaMention): boolean {
   return place !== null && place.kind !== "city";
+}
+
+/** Turns a contraction such as "Ю-Абад" or "Ч-зар" into the district that starts and ends so. */
+export function expandAreaContractions(tokens: Token[], areas: Area[]): Token[] {
+  function findExpansion(initial?: Token, ending?: Token): Word | undefined {
+    if (initial?.role !== "initial" || initial.isMarked || ending?.role !== "word") return undefined;
+    const endingKey = getWord(ending.text).phoneticKey;
+    const districtNames = areas
+      .map(({ place }) => (place?.kind === "district" ? parseName(place.name_uz).words : []))
+      .flatMap((words) => (words.length === 1 ? words : []));
+    return districtNames.find(
+      ({ spelling, phoneticKey }) =>
+        spelling.startsWith(initial.text) && phoneticKey.slice(2).endsWith(endingKey),
+    );
+  }
+
+  return tokens.flatMap((token, index) => {
+    if (findExpansion(token, tokens[index + 1])) return [];
+    const expansion = findExpansion(tokens[index - 1], token);
+    return [expansion ? { ...token, text: expansion.spelling } : token];
+  });
 }
 
 interface SplitQuery {

@@ -20,14 +20,15 @@ const TOKEN = new RegExp(
   "gu",
 );
 
-const FILLER_WORDS = new Set(listSpellings("no им имени nomidagi the of на"));
+const FILLER_WORDS = new Set(listSpellings("no им имени nomidagi the of на в"));
 /** These start a new part of an address, as a comma does. */
 const SEPARATOR_WORDS = new Set(
-  listSpellings("возле около рядом напротив ориентир yonida yaqinida moʻljal near opposite"),
+  listSpellings("возле около рядом напротив за у ориентир near opposite behind " + "yonida yaqinida oldida orqasida roʻparasida moʻljal"),
 );
 
 function toWordToken(text: string, isMarked: boolean): Token {
-  if (SEPARATOR_WORDS.has(text)) return { text, role: "separator", isMarked };
+  // "У." is an initial.
+  if (SEPARATOR_WORDS.has(text) && !isMarked) return { text, role: "separator", isMarked };
   return { text, role: findType(getWord(text)) ?? "word", isMarked };
 }
 
@@ -44,7 +45,7 @@ export function tokenizeAddress(text: string): Token[] {
       });
     } else if (!word) {
       tokens.push({ text: ",", role: "separator", isMarked: false });
-    } else if (!FILLER_WORDS.has(word)) {
+    } else if (!FILLER_WORDS.has(word) || (fullStop && word.length === 1)) {
       tokens.push(toWordToken(word, Boolean(fullStop)));
     }
   }

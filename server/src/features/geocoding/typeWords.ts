@@ -35,7 +35,7 @@ export type LocationType = keyof typeof TYPE_WORDS;
 export const SIDE_STREET_TYPES: readonly LocationType[] = ["passage", "dead_end", "lane"];
 
 const MIN_PHONETIC_LENGTH = 5;
-const UZBEK_CASE_ENDING = /(?<=.{5})(da|ga|dan|dagi|ning)$/;
+const CASE_ENDING = /(?<=.{5})(da|ga|dan|dagi|ning|om|oy)$/;
 
 /**
  * Short words are compared by spelling, because their phonetic keys collide with names.
@@ -58,7 +58,7 @@ export const CONTRACTIONS = typeWords
 export function findType(word: Word): LocationType | undefined {
   return (
     typesByKey.get(getTypeKey(word)) ??
-    typesByKey.get(getTypeKey(getWord(word.spelling.replace(UZBEK_CASE_ENDING, ""))))
+    typesByKey.get(getTypeKey(getWord(word.spelling.replace(CASE_ENDING, ""))))
   );
 }
 

@@ -10,7 +10,7 @@ export interface Word {
 }
 
 const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
-  [/(?<=.{4})sk(iy|ij|y|aya|oye|oy|oe|om|ogo|uyu)$/, ""],
+  [/(?<=.{4})sk(iy|ij|y|aya|oye|oy|oe|om|im|ogo|uyu)$/, ""],
   [/dzh|dj|zh/g, "j"],
   [/kh|x/g, "h"],
   [/q/g, "k"],
