@@ -13,6 +13,9 @@ it.each([
   ["header case and aliases", " Name ,LATITUDE\nRang,41"],
   ["blank rows", "\nname,lat\n,\n\nRang,41\n,\n"],
   ["a title row", 'Shops, "draft" list\nname;lat\nRang;41'],
+  ["a NUL after a text", "name,lat\nRang\0,41"],
+  ["a whole number saved as a decimal", "name,lat\nRang,41.0"],
+  ["a header in full-width letters or with a full stop", "ｎａｍｅ,lat.\nRang,41"],
   ["padding", 'name,lat\n "Rang" ,\u00A041 ,,'],
 ])("reads a file with %s", (_, text) => {
   expect(readRows(text).map((row) => row.readCells())).toEqual([{ name: "Rang", lat: "41" }]);

@@ -16,10 +16,11 @@ export function cleanCells(entries: [column: string, value: string | undefined][
   for (const [column, value] of entries) {
     const text = value
       ?.normalize("NFC")
-      .replace(/[\u200B\uFEFF]/g, "")
+      .replace(/[\0\u200B\uFEFF]/g, "")
       .replace(/\s+/g, " ")
       .trim();
-    if (text) cells[column] = text;
+    // A spreadsheet that reads an id or a phone as a number saves 12 as 12.0.
+    if (text) cells[column] = text.replace(/^(\d+)[.,]0$/, "$1");
   }
   return cells;
 }
@@ -27,8 +28,10 @@ export function cleanCells(entries: [column: string, value: string | undefined][
 /** "Building materials" becomes "building_materials". */
 export function toSnakeCase(text: string): string {
   return text
+    .normalize("NFKC")
     .trim()
     .toLowerCase()
+    .replace(/\.$/, "")
     .replace(/[\s-]+/g, "_");
 }
 
