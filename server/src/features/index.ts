@@ -5,6 +5,7 @@ import { purgeExpiredCredentialsJob } from "./auth/jobs.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { contactRoutes } from "./contacts/routes.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
+import { updateCityIndexesJob } from "./geocoding/jobs.ts";
 import { geocodingRoutes } from "./geocoding/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { hideRoutes } from "./hides/routes.ts";
@@ -71,4 +72,5 @@ export const jobs: Job[] = [
   purgeSeenNoticesJob,
   sendOrderRemindersJob,
   translatePendingDescriptionsJob,
+  updateCityIndexesJob,
 ];
