@@ -15,7 +15,9 @@ defineScene("point picker", async ({ page, t, launch, press, capture }) => {
   await searchField.fill("Amir Temur");
   await getText(page, t("location.addresses")).waitFor();
   await capture("point-picker-results");
-  await getButton(page, new RegExp(t("location.kinds.street"))).first().click();
+  await getButton(page, new RegExp(t("location.kinds.street")))
+    .first()
+    .click();
   await capture("point-picker-address");
   await failRequests(page, /\/geocode/);
   await searchField.fill("Nukus");

@@ -80,7 +80,8 @@ function isLocal({ area: { place } }: AreaMention): boolean {
 /** Turns a contraction such as "Ю-Абад" or "Ч-зар" into the district that starts and ends so. */
 export function expandAreaContractions(tokens: Token[], areas: Area[]): Token[] {
   function findExpansion(initial?: Token, ending?: Token): Word | undefined {
-    if (initial?.role !== "initial" || initial.isMarked || ending?.role !== "word") return undefined;
+    if (initial?.role !== "initial" || initial.isMarked || ending?.role !== "word")
+      return undefined;
     const endingKey = getWord(ending.text).phoneticKey;
     const districtNames = areas
       .map(({ place }) => (place?.kind === "district" ? parseName(place.name_uz).words : []))

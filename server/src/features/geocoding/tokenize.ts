@@ -23,7 +23,10 @@ const TOKEN = new RegExp(
 const FILLER_WORDS = new Set(listSpellings("no им имени nomidagi the of на в"));
 /** These start a new part of an address, as a comma does. */
 const SEPARATOR_WORDS = new Set(
-  listSpellings("возле около рядом напротив за у ориентир near opposite behind " + "yonida yaqinida oldida orqasida roʻparasida moʻljal"),
+  listSpellings(
+    "возле около рядом напротив за у ориентир near opposite behind " +
+      "yonida yaqinida oldida orqasida roʻparasida moʻljal",
+  ),
 );
 
 function toWordToken(text: string, isMarked: boolean): Token {
