@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
-import type { Language } from "@/api/generated/endpoints";
+import type { Language, Script } from "@/api/generated/endpoints";
 import { createI18n } from "@/i18n/createI18n";
+import { toLanguageChoice, type Locale } from "@/i18n/languages";
 import { createUser, type TestUser } from "../support/api";
 import { expect, getButton, launchApp, test, type LaunchOptions } from "../support/app";
 
-const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? "uz,ru,en").split(",") as Language[];
+const LOCALES = (process.env.SCREENSHOT_LANGUAGES ?? "uz,uz-Cyrl,ru,en").split(",") as Locale[];
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
@@ -17,6 +18,7 @@ const RAW_KEY =
 interface Scene {
   page: Page;
   language: Language;
+  script: Script;
   t: TFunction;
   /** Opens the app, as a new client unless `options` has a `user`. Resolves to that client. */
   launch(options?: LaunchOptions): Promise<TestUser>;
@@ -28,23 +30,25 @@ interface Scene {
 
 /** A sequence of steps that captures screens, run once in each language. */
 export function defineScene(title: string, runScene: (scene: Scene) => Promise<void>) {
-  for (const language of LANGUAGES) {
-    test(`${title} (${language})`, async ({ page }) => {
+  for (const locale of LOCALES) {
+    const { language, script } = toLanguageChoice(locale);
+    test(`${title} (${locale})`, async ({ page }) => {
       test.slow();
       await runScene({
         page,
         language,
-        t: createI18n(language).t,
+        script,
+        t: createI18n(locale).t,
         async launch(options) {
           const user = await createUser("Madina", language);
-          await launchApp(page, { user, language, ...options });
+          await launchApp(page, { user, language, script, ...options });
           return user;
         },
         press: (name) =>
           getButton(page, new RegExp(`^${name.replace(/[.*+?()[\]\\/]/g, "\\$&")}`))
             .first()
             .click(),
-        capture: (name) => captureVariants(page, `${language}/${name}`),
+        capture: (name) => captureVariants(page, `${locale}/${name}`),
       });
     });
   }

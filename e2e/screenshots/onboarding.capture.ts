@@ -3,9 +3,10 @@ import { createPhone, readLastCode } from "../support/api";
 import { getText } from "../support/app";
 import { defineScene, scrollBy } from "./defineScene";
 
-defineScene("onboarding", async ({ page, language, t, launch, press, capture }) => {
+defineScene("onboarding", async ({ page, language, script, t, launch, press, capture }) => {
   await launch({ user: undefined, language: null });
   await page.getByRole("radio", { name: LANGUAGE_NAMES[language] }).click();
+  if (script === "cyrillic") await page.getByRole("radio", { name: "Кирилл" }).click();
   await capture("language");
   await press(t("common.continue"));
   await capture("phone");

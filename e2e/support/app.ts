@@ -1,6 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
-import type { Language } from "@/api/generated/endpoints";
+import type { Language, Script } from "@/api/generated/endpoints";
 import { TOUCH_TARGET } from "@/theme/metrics";
 import type { PreviewDevice } from "../../dev/preview/previewDevice";
 import { API_URL } from "./addresses";
@@ -36,11 +36,15 @@ export interface LaunchOptions {
   user?: { token: string };
   /** Null starts at the language picker. */
   language?: Language | null;
+  script?: Script;
   device?: Partial<PreviewDevice>;
 }
 
 /** Opens the app on a simulated phone in Chilonzor, with location granted. */
-export async function launchApp(page: Page, { user, language = "en", device }: LaunchOptions = {}) {
+export async function launchApp(
+  page: Page,
+  { user, language = "en", script, device }: LaunchOptions = {},
+) {
   const storage = {
     "preview:apiUrl": API_URL,
     "preview:device": JSON.stringify({
@@ -48,7 +52,9 @@ export async function launchApp(page: Page, { user, language = "en", device }: L
       position: PLACES.chilonzor,
       ...device,
     }),
-    ...(language && { "state:preferences": JSON.stringify({ language, appearance: "system" }) }),
+    ...(language && {
+      "state:preferences": JSON.stringify({ language, script, appearance: "system" }),
+    }),
     ...(user && { "preview:token": user.token }),
   };
   await page.addInitScript((entries) => {

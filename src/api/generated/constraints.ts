@@ -1,8 +1,8 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 export const ENUMS = {
   CodePurpose: ["sign_in", "account_deletion"],
-  Language: ["uz", "ru", "en"],
   Script: ["latin", "cyrillic"],
+  Language: ["uz", "ru", "en"],
   PhotoSize: ["avatar", "card", "tile", "cover"],
   Trade: [
     "plumber",
@@ -167,7 +167,7 @@ export const ENUMS = {
 } as const;
 
 export const CONSTRAINTS = {
-  CodeRequest: { phone: { maxLength: 40 }, purpose: {} },
+  CodeRequest: { phone: { maxLength: 40 }, purpose: {}, script: {} },
   CodeVerification: { phone: { maxLength: 40 }, code: { minLength: 6, maxLength: 6 } },
   AccountUpdate: {
     display_name: { minLength: 2, maxLength: 40 },

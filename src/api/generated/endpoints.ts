@@ -1142,12 +1142,13 @@ export type ErrorResponse = {
   };
 };
 export type CodePurpose = "sign_in" | "account_deletion";
+export type Script = "latin" | "cyrillic";
 export type CodeRequest = {
   phone: string;
   purpose?: CodePurpose;
+  script?: Script;
 };
 export type Language = "uz" | "ru" | "en";
-export type Script = "latin" | "cyrillic";
 export type Account = {
   id: string;
   phone: string;

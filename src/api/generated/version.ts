@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "a91460759ee90f21";
+export const API_VERSION = "f025624109df7d76";

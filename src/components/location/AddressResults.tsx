@@ -8,6 +8,7 @@ import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { Heading } from "@/components/ui/Text";
 import { LOCATION_ICONS } from "@/features/location/locationIcons";
 import type { AddressSearch } from "@/features/location/useAddressSearch";
+import { useScriptConverter } from "@/i18n/languages";
 import { OpenStreetMapCredit } from "./OpenStreetMapCredit";
 
 interface AddressResultsProps {
@@ -20,6 +21,7 @@ export function AddressResults({
   onSelect,
 }: AddressResultsProps): ReactElement | null {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   if (status === "loading") return <CardListSkeleton count={1} />;
   if (status === "unavailable")
     return (
@@ -35,8 +37,11 @@ export function AddressResults({
           <ListRow
             key={address.label}
             icon={LOCATION_ICONS[address.kind]}
-            label={address.name}
-            description={[t(`location.kinds.${address.kind}`), address.district]
+            label={convertScript(address.name)}
+            description={[
+              t(`location.kinds.${address.kind}`),
+              convertScript(address.district ?? ""),
+            ]
               .filter(Boolean)
               .join(" · ")}
             trailingIcon={null}

@@ -14,12 +14,13 @@ import { Heading } from "@/components/ui/Text";
 import { LOCATION_ICONS } from "@/features/location/locationIcons";
 import { useLocationPicker } from "@/features/location/useLocationPicker";
 import { useLocationRequest } from "@/features/location/useLocationRequest";
-import { useLanguage } from "@/i18n/languages";
+import { useLanguage, useScriptConverter } from "@/i18n/languages";
 import { AddressResults } from "./AddressResults";
 import { NoAddressState } from "./NoAddressState";
 
 export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const language = useLanguage();
   const picker = useLocationPicker();
   const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst } = picker;
@@ -75,13 +76,15 @@ export function LocationPickerScreen(): ReactElement {
       )}
       {groups?.map(({ cityId, cityName, kind, places }) => (
         <Fragment key={`${cityId}:${kind}`}>
-          <Heading marginTop={6}>{t(`location.groups.${kind}`, { city: cityName })}</Heading>
+          <Heading marginTop={6}>
+            {t(`location.groups.${kind}`, { city: convertScript(cityName) })}
+          </Heading>
           <ListGroup>
             {places.map((place) => (
               <ListRow
                 key={place.id}
                 icon={LOCATION_ICONS[place.kind]}
-                label={place[`name_${language}`]}
+                label={convertScript(place[`name_${language}`])}
                 trailingIcon={place.id === selectedPlaceId ? Check : null}
                 onPress={() => picker.selectPlace(place)}
               />

@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/Text";
 import { useBottomInset } from "@/components/ui/useBottomInset";
 import type { MapViewProps } from "@/device/types";
 import { usePointSelection, type PickedPoint } from "@/features/location/usePointSelection";
+import { useScriptConverter } from "@/i18n/languages";
 import { BRAND_GRADIENT } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import type { Coordinates } from "@/utils/geography";
@@ -45,6 +46,7 @@ export function PointPicker({
   onConfirm,
 }: PointPickerProps): ReactElement {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const bottomInset = useBottomInset();
   const selection = usePointSelection(initialPoint);
   const { picked, query, setQuery, addressSearch } = selection;
@@ -76,7 +78,9 @@ export function PointPicker({
         !isSearching && (
           <>
             <Text variant="bodyStrong" numberOfLines={2} aria-live="polite">
-              {picked?.address?.label ?? t(picked ? "location.map.move" : "location.map.mark")}
+              {picked?.address
+                ? convertScript(picked.address.label)
+                : t(picked ? "location.map.move" : "location.map.mark")}
             </Text>
             {note && <Text variant="caption">{note}</Text>}
             <Button

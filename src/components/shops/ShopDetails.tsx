@@ -21,6 +21,7 @@ import { formatShopAddress } from "@/features/shops/formatShop";
 import { PIN_COLORS, SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { useShopActions } from "@/features/shops/useShopActions";
 import { formatDistance } from "@/i18n/formatters";
+import { useScriptConverter } from "@/i18n/languages";
 import { GAP } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
 import { ShopEditButton } from "./ShopEditButton";
@@ -29,6 +30,7 @@ import { ShopWeekHours } from "./ShopWeekHours";
 
 export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement }): ReactElement {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const dialNumber = useDialer();
   const { copyAddress, openInMaps } = useShopActions(shop);
   const { id, name, lat, lng, phone, hours } = shop;
@@ -51,7 +53,7 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
         <ShopFact
           icon={MapPin}
           label={t("shops.address")}
-          value={formatShopAddress(t, shop)}
+          value={formatShopAddress(t, shop, convertScript)}
           fallback={t("shops.addressNotListed")}
         />
         <ButtonRow>

@@ -11,11 +11,13 @@ import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { formatShopAddress } from "@/features/shops/formatShop";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { formatDistance } from "@/i18n/formatters";
+import { useScriptConverter } from "@/i18n/languages";
 import { GAP } from "@/theme/metrics";
 import { ShopOpenStatus } from "./ShopOpenStatus";
 
 export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const navigation = useNavigation();
   const typeName = t(`shops.types.${shop.type}`);
   const isNarrow = useIsNarrowScreen();
@@ -41,7 +43,7 @@ export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop })
           </XStack>
           <Text variant="caption" numberOfLines={2}>
             {isNarrow && distance && <>{distance} · </>}
-            {formatShopAddress(t, shop) ?? typeName}
+            {formatShopAddress(t, shop, convertScript) ?? typeName}
           </Text>
           <ShopOpenStatus shop={shop} />
         </YStack>

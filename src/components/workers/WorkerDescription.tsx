@@ -6,14 +6,16 @@ import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
-import { useLanguage } from "@/i18n/languages";
+import { getReadableDescription } from "@/features/workers/getReadableDescription";
+import { useLanguageChoice } from "@/i18n/languages";
 
 export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const choice = useLanguageChoice();
+  const description = getReadableDescription(worker, choice);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
-  const isConverted = worker.description !== worker.original_description;
-  const isTransliterated = worker.description_lang === language;
+  const isConverted = description !== worker.original_description;
+  const isTransliterated = worker.description_lang === choice.language;
 
   function getNote(): string {
     if (worker.translation_unavailable) return t("workers.translation.unavailable");
@@ -25,7 +27,7 @@ export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactE
 
   return (
     <YStack gap={4}>
-      <Text>{isOriginalShown ? worker.original_description : worker.description}</Text>
+      <Text>{isOriginalShown ? worker.original_description : description}</Text>
       {(isConverted || worker.translation_unavailable) && (
         <XStack alignItems="center" gap={6} minHeight={24}>
           <Icon icon={Languages} size={16} color="textSecondary" />

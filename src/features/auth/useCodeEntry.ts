@@ -4,6 +4,7 @@ import { hasFailureCode } from "@/api/failures";
 import { useRequestCodeMutation, type CodePurpose } from "@/api/generated/endpoints";
 import { useShowToast } from "@/hooks/ToastProvider";
 import { useCountdown } from "@/hooks/useCountdown";
+import { useLanguageChoice } from "@/i18n/languages";
 import { useAppSelector } from "@/store/hooks";
 
 const RESEND_DELAY_MS = 60_000;
@@ -29,6 +30,7 @@ export function useCodeEntry(
 ): CodeEntry {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const { script } = useLanguageChoice();
   const [requestCode, { isLoading: isResending }] = useRequestCodeMutation();
   const pendingCode = useAppSelector((state) => state.verification.pendingCode);
   // A code that has expired or run out of attempts is no longer pending, which unlocks Resend.
@@ -57,7 +59,7 @@ export function useCodeEntry(
   }
 
   async function resendCode(): Promise<void> {
-    const { error } = await requestCode({ codeRequest: { phone, purpose } });
+    const { error } = await requestCode({ codeRequest: { phone, purpose, script } });
     setSubmission({ error });
     if (error) return;
     setCode("");

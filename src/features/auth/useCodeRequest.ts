@@ -1,5 +1,6 @@
 import { hasFailureCode } from "@/api/failures";
 import { useRequestCodeMutation, type CodePurpose } from "@/api/generated/endpoints";
+import { useLanguageChoice } from "@/i18n/languages";
 import { useAppSelector } from "@/store/hooks";
 import type { PendingCode } from "@/store/verificationSlice";
 
@@ -17,6 +18,7 @@ interface CodeRequester {
 
 export function useCodeRequest(purpose: CodePurpose): CodeRequester {
   const storedCode = useAppSelector((state) => state.verification.pendingCode);
+  const { script } = useLanguageChoice();
   const [requestCode, { isLoading, error }] = useRequestCodeMutation();
 
   function getPendingCode(): PendingCode | null {
@@ -28,7 +30,7 @@ export function useCodeRequest(purpose: CodePurpose): CodeRequester {
   async function ensureCode(phone: string): Promise<boolean> {
     if (isLoading) return false;
     if (getPendingCode()?.phone === phone) return true;
-    return !(await requestCode({ codeRequest: { phone, purpose } })).error;
+    return !(await requestCode({ codeRequest: { phone, purpose, script } })).error;
   }
 
   return { getPendingCode, ensureCode, isSending: isLoading, error };

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useLanguage } from "@/i18n/languages";
+import { useLanguage, useScriptConverter } from "@/i18n/languages";
 import { useAppSelector } from "@/store/hooks";
 import type { Coordinates } from "@/utils/geography";
 
@@ -19,6 +19,7 @@ export function useIsPositionOutdated(): boolean {
 
 export function useSearchCentreLabel(): string {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const language = useLanguage();
   const centre = useAppSelector((state) => state.search.centre);
   const isOutdated = useIsPositionOutdated();
@@ -26,6 +27,6 @@ export function useSearchCentreLabel(): string {
   if (!centre) return t("location.choose");
   if (centre.mode === "gps") return t(isOutdated ? "offline.lastPosition" : "location.mine");
   if (centre.mode === "point") return t("location.map.point");
-  if (centre.mode === "place") return centre.names[language];
-  return centre.names?.[language] ?? centre.label;
+  if (centre.mode === "place") return convertScript(centre.names[language]);
+  return centre.names ? convertScript(centre.names[language]) : centre.label;
 }

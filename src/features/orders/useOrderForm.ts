@@ -11,6 +11,7 @@ import { TRADES } from "@/features/trades/trades";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import type { SheetFormFlow } from "@/hooks/formFlow";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useScriptConverter } from "@/i18n/languages";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { addressUsed, orderAddressSchema } from "@/store/lastAddressSlice";
 import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
@@ -36,6 +37,7 @@ export interface OrderForm extends SheetFormFlow<OrderValues> {
 
 export function useOrderForm(prompt: OrderPrompt): OrderForm {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
@@ -94,7 +96,7 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
     setHasPickedPoint(true);
     const isTyped = getValues("address") !== "" && getValues("address") !== lastAddress.address;
     if (picked.address && !isTyped)
-      setValue("address", picked.address.label, { shouldDirty: true });
+      setValue("address", convertScript(picked.address.label), { shouldDirty: true });
   }
 
   return {

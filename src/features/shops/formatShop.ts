@@ -3,9 +3,14 @@ import type { Shop } from "@/api/generated/endpoints";
 import { formatDayHours, formatWeeklyHours } from "@/features/hours/weeklyHours";
 
 /** The address, or else "Chilonzor, near Muqimiy Street". Null when nothing is known. */
-export function formatShopAddress(t: TFunction, shop: Shop): string | null {
-  const nearStreet = shop.near_street && t("shops.nearStreet", { street: shop.near_street });
-  const district = shop.district_id && shop.district;
+export function formatShopAddress(
+  t: TFunction,
+  shop: Shop,
+  convertScript: (text: string) => string,
+): string | null {
+  const nearStreet =
+    shop.near_street && t("shops.nearStreet", { street: convertScript(shop.near_street) });
+  const district = shop.district_id && convertScript(shop.district ?? "");
   return shop.address ?? ([district, nearStreet].filter(Boolean).join(", ") || null);
 }
 

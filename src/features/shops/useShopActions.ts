@@ -3,6 +3,7 @@ import type { Shop } from "@/api/generated/endpoints";
 import { useDevice } from "@/device/DeviceContext";
 import { useShowToast } from "@/hooks/ToastProvider";
 import { useCopyText } from "@/hooks/useCopyText";
+import { useScriptConverter } from "@/i18n/languages";
 import { formatShopAddress } from "./formatShop";
 
 interface ShopActions {
@@ -12,6 +13,7 @@ interface ShopActions {
 
 export function useShopActions(shop: Shop): ShopActions {
   const { t } = useTranslation();
+  const convertScript = useScriptConverter();
   const device = useDevice();
   const showToast = useShowToast();
   const copyText = useCopyText();
@@ -19,7 +21,9 @@ export function useShopActions(shop: Shop): ShopActions {
 
   /** "Near a street" does not locate a shop, so its name and coordinates are copied too. */
   async function copyAddress(): Promise<void> {
-    const description = [name, formatShopAddress(t, shop)].filter(Boolean).join(", ");
+    const description = [name, formatShopAddress(t, shop, convertScript)]
+      .filter(Boolean)
+      .join(", ");
     await copyText(shop.address ?? `${description} (${lat}, ${lng})`, t("shops.addressCopied"));
   }
 

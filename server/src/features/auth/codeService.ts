@@ -6,12 +6,12 @@ import { runInTransaction } from "../../database/transaction.ts";
 import { getClientNetwork } from "../../domain/clientNetwork.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeKeyedHash } from "../../domain/hashing.ts";
-import type { Language } from "../../domain/language.ts";
+import type { Language, Script } from "../../domain/language.ts";
 import { parsePhone } from "../../domain/phone.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { getMetrics } from "../../metrics/metrics.ts";
 import { isSmsTimeout, sendSms } from "../sms/service.ts";
-import { formatCodeMessage } from "./codeMessage.ts";
+import { formatSmsText } from "../sms/smsTexts.ts";
 import {
   deleteCode,
   incrementAttemptCount,
@@ -32,7 +32,13 @@ export function requireValidPhone(input: string): PhoneNumber {
 
 export async function requestCode(
   context: Context,
-  request: { phone: string; purpose?: CodePurpose; language: Language; clientAddress: string },
+  request: {
+    phone: string;
+    purpose?: CodePurpose;
+    language: Language;
+    script?: Script;
+    clientAddress: string;
+  },
 ): Promise<void> {
   const { settings, rateLimiter } = context;
   const { number: phone, country } = requireValidPhone(request.phone);
@@ -58,7 +64,7 @@ export async function requestCode(
   }
 
   try {
-    await sendSms(context, phone, formatCodeMessage(code, request.language, request.purpose));
+    await sendSms(context, phone, formatSmsText(request.purpose ?? "sign_in", request, code));
   } catch (error) {
     await rateLimiter.refundPoint("codesPerPhone", phoneHash);
     // The SMS may still arrive, but a refunded request must not grant a new set of attempts. It

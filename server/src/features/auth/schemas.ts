@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { scriptSchema } from "../../domain/language.ts";
 import { accountSchema } from "../account/schemas.ts";
 
 export const CODE_LENGTH = 6;
@@ -14,7 +15,11 @@ const codePurposeSchema = z.enum(["sign_in", "account_deletion"]).meta({
 export type CodePurpose = z.infer<typeof codePurposeSchema>;
 
 export const codeRequestSchema = z
-  .object({ phone: phoneInputSchema, purpose: codePurposeSchema.optional() })
+  .object({
+    phone: phoneInputSchema,
+    purpose: codePurposeSchema.optional(),
+    script: scriptSchema.optional(),
+  })
   .meta({ id: "CodeRequest" });
 
 export const codeVerificationSchema = z

@@ -6,7 +6,7 @@ import {
   selectRows,
   type Database,
 } from "../../database/queries.ts";
-import { languageSchema } from "../../domain/language.ts";
+import { languageSchema, scriptSchema } from "../../domain/language.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/time.ts";
 
 const MAX_NOTICE_AGE_MS = DAY_MS;
@@ -25,6 +25,7 @@ const reminderSchema = z.object({
   sender_ids: createJsonColumn(z.array(z.string())),
   phone: z.string(),
   ui_lang: languageSchema,
+  ui_script: scriptSchema,
   /** The work area of the order's worker, for the time zone. Null once they are deleted. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -41,7 +42,7 @@ export function selectDueReminders(
   return selectRows(
     database,
     reminderSchema,
-    `SELECT notices.user_id, notices.kind, phone, ui_lang, area_lat AS lat,
+    `SELECT notices.user_id, notices.kind, phone, ui_lang, ui_script, area_lat AS lat,
        area_lng AS lng, working_hours,
        JSON_ARRAYAGG(IF(orders.worker_id = notices.user_id, client_id, worker_id)) AS sender_ids
      FROM notices

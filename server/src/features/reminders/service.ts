@@ -1,6 +1,5 @@
 import type { Context } from "../../context.ts";
 import { runInTransaction } from "../../database/transaction.ts";
-import type { Language } from "../../domain/language.ts";
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../domain/time.ts";
 import { lockUsers } from "../account/lockRepository.ts";
 import { getMinuteOfWeek, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
@@ -15,26 +14,13 @@ import {
 import { selectEnabledCities } from "../places/repository.ts";
 import type { City } from "../places/schemas.ts";
 import { sendOrderSms } from "../sms/orderSmsService.ts";
+import { formatSmsText } from "../sms/smsTexts.ts";
 import { findTimeZone, getAvailability } from "../workers/availability.ts";
 
 const REMINDER_DELAY_MS = 10 * MINUTE_MS;
 const MAX_REMINDERS_PER_DAY = 3;
 const NIGHT_START_MINUTE = 22 * 60;
 const NIGHT_END_MINUTE = 8 * 60;
-
-// Each text fits one UCS-2 SMS of 70 characters, and contains nothing that a user typed.
-const REMINDER_MESSAGES: Record<Reminder["kind"], Record<Language, string>> = {
-  order_requested: {
-    uz: "Yaqin Usta: yangi buyurtma keldi. Javob berish uchun ilovani oching.",
-    ru: "Yaqin Usta: у вас новый заказ. Откройте приложение, чтобы ответить.",
-    en: "Yaqin Usta: you have a new order. Open the app to answer it.",
-  },
-  order_cancelled: {
-    uz: "Yaqin Usta: buyurtmangiz bekor qilindi, usta kelmaydi.",
-    ru: "Yaqin Usta: ваш заказ отменён, мастер не приедет.",
-    en: "Yaqin Usta: your order was cancelled. The worker is not coming.",
-  },
-};
 
 /** The `smsDueAt` of a notice that is recorded at `now`. */
 export function getSmsDueTime(now: Date): Date {
@@ -67,7 +53,7 @@ async function sendReminder(context: Context, reminder: Reminder, now: Date): Pr
   if (!(await claimReminder(context, reminder, now))) return;
   const outcome = await sendOrderSms(context, {
     phone: reminder.phone,
-    text: REMINDER_MESSAGES[reminder.kind][reminder.ui_lang],
+    text: formatSmsText(reminder.kind, { language: reminder.ui_lang, script: reminder.ui_script }),
     causingUserIds: reminder.sender_ids,
   });
   if (outcome === "refused") await clearReminder(context.pool, reminder, now);
