@@ -1,4 +1,5 @@
 import Camera from "lucide-react-native/icons/camera";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Database from "lucide-react-native/icons/database";
 import Gavel from "lucide-react-native/icons/gavel";
 import Handshake from "lucide-react-native/icons/handshake";
@@ -26,6 +27,7 @@ const SECTIONS = [
   { name: "moderation", icon: Gavel },
   { name: "stored", icon: Database },
   { name: "phone", icon: Phone },
+  { name: "orders", icon: ClipboardList },
   { name: "location", icon: MapPin },
   { name: "photos", icon: Camera },
   { name: "sharing", icon: Share2 },
