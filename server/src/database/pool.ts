@@ -4,6 +4,8 @@ import { createSocketFactory } from "./createSocketFactory.ts";
 
 const CONNECTION_LIMIT = 20;
 const QUEUE_LIMIT = 5000;
+/** Per connection. MySQL allows 16,382 in all by default, which leaves room for 12 instances. */
+const MAX_PREPARED_STATEMENTS = 64;
 
 // Client-side escaping relies on backslash escapes, so the server's own sql_mode is never used.
 // ONLY_FULL_GROUP_BY is left out because MariaDB applies it to HAVING in ungrouped queries too.
@@ -48,6 +50,7 @@ function createConfiguredPool(
   const pool = mysql.createPool({
     ...getConnectionOptions(databaseUrl),
     connectionLimit: CONNECTION_LIMIT,
+    maxPreparedStatements: MAX_PREPARED_STATEMENTS,
     charset: "utf8mb4",
     timezone: "Z",
     namedPlaceholders: true,

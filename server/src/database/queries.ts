@@ -2,7 +2,7 @@ import type { Connection, ResultSetHeader, RowDataPacket } from "mysql2/promise"
 import { z } from "zod";
 
 /** The pool, or the connection of a transaction. */
-export type Database = Pick<Connection, "query">;
+export type Database = Pick<Connection, "query" | "execute">;
 
 type SqlValue = string | number | boolean | Date | null | SqlValue[];
 
@@ -31,6 +31,22 @@ export async function selectRows<Row>(
 ): Promise<Row[]> {
   const [rows] = await database
     .query<RowDataPacket[]>(sql, parameters)
+    .catch(rethrowWithCallerStack);
+  return rows.map((row) => rowSchema.parse(row));
+}
+
+/**
+ * `selectRows` as a prepared statement, which each connection parses once. It is for frequent
+ * queries whose `sql` has few variants, and it does not expand arrays.
+ */
+export async function selectPreparedRows<Row>(
+  database: Database,
+  rowSchema: z.ZodType<Row>,
+  sql: string,
+  parameters: Record<string, Exclude<SqlValue, SqlValue[]>>,
+): Promise<Row[]> {
+  const [rows] = await database
+    .execute<RowDataPacket[]>(sql, parameters)
     .catch(rethrowWithCallerStack);
   return rows.map((row) => rowSchema.parse(row));
 }

@@ -10,6 +10,25 @@ export function formatProbeSql(centre: Coordinates, radiusKm: number): string {
 }
 
 /**
+ * `formatProbeSql` for a prepared statement. It returns the condition and adds its values to
+ * `parameters`. The last range repeats up to an even count, which halves the statement's variants.
+ */
+export function bindProbeSql(
+  centre: Coordinates,
+  radiusKm: number,
+  parameters: Record<string, unknown>,
+): string {
+  const ranges = computeKeyRanges(centre, radiusKm);
+  if (ranges.length % 2 === 1) ranges.push(...ranges.slice(-1));
+  const conditions = ranges.map(([first, last], index) => {
+    parameters[`first${index}`] = first;
+    parameters[`last${index}`] = last;
+    return `cell_key BETWEEN :first${index} AND :last${index}`;
+  });
+  return `(${conditions.join(" OR ")})`;
+}
+
+/**
  * Runs `runProbe` on growing `radii` until its result is full, and returns the last result. Rows
  * are ordered by distance, so a result that is full inside a probe is right for every wider radius.
  */

@@ -1,9 +1,14 @@
 import { z } from "zod";
-import { selectRow, selectRows, type Database } from "../../database/queries.ts";
+import {
+  booleanColumn,
+  selectPreparedRows,
+  selectRows,
+  type Database,
+} from "../../database/queries.ts";
 import { KEYS_PER_DENSITY_CELL } from "../../domain/cellKeys.ts";
 import { DISTANCE_TENTHS_SQL, type Coordinates } from "../../domain/distance.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import { formatProbeSql } from "../../domain/probeSearch.ts";
+import { bindProbeSql } from "../../domain/probeSearch.ts";
 import type { Trade } from "../../domain/trade.ts";
 import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import { WORKER_CARD_COLUMNS_SQL, workerCardRowSchema } from "../workers/workerCard.ts";
@@ -18,7 +23,9 @@ export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
   minRating: number | null;
 };
 
-const searchRowSchema = z.compile(workerCardRowSchema.extend({ distance_tenths: z.int() }));
+const searchRowSchema = z.compile(
+  workerCardRowSchema.extend({ distance_tenths: z.int(), has_hidden_authors: booleanColumn }),
+);
 export type SearchRow = z.infer<typeof searchRowSchema>;
 
 const countRowSchema = z.object({ count: z.int() });
@@ -31,13 +38,13 @@ const WORKING_HOURS_JOIN_SQL = `STRAIGHT_JOIN worker_search_intervals AS interva
     AND start_minute <= :minuteOfWeek AND end_minute > :minuteOfWeek`;
 
 /** The visibility rules: every worker whom the viewer can find within `radiusTenths`. */
-function formatVisibleWorkersSql(filter: SearchFilter, radiusTenths: number): string {
+function formatVisibleWorkersSql(filter: SearchFilter, probeSql: string): string {
   return `SELECT entries.worker_id, area_radius_km, rating_avg, rating_count,
       ${DISTANCE_TENTHS_SQL} AS distance_tenths
     FROM worker_search_entries AS entries FORCE INDEX (PRIMARY)
     ${filter.minuteOfWeek === null ? "" : WORKING_HOURS_JOIN_SQL}
     WHERE trade = :trade
-      AND ${formatProbeSql(filter, radiusTenths / 10)}
+      AND ${probeSql}
       ${filter.minRating === null ? "" : "AND rating_avg >= :minRating"}
       AND NOT ${formatIsHiddenSql("worker", "entries.worker_id")}
     HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
@@ -50,19 +57,24 @@ export function selectNearestWorkers(
   radiusTenths: number,
   page: number,
 ): Promise<SearchRow[]> {
-  return selectRows(
+  const parameters = { ...filter, ...getPageBounds(page), radiusTenths };
+  const probeSql = bindProbeSql(filter, radiusTenths / 10, parameters);
+  return selectPreparedRows(
     database,
     searchRowSchema,
-    `SELECT ${WORKER_CARD_COLUMNS_SQL}, nearest.distance_tenths
+    `SELECT ${WORKER_CARD_COLUMNS_SQL}, nearest.distance_tenths,
+       EXISTS (
+         SELECT 1 FROM hides WHERE user_id = :viewerId AND target_type = 'review_author'
+       ) AS has_hidden_authors
      FROM (
-       ${formatVisibleWorkersSql(filter, radiusTenths)}
+       ${formatVisibleWorkersSql(filter, probeSql)}
        ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, entries.worker_id
        LIMIT :limit OFFSET :offset
      ) AS nearest
      STRAIGHT_JOIN worker_profiles ON worker_profiles.user_id = nearest.worker_id
      STRAIGHT_JOIN users ON users.id = nearest.worker_id
      ORDER BY distance_tenths, nearest.rating_avg DESC, nearest.rating_count DESC, worker_id`,
-    { ...filter, ...getPageBounds(page), radiusTenths },
+    parameters,
   );
 }
 
@@ -72,14 +84,16 @@ export async function selectWorkerCount(
   filter: SearchFilter,
   radiusTenths: number,
 ): Promise<number> {
-  const { count } = await selectRow(
+  const parameters = { ...filter, radiusTenths };
+  const probeSql = bindProbeSql(filter, radiusTenths / 10, parameters);
+  const [row] = await selectPreparedRows(
     database,
     countRowSchema,
     `SELECT COUNT(*) AS count
-     FROM (${formatVisibleWorkersSql(filter, radiusTenths)} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
-    { ...filter, radiusTenths },
+     FROM (${formatVisibleWorkersSql(filter, probeSql)} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
+    parameters,
   );
-  return count;
+  return row?.count ?? 0;
 }
 
 /** The number of workers in each density cell that has any. Reads every entry of `trade`. */

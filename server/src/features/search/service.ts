@@ -71,9 +71,10 @@ export async function searchWorkers(
     const city = await requireCachedCity(context, query);
     getMetrics(context).emptySearches.inc({ city: city.id, trade: query.trade });
   }
-  const cards = (await omitHiddenJobPhotos(context.pool, viewerId, rows)).map((row) =>
-    toWorkerCard(row, row.distance_tenths / 10, localTime),
-  );
+  const visibleRows = rows[0]?.has_hidden_authors
+    ? await omitHiddenJobPhotos(context.pool, viewerId, rows)
+    : rows;
+  const cards = visibleRows.map((row) => toWorkerCard(row, row.distance_tenths / 10, localTime));
   return buildPage(cards, query.page, MAX_SEARCH_PAGE);
 }
 
