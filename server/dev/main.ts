@@ -1,4 +1,11 @@
-import { LOCAL_DATABASE_URL } from "./localDatabase.ts";
+import { getSiblingDatabaseUrl, LOCAL_DATABASE_URL } from "./localDatabase.ts";
 import { runDevServer } from "./runDevServer.ts";
 
-await runDevServer({ databaseUrl: LOCAL_DATABASE_URL, isTemporary: false });
+// Without demo data the server uses another database, because the usual one may be seeded already.
+const hasDemoData = process.env.DEMO_DATA !== "0";
+
+await runDevServer({
+  databaseUrl: hasDemoData ? LOCAL_DATABASE_URL : getSiblingDatabaseUrl("empty"),
+  isTemporary: false,
+  hasDemoData,
+});

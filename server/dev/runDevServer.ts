@@ -34,12 +34,14 @@ interface DevServerOptions {
   databaseUrl: string;
   /** Deletes the database and its photos before the start and after the shutdown. */
   isTemporary: boolean;
+  /** False leaves only the bundled city, addresses and shops, as on launch day. */
+  hasDemoData?: boolean;
   rateLimits?: Partial<RateLimits>;
 }
 
 /** Creates, migrates and seeds the database, then serves the API until SIGINT or SIGTERM. */
 export async function runDevServer(options: DevServerOptions): Promise<void> {
-  const { databaseUrl, isTemporary } = options;
+  const { databaseUrl, isTemporary, hasDemoData = true } = options;
   // The port comes first: a server that already uses it may be using the database too.
   await requireAvailablePort(HOST);
   if (NEEDS_FORWARDER) await requireAvailablePort(LOOPBACK_HOST);
@@ -55,7 +57,9 @@ export async function runDevServer(options: DevServerOptions): Promise<void> {
     const illustrations = await loadIllustrations();
     const server = createDevServer(options, illustrations);
     await loadBundledData(server.context.pool);
-    await seedDemoData(server.context, illustrations, getPhotoDirectory(databaseUrl));
+    if (hasDemoData) {
+      await seedDemoData(server.context, illustrations, getPhotoDirectory(databaseUrl));
+    }
 
     const url = await server.listen(PORT, HOST);
     const forwarder = NEEDS_FORWARDER ? await forwardLoopback(HOST, PORT) : null;

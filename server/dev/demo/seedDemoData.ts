@@ -11,6 +11,7 @@ import { createOrders, findNeighbour } from "./createOrders.ts";
 import { createPeople } from "./createPeople.ts";
 import { createPhotos, writePhotoFiles } from "./createPhotos.ts";
 import { createShops } from "./createShops.ts";
+import { insertDailyTotals } from "./insertDailyTotals.ts";
 import { insertOrders } from "./insertOrders.ts";
 import { insertPeople } from "./insertPeople.ts";
 import { insertReports } from "./insertReports.ts";
@@ -41,6 +42,7 @@ export async function seedDemoData(
   await runInTransaction(pool, async (transaction) => {
     await insertPeople(transaction, people, photos, now);
     await insertOrders(transaction, orders, now);
+    await insertDailyTotals(transaction, people.worker.id, now);
     await upsertShops(transaction, shops, now);
     await insertReports(transaction, { people, orders, shops }, now);
     await insertShopSuggestions(transaction, people.client.id, shops, now);
