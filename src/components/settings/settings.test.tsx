@@ -57,6 +57,13 @@ describe("the name sheet", () => {
     expect(await screen.findByRole("button", { name: /Dilnoza/ })).toBeOnTheScreen();
   });
 
+  it("does not save an unedited name over a newer one", async () => {
+    const { api } = await openSettings({ routes: { "PATCH /account": buildAccount() } });
+    await pressButton(/Madina/);
+    await pressButton("Save");
+    expect(api.listRequests("PATCH /account")).toEqual([]);
+  });
+
   it("keeps the typed name after a failure", async () => {
     await submitName("Dilnoza", failWithNetworkError);
     await screen.findByText(/Check your internet connection/);

@@ -18,9 +18,13 @@ export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: s
       z.object({ displayName: createTextSchema(t, CONSTRAINTS.AccountUpdate.display_name) }),
     ),
     values: { displayName: useAccount()?.display_name ?? "" },
+    resetOptions: { keepDirtyValues: true },
   });
+  const { isDirty } = formState;
 
   const submitForm = handleSubmit(async ({ displayName }) => {
+    // An unedited name may be older than the stored one. A failed request may have changed that one.
+    if (!isDirty && !error) return onSaved();
     const isSaved = await updateAccount({ display_name: displayName });
     if (!isSaved) return;
     showSuccess(t("settings.name.saved"));
@@ -32,9 +36,9 @@ export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: s
     submitForm,
     isSubmitting: pendingUpdate !== undefined,
     error,
-    hasUnsavedText: formState.isDirty,
+    hasUnsavedText: isDirty,
     resetForm() {
-      reset();
+      reset(undefined, { keepDirtyValues: false });
       clearError();
     },
   };
