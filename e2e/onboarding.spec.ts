@@ -9,6 +9,7 @@ import {
   listDeviceEvents,
   test,
 } from "./support/app";
+import { completeSetupStep } from "./support/workerSetup";
 
 async function requestCode(page: Page, phone: string) {
   await page.getByLabel("Phone number").fill(phone);
@@ -53,17 +54,21 @@ test("a new worker publishes a profile and finds their own card", async ({ page 
   await page.getByRole("switch", { name: /I offer services/ }).click();
   await getButton(page, "Continue").click();
 
-  await getButton(page, "Take a photo").click();
-  await expect(getButton(page, "Retake")).toBeVisible();
   await page.getByRole("checkbox", { name: "Welder" }).click();
-  await page.getByLabel("About your work").fill("Gates, railings and canopies, with my own tools.");
-  await getButton(page, "Choose on the map").click();
+  await expectAccessible(page);
+  await completeSetupStep(page, "Next: your area");
+  await getButton(page, "Find an address or use the map").click();
+  await getButton(page, "Use my location").click();
   await expectAccessible(page);
   await getButton(page, "Use this area").click();
-  await page.getByRole("radio", { name: "24/7" }).click();
+  await completeSetupStep(page, "Next: about you");
+  await page.getByLabel("About your work").fill("Gates, railings and canopies, with my own tools.");
+  await getButton(page, "Take a photo").click();
+  await expect(getButton(page, "Retake")).toBeVisible();
   await page.getByLabel("Call-out price from").fill("80 000");
   await expectAccessible(page);
-  await getButton(page, "Publish my profile").click();
+  await page.getByRole("radio", { name: "24/7" }).click();
+  await completeSetupStep(page, "Publish my profile");
   await getButton(page, /^Welder/).click();
 
   await expect(getButton(page, new RegExp(`^${name}`))).toContainText(

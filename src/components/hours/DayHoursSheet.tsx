@@ -40,26 +40,42 @@ export function DayHoursSheet(props: DayHoursSheetProps): ReactElement {
   );
 }
 
+interface DayEdit {
+  mode: DayMode;
+  ranges: TimeRange[];
+  targetDays: Weekday[];
+}
+
+function hasEmptyRange({ mode, ranges }: DayEdit): boolean {
+  return mode === "ranges" && ranges.some((range) => range.opens_at === range.closes_at);
+}
+
+/** Each valid edit applies at once, so closing the sheet in any way loses nothing. */
 function DayHoursEditor({ hours, weekday, onChange, onClose }: DayHoursSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [mode, setMode] = useState(getDayMode(hours[weekday]));
-  const [ranges, setRanges] = useState(mode === "ranges" ? hours[weekday] : [DEFAULT_RANGE]);
-  const [targetDays, setTargetDays] = useState([weekday]);
-  const workingDays = listWorkingDays(hours);
+  const [initialHours] = useState(hours);
+  const [edit, setEdit] = useState<DayEdit>(() => {
+    const mode = getDayMode(hours[weekday]);
+    const ranges = mode === "ranges" ? hours[weekday] : [DEFAULT_RANGE];
+    return { mode, ranges, targetDays: [weekday] };
+  });
+  const { mode, ranges, targetDays } = edit;
+  const workingDays = listWorkingDays(initialHours);
   const hasAllWorkingDays = workingDays.every((day) => targetDays.includes(day));
-  const hasEmptyRange =
-    mode === "ranges" && ranges.some((range) => range.opens_at === range.closes_at);
 
-  function toggleDay(day: Weekday): void {
-    setTargetDays(
-      targetDays.includes(day) ? targetDays.filter((other) => other !== day) : [...targetDays, day],
+  function updateEdit(changes: Partial<DayEdit>): void {
+    const next = { ...edit, ...changes };
+    setEdit(next);
+    if (hasEmptyRange(next)) return;
+    const dayHours = { ranges: next.ranges, wholeDay: [WHOLE_DAY], dayOff: [] }[next.mode];
+    onChange(
+      buildWeeklyHours((day) => (next.targetDays.includes(day) ? dayHours : initialHours[day])),
     );
   }
 
-  function applyHours(): void {
-    const dayHours = { ranges, wholeDay: [WHOLE_DAY], dayOff: [] }[mode];
-    onChange(buildWeeklyHours((day) => (targetDays.includes(day) ? dayHours : hours[day])));
-    onClose();
+  function toggleDay(day: Weekday): void {
+    const otherDays = targetDays.filter((other) => other !== day);
+    updateEdit({ targetDays: targetDays.includes(day) ? otherDays : [...targetDays, day] });
   }
 
   return (
@@ -68,10 +84,12 @@ function DayHoursEditor({ hours, weekday, onChange, onClose }: DayHoursSheetProp
         label={t(`shops.weekdays.${weekday}`)}
         options={DAY_MODES.map((value) => ({ value, label: t(`hours.editor.dayModes.${value}`) }))}
         value={mode}
-        onChange={setMode}
+        onChange={(value) => updateEdit({ mode: value })}
       />
-      {mode === "ranges" && <TimeRangesEditor ranges={ranges} onChange={setRanges} />}
-      {hasEmptyRange && <Banner message={t("hours.editor.sameTime")} />}
+      {mode === "ranges" && (
+        <TimeRangesEditor ranges={ranges} onChange={(value) => updateEdit({ ranges: value })} />
+      )}
+      {hasEmptyRange(edit) && <Banner message={t("hours.editor.sameTime")} />}
       <FieldFrame label={t("hours.editor.sameOn")}>
         <XStack role="group" aria-label={t("hours.editor.sameOn")} flexWrap="wrap" columnGap={6}>
           {WEEKDAYS.filter((day) => day !== weekday).map((day) => (
@@ -87,13 +105,15 @@ function DayHoursEditor({ hours, weekday, onChange, onClose }: DayHoursSheetProp
               label={t("hours.editor.allWorkingDays")}
               isSelected={hasAllWorkingDays}
               onPress={() =>
-                setTargetDays(hasAllWorkingDays ? [weekday] : [weekday, ...workingDays])
+                updateEdit({
+                  targetDays: hasAllWorkingDays ? [weekday] : [weekday, ...workingDays],
+                })
               }
             />
           )}
         </XStack>
       </FieldFrame>
-      <Button label={t("hours.editor.done")} isDisabled={hasEmptyRange} onPress={applyHours} />
+      <Button label={t("hours.editor.done")} isDisabled={hasEmptyRange(edit)} onPress={onClose} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { createContext, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, useRef, useState, type ReactElement, type ReactNode } from "react";
 import type { ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
@@ -11,6 +11,8 @@ const CARD_OVERLAP = 34;
 
 interface ListHero extends Pick<ScrollViewProps, "onScroll"> {
   hero: ReactNode;
+  /** The last scroll offset. A list that replaces another one starts there. */
+  getOffset?(): number;
 }
 
 /** What a `PagedList` renders before its own header. */
@@ -30,6 +32,8 @@ export function HeroListScreen({ hero, card, children }: HeroListScreenProps): R
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
 
+  const offsetRef = useRef(0);
+
   const listHero: ListHero = {
     hero: (
       <YStack>
@@ -48,7 +52,11 @@ export function HeroListScreen({ hero, card, children }: HeroListScreenProps): R
         <YStack position="relative">{card}</YStack>
       </YStack>
     ),
-    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+    getOffset: () => offsetRef.current,
+    onScroll({ nativeEvent: { contentOffset } }) {
+      offsetRef.current = contentOffset.y;
+      setIsScrolled(contentOffset.y > 0);
+    },
   };
 
   return (

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
-import { memo, useCallback, useContext, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { memo, useCallback, useContext, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, RefreshControl } from "react-native";
+import { ActivityIndicator, RefreshControl, View } from "react-native";
 import { YStack } from "tamagui";
 import { describeFailure } from "@/api/describeFailure";
 import type { PagedListState } from "@/hooks/usePagedList";
@@ -60,10 +60,16 @@ export function PagedList<Item>({
   const colors = useColors();
   const bottomInset = useBottomInset();
   const listHero = useContext(ListHeroContext);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const renderRow = useCallback(
     ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} />,
     [renderItem],
   );
+
+  function restoreOffset(): void {
+    const offset = listHero?.getOffset?.();
+    if (offset) listRef.current?.scrollToOffset({ offset, animated: false });
+  }
 
   const placeholders = {
     loading: skeleton,
@@ -74,6 +80,7 @@ export function PagedList<Item>({
   return (
     <DoubleTapGuard>
       <FlashList
+        ref={listRef}
         data={list.items}
         renderItem={renderRow}
         keyExtractor={list.getKey}
@@ -96,7 +103,7 @@ export function PagedList<Item>({
         }
         ListHeaderComponent={
           <YStack gap={GAP}>
-            {listHero?.hero}
+            {listHero && <View onLayout={restoreOffset}>{listHero.hero}</View>}
             {list.isStale && (
               <StaleDataBanner
                 error={list.error}

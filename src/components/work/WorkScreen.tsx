@@ -1,81 +1,107 @@
-import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
 import Inbox from "lucide-react-native/icons/inbox";
-import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "@/api/generated/endpoints";
-import { OrderList, OrderListSkeleton } from "@/components/orders/OrderList";
+import { StandingNotice } from "@/components/moderation/StandingNotice";
+import { NotificationPrompt } from "@/components/orders/NotificationPrompt";
+import { OrderList } from "@/components/orders/OrderList";
+import { RatingSummary } from "@/components/reviews/RatingSummary";
 import { ReviewList } from "@/components/reviews/ReviewList";
-import { Button } from "@/components/ui/Button";
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
-import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
-import { Screen } from "@/components/ui/Screen";
-import { TabHeader } from "@/components/ui/ScreenHeader";
+import { HeroListScreen } from "@/components/ui/HeroListScreen";
+import { Divider } from "@/components/ui/ListGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
-import { getLoadState } from "@/hooks/getLoadState";
-import { WorkStatus } from "./WorkStatus";
+import { Text } from "@/components/ui/Text";
+import { useAccount } from "@/features/account/useAccount";
+import { useOrderSummary } from "@/features/orders/useOrderSummary";
+import { useUnseenHistoryCount } from "@/features/orders/useUnseenChanges";
+import { buildChecklist } from "@/features/work/checklist";
+import { useWorkerStatistics } from "@/features/work/useWorkerStatistics";
+import { ProfileActions } from "./ProfileActions";
+import { ProfileChecklist } from "./ProfileChecklist";
+import { WeeklyFigures } from "./WeeklyFigures";
+import { WorkHero } from "./WorkHero";
 
 const SECTIONS = ["active", "history", "reviews"] as const;
 
+/** Every part loads at once, so the screen takes one round trip and no failure hides the orders. */
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("active");
-  const profileQuery = useGetOwnWorkerProfileQuery();
-  const profile = profileQuery.data;
-  const { data: rating } = useGetOwnRatingQuery();
+  const workerId = useAccount()?.id ?? "";
+  const { data: profile, isError, refetch } = useGetOwnWorkerProfileQuery();
+  const { data: fullRating } = useGetOwnRatingQuery();
+  const statistics = useWorkerStatistics();
+  const summary = useOrderSummary();
+  const unseenCount = useUnseenHistoryCount("worker");
 
-  const isNarrow = useIsNarrowScreen();
-  const editAction = {
-    label: t("work.editProfile"),
-    icon: Pencil,
-    onPress: () => navigation.navigate("WorkerSetup"),
+  const rating =
+    fullRating ?? (profile && { average: profile.rating_avg, count: profile.rating_count });
+  const isActive = profile?.status === "active";
+  const activeCount = summary?.worker_active_count ?? 0;
+  const overdueCount = summary?.worker_overdue_count ?? 0;
+
+  const labelSuffixes = {
+    active: activeCount > 0 ? ` · ${activeCount}` : "",
+    history: unseenCount > 0 ? ` +${unseenCount}` : "",
+    reviews: "",
   };
 
-  const header = (
-    <TabHeader
-      title={t("work.title")}
-      actions={
-        isNarrow ? (
-          <IconButton {...editAction} />
-        ) : (
-          <Button {...editAction} variant="outline" size="small" />
-        )
-      }
-    />
+  const card = (
+    <Card gap={4} paddingBottom={isActive ? 2 : 14}>
+      <Text variant="caption">{t("work.figures.title")}</Text>
+      <WeeklyFigures {...statistics} />
+      {isActive && (
+        <>
+          <Divider marginHorizontal={-16} marginTop={10} marginBottom={-2} />
+          <ProfileActions workerId={workerId} />
+        </>
+      )}
+    </Card>
   );
-  if (!profile)
-    return (
-      <Screen header={header}>
-        <LoadPlaceholder state={getLoadState(profileQuery)}>
-          <OrderListSkeleton />
-        </LoadPlaceholder>
-      </Screen>
-    );
 
-  const listHeader = (
+  const header = (
     <>
-      <WorkStatus profile={profile} rating={rating} />
+      {!profile && isError && (
+        <Banner
+          message={t("work.profileFailed")}
+          action={{ label: t("common.retry"), onPress: refetch }}
+        />
+      )}
+      <StandingNotice />
+      {overdueCount > 0 && (
+        <Banner tone="warning" icon={Clock} message={t("work.overdue", { count: overdueCount })} />
+      )}
+      {isActive && <ProfileChecklist items={buildChecklist(profile, rating?.count ?? 0)} />}
+      {/* One reminder at a time, so that the first order stays in view. */}
+      {isActive && overdueCount === 0 && <NotificationPrompt />}
       <SegmentedControl
         label={t("work.title")}
-        options={SECTIONS.map((value) => ({ value, label: t(`work.sections.${value}`) }))}
+        options={SECTIONS.map((value) => ({
+          value,
+          label: t(`work.sections.${value}`) + labelSuffixes[value],
+        }))}
         value={section}
         onChange={setSection}
       />
+      {section === "reviews" && fullRating && fullRating.count > 0 && (
+        <RatingSummary rating={fullRating} />
+      )}
     </>
   );
 
   return (
-    <Screen isScrollable={false} header={header}>
+    <HeroListScreen hero={<WorkHero profile={profile} rating={rating} />} card={card}>
       {section === "reviews" ? (
-        <ReviewList workerId={profile.user_id} header={listHeader} />
+        <ReviewList workerId={workerId} reviewCount={rating?.count} header={header} />
       ) : (
         <OrderList
           role="worker"
           group={section}
-          header={listHeader}
+          header={header}
           emptyState={
             <EmptyState
               icon={Inbox}
@@ -86,6 +112,6 @@ export function WorkScreen(): ReactElement {
           }
         />
       )}
-    </Screen>
+    </HeroListScreen>
   );
 }

@@ -5,6 +5,7 @@ import Banknote from "lucide-react-native/icons/banknote";
 import Camera from "lucide-react-native/icons/camera";
 import Clock from "lucide-react-native/icons/clock";
 import FileText from "lucide-react-native/icons/file-text";
+import Images from "lucide-react-native/icons/images";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Phone from "lucide-react-native/icons/phone";
 import Wrench from "lucide-react-native/icons/wrench";
@@ -48,6 +49,7 @@ function summarizeSections(t: TFunction, profile: OwnWorkerProfile): Record<Work
 
 export function ProfileSectionList(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const title = t("workerSetup.editTitle");
   return (
     <OwnProfileLoader
@@ -55,6 +57,14 @@ export function ProfileSectionList(): ReactElement {
       renderScreen={(profile) => (
         <Screen header={<ScreenHeader title={title} />}>
           <SectionRows profile={profile} />
+          <ListGroup>
+            <ListRow
+              icon={Images}
+              label={t("profile.workPhotos.editorTitle")}
+              description={t("profile.workPhotos.emptyTitle")}
+              onPress={() => navigation.navigate("WorkPhotos")}
+            />
+          </ListGroup>
         </Screen>
       )}
     />

@@ -55,6 +55,7 @@ export function TradesField({ control }: { control: WorkerFormControl }): ReactE
 
 function TradeTile({ trade, isSelected }: { trade: Trade; isSelected: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card
       flexGrow={1}
@@ -69,7 +70,7 @@ function TradeTile({ trade, isSelected }: { trade: Trade; isSelected: boolean })
       })}
     >
       <IconTile {...TRADE_STYLES[trade]} size={52} />
-      <Text variant="label" fontSize={12} letterSpacing={-0.2} textAlign="center">
+      <Text variant="label" fontSize={isNarrow ? 14 : 12} letterSpacing={-0.2} textAlign="center">
         {t(`trades.name.${trade}`)}
       </Text>
       {isSelected && (

@@ -21,12 +21,10 @@ export function detectLanguage(text: string): Language | null {
   const normalized = text.toLowerCase().replace(/[‘’ʻʼ`]/g, "'");
   const cyrillicWords = normalized.match(/[\u0400-\u04ff]+/g) ?? [];
   const latinWords = normalized.match(/[a-z][a-z']*/g) ?? [];
-  const cyrillicLength = cyrillicWords.join("").length;
-  const latinLength = latinWords.join("").length;
-  if (cyrillicLength + latinLength < MIN_LETTER_COUNT) return null;
+  if ([...cyrillicWords, ...latinWords].join("").length < MIN_LETTER_COUNT) return null;
 
   // Cyrillic text often has brand names in Latin letters, and the reverse is rare.
-  if (2 * cyrillicLength > latinLength) {
+  if (2 * cyrillicWords.length > latinWords.length) {
     const uzbekCount = countMatches(cyrillicWords, UZBEK_CYRILLIC_WORD);
     return uzbekCount > countMatches(cyrillicWords, RUSSIAN_WORD) ? "uz" : "ru";
   }

@@ -1,0 +1,74 @@
+import { createUser, createWorker, PLACES, signIn } from "../support/api";
+import { getText } from "../support/app";
+import { completeSetupStep } from "../support/workerSetup";
+import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+
+const DEMO_WORKER_PHONE = "+998900000002";
+
+defineScene("worker setup", async ({ page, t, language, launch, press, capture }) => {
+  const user = await createUser("Bahodir Karimov", language);
+  await launch({ user, device: { position: PLACES.samarkand } });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("settings.offerServices"));
+  await page.getByRole("checkbox", { name: t("trades.name.plumber") }).click();
+  await page.getByRole("checkbox", { name: t("trades.name.welder") }).click();
+  await capture("setup-trades");
+
+  await completeSetupStep(page, t("workerSetup.steps.trades.action"));
+  await completeSetupStep(page, t("workerSetup.steps.area.action"));
+  await capture("setup-area-missing");
+  await press(t("workerSetup.area.choose"));
+  await press(t("location.useMine"));
+  await capture("setup-area-picker");
+  await press(t("workerSetup.area.confirm"));
+  await capture("setup-area");
+
+  await completeSetupStep(page, t("workerSetup.steps.area.action"));
+  await page
+    .getByLabel(t("workerSetup.description.label"))
+    .fill("Устраняю течи, меняю трубы и смесители. Опыт 12 лет.");
+  await capture("setup-about");
+  await press(t("shops.weekdays.saturday"));
+  await press(t("hours.editor.addBreak"));
+  await capture("hours-day");
+  await press(`${t("hours.editor.edges.closes_at")} 18:00`);
+  await capture("hours-time");
+  await press(t("hours.editor.done"));
+
+  await failRequests(page, /worker-profile\/photo/);
+  await press(t("photos.take"));
+  await completeSetupStep(page, t("workerSetup.steps.about.action"));
+  await capture("setup-photo-failed");
+  await press(t("workerSetup.photo.remove"));
+  await completeSetupStep(page, t("workerSetup.steps.about.action"));
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await getText(page, t("work.checklist.title")).waitFor();
+  await capture("work-waiting");
+});
+
+defineScene("my work with figures", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: await signIn(DEMO_WORKER_PHONE) });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await getText(page, t("work.viewAsClient")).waitFor();
+  await capture("work-figures");
+  await page.getByRole("radio", { name: t("work.sections.reviews") }).click();
+  await scrollBy(page, 300);
+  await capture("work-rating");
+
+  await press(t("work.editProfile"));
+  await capture("profile-sections");
+  await press(t("workerSetup.sections.hours"));
+  await capture("section-hours");
+  await page.getByRole("radio", { name: t("hours.editor.modes.unlisted") }).click();
+  await press(t("common.back"));
+  await capture("discard-sheet");
+});
+
+defineScene("my work without its data", async ({ page, t, launch, capture }) => {
+  await stallRequests(page, /worker-statistics|\/orders\?/);
+  await failRequests(page, /worker-profile$/);
+  await launch({ user: await createWorker() });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await getText(page, t("work.profileFailed")).waitFor();
+  await capture("work-loading");
+});

@@ -1,0 +1,49 @@
+import { createUser, createWorker } from "./support/api";
+import { expect, expectAccessible, getButton, launchApp, test } from "./support/app";
+
+test("a worker's save keeps what another phone changed meanwhile", async ({ page }) => {
+  const worker = await createWorker();
+  await launchApp(page, { user: worker });
+  await page.getByRole("tab", { name: "My work" }).click();
+  await getButton(page, "Edit profile").click();
+  await expectAccessible(page);
+  await getButton(page, /^Price/).click();
+  await page.getByLabel("Call-out price from").fill("80 000");
+  await worker.callApi("PATCH", "/account/worker-profile", { show_phone: false });
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, /^Price/)).toContainText("80,000");
+  expect(await worker.callApi("GET", "/account/worker-profile")).toMatchObject({
+    show_phone: false,
+  });
+});
+
+test("the editor of a day's hours is accessible", async ({ page }) => {
+  await launchApp(page, { user: await createWorker() });
+  await page.getByRole("tab", { name: "My work" }).click();
+  await getButton(page, "Hours").click();
+  await page.getByRole("radio", { name: "By day" }).click();
+  await getButton(page, /^Saturday/).click();
+  await getButton(page, "Until 18:00").click();
+  await expectAccessible(page);
+});
+
+test("My work counts a client's view", async ({ page }) => {
+  const [worker, client] = [await createWorker(), await createUser()];
+  await client.callApi("POST", `/workers/${worker.id}/interactions`, { kind: "view" });
+  await launchApp(page, { user: worker });
+  await page.getByRole("tab", { name: "My work" }).click();
+
+  await expect(page.getByLabel("1 profile view")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("My work keeps its scroll offset when Reviews is selected", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, { user: await createWorker() });
+  await page.getByRole("tab", { name: "My work" }).click();
+  await getButton(page, "First review").waitFor();
+  await page.getByRole("radio", { name: "Reviews" }).click();
+
+  await expect(page.getByRole("radio", { name: "Reviews", checked: true })).toBeInViewport();
+});
