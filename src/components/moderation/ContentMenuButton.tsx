@@ -38,7 +38,7 @@ export function ContentMenuButton({
       <IconButton
         icon={isReview ? EllipsisVertical : Ellipsis}
         variant={variant ?? (isReview ? "plain" : "outline")}
-        color={isReview ? "textSecondary" : undefined}
+        color={isReview && !variant ? "textSecondary" : undefined}
         label={t(isReview ? "moderation.menu.reviewActions" : "moderation.menu.actions")}
         onPress={() => {
           setPressedTarget(target);

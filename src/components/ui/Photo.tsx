@@ -11,8 +11,6 @@ interface PhotoProps {
   style: ImageStyle;
   /** A small crop that the server makes. Only the viewer and local files go without one. */
   size?: PhotoSize;
-  /** Shown until `url` has loaded. */
-  thumbnailUrl?: string | null;
   /** Omitted for a decorative photo. */
   label?: string;
   fit?: "cover" | "contain";
@@ -29,7 +27,6 @@ export function Photo({
   url,
   style,
   size,
-  thumbnailUrl,
   label,
   fit = "cover",
   onLoad,
@@ -45,8 +42,6 @@ export function Photo({
       source={toSource(size && url.startsWith("/") ? `${url}?size=${size}` : url)}
       onLoad={onLoad}
       onError={onError}
-      placeholder={thumbnailUrl ? toSource(thumbnailUrl) : undefined}
-      placeholderContentFit={fit}
       contentFit={fit}
       recyclingKey={url}
       accessible={label !== undefined}

@@ -62,9 +62,12 @@ async function readDimensions(upload: Buffer): Promise<{ width: number; height: 
 
 /** Crops `image` to `size`, at the highest quality that stays within `size.maxBytes`. */
 async function encodeWebp(image: ReturnType<typeof sharp>, size: ImageSize): Promise<Buffer> {
+  const cropped = image.clone().resize(size.width, size.height).raw();
+  const { data: pixels, info: raw } = await cropped.toBuffer({ resolveWithObject: true });
+
   let content: Buffer = Buffer.alloc(0);
   for (const quality of WEBP_QUALITIES) {
-    content = await image.clone().resize(size.width, size.height).webp({ quality }).toBuffer();
+    content = await sharp(pixels, { raw }).webp({ quality }).toBuffer();
     if (content.length < size.maxBytes) break;
   }
   return content;
