@@ -107,7 +107,8 @@ test("a profile with both galleries is accessible", async ({ page }) => {
 
 test("the viewer opens at the tapped photo and swipes to the next", async ({ page }) => {
   const worker = await createWorker();
-  for (const name of ["Olga", "Timur", "Mohira"]) await createReview(await createUser(name), worker);
+  for (const name of ["Olga", "Timur", "Mohira"])
+    await createReview(await createUser(name), worker);
   await openProfile(page, worker.id);
   await getButton(page, "Photo of the job by Timur").first().click();
   await expect(page.getByRole("img", { name: "Photo of the job by Timur" })).toBeInViewport();
