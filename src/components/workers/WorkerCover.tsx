@@ -1,10 +1,10 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { millisecondsInDay } from "date-fns/constants";
 import { XStack, YStack } from "tamagui";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
