@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 import { createReview, createUser, createWorker, PLACES } from "../support/api";
 import { getButton, getText } from "../support/app";
-import { getModerator } from "../support/moderation";
-import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+import { findCard, getModerator } from "../support/moderation";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 const HIDES_URL = /\/hides\?/;
 const QUEUE_URL = /\/moderation\/reports/;
@@ -74,16 +74,13 @@ defineScene("moderator console", async ({ page, t, launch, press, capture }) => 
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await capture("settings-moderator");
   await press(t("moderation.console.title"));
-  await getText(page, worker.name).waitFor();
+  const card = await findCard(page, worker.name);
   await capture("console-open");
-  await page
-    .getByRole("group")
-    .filter({ hasText: worker.name })
-    .getByRole("button", { name: t("moderation.actions.remove_review") })
-    .click();
-  await scrollBy(page, 400);
+  await card.getByRole("button", { name: t("moderation.actions.remove_review") }).click();
+  await press(t("moderation.sanctions.remove_review.confirm"));
   await capture("console-decided");
-  await press(t("moderation.actions.suspend_profile"));
+  const workerCard = await findCard(page, t("moderation.actions.require_edit"));
+  await workerCard.getByRole("button", { name: t("moderation.actions.suspend_profile") }).click();
   await capture("console-suspend");
   await getButton(page, t("common.cancel")).click();
   await page.getByRole("radio", { name: t("moderation.console.resolved.tab") }).click();

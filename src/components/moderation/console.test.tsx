@@ -3,12 +3,14 @@ import type { ModerationQueueItem } from "@/api/generated/endpoints";
 import { buildAccount, buildPage } from "@/test-utils/factories";
 import {
   buildDecision,
+  buildModeratedReview,
+  buildModeratedUser,
   buildQueueItem,
   buildReport,
   REVIEW_PREVIEW,
   WORKER_PREVIEW,
 } from "@/test-utils/moderationFactories";
-import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
 import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const QUEUE_ROUTE = "GET /moderation/reports";
@@ -22,7 +24,9 @@ function buildQueue(items: ModerationQueueItem[]) {
 async function openConsole(item = buildQueueItem(), routes: StubRoutes = {}) {
   const app = await renderApp({
     account: buildAccount({ role: "moderator" }),
-    routes: { [QUEUE_ROUTE]: buildQueue([item]), [DECIDE_ROUTE]: buildDecision(), ...routes },
+    routes: {
+"GET /moderation/shop-suggestions": buildQueue([]),
+ [QUEUE_ROUTE]: buildQueue([item]), [DECIDE_ROUTE]: buildDecision(), ...routes },
   });
   await pressControl("tab", "Settings");
   await pressButton("Reports");
@@ -64,6 +68,7 @@ it("undoes a decision from its toast", async () => {
   const { api } = await openConsole(buildQueueItem(), { [UNDO_ROUTE]: buildDecision() });
   api.routes[QUEUE_ROUTE] = buildQueue([]);
   await pressButton("Remove review");
+  await pressButton("Remove and notify");
   await screen.findByText("No open reports");
   api.routes[QUEUE_ROUTE] = buildQueue([buildQueueItem()]);
   await pressButton("Undo");
@@ -82,6 +87,89 @@ it("asks before suspending a profile", async () => {
   expect(api.listRequests(DECIDE_ROUTE)).toMatchObject([
     { body: { ...target, action: "suspend_profile" } },
   ]);
+});
+
+it("sends the reports that the card showed, with the reason and the explanation", async () => {
+  const item = buildQueueItem();
+  const { api } = await openConsole(item);
+  await pressButton("Remove review");
+  await typeText("Explanation", "No adverts, please");
+  await pressButton("Remove and notify");
+  expect(api.listRequests(DECIDE_ROUTE)[0]?.body).toMatchObject({
+    report_ids: ["report-1"],
+    last_reported_at: item.last_reported_at,
+    reason: "spam",
+    comment: "No adverts, please",
+  });
+});
+
+it("keeps the explanation after a failure", async () => {
+  await openConsole(buildQueueItem(), { [DECIDE_ROUTE]: replyWithError(503, "database_unavailable") });
+  await pressButton("Remove review");
+  await typeText("Explanation", "No adverts, please");
+  await pressButton("Remove and notify");
+  await screen.findByText(/briefly unavailable/);
+  expect(screen.getByDisplayValue("No adverts, please")).toBeOnTheScreen();
+});
+
+it("removes the work photo that a report names", async () => {
+  const snapshot = {
+    name: null,
+    text: null,
+    photo_url: "/report-photos/a.jpg",
+    thumbnail_url: null,
+    work_photo_url: "/photos/b.jpg",
+    created_at: REVIEW_PREVIEW.created_at,
+  };
+  const { api } = await openConsole(
+    buildQueueItem({ preview: WORKER_PREVIEW, snapshots: [snapshot], actions: ["remove_photo"] }),
+  );
+  await pressButton("Remove photo");
+  await pressButton("Remove and notify");
+  expect(api.listRequests(DECIDE_ROUTE)).toMatchObject([
+    { body: { action: "remove_photo", photo_url: "/photos/b.jpg" } },
+  ]);
+});
+
+it("keeps the reporters' comments under Resolved", async () => {
+  const decision = buildDecision({ reports: [buildReport({ text: "Not a client" })] });
+  await openConsole(buildQueueItem(), { "GET /moderation/decisions": buildPage([decision]) });
+  await pressControl("radio", "Resolved");
+  expect(await screen.findByText("“Not a client”")).toBeOnTheScreen();
+});
+
+describe("an account", () => {
+  async function lookUpPhone(reply: StubRoutes[string]) {
+    const app = await openConsole(buildQueueItem(), { "POST /moderation/user-lookups": reply });
+    await pressButton("Find an account");
+    await typeText("Phone number", "90 123 45 67");
+    await pressButton("Find");
+    return app;
+  }
+
+  it("opens from a phone number in one request", async () => {
+    const { api } = await lookUpPhone(buildModeratedUser());
+    expect(await screen.findByText("Ordered to reviewed in 2 min")).toBeOnTheScreen();
+    expect(api.listRequests("GET /moderation/users/worker-1")).toEqual([]);
+  });
+
+  it("is explained as unknown beside the number", async () => {
+    await lookUpPhone(replyWithError(404, "not_found"));
+    expect(await screen.findByText("No account has this number.")).toBeOnTheScreen();
+  });
+
+  it("has only its selected reviews removed", async () => {
+    const other = buildModeratedReview({ id: "review-2", other_party: null });
+    const user = buildModeratedUser({ received_reviews: [buildModeratedReview(), other] });
+    const { api } = await openConsole(buildQueueItem(), { "GET /moderation/users/worker-1": user });
+    await pressButton("Worker");
+    await pressControl("checkbox", /Sardor/);
+    await pressButton("Remove 1 review");
+    await pressButton("Remove and notify");
+    expect(api.listRequests(DECIDE_ROUTE)).toMatchObject([
+      { body: { target_type: "user", action: "remove_reviews", review_ids: ["review-1"] } },
+    ]);
+  });
 });
 
 describe("a conflicting decision", () => {

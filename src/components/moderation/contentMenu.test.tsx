@@ -81,6 +81,12 @@ describe("hide", () => {
   });
 });
 
+it("offers Unhide, not Hide, on a hidden worker's profile", async () => {
+  await openWorkerMenu({ "GET /workers/worker-1": buildWorkerDetails({ is_hidden: true }) });
+  expect(await screen.findByText("Show it in your results again")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Hide/ })).toBeNull();
+});
+
 describe("report", () => {
   async function openReportSheet(reply: StubRoutes[string]) {
     const app = await openWorkerMenu({ "POST /reports": reply });

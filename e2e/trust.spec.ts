@@ -1,0 +1,129 @@
+import type { Page } from "@playwright/test";
+import {
+  createOrder,
+  createReview,
+  createUser,
+  createWorker,
+  PLACES,
+  readLastCode,
+  sendRequest,
+  signIn,
+  type TestUser,
+} from "./support/api";
+import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
+import { findCard, getModerator, openConsole, openSettingsRow } from "./support/moderation";
+
+// No other test creates welders, so the first page of results holds this file's workers.
+const WELDER_PROFILE = {
+  trades: ["welder" as const, "plumber" as const],
+  description: "I weld gates, railings and pipes.",
+  description_lang: "en" as const,
+  area_lat: PLACES.gazalkent.lat,
+  area_lng: PLACES.gazalkent.lng,
+};
+
+async function findInSearch(worker: TestUser) {
+  const { lat, lng } = PLACES.gazalkent;
+  const moderator = await getModerator();
+  const { items } = await moderator.callApi("GET", `/workers?trade=welder&lat=${lat}&lng=${lng}`);
+  return items.find(({ id }: { id: string }) => id === worker.id);
+}
+
+async function openMyWork(page: Page, worker: TestUser) {
+  await launchApp(page, { user: worker });
+  await page.getByRole("tab", { name: /^My work/ }).click();
+}
+
+test("five reviews from one account are reported, and removed as one decision", async ({ page }) => {
+  const [client, worker] = [await createUser("Sardor"), await createWorker(WELDER_PROFILE)];
+  for (let index = 0; index < 5; index += 1) await createReview(client, worker, "");
+  await openConsole(page);
+  const card = await findCard(page, worker.name);
+  await expect(card).toContainText("5 reviews came from one client within 7 days.");
+
+  await card.getByRole("button", { name: "Account" }).click();
+  await getText(page, "Reviews received").waitFor();
+  for (const checkbox of await page.getByRole("checkbox").all()) await checkbox.click();
+  await expectAccessible(page);
+  await getButton(page, "Remove 5 reviews").click();
+  await getButton(page, "Remove and notify").click();
+  await expect.poll(() => findInSearch(worker)).toMatchObject({ rating_count: 0 });
+
+  await getButton(page, "Undo").click();
+  await expect.poll(() => findInSearch(worker)).toMatchObject({ rating_count: 5 });
+});
+
+test("a suspended worker who starts again waits for a moderator", async ({ page, browser }) => {
+  const suspended = await createWorker(WELDER_PROFILE);
+  const decision = { target_type: "worker", target_id: suspended.id, action: "suspend_profile" };
+  await (await getModerator()).callApi("POST", "/moderation/decisions", { ...decision, reason: "fake" });
+  await sendRequest("POST", "/auth/otp/request", { phone: suspended.phone });
+  await suspended.callApi("DELETE", "/account", { code: await readLastCode(suspended.phone) });
+  const worker = await signIn(suspended.phone);
+  await worker.callApi("PATCH", "/account", { display_name: suspended.name });
+  await worker.callApi("PUT", "/account/worker-profile", WELDER_PROFILE);
+
+  await openMyWork(page, worker);
+  await expect(getText(page, "Your profile is waiting for a moderator")).toBeVisible();
+  await expectAccessible(page);
+  expect(await findInSearch(worker)).toBeUndefined();
+
+  const moderatorPage = await browser.newPage();
+  await openConsole(moderatorPage);
+  const card = await findCard(moderatorPage, suspended.name);
+  await card.getByRole("button", { name: "Approve profile" }).click();
+  await expect(getText(page, "Your profile is waiting for a moderator")).toHaveCount(0);
+  expect(await findInSearch(worker)).toBeDefined();
+  await moderatorPage.close();
+});
+
+test("a worker reports and blocks an abusive client", async ({ page, browser }) => {
+  const [client, worker] = [await createUser("Timur"), await createWorker()];
+  const { note } = await createOrder(client, worker, ["accept"]);
+  await openMyWork(page, worker);
+  await getText(page, note).click();
+  await getButton(page, "More actions").click();
+  await page.getByRole("dialog").getByRole("button", { name: /^Report/ }).click();
+  await page.getByLabel(/^Reason/).click();
+  await getText(page, "Abusive").click();
+  await getButton(page, "Send report").click();
+  await getText(page, "Report sent. Thank you.").waitFor();
+  await getButton(page, "More actions").click();
+  await page.getByRole("dialog").getByRole("button", { name: /^Block/ }).click();
+  await getButton(page, "Block and end orders").click();
+  await expect(getText(page, "Timur is blocked")).toBeVisible();
+  await expect(createOrder(client, worker)).rejects.toThrow("order_unavailable");
+
+  const moderatorPage = await browser.newPage();
+  await openConsole(moderatorPage);
+  const card = await findCard(moderatorPage, worker.name);
+  await expect(card).toContainText(new RegExp(`${note}Requested.*Accepted.*Ended by the worker`));
+  await expect(card.getByRole("button", { name: "Suspend client" })).toBeVisible();
+  await moderatorPage.close();
+});
+
+test("a moderator sees a description that was cleaned up after its report", async ({ page }) => {
+  const description = "Cheap loans without papers, write to me in private.";
+  const worker = await createWorker({ ...WELDER_PROFILE, description });
+  const report = { target_type: "worker", target_id: worker.id, reason: "spam" };
+  await (await createUser()).callApi("POST", "/reports", report);
+  await worker.callApi("PUT", "/account/worker-profile", WELDER_PROFILE);
+
+  await openConsole(page);
+  await expect(await findCard(page, worker.name)).toContainText(
+    new RegExp(`As reported.*${description}Now.*${WELDER_PROFILE.description}`),
+  );
+  await expectAccessible(page);
+});
+
+test("an author reads why their review was removed", async ({ page }) => {
+  const author = await createUser();
+  const review = await createReview(author, await createWorker());
+  const decision = { target_type: "review", target_id: review.id, action: "remove_review" };
+  await (await getModerator()).callApi("POST", "/moderation/decisions", { ...decision, reason: "spam" });
+
+  await launchApp(page, { user: author });
+  await openSettingsRow(page, "Account status");
+  await expect(getText(page, "Reason: Spam or advertising")).toBeVisible();
+  await expectAccessible(page);
+});

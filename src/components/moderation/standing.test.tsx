@@ -1,0 +1,80 @@
+import { screen } from "@testing-library/react-native";
+import { buildPage } from "@/test-utils/factories";
+import { buildStanding } from "@/test-utils/moderationFactories";
+import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
+import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
+
+const CREATED_AT = "2027-01-05T09:00:00.000Z";
+
+async function openSettings(routes: StubRoutes) {
+  await renderApp({ routes });
+  await pressControl("tab", "Settings");
+}
+
+describe("a suspended account", () => {
+  const routes = {
+    "GET /account/standing": buildStanding({
+      restrictions: [{ kind: "account_suspended", reason: "abusive", comment: "Threats" }],
+    }),
+    "GET /support": { contact: "help@example.com" },
+  };
+
+  it("is told the reason", async () => {
+    await openSettings(routes);
+    expect(await screen.findByText("Reason: Insults or abuse")).toBeOnTheScreen();
+    expect(screen.getByText("The moderator wrote: “Threats”")).toBeOnTheScreen();
+  });
+
+  it("is told how to appeal", async () => {
+    await openSettings(routes);
+    await pressButton("Appeal to support");
+    expect(await screen.findByText("help@example.com")).toBeOnTheScreen();
+  });
+
+  it("is told what deletion keeps", async () => {
+    await openSettings(routes);
+    await pressButton("Delete account");
+    expect(await screen.findByText(/the reason for 12 months/)).toBeOnTheScreen();
+  });
+});
+
+it("shows an author which review was removed", async () => {
+  const decision = {
+    id: "1",
+    action: "remove_reviews",
+    reason: "fake",
+    comment: null,
+    review_text: "Best ever",
+    created_at: CREATED_AT,
+  } as const;
+  await openSettings({ "GET /account/standing": buildStanding({ decisions: [decision] }) });
+  await pressButton("Account status");
+  expect(await screen.findByText("“Best ever”")).toBeOnTheScreen();
+});
+
+it.each([/^Saved workers.*3$/, /^Hidden.*2$/, /^Blocked.*1$/])("counts in the row %s", async (name) => {
+  await openSettings({
+    "GET /account/list-counts": { saved_worker_count: 3, hide_count: 2, block_count: 1 },
+  });
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
+describe("the Blocked list", () => {
+  async function unblockUser(reply: StubRoutes[string]) {
+    const block = { user_id: "user-2", display_name: "Timur", photo_url: null, created_at: CREATED_AT };
+    await openSettings({ "GET /blocks": buildPage([block]), "DELETE /blocks/user-2": reply });
+    await pressButton("Blocked");
+    await pressButton("Unblock");
+  }
+
+  it("removes an entry before the server replies", async () => {
+    await unblockUser(neverReply);
+    expect(await screen.findByText("Nobody is blocked")).toBeOnTheScreen();
+  });
+
+  it("restores the entry when unblocking fails", async () => {
+    await unblockUser(failWithNetworkError);
+    await screen.findByText(/^Check your internet/);
+    expect(screen.getByText("Timur")).toBeOnTheScreen();
+  });
+});
