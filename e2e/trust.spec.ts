@@ -34,7 +34,9 @@ async function openMyWork(page: Page, worker: TestUser) {
   await page.getByRole("tab", { name: /^My work/ }).click();
 }
 
-test("five reviews from one account are reported, and removed as one decision", async ({ page }) => {
+test("five reviews from one account are reported, and removed as one decision", async ({
+  page,
+}) => {
   const [client, worker] = [await createUser("Sardor"), await createWorker(WELDER_PROFILE)];
   for (let index = 0; index < 5; index += 1) await createReview(client, worker, "");
   await openConsole(page);
@@ -56,7 +58,9 @@ test("five reviews from one account are reported, and removed as one decision", 
 test("a suspended worker who starts again waits for a moderator", async ({ page, browser }) => {
   const suspended = await createWorker(WELDER_PROFILE);
   const decision = { target_type: "worker", target_id: suspended.id, action: "suspend_profile" };
-  await (await getModerator()).callApi("POST", "/moderation/decisions", { ...decision, reason: "fake" });
+  await (
+    await getModerator()
+  ).callApi("POST", "/moderation/decisions", { ...decision, reason: "fake" });
   await sendRequest("POST", "/auth/otp/request", { phone: suspended.phone });
   await suspended.callApi("DELETE", "/account", { code: await readLastCode(suspended.phone) });
   const worker = await signIn(suspended.phone);
@@ -83,13 +87,19 @@ test("a worker reports and blocks an abusive client", async ({ page, browser }) 
   await openMyWork(page, worker);
   await getText(page, note).click();
   await getButton(page, "More actions").click();
-  await page.getByRole("dialog").getByRole("button", { name: /^Report/ }).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Report/ })
+    .click();
   await page.getByLabel(/^Reason/).click();
   await getText(page, "Abusive").click();
   await getButton(page, "Send report").click();
   await getText(page, "Report sent. Thank you.").waitFor();
   await getButton(page, "More actions").click();
-  await page.getByRole("dialog").getByRole("button", { name: /^Block/ }).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Block/ })
+    .click();
   await getButton(page, "Block and end orders").click();
   await expect(getText(page, "Timur is blocked")).toBeVisible();
   await expect(createOrder(client, worker)).rejects.toThrow("order_unavailable");
@@ -120,7 +130,9 @@ test("an author reads why their review was removed", async ({ page }) => {
   const author = await createUser();
   const review = await createReview(author, await createWorker());
   const decision = { target_type: "review", target_id: review.id, action: "remove_review" };
-  await (await getModerator()).callApi("POST", "/moderation/decisions", { ...decision, reason: "spam" });
+  await (
+    await getModerator()
+  ).callApi("POST", "/moderation/decisions", { ...decision, reason: "spam" });
 
   await launchApp(page, { user: author });
   await openSettingsRow(page, "Account status");

@@ -8,7 +8,7 @@ import type { ReasonCount, Report } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { formatAutomaticReason } from "@/features/moderation/formatEvidence";
+import { formatAutomaticReason, formatSubjects } from "@/features/moderation/formatEvidence";
 
 const COLLAPSED_COMMENT_COUNT = 2;
 
@@ -54,9 +54,7 @@ export function ReportSummary({ reports, reasonCounts }: ReportSummaryProps): Re
     const label = t(`moderation.reasons.${reason}`);
     return userReports.length > 1 ? `${label}\u00a0×${count}` : label;
   });
-  const subjects = [...new Set(userReports.flatMap((report) => report.subjects))].map((subject) =>
-    t(`moderation.subjects.${subject}`),
-  );
+  const subjects = formatSubjects(t, userReports);
 
   return (
     <>

@@ -25,8 +25,11 @@ async function openConsole(item = buildQueueItem(), routes: StubRoutes = {}) {
   const app = await renderApp({
     account: buildAccount({ role: "moderator" }),
     routes: {
-"GET /moderation/shop-suggestions": buildQueue([]),
- [QUEUE_ROUTE]: buildQueue([item]), [DECIDE_ROUTE]: buildDecision(), ...routes },
+      "GET /moderation/shop-suggestions": buildQueue([]),
+      [QUEUE_ROUTE]: buildQueue([item]),
+      [DECIDE_ROUTE]: buildDecision(),
+      ...routes,
+    },
   });
   await pressControl("tab", "Settings");
   await pressButton("Reports");
@@ -104,7 +107,9 @@ it("sends the reports that the card showed, with the reason and the explanation"
 });
 
 it("keeps the explanation after a failure", async () => {
-  await openConsole(buildQueueItem(), { [DECIDE_ROUTE]: replyWithError(503, "database_unavailable") });
+  await openConsole(buildQueueItem(), {
+    [DECIDE_ROUTE]: replyWithError(503, "database_unavailable"),
+  });
   await pressButton("Remove review");
   await typeText("Explanation", "No adverts, please");
   await pressButton("Remove and notify");

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   large: { minHeight: 56, paddingHorizontal: 18 },
-  link: { paddingHorizontal: 0, borderRadius: 0 },
+  link: { minWidth: TOUCH_TARGET, paddingHorizontal: 0, borderRadius: 0 },
   flexible: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
 });

@@ -25,10 +25,17 @@ export function formatAutomaticReason(t: TFunction, report: Report): string | nu
   return t(`moderation.automatic.${rule}`, { count: count ?? 0 });
 }
 
+/** A report on a review is about the review by default, so that is said only beside its reply. */
+export function formatSubjects(t: TFunction, reports: Report[]): string[] {
+  const subjects = new Set(reports.flatMap((report) => report.subjects));
+  if (!subjects.has("reply")) subjects.delete("review");
+  return [...subjects].map((subject) => t(`moderation.subjects.${subject}`));
+}
+
 /** "Spam, Abusive · about the reply". */
 export function formatReportReasons(t: TFunction, report: Report): string {
   return [
     report.reasons.map((reason) => t(`moderation.reasons.${reason}`)).join(", "),
-    ...report.subjects.map((subject) => t(`moderation.subjects.${subject}`)),
+    ...formatSubjects(t, [report]),
   ].join(" · ");
 }
