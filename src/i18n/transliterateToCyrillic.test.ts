@@ -19,7 +19,7 @@ it.each(["bog'", "bog‘", "bog`", "bogʻ"])("reads the apostrophe of %s", (lati
 it.each([
   ["sentabr", "сентябрь"],
   ["Konditsionerlar", "Кондиционерлар"],
-  ["profilni", "профильни"],
+  ["profilni", "профилни"],
   ["profilingiz", "профилингиз"],
 ])("converts %s by exception", (latin, expected) => {
   expect(transliterateToCyrillic(latin)).toBe(expected);

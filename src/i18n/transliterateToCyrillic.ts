@@ -54,11 +54,9 @@ function transliterateLowerCase(word: string): string {
     Object.entries(EXCEPTIONS).find(([latinStem]) => word.startsWith(latinStem)) ?? [];
   if (!stem || !cyrillicStem) return applyRules(word);
 
-  // A final soft sign is dropped before a suffix that starts with a vowel: "профили".
+  // A final soft sign is dropped before a suffix: "апрель", but "апрелда".
   const suffix = word.slice(stem.length);
-  return (
-    (/^[aeiou]/.test(suffix) ? cyrillicStem.replace(/ь$/, "") : cyrillicStem) + applyRules(suffix)
-  );
+  return suffix ? cyrillicStem.replace(/ь$/, "") + applyRules(suffix) : cyrillicStem;
 }
 
 function transliterateWord(word: string): string {

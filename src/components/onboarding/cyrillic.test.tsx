@@ -29,7 +29,7 @@ it("stores the script in the account, for SMS", async () => {
 it("lists places in Cyrillic", async () => {
   await chooseCyrillicInSettings();
   await pressControl("tab", "Қидирув");
-  await pressButton(/жойлашув/i);
+  await pressButton(/^Жой:/);
   expect(await screen.findByRole("button", { name: "Чилонзор" })).toBeOnTheScreen();
 });
 
