@@ -25,6 +25,8 @@ const LOCATED_SCHEMAS = [
   "OwnWorkerProfile",
   "Place",
   "Shop",
+  "ShopChanges",
+  "ShopFields",
 ];
 
 const COORDINATE_FIELD = /(^|_)(lat|lng|lon|latitude|longitude|coordinates|cell_key)($|_)/;

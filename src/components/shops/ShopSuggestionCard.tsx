@@ -4,7 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { XStack, YStack } from "tamagui";
 import type { ShopFields, ShopSuggestionItem } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
@@ -81,14 +81,15 @@ function ChangeLine({ label, oldValue, newValue }: ChangeRow): ReactElement {
       <XStack alignItems="center" columnGap={8} flexWrap="wrap">
         {oldValue && (
           <>
-            <Text
-              color="$textSecondary"
-              textDecorationLine="line-through"
-              flexShrink={1}
+            <View
+              accessible
               accessibilityHint={t("shops.suggestions.oldValue")}
+              style={styles.oldValue}
             >
-              {oldValue}
-            </Text>
+              <Text color="$textSecondary" textDecorationLine="line-through">
+                {oldValue}
+              </Text>
+            </View>
             <Icon icon={ArrowRight} size={15} />
           </>
         )}
@@ -101,5 +102,6 @@ function ChangeLine({ label, oldValue, newValue }: ChangeRow): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  oldValue: { flexShrink: 1 },
   header: { flexDirection: "row", alignItems: "center", gap: GAP },
 });

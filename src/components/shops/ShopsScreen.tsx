@@ -41,6 +41,13 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
   const [view, setView] = useState<(typeof VIEWS)[number]>("list");
   // The list renders the empty and error states of both views.
   const isMapShown = view === "map" && (list.status === "loading" || list.items.length > 0);
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      label={t("shops.form.addTitle")}
+      onPress={() => navigation.navigate("ShopForm", {})}
+    />
+  );
 
   return (
     <Screen
@@ -50,14 +57,14 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
           <TabHeader
             title={t("tabs.shops")}
             actions={
-              <XStack flexShrink={1} alignItems="center" gap={8}>
-                {isNarrow ? <LocationButton /> : <LocationChip />}
-                <IconButton
-                  icon={Plus}
-                  label={t("shops.form.addTitle")}
-                  onPress={() => navigation.navigate("ShopForm", {})}
-                />
-              </XStack>
+              isNarrow ? (
+                <XStack gap={8}>
+                  <LocationButton />
+                  {addButton}
+                </XStack>
+              ) : (
+                <LocationChip />
+              )
             }
           />
           <ShopTypeChips
@@ -80,6 +87,7 @@ export function ShopsScreen({ route }: BottomTabScreenProps<TabParams, "Shops">)
                 isSelected={isOpenOnly}
                 onPress={() => setIsOpenOnly(!isOpenOnly)}
               />
+              {!isNarrow && addButton}
             </XStack>
           )}
         </>

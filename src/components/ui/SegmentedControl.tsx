@@ -66,6 +66,13 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  segment: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  // A long label takes the room that a short one leaves.
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: 3,
+  },
   selected: { boxShadow: "0 1px 3px rgba(12, 17, 27, 0.14)" },
 });

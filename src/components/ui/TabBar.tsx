@@ -26,6 +26,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const spareWidth = useWindowDimensions().width - state.routes.length * MIN_TAB_WIDTH;
   const margin = Math.min(GUTTER, Math.max(MIN_MARGIN, spareWidth / 2));
   const tabWidth = barWidth / state.routes.length;
+  const isNarrow = tabWidth < NARROW_TAB_WIDTH;
   const indicatorOffset = state.index * tabWidth;
   const indicatorStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: withSpring(indicatorOffset, SPRING) }] }),
@@ -45,7 +46,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
           style={styles.tabs}
           onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
         >
-          <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]}>
+          <Animated.View
+            style={[
+              styles.indicator,
+              { width: tabWidth },
+              isNarrow && styles.narrowIndicator,
+              indicatorStyle,
+            ]}
+          >
             <GradientFill />
           </Animated.View>
           {state.routes.map((route, index) => {
@@ -78,7 +86,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 
                 <Text
                   variant="micro"
-                  fontSize={tabWidth < NARROW_TAB_WIDTH ? 10 : 11}
+                  fontSize={isNarrow ? 10 : 11}
                   letterSpacing={-0.2}
                   color={isFocused ? "$onBrand" : "$textSecondary"}
                   numberOfLines={1}
@@ -141,5 +149,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: BRAND_GRADIENT[1],
   },
+  // A full pill would cut across the ends of a long label.
+  narrowIndicator: { borderRadius: 20 },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2 },
 });
