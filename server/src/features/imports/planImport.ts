@@ -4,7 +4,6 @@ import type { Coordinates } from "../../domain/distance.ts";
 import { estimateDistanceMetres, PointGrid } from "../../domain/pointGrid.ts";
 import { BUNDLED_REF_PREFIX } from "../geocoding/schemas.ts";
 import { RowError } from "./errors.ts";
-import { checkStoredCount } from "./limits.ts";
 import { createReport, type ImportReport } from "./report.ts";
 import type { Cells, SourceRow } from "./sourceRows.ts";
 
@@ -38,6 +37,8 @@ interface ParsedRow<Value> {
 
 export interface ImportPlan<Value> {
   report: ImportReport;
+  /** The number of records before the import. */
+  storedCount: number;
   additions: Stored<Value>[];
   updates: Stored<Value>[];
 }
@@ -145,8 +146,6 @@ export function planImport<Value extends ImportRecord>(
     }
   }
 
-  checkStoredCount(storedRecords.length, additions.length);
-
   const updates: Stored<Value>[] = [];
   for (const [stored, { merged, labels }] of merges) {
     if (isDeepStrictEqual(stored, merged)) {
@@ -156,5 +155,5 @@ export function planImport<Value extends ImportRecord>(
       for (const label of labels) report.updated.push(label);
     }
   }
-  return { report, additions, updates };
+  return { report, storedCount: storedRecords.length, additions, updates };
 }

@@ -7,6 +7,7 @@ import { selectAllShops, upsertShops } from "../shops/recordRepository.ts";
 import type { ShopRecord } from "../shops/schemas.ts";
 import { createAddressImporter } from "./addressImporter.ts";
 import { lockGeography, type Geography } from "./geography.ts";
+import { checkStoredCount } from "./limits.ts";
 import { convertAddressTags, convertShopTags } from "./osmTags.ts";
 import { planImport, type ImportPlan } from "./planImport.ts";
 import { readCsvRows } from "./readCsvRows.ts";
@@ -44,6 +45,7 @@ export function planAddressImport(geography: Geography, text: string): ImportPla
 export function importShops(pool: Pool, text: string, now: Date): Promise<ImportReport> {
   return runInTransaction(pool, async (transaction) => {
     const plan = await planShopImport(transaction, await lockGeography(transaction), text);
+    checkStoredCount(plan.storedCount, plan.additions.length);
     await upsertShops(transaction, [...plan.updates, ...plan.additions], now);
     return plan.report;
   });
@@ -53,6 +55,7 @@ export function importShops(pool: Pool, text: string, now: Date): Promise<Import
 export function importAddresses(pool: Pool, text: string): Promise<ImportReport> {
   return runInTransaction(pool, async (transaction) => {
     const plan = planAddressImport(await lockGeography(transaction), text);
+    checkStoredCount(plan.storedCount, plan.additions.length);
     await upsertAddresses(transaction, [...plan.updates, ...plan.additions]);
     return plan.report;
   });
