@@ -145,7 +145,8 @@ function planHistory(random: Random, worker: DemoWorker, people: DemoPeople): Or
   const intervalDays = Math.min(25, (HISTORY_DAYS - 2) / states.length);
 
   return states.map((state, index) => ({
-    client: getCyclicItem(people.otherClients, firstClientIndex + index),
+    // The client of the second-newest job is a repeat client, from the sixth-newest.
+    client: getCyclicItem(people.otherClients, firstClientIndex + (index === 5 ? 1 : index)),
     worker,
     // Every fourth job is in the worker's second trade, if there is one.
     trade: getCyclicItem(worker.trades, index % 4 === 3 ? 1 : 0),
