@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { buildWorkerCard } from "@/test-utils/factories";
-import { createUser } from "./support/api";
+import { createUser, PLACES } from "./support/api";
 import { expect, getButton, getText, launchApp, test } from "./support/app";
 
 const PAGE_COUNT = 25;
@@ -44,12 +44,20 @@ test("a list that was scrolled far starts at its top after a change of location"
   page,
 }) => {
   await openLongList(page);
-  while (!(await getText(page, "Worker 100").isVisible())) await page.mouse.wheel(0, 600);
+  while ((await getText(page, /^Worker \d{3}$/).count()) === 0) await page.mouse.wheel(0, 600);
 
-  await getButton(page, /^Location:/).click();
-  await getButton(page, /^Yunus/)
-    .first()
-    .click();
+  const newSearch = page.waitForResponse(/\/workers\?.*page=1$/);
+  await page.evaluate(
+    (position) => {
+      localStorage.setItem("preview:device", JSON.stringify({ location: "granted", position }));
+      window.dispatchEvent(new CustomEvent("preview:foreground", { detail: false }));
+    },
+    { ...PLACES.chilonzor, lat: PLACES.chilonzor.lat + 0.005 },
+  );
+  await page.evaluate(() =>
+    window.dispatchEvent(new CustomEvent("preview:foreground", { detail: true })),
+  );
+  await newSearch;
 
   await expect(getText(page, /^Worker 1$/)).toBeInViewport();
 });

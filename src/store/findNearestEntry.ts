@@ -12,9 +12,9 @@ export interface QueryDifference {
   distanceKm: number;
   /** The stored radius minus the requested one. */
   radiusKm: number;
-  /** A boolean filter, such as "available now", differs. */
+  /** A boolean or numeric filter, such as "available now", differs. */
   hasOtherFilters: boolean;
-  /** Any other argument, such as the trade or an id, differs. */
+  /** A string argument, such as the trade or an id, differs. */
   hasOtherSubject: boolean;
 }
 
@@ -28,8 +28,8 @@ export function compareQueries(stored: QueryArguments, requested: QueryArguments
   return {
     distanceKm: from && to ? estimateDistanceKm(from, to) : 0,
     radiusKm: (stored.radius ?? 0) - (requested.radius ?? 0),
-    hasOtherFilters: changedValues.some((value) => typeof value === "boolean"),
-    hasOtherSubject: changedValues.some((value) => typeof value !== "boolean"),
+    hasOtherFilters: changedValues.some((value) => typeof value !== "string"),
+    hasOtherSubject: changedValues.some((value) => typeof value === "string"),
   };
 }
 

@@ -92,6 +92,13 @@ describe("stored results", () => {
     expect(screen.getByText(/The radius was 10 km/)).toBeOnTheScreen();
   });
 
+  it.each([/Available now/, /4\.5/])("stand in for the filter %s", async (name) => {
+    await storePlumbers();
+    await openPlumbers();
+    await pressControl("checkbox", name);
+    expect(await screen.findByText(/The filter was different/)).toBeOnTheScreen();
+  });
+
   it("show without a wait after a short move", async () => {
     const { api, device } = await storePlumbers();
     api.routes["GET /workers"] = neverReply;

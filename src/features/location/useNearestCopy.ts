@@ -51,7 +51,7 @@ function describeDifference(
 }
 
 /**
- * The stored response that is nearest to a query, whatever its centre, radius and boolean filters.
+ * The stored response that is nearest to a query, whatever its centre, radius and filters.
  * Pass it to `usePagedList` or `useStoredCopy`.
  */
 export function useNearestCopy<Name extends keyof Endpoints>(
