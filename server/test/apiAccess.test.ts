@@ -8,9 +8,9 @@ import { setUpTestServer, type TestServer } from "./testServer.ts";
 const PUBLIC_OPERATIONS = [
   "GET /cities",
   "GET /health",
+  "GET /photos/reported/{file_name}",
   "GET /photos/{file_name}",
   "GET /places",
-  "GET /report-photos/{file_name}",
   "GET /support",
   "POST /auth/otp/request",
   "POST /auth/otp/verify",

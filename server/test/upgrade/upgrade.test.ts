@@ -53,3 +53,22 @@ it.each([...new Set(JSON.stringify(recording).match(/\/photos\/[\w.-]+/g))])(
     expect((await server.api.get(photoUrl)).type).toMatch(/^image\//);
   },
 );
+
+it("gives the released decisions the reasons of their reports", async () => {
+  const { token, path } = recording.requests.find(({ name }) => name === "decisions")!;
+  const { body } = await server.api.get(path).auth(token, { type: "bearer" });
+  expect(body.items).toMatchObject([
+    { action: "hide_shop", reason: "spam" },
+    { action: "suspend_profile", reason: "spam" },
+    { action: "remove_review", reason: "spam", review_count: 1 },
+  ]);
+});
+
+it("reverts a released suspension on undo", async () => {
+  const { token, path } = recording.requests.find(({ name }) => name === "decisions")!;
+  const { body } = await server.api.get(path).auth(token, { type: "bearer" });
+  const response = await server.api
+    .post(`${path}/${body.items[1].id}/undo`)
+    .auth(token, { type: "bearer" });
+  expect(response.body.preview.profile_status).toBe("active");
+});

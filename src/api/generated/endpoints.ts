@@ -465,7 +465,7 @@ const injectedRtkApi = api
         GetReportPhotoApiArg
       >({
         query: (queryArg) => ({
-          url: `/report-photos/${encodeURIComponent(String(queryArg.fileName))}`,
+          url: `/photos/reported/${encodeURIComponent(String(queryArg.fileName))}`,
         }),
         providesTags: [],
       }),

@@ -15,6 +15,7 @@ interface FormSheetProps extends SheetControlProps {
   title: string;
   description: string;
   submitLabel: string;
+  submitVariant?: "primary" | "danger";
   cancelLabel?: string;
   /** The fields. */
   children: ReactNode;
@@ -28,6 +29,7 @@ export function FormSheet({
   title,
   description,
   submitLabel,
+  submitVariant,
   cancelLabel,
   children,
 }: FormSheetProps): ReactElement {
@@ -92,7 +94,12 @@ export function FormSheet({
       {children}
       <FailureBanner error={form.error} />
       <SubmitArea>
-        <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitOnce} />
+        <Button
+          label={submitLabel}
+          variant={submitVariant}
+          isLoading={form.isSubmitting}
+          onPress={submitOnce}
+        />
       </SubmitArea>
       <Button
         label={cancelLabel ?? t("common.cancel")}

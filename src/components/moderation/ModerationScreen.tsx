@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
 import { CONSOLE_TABS, useModerationConsole } from "@/features/moderation/useModerationConsole";
 import { useShopSuggestions } from "@/features/shops/useShopSuggestions";
@@ -46,7 +47,10 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
     [startDecision],
   );
   const [isLookupOpen, setIsLookupOpen] = useState(false);
-  const shopsLabel = [t("shops.suggestions.tab"), shops.openCount].filter(Boolean).join(" · ");
+  const countSeparator = useIsNarrowScreen() ? " " : " · ";
+  const shopsLabel = [t("shops.suggestions.tab"), shops.openCount]
+    .filter(Boolean)
+    .join(countSeparator);
   const title = t("moderation.console.title");
 
   if (!hasAccess) {

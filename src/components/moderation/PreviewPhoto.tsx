@@ -26,6 +26,7 @@ export function PreviewPhoto({
     >
       <Photo
         url={thumbnailUrl ?? photoUrl}
+        size={thumbnailUrl ? undefined : "tile"}
         style={{ width: size, height: size, borderRadius: 12 }}
       />
     </Touchable>

@@ -27,6 +27,7 @@ function SanctionForm({
       title={t(`${prefix}.title`, values)}
       description={t(`${prefix}.description`, values)}
       submitLabel={t(`${prefix}.confirm`)}
+      submitVariant={input.action === "require_edit" ? "primary" : "danger"}
     >
       <SelectField
         control={form.control}

@@ -1,9 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import type { TargetPreview } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
+import type { RootStackParams } from "@/routes";
 
 type TargetLink = {
   name: "profile" | "shop" | "account" | "author" | "client" | "worker";
@@ -37,13 +38,17 @@ function listLinks(preview: TargetPreview): (TargetLink | false | null)[] {
 export function TargetLinks({ preview }: { preview: TargetPreview }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const links = listLinks(preview).filter((link) => !!link);
+  const openUserId =
+    useRoute<RouteProp<RootStackParams, "Moderation" | "ModeratedUser">>().params?.userId;
+  const links = listLinks(preview)
+    .filter((link) => !!link)
+    .filter((link) => link.id !== openUserId);
   if (links.length === 0) return null;
 
   function openLink({ name, id }: TargetLink): void {
     if (name === "profile") navigation.navigate("WorkerProfile", { workerId: id });
     else if (name === "shop") navigation.navigate("ShopDetail", { shopId: id });
-    else navigation.navigate("ModeratedUser", { userId: id });
+    else navigation.dispatch(StackActions.push("ModeratedUser", { userId: id }));
   }
 
   return (

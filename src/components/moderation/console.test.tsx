@@ -121,7 +121,7 @@ it("removes the work photo that a report names", async () => {
   const snapshot = {
     name: null,
     text: null,
-    photo_url: "/report-photos/a.jpg",
+    photo_url: "/photos/reported/a.jpg",
     thumbnail_url: null,
     work_photo_url: "/photos/b.jpg",
     created_at: REVIEW_PREVIEW.created_at,

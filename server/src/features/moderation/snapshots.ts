@@ -7,7 +7,7 @@ import {
 import type { ReportEntry, Snapshot, StoredReport } from "../reports/storedReport.ts";
 import type { Preview, ReportSnapshot } from "./previewSchemas.ts";
 
-export const REPORT_PHOTO_PATH = "/report-photos/";
+export const REPORT_PHOTO_PATH = "/photos/reported/";
 const MAX_LISTED_SNAPSHOTS = 8;
 
 function buildSnapshot(name: string | null, text: string | null, url: string | null): Snapshot {
