@@ -93,7 +93,7 @@ export function PointPicker({
       }
     >
       {/* The map stays mounted under the results, so that it keeps its zoom and its tiles. */}
-      <YStack flex={1} aria-hidden={isSearching}>
+      <YStack flex={1} collapsable={false} aria-hidden={isSearching}>
         <MapFrame
           label={t("location.map.label")}
           centre={selection.mapCentre}

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import { SvgXml } from "react-native-svg";
 import { YStack } from "tamagui";
+import { renderSVG } from "uqr";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
@@ -56,7 +57,11 @@ export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
         borderRadius={CARD_RADIUS}
         backgroundColor="white"
       >
-        <QRCode value={url} size={hasPhoto ? 176 : 156} color={PALETTES.light.textPrimary} />
+        <SvgXml
+          xml={renderSVG(url, { ecc: "M", border: 0, blackColor: PALETTES.light.textPrimary })}
+          width={hasPhoto ? 176 : 156}
+          height={hasPhoto ? 176 : 156}
+        />
       </YStack>
       <Text variant="bodyStrong" color="$onBrand">
         Yaqin Usta
