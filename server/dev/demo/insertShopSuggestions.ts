@@ -6,8 +6,13 @@ import { buildWeeklyHours } from "../../src/features/hours/weekIntervals.ts";
 import { insertSuggestion } from "../../src/features/shopSuggestions/repository.ts";
 import { createDemoPhone } from "./createPeople.ts";
 import type { DemoShop } from "./createShops.ts";
+import { getCyclicItem } from "./random.ts";
 
 const SIXTY_METRES_IN_DEGREES = 0.00054;
+
+function getLastShop(shops: DemoShop[], type: DemoShop["type"]): DemoShop {
+  return getCyclicItem(shops.filter((shop) => shop.type === type).reverse(), 0);
+}
 
 /** A correction of one made-up shop, and a new shop that duplicates another. */
 export async function insertShopSuggestions(
@@ -16,8 +21,8 @@ export async function insertShopSuggestions(
   shops: DemoShop[],
   now: Date,
 ): Promise<void> {
-  const corrected = shops.findLast((shop) => shop.type === "paint")!;
-  const { name, type, lat, lng } = shops.findLast((shop) => shop.type === "electrical")!;
+  const corrected = getLastShop(shops, "paint");
+  const { name, type, lat, lng } = getLastShop(shops, "electrical");
   const hours = buildWeeklyHours((weekday) =>
     weekday === "sunday" ? [] : [{ opens_at: "09:00", closes_at: "17:00" }],
   );

@@ -2,7 +2,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
@@ -93,7 +93,7 @@ export function PointPicker({
       }
     >
       {/* The map stays mounted under the results, so that it keeps its zoom and its tiles. */}
-      <YStack flex={1} collapsable={false} aria-hidden={isSearching}>
+      <View collapsable={false} aria-hidden={isSearching} style={{ flex: 1 }}>
         <MapFrame
           label={t("location.map.label")}
           centre={selection.mapCentre}
@@ -110,7 +110,7 @@ export function PointPicker({
             onPress={selection.selectDevicePosition}
           />
         </YStack>
-      </YStack>
+      </View>
       {isSearching && (
         <YStack position="absolute" inset={0} backgroundColor="$background">
           <KeyboardAwareScrollView

@@ -37,7 +37,7 @@ type NewSuggestion = Pick<
 export async function insertSuggestion(
   transaction: Database,
   suggestion: NewSuggestion,
-): Promise<void> {
+): Promise<SuggestionRow> {
   await executeStatement(
     transaction,
     `INSERT INTO shop_suggestions
@@ -45,6 +45,14 @@ export async function insertSuggestion(
      VALUES (:id, :author_id, :shop_id, :changes, :request_hash, :is_direct_edit, :created_at)`,
     { ...suggestion, changes: JSON.stringify(suggestion.changes) },
   );
+  return {
+    ...suggestion,
+    state: "open",
+    applied_changes: null,
+    previous_shop: null,
+    decided_by: null,
+    decided_at: null,
+  };
 }
 
 export function lockSuggestion(transaction: Database, id: string): Promise<SuggestionRow | null> {

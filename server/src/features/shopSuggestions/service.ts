@@ -16,12 +16,7 @@ import {
   toShopFields,
 } from "./changes.ts";
 import { applyChanges } from "./decisionService.ts";
-import {
-  insertSuggestion,
-  lockSuggestion,
-  selectSuggestionByRequest,
-  type SuggestionRow,
-} from "./repository.ts";
+import { insertSuggestion, selectSuggestionByRequest, type SuggestionRow } from "./repository.ts";
 import type { ShopChanges, Suggestion, SuggestionInput } from "./schemas.ts";
 import { requireCityId } from "./shopWriter.ts";
 
@@ -73,7 +68,7 @@ export function createSuggestion(
 
     const [id, now] = [randomUUID(), clock.now()];
     const changes = await validateChanges(transaction, shopId ?? null, requestedChanges);
-    await insertSuggestion(transaction, {
+    const row = await insertSuggestion(transaction, {
       id,
       author_id: authorId,
       shop_id: shopId ?? null,
@@ -82,7 +77,6 @@ export function createSuggestion(
       is_direct_edit: isDirectEdit,
       created_at: now,
     });
-    const row = (await lockSuggestion(transaction, id))!;
     if (!isDirectEdit) return row;
     return applyChanges(transaction, row, changes, { decided_by: authorId, decided_at: now });
   });

@@ -8,7 +8,7 @@ export function findOvernightClosingTime(
   timeZone: string,
 ): string | null {
   const minuteOfWeek = getMinuteOfWeek(now, timeZone);
-  const yesterday = WEEKDAYS.at(Math.floor(minuteOfWeek / MINUTES_PER_DAY) - 1)!;
+  const yesterday = WEEKDAYS[Math.floor(minuteOfWeek / MINUTES_PER_DAY) - 1] ?? "sunday";
   const range = hours[yesterday].find(
     ({ opens_at, closes_at }) =>
       closes_at < opens_at && minuteOfWeek % MINUTES_PER_DAY < parseMinuteOfDay(closes_at),
