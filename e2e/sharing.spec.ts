@@ -31,7 +31,7 @@ async function openProfile(page: Page, workerId: string) {
 test("a new worker's link leads a new client to a first review", async ({ page, browser }) => {
   test.slow();
   const worker = await createWorker();
-  const workerPage = await browser.newPage();
+  const workerPage = await (await browser.newContext()).newPage();
 
   const link = await test.step("the worker shares the link", async () => {
     await launchApp(workerPage, { user: worker });
@@ -85,6 +85,7 @@ test("a new worker's link leads a new client to a first review", async ({ page, 
     await expect(workerPage.getByRole("img", { name, exact: true })).toBeVisible();
   await getButton(workerPage, "View as a client").click();
   await expect(getText(workerPage, "from 1 client")).toBeVisible();
+  await workerPage.context().close();
 });
 
 test("a worker's page is accessible", async ({ page }) => {
@@ -122,7 +123,7 @@ test("the viewer opens at the tapped photo and swipes to the next", async ({ pag
 test("the bar keeps the worker's name while the profile scrolls", async ({ page }) => {
   const worker = await createWorker({ description: "I fix leaks and taps. ".repeat(80) });
   await openProfile(page, worker.id);
-  await getText(page, "No reviews yet").last().scrollIntoViewIfNeeded();
+  await page.getByRole("heading", { name: "No reviews yet" }).scrollIntoViewIfNeeded();
 
   await expect(getText(page, worker.name).first()).toBeInViewport();
   await expect(page.getByRole("heading", { name: worker.name })).not.toBeInViewport();
