@@ -2,7 +2,7 @@ import { z } from "zod";
 import {
   booleanColumn,
   executeStatement,
-  selectOptionalRow,
+  selectPreparedRows,
   type Database,
 } from "../../database/queries.ts";
 import { languageSchema } from "../../domain/language.ts";
@@ -28,17 +28,19 @@ export async function insertSession(
   );
 }
 
-export function selectSession(
+/** Every request of a signed-in user runs this. */
+export async function selectSession(
   database: Database,
   tokenHash: string,
 ): Promise<z.infer<typeof sessionRowSchema> | null> {
-  return selectOptionalRow(
+  const [session] = await selectPreparedRows(
     database,
     sessionRowSchema,
     `SELECT user_id, last_used_at, is_used, role, ui_lang FROM sessions JOIN users ON users.id = user_id
      WHERE token_hash = :tokenHash AND deleted_at IS NULL`,
     { tokenHash },
   );
+  return session ?? null;
 }
 
 export async function updateSessionLastUse(
