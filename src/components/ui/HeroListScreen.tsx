@@ -13,6 +13,8 @@ interface ListHero extends Pick<ScrollViewProps, "onScroll"> {
   hero: ReactNode;
   /** The last scroll offset. A list that replaces another one starts there. */
   getOffset?(): number;
+  /** Reloads what the hero shows, when the list is pulled. */
+  onRefresh?(): void;
 }
 
 /** What a `PagedList` renders before its own header. */
@@ -22,12 +24,18 @@ interface HeroListScreenProps {
   hero: ReactNode;
   /** Overlaps the hero's lower edge. */
   card: ReactNode;
+  onRefresh(): void;
   /** Renders a `PagedList`. */
   children: ReactNode;
 }
 
 /** `HeroScreen` for a list: the brand header scrolls with the rows. */
-export function HeroListScreen({ hero, card, children }: HeroListScreenProps): ReactElement {
+export function HeroListScreen({
+  hero,
+  card,
+  onRefresh,
+  children,
+}: HeroListScreenProps): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -52,6 +60,7 @@ export function HeroListScreen({ hero, card, children }: HeroListScreenProps): R
         <YStack position="relative">{card}</YStack>
       </YStack>
     ),
+    onRefresh,
     getOffset: () => offsetRef.current,
     onScroll({ nativeEvent: { contentOffset } }) {
       offsetRef.current = contentOffset.y;

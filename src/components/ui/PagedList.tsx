@@ -66,6 +66,11 @@ export function PagedList<Item>({
     [renderItem],
   );
 
+  function refreshAll(): void {
+    listHero?.onRefresh?.();
+    list.refreshList();
+  }
+
   function restoreOffset(): void {
     const offset = listHero?.getOffset?.();
     if (offset) listRef.current?.scrollToOffset({ offset, animated: false });
@@ -95,7 +100,7 @@ export function PagedList<Item>({
         refreshControl={
           <RefreshControl
             refreshing={list.isRefreshing}
-            onRefresh={list.refreshList}
+            onRefresh={refreshAll}
             tintColor={colors.accent}
             colors={[colors.accent]}
             progressBackgroundColor={colors.card}

@@ -94,7 +94,11 @@ export function WorkScreen(): ReactElement {
   );
 
   return (
-    <HeroListScreen hero={<WorkHero profile={profile} rating={rating} />} card={card}>
+    <HeroListScreen
+      hero={<WorkHero profile={profile} rating={rating} />}
+      card={card}
+      onRefresh={statistics.reloadData}
+    >
       {section === "reviews" ? (
         <ReviewList workerId={workerId} reviewCount={rating?.count} header={header} />
       ) : (

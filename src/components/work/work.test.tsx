@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 import type { OwnWorkerProfile } from "@/api/generated/endpoints";
 import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
 import {
@@ -82,6 +83,13 @@ it("refreshes the figures when the tab is opened again", async () => {
   await pressControl("tab", "Search");
   api.routes[STATISTICS_ROUTE] = buildStatistics([3, 0, 6]);
   await pressControl("tab", /^My work/);
+  expect(await screen.findByLabelText("9 profile views")).toBeOnTheScreen();
+});
+
+it("refreshes the figures when the list is pulled", async () => {
+  const { api } = await openDashboard();
+  api.routes[STATISTICS_ROUTE] = buildStatistics([3, 0, 6]);
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   expect(await screen.findByLabelText("9 profile views")).toBeOnTheScreen();
 });
 

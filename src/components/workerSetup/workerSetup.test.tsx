@@ -121,6 +121,36 @@ describe("publishing", () => {
     });
   });
 
+  it("sends a draft that version 1 stored", async () => {
+    const device = createFakeDevice();
+    const values = {
+      photoUrl: null,
+      trades: ["welder"],
+      description: DESCRIPTION,
+      descriptionLanguage: "ru",
+      area: { lat: 41.3, lng: 69.2 },
+      radiusKm: 10,
+      hoursMode: "schedule",
+      workDays: ["monday"],
+      opensAt: "09:00",
+      closesAt: "18:00",
+      price: "80 000",
+      showPhone: false,
+    };
+    device.storedValues.set("state:workerDraft", JSON.stringify({ values }));
+    const { api } = await openSetup({}, device);
+    await pressNext();
+    await pressNext();
+    expect(await publishProfile(api)).toMatchObject({
+      trades: ["welder"],
+      description: DESCRIPTION,
+      area_radius_km: 10,
+      price_from: 80_000,
+      show_phone: false,
+      working_hours: { monday: WORKING_DAY, tuesday: [] },
+    });
+  });
+
   it("keeps a language that the worker chose", async () => {
     const { api } = await openSetup();
     await fillRequiredFields();
