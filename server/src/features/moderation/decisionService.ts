@@ -4,7 +4,7 @@ import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { selectOpenOrders } from "../orders/repository.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
-import { selectOpenReports, selectUserReports } from "../reports/readRepository.ts";
+import { selectOpenReports, selectOpenUserReports } from "../reports/readRepository.ts";
 import { reopenReports, resolveReports } from "../reports/repository.ts";
 import type { StoredReport } from "../reports/storedReport.ts";
 import { filterAnsweredReports, findCommonestReason } from "./answeredReports.ts";
@@ -63,9 +63,9 @@ async function selectSeenReports(
   transaction: Database,
   { target_type, target_id, report_ids }: DecisionInput,
 ): Promise<StoredReport[]> {
-  const selectReports = target_type === "user" ? selectUserReports : selectOpenReports;
+  const selectReports = target_type === "user" ? selectOpenUserReports : selectOpenReports;
   return (await selectReports(transaction, target_id)).filter(
-    ({ id, state }) => state === "open" && (report_ids?.includes(id) ?? true),
+    ({ id }) => report_ids?.includes(id) ?? true,
   );
 }
 

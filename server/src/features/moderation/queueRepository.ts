@@ -30,12 +30,15 @@ export function selectReportedTargets(
   );
 }
 
+/** For COUNT(DISTINCT), MySQL chooses an index in which it also scans the resolved reports. */
 export async function countReportedTargets(database: Database): Promise<number> {
   const row = await selectRow(
     database,
     z.object({ target_count: z.int() }),
-    `SELECT COUNT(DISTINCT target_id, target_type) AS target_count FROM reports
-     WHERE open_flag = TRUE`,
+    `SELECT COUNT(*) AS target_count FROM (
+       SELECT 1 FROM reports FORCE INDEX (open_reports_by_target)
+       WHERE open_flag = TRUE GROUP BY target_id, target_type
+     ) AS targets`,
   );
   return row.target_count;
 }

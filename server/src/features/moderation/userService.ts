@@ -1,8 +1,7 @@
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { PAGE_SIZE } from "../../domain/paging.ts";
 import { requireValidPhone } from "../auth/codeService.ts";
-import { selectUserReports } from "../reports/readRepository.ts";
+import { selectLatestUserReports } from "../reports/readRepository.ts";
 import { selectSuspensions } from "../suspensions/repository.ts";
 import { selectUserDecisions } from "./decisionRepository.ts";
 import { expandDecisions } from "./historyService.ts";
@@ -31,12 +30,12 @@ async function readUser(
   await insertUserLookup(pool, { ...lookup, userId: user?.id ?? null, now: clock.now() });
   if (user?.type !== "user") throw new ApiError("not_found", "user not found");
 
-  const [counts, receivedReviews, givenReviews, reports, decisionRows, suspensions] =
+  const [counts, receivedReviews, givenReviews, { reports, openCount }, decisionRows, suspensions] =
     await Promise.all([
       selectReviewCounts(pool, user.id),
       selectUserReviews(pool, user.id, "worker"),
       selectUserReviews(pool, user.id, "author"),
-      selectUserReports(pool, user.id),
+      selectLatestUserReports(pool, user.id),
       selectUserDecisions(pool, user.id),
       selectSuspensions(pool, user.id),
     ]);
@@ -48,9 +47,9 @@ async function readUser(
     earlier_suspension_reason: suspensions.find(({ expires_at }) => expires_at)?.reason ?? null,
     received_reviews: receivedReviews,
     given_reviews: givenReviews,
-    open_report_count: openReports.length,
+    open_report_count: openCount,
     last_reported_at: times.sort((first, second) => +second - +first)[0] ?? null,
-    reports: reports.slice(0, PAGE_SIZE),
+    reports,
     decisions: await expandDecisions(pool, decisionRows, moderatorId),
     profile_actions: PROFILE_ACTIONS.filter(
       (action) => user.id !== moderatorId && isApplicable(action, user),

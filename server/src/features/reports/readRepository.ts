@@ -78,9 +78,26 @@ export function selectResolvedReports(
   return selectReports(database, sql, { decisionIds });
 }
 
-/** Every report about the user. */
-export function selectUserReports(database: Database, userId: string): Promise<StoredReport[]> {
-  return selectReports(database, USER_REPORTS_SQL, { userId });
+export function selectOpenUserReports(database: Database, userId: string): Promise<StoredReport[]> {
+  return selectReports(database, `${USER_REPORTS_SQL} AND open_flag = TRUE`, { userId });
+}
+
+/** The first 20 reports about the user, and the number of all their open ones. */
+export async function selectLatestUserReports(
+  database: Database,
+  userId: string,
+): Promise<{ reports: StoredReport[]; openCount: number }> {
+  const rows = await selectRows(
+    database,
+    z.object({ id: z.string(), open_count: z.int() }),
+    `SELECT id, COUNT(open_flag) OVER () AS open_count FROM (${USER_REPORTS_SQL}) AS found
+     ORDER BY open_flag DESC, created_at DESC, id LIMIT ${MAX_LISTED_REPORTS}`,
+    { userId },
+  );
+  if (!rows[0]) return { reports: [], openCount: 0 };
+  const sql = "SELECT * FROM reports WHERE id IN (:ids)";
+  const reports = await selectReports(database, sql, { ids: rows.map((row) => row.id) });
+  return { reports, openCount: rows[0].open_count };
 }
 
 export async function selectSnapshotPhotoId(
