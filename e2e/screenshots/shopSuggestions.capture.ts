@@ -8,11 +8,11 @@ defineScene("shop form", async ({ page, t, language, launch, press, capture }) =
   await worker.callApi("PATCH", "/account", { ui_lang: language });
   await launch({ user: worker, device: { position: { lat: 41.2879, lng: 69.1512 } } });
   await page.getByRole("tab", { name: t("tabs.shops") }).click();
-  await getButton(page, /Oʻrikzor/)
+  await getButton(page, /Taxta bozori/)
     .first()
     .waitFor();
   await capture("shops-five-tabs");
-  await press("Oʻrikzor");
+  await press("Taxta bozori");
   await scrollBy(page, 900);
   await capture("shop-without-details");
   await press(t("shops.form.add.phoneAndHours"));
