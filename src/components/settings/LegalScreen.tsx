@@ -1,4 +1,5 @@
 import Camera from "lucide-react-native/icons/camera";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Database from "lucide-react-native/icons/database";
 import Gavel from "lucide-react-native/icons/gavel";
@@ -30,6 +31,7 @@ const SECTIONS = [
   { name: "orders", icon: ClipboardList },
   { name: "location", icon: MapPin },
   { name: "photos", icon: Camera },
+  { name: "figures", icon: ChartColumn },
   { name: "sharing", icon: Share2 },
   { name: "deletion", icon: Trash2 },
 ] as const;
