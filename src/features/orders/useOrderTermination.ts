@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { hasFailureCode } from "@/api/failures";
 import {
   useTerminateOrderMutation,
   type ParticipantRole,
   type TerminationReason,
 } from "@/api/generated/endpoints";
-import { hasFailureCode } from "@/api/failures";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useFeedback } from "@/hooks/useFeedback";
 
