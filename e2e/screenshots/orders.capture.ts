@@ -29,6 +29,10 @@ defineScene("call", async ({ page, t, launch, press, capture }) => {
     .click();
   await press(t("orders.view"));
   await capture("order-requested");
+  await press("Bahodir Karimov");
+  await getText(page, t("orders.openOrder")).waitFor();
+  await capture("profile-open-order");
+  await press(t("common.back"));
   await press(t("orders.transitions.cancel.label"));
   await capture("order-cancel-sheet");
 });
@@ -102,6 +106,10 @@ defineScene("dashboard", async ({ page, t, launch, press, capture }) => {
   await page.route(/worker-profile$/, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), status: "suspended" } });
+  });
+  await page.route(/account\/standing$/, async (route) => {
+    const restrictions = [{ kind: "suspended", reason: "spam", comment: null }];
+    await route.fulfill({ response: await route.fetch(), json: { restrictions, decisions: [] } });
   });
   await page.reload();
   await page.getByRole("tab", { name: t("tabs.work") }).click();
