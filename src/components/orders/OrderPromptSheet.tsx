@@ -7,11 +7,13 @@ import { TextField } from "@/components/form/TextField";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useOpenOrder } from "@/features/orders/useOpenOrder";
 import { useOrderForm } from "@/features/orders/useOrderForm";
 import { listTradeOptions } from "@/features/trades/trades";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
+import { FIELD_HEIGHT } from "@/theme/metrics";
 import { AddressField } from "./AddressField";
 import { OpenOrderLink } from "./OpenOrderNotice";
 
@@ -31,6 +33,7 @@ function OrderFormSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowScreen();
   const form = useOrderForm(prompt);
   const { worker, reason } = prompt;
   const isAfterCall = reason === "afterCall";
@@ -90,7 +93,7 @@ function OrderFormSheet({
         placeholder={t("common.optional")}
         submitError={form.error}
         multiline
-        style={{ minHeight: 76 }}
+        style={{ minHeight: isNarrow ? FIELD_HEIGHT : 76 }}
       />
       <AddressField form={form} />
       <Text variant="caption">{t("orders.prompt.sharing")}</Text>

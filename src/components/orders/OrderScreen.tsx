@@ -21,7 +21,7 @@ import { getOtherParty, isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderAgain } from "@/features/orders/useOrderAgain";
 import { useOrderDetails } from "@/features/orders/useOrderDetails";
 import { useSeenChanges } from "@/features/orders/useUnseenChanges";
-import { formatDateTime } from "@/i18n/formatters";
+import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { RootScreenProps } from "@/routes";
 import { CARD_RADIUS } from "@/theme/metrics";
 import { NotificationPrompt } from "./NotificationPrompt";
@@ -90,6 +90,7 @@ interface OrderContentProps {
 function OrderContent({ order, isPartial, children }: OrderContentProps): ReactElement {
   const { t } = useTranslation();
   const role = useIsCurrentUser(order.worker_id) ? "worker" : "client";
+  const relativeTime = useRelativeTime(order.updated_at);
   const mainAction = useMainAction(order, role);
   const target: MenuTarget = {
     type: "order",
@@ -104,7 +105,7 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
       header={
         <ScreenHeader
           title={t(`orders.stateNames.${order.state}`)}
-          subtitle={`${t(`trades.name.${order.trade}`)} · ${formatDateTime(t, order.updated_at)}`}
+          subtitle={`${t(`trades.name.${order.trade}`)} · ${relativeTime}`}
           actions={<ContentMenuButton target={target} />}
         />
       }

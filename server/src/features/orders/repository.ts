@@ -152,16 +152,6 @@ export function selectOpenOrders(
   );
 }
 
-export async function selectReviewedOrderId(database: Database, reviewId: string): Promise<string> {
-  const row = await selectRow(
-    database,
-    z.object({ order_id: z.string() }),
-    "SELECT order_id FROM reviews WHERE id = :reviewId",
-    { reviewId },
-  );
-  return row.order_id;
-}
-
 export async function eraseOrderNotes(transaction: Database, clientId: string): Promise<void> {
   await executeStatement(transaction, "UPDATE orders SET note = '' WHERE client_id = :clientId", {
     clientId,

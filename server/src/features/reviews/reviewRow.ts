@@ -7,7 +7,7 @@ const contentStatusSchema = z.enum(["visible", "removed"]);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 export const SELECT_REVIEW_SQL = `
-  SELECT reviews.id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,
+  SELECT reviews.id, reviews.order_id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,
     reviews.photo_id, reviews.status, reviews.created_at, orders.trade,
     (SELECT COUNT(*) FROM orders AS jobs
      WHERE jobs.client_id = orders.client_id AND jobs.worker_id = orders.worker_id
@@ -26,6 +26,7 @@ export const reviewRowSchema = reviewSchema
   .pick({ id: true, worker_id: true, trade: true, stars: true, comment: true, created_at: true })
   .extend({
     order_number: z.int(),
+    order_id: z.string(),
     status: contentStatusSchema,
     photo_id: z.string().nullable(),
     author_id: z.string().nullable(),

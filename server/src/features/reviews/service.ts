@@ -5,7 +5,6 @@ import { ApiError } from "../../domain/errors.ts";
 import { buildPage, type Page } from "../../domain/paging.ts";
 import { lockAccountWithUsers } from "../account/lockRepository.ts";
 import { recordOrderNotices } from "../notices/repository.ts";
-import { selectReviewedOrderId } from "../orders/repository.ts";
 import type { Order } from "../orders/schemas.ts";
 import { changeOrderStates, lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
@@ -121,12 +120,11 @@ export async function replyToReview(
 
 async function recordReply(
   transaction: Database,
-  { id: reviewId, author_id: userId }: ReviewRow,
+  { id: reviewId, order_id: orderId, author_id: userId }: ReviewRow,
   text: string,
   now: Date,
 ): Promise<void> {
   await insertReply(transaction, { reviewId, text, now });
   if (!userId) return;
-  const orderId = await selectReviewedOrderId(transaction, reviewId);
   await recordOrderNotices(transaction, [{ userId, orderId, kind: "review_replied" }], now);
 }
