@@ -43,6 +43,11 @@ test("My work keeps its scroll offset when Reviews is selected", async ({ page }
   await launchApp(page, { user: await createWorker() });
   await page.getByRole("tab", { name: "My work" }).click();
   await getButton(page, "First review").waitFor();
+  await page.mouse.move(10, 300);
+  await page.mouse.wheel(0, 400);
+  await expect(page.getByRole("radio", { name: "Reviews" })).toBeInViewport();
+  // The browser reports a scroll to the list shortly after it ends.
+  await page.waitForTimeout(300);
   await page.getByRole("radio", { name: "Reviews" }).click();
 
   await expect(page.getByRole("radio", { name: "Reviews", checked: true })).toBeInViewport();
