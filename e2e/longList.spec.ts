@@ -61,3 +61,14 @@ test("a list that was scrolled far starts at its top after a change of location"
 
   await expect(getText(page, /^Worker 1$/)).toBeInViewport();
 });
+
+test("a list that was scrolled far survives a visit to the location picker", async ({ page }) => {
+  await openLongList(page);
+  while ((await getText(page, /^Worker \d{3}$/).count()) === 0) await page.mouse.wheel(0, 600);
+  await getButton(page, /location/i).click();
+  await getButton(page, /^Yunus/)
+    .first()
+    .click();
+
+  await expect(getText(page, /^Worker 1$/)).toBeInViewport();
+});

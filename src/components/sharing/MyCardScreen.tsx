@@ -16,6 +16,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useAccount } from "@/features/account/useAccount";
 import { useWorkerSharing } from "@/features/sharing/useSharing";
 import { getLoadState } from "@/hooks/getLoadState";
@@ -71,18 +72,22 @@ function CardActions({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
   const { url, shareWorker } = useWorkerSharing(worker);
   const copyText = useCopyText();
+  const isNarrow = useIsNarrowScreen();
 
   return (
-    <ButtonRow flexWrap="nowrap">
+    <ButtonRow>
       <Button
         label={t("sharing.copyLink")}
         variant="soft"
         isFlexible
         onPress={() => copyText(url, t("sharing.linkCopied"))}
       />
-      <XStack minWidth="50%">
-        <Button label={t("sharing.share")} icon={Share2} isFlexible onPress={shareWorker} />
-      </XStack>
+      <Button
+        label={t("sharing.share")}
+        icon={isNarrow ? undefined : Share2}
+        isFlexible
+        onPress={shareWorker}
+      />
     </ButtonRow>
   );
 }

@@ -41,7 +41,12 @@ export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps):
   return (
     <YStack gap={4} marginTop={-8}>
       <XStack alignItems="center" columnGap={8} flexWrap="wrap">
-        <Heading level={1} variant={isNarrow ? "title" : "largeTitle"} maxWidth="100%">
+        <Heading
+          level={1}
+          variant={isNarrow ? "title" : "largeTitle"}
+          maxFontSizeMultiplier={1.2}
+          maxWidth="100%"
+        >
           {worker.display_name}
         </Heading>
         {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
