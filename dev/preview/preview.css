@@ -110,3 +110,9 @@ body > div:not(#root):has([aria-modal]) {
     height: 100vh;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. At zero height FlashList would mount every row. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
