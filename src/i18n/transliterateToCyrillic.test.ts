@@ -7,6 +7,7 @@ it.each([
   ["aeroport yerda", "аэропорт ерда"],
   ["Isʼhoq", "Исҳоқ"],
   ["stansiya, militsiya", "станция, милиция"],
+  ["Xadra (C-14)", "Хадра (Ц-14)"],
   ["OʻCHIRISH", "ЎЧИРИШ"],
 ])("converts %s by rule", (latin, expected) => {
   expect(transliterateToCyrillic(latin)).toBe(expected);
@@ -25,9 +26,15 @@ it.each([
   expect(transliterateToCyrillic(latin)).toBe(expected);
 });
 
-it.each(["{{count}}", "Yaqin Usta", "https://usta.example/w/1", "@usta_aziz", "Whirlpool", "Кран"])(
-  "keeps %s",
-  (text) => {
-    expect(transliterateToCyrillic(`${text} bor`)).toBe(`${text} бор`);
-  },
-);
+it.each([
+  "{{count}}",
+  "Yaqin Usta",
+  "https://usta.example/w/1",
+  "@usta_aziz",
+  "Whirlpool",
+  "CC\u00a0BY",
+  "Tashkent City Mall",
+  "Кран",
+])("keeps %s", (text) => {
+  expect(transliterateToCyrillic(`${text} bor`)).toBe(`${text} бор`);
+});

@@ -16,6 +16,7 @@ const EXCEPTIONS: Record<string, string> = {
   konditsioner: "кондиционер", kompyuter: "компьютер", filtr: "фильтр", asfalt: "асфальт",
   sement: "цемент", sirk: "цирк", obyekt: "объект", podyezd: "подъезд", albom: "альбом",
   moʻjiza: "мўъжиза", moʻtabar: "мўътабар", mayor: "майор", rayon: "район", bulvar: "бульвар",
+  riviera: "ривьера",
 };
 
 const BRAND_NAMES = [
@@ -30,7 +31,10 @@ const BRAND_NAMES = [
   "iPhone",
   "Telegram",
   "ODbL",
-  "CC BY",
+  "CC\\sBY",
+  "Tashkent City Mall",
+  "Tashkent City",
+  "Next",
   "QR",
   "SMS",
 ];
@@ -39,6 +43,8 @@ const BRAND_NAMES = [
 const VERBATIM_SOURCE = `{{.*?}}|<\\S+?>|\\S*(?:@|://|\\w\\.(?:uz|com|ru|me)\\b)\\S*|${BRAND_NAMES.join("|")}`;
 const WORD_SOURCE = "[A-Za-z]+(?:['‘’ʻʼ`][A-Za-z]+)*(?:(?<=[oOgG])['‘ʻ`])?";
 const TOKEN = new RegExp(`(${VERBATIM_SOURCE})|${WORD_SOURCE}`, "g");
+/** The "C" of Tashkent's quarters C-1 to C-27. */
+const CENTRAL_QUARTER_PREFIX = /\bC(?=-\d)/g;
 const LETTER = /[og]ʻ|sʼh|[sc]h|y(?:[uae]|o(?!ʻ))|./g;
 
 function applyRules(word: string): string {
@@ -74,5 +80,7 @@ function transliterateWord(word: string): string {
 
 /** Converts Uzbek from the Latin to the Cyrillic alphabet. Other characters are kept. */
 export function transliterateToCyrillic(text: string): string {
-  return text.replace(TOKEN, (token, verbatim) => (verbatim ? token : transliterateWord(token)));
+  return text
+    .replace(CENTRAL_QUARTER_PREFIX, "Ц")
+    .replace(TOKEN, (token, verbatim) => (verbatim ? token : transliterateWord(token)));
 }
