@@ -5,6 +5,10 @@ export const BRAND_GRADIENT: Gradient = ["#087F8C", "#0B5CAD"];
 /** The background of a control on the brand gradient. */
 export const BRAND_OVERLAY = "rgba(0, 0, 0, 0.24)";
 
+/** For what is the same in both themes, such as the photo viewer and the QR code. */
+export const WHITE = "#FFFFFF";
+export const BLACK = "#000000";
+
 export const TILE_GRADIENTS = {
   blue: ["#2F9BF0", "#1565C8"],
   amber: ["#F7AE1E", "#E07800"],

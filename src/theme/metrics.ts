@@ -1,9 +1,13 @@
 export const GUTTER = 20;
 export const GAP = 12;
 export const CARD_RADIUS = 20;
+export const SHEET_RADIUS = 28;
+export const HERO_RADIUS = 32;
+export const PHOTO_RADIUS = 12;
 export const FIELD_RADIUS = 14;
 export const FIELD_HEIGHT = 52;
 export const PILL_RADIUS = 999;
 export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 62;
 export const FLOATING_SHADOW = "0 8px 24px rgba(12, 17, 27, 0.16)";
+export const RAISED_SHADOW = "0 1px 3px rgba(12, 17, 27, 0.14)";

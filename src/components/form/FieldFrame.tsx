@@ -6,6 +6,8 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 
 interface FieldFrameProps {
   label: string;
+  /** For a short form whose placeholders and values name its fields. Screen readers keep the label. */
+  isLabelHidden?: boolean;
   hint?: string;
   /** Replaces the hint. */
   error?: string;
@@ -15,6 +17,7 @@ interface FieldFrameProps {
 
 export function FieldFrame({
   label,
+  isLabelHidden,
   hint,
   error,
   counter,
@@ -25,7 +28,7 @@ export function FieldFrame({
 
   return (
     <ErrorAnchor error={error} style={{ gap: 6 }}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {(note !== undefined || counter !== undefined) && (
         <XStack gap={12}>

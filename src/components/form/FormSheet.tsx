@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
-import { Button } from "@/components/ui/Button";
-import { SubmitArea } from "@/components/ui/errorScroll";
+import { SheetActions } from "@/components/ui/SheetActions";
 import type { SheetFormFlow } from "@/hooks/formFlow";
 import { useOpenSheets } from "@/hooks/openSheets";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
@@ -72,12 +71,14 @@ export function FormSheet({
         title={t("common.discard.title")}
         description={t("common.discard.description")}
       >
-        <Button label={t("common.discard.confirm")} variant="danger" onPress={discardForm} />
-        <Button
-          label={t("common.discard.cancel")}
-          variant="plain"
-          size="small"
-          onPress={resumeEditing}
+        <SheetActions
+          confirmButton={{
+            label: t("common.discard.confirm"),
+            variant: "danger",
+            onPress: discardForm,
+          }}
+          cancelLabel={t("common.discard.cancel")}
+          onCancel={resumeEditing}
         />
       </BottomSheet>
     );
@@ -93,19 +94,15 @@ export function FormSheet({
     >
       {children}
       <FailureBanner error={form.error} />
-      <SubmitArea>
-        <Button
-          label={submitLabel}
-          variant={submitVariant}
-          isLoading={form.isSubmitting}
-          onPress={submitOnce}
-        />
-      </SubmitArea>
-      <Button
-        label={cancelLabel ?? t("common.cancel")}
-        variant="plain"
-        size="small"
-        onPress={requestClose}
+      <SheetActions
+        confirmButton={{
+          label: submitLabel,
+          variant: submitVariant,
+          isLoading: form.isSubmitting,
+          onPress: submitOnce,
+        }}
+        cancelLabel={cancelLabel}
+        onCancel={requestClose}
       />
     </BottomSheet>
   );

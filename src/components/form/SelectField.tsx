@@ -23,6 +23,7 @@ interface SelectFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   label: string;
+  isLabelHidden?: boolean;
   placeholder?: string;
   options: SelectOption[];
 }
@@ -31,6 +32,7 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  isLabelHidden,
   placeholder = "",
   options,
 }: SelectFieldProps<Values, Output>): ReactElement {
@@ -42,7 +44,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const selected = options.find((option) => option.value === value);
 
   return (
-    <FieldFrame label={label} error={error?.message}>
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error?.message}>
       <Dropdown
         // A list anchored to the field would be misplaced when the keyboard moves the sheet.
         mode="modal"

@@ -21,6 +21,7 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   label: string;
+  isLabelHidden?: boolean;
   hint?: string;
   /** Shows a counter. Longer text gets an error rather than being cut off. */
   characterLimit?: number;
@@ -32,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  isLabelHidden,
   hint,
   characterLimit,
   submitError,
@@ -56,6 +58,7 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <FieldFrame
       label={label}
+      isLabelHidden={isLabelHidden}
       hint={hint}
       error={error?.message}
       counter={characterLimit ? `${countCharacters(value)} / ${characterLimit}` : undefined}

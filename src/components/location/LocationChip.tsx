@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
+import { BRAND_OVERLAY } from "@/theme/colors";
 import { PILL_RADIUS } from "@/theme/metrics";
 
 /** Shows the search centre and opens the location picker. */
@@ -30,7 +31,7 @@ export function LocationChip({ isOnBrand = false }: { isOnBrand?: boolean }): Re
         paddingHorizontal={14}
         borderRadius={PILL_RADIUS}
         {...(isOnBrand
-          ? { backgroundColor: "rgba(0, 0, 0, 0.24)" }
+          ? { backgroundColor: BRAND_OVERLAY }
           : { backgroundColor: "$card", borderWidth: 1, borderColor: "$border" })}
       >
         <Icon icon={MapPin} size={16} color={isOnBrand ? "onBrand" : "accent"} />

@@ -23,6 +23,7 @@ export function AddressField({ form }: { form: OrderForm }): ReactElement {
   return (
     <FieldFrame
       label={label}
+      isLabelHidden
       hint={form.hasPoint ? t("orders.address.picked") : undefined}
       error={error?.message}
     >
@@ -39,7 +40,7 @@ export function AddressField({ form }: { form: OrderForm }): ReactElement {
           <Input
             ref={ref}
             aria-label={label}
-            placeholder={t("common.optional")}
+            placeholder={t("orders.address.placeholder")}
             autoComplete="street-address"
             value={value}
             onChangeText={(text) => {

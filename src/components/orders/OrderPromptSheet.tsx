@@ -71,7 +71,7 @@ function OrderFormSheet({
       form={form}
       isOpen={isOpen && !form.isPickingPoint}
       onClose={closeSheet}
-      submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.record")}
+      submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.prompt.submit")}
       cancelLabel={isAfterCall ? t("orders.prompt.notNow") : undefined}
       title={t(`orders.prompt.title.${reason}`)}
       description={t(
@@ -82,6 +82,7 @@ function OrderFormSheet({
         <SelectField
           control={form.control}
           name="trade"
+          isLabelHidden
           label={t("orders.prompt.trade")}
           options={listTradeOptions(t, worker.trades)}
         />
@@ -90,7 +91,8 @@ function OrderFormSheet({
         control={form.control}
         name="note"
         label={t("orders.prompt.note")}
-        placeholder={t("common.optional")}
+        isLabelHidden
+        placeholder={t("orders.prompt.notePlaceholder")}
         submitError={form.error}
         multiline
         style={{ minHeight: isNarrow ? FIELD_HEIGHT : 76 }}

@@ -3,9 +3,9 @@ import Phone from "lucide-react-native/icons/phone";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
 import { type OrderDetails, type ParticipantRole } from "@/api/generated/endpoints";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
-import { ReviewCard } from "@/components/reviews/ReviewCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
@@ -23,12 +23,13 @@ import { useOrderDetails } from "@/features/orders/useOrderDetails";
 import { useSeenChanges } from "@/features/orders/useUnseenChanges";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { RootScreenProps } from "@/routes";
-import { CARD_RADIUS } from "@/theme/metrics";
+import { PILL_RADIUS } from "@/theme/metrics";
 import { NotificationPrompt } from "./NotificationPrompt";
 import { hasNextStep, OrderActions } from "./OrderActions";
-import { OrderJobCard } from "./OrderJobCard";
+import { OrderJob } from "./OrderJob";
 import { OrderOptions } from "./OrderOptions";
-import { OrderPartyCard } from "./OrderPartyCard";
+import { OrderParty } from "./OrderParty";
+import { OrderReview } from "./OrderReview";
 import { OrderTimeline } from "./OrderTimeline";
 
 export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
@@ -50,8 +51,12 @@ export function OrderScreen({ route }: RootScreenProps<"Order">): ReactElement {
     <Screen header={<ScreenHeader title={t("orders.order")} />}>
       <LoadPlaceholder state={loadState}>
         <Skeleton>
-          {[80, 100, 160].map((height) => (
-            <SkeletonBlock key={height} height={height} borderRadius={CARD_RADIUS} />
+          <XStack alignItems="center" gap={14} paddingVertical={8}>
+            <SkeletonBlock width={50} height={50} borderRadius={PILL_RADIUS} />
+            <SkeletonBlock width="50%" height={18} />
+          </XStack>
+          {(["85%", "55%", "65%", "60%"] as const).map((width) => (
+            <SkeletonBlock key={width} width={width} height={16} marginTop={8} />
           ))}
         </Skeleton>
       </LoadPlaceholder>
@@ -112,9 +117,9 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
       footer={mainAction}
     >
       {children}
-      <OrderPartyCard order={order} role={role} />
-      <OrderJobCard order={order} role={role} />
-      {order.review && <ReviewCard review={order.review} />}
+      <OrderParty order={order} role={role} />
+      <OrderJob order={order} role={role} />
+      {order.review && <OrderReview review={order.review} />}
       {order.state === "reviewed" && !order.review && !isPartial && (
         <Banner tone="neutral" icon={Info} message={t("orders.reviewRemoved")} />
       )}

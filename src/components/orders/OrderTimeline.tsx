@@ -7,8 +7,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { buildTimeline } from "@/features/orders/orderTimeline";
 import { useServerClock } from "@/hooks/useServerClock";
@@ -32,12 +32,16 @@ export function OrderTimeline({
   const now = useServerClock().now();
   const formatTime = (time: string): string =>
     isSameDay(time, now) ? lightFormat(time, "HH:mm") : formatRelativeTime(t, time, now);
+  const steps = buildTimeline(t, order, role);
 
   return (
-    <Card gap={14}>
-      {buildTimeline(t, order, role).map(({ status, label, detail, time }) => (
+    <Section gap={0}>
+      {steps.map(({ status, label, detail, time }, index) => (
         <XStack key={label} gap={GAP}>
-          <Icon {...STEP_ICONS[status]} size={22} />
+          <YStack alignItems="center">
+            <Icon {...STEP_ICONS[status]} size={22} />
+            {steps[index + 1] && <StepConnector isDone={steps[index + 1]?.status === "done"} />}
+          </YStack>
           <YStack flex={1}>
             {status === "pending" ? (
               <Text color="$textSecondary">{label}</Text>
@@ -53,6 +57,19 @@ export function OrderTimeline({
           )}
         </XStack>
       ))}
-    </Card>
+    </Section>
+  );
+}
+
+function StepConnector({ isDone }: { isDone: boolean }): ReactElement {
+  return (
+    <YStack
+      flexGrow={1}
+      width={2}
+      minHeight={14}
+      marginVertical={2}
+      backgroundColor={isDone ? "$accent" : "$controlBorder"}
+      opacity={isDone ? 1 : 0.4}
+    />
   );
 }

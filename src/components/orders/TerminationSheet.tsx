@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { ParticipantRole } from "@/api/generated/endpoints";
 import { FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { OptionList } from "@/components/ui/OptionList";
+import { SheetActions } from "@/components/ui/SheetActions";
 import { Text } from "@/components/ui/Text";
 import { TERMINATION_REASONS, useOrderTermination } from "@/features/orders/useOrderTermination";
 
@@ -41,17 +40,17 @@ export function TerminationSheet({
       />
       <Text variant="caption">{t(`orders.termination.consequence.${role}`)}</Text>
       <FailureBanner error={error} />
-      <ButtonRow>
-        <Button label={t("orders.termination.keep")} variant="outline" onPress={onClose} />
-        <Button
-          label={t("orders.termination.confirm")}
-          variant="danger"
-          isFlexible
-          isDisabled={!reason}
-          isLoading={isRunning}
-          onPress={terminateOrder}
-        />
-      </ButtonRow>
+      <SheetActions
+        confirmButton={{
+          label: t("orders.termination.confirm"),
+          variant: "danger",
+          isDisabled: !reason,
+          isLoading: isRunning,
+          onPress: terminateOrder,
+        }}
+        cancelLabel={t("orders.termination.keep")}
+        onCancel={onClose}
+      />
     </BottomSheet>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { YStack } from "tamagui";
 import { useGetOrderQuery, type Order } from "@/api/generated/endpoints";
 import { RatingField } from "@/components/form/RatingField";
 import { TextField } from "@/components/form/TextField";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -15,6 +15,7 @@ import { REVIEW_LIMITS, useReviewComposer } from "@/features/reviews/useReviewCo
 import { useReviewPhoto } from "@/features/reviews/useReviewPhoto";
 import { getLoadState } from "@/hooks/getLoadState";
 import type { RootScreenProps } from "@/routes";
+import { CARD_RADIUS } from "@/theme/metrics";
 import { ReviewPhotoField } from "./ReviewPhotoField";
 
 /** The form waits for the order, whose response also sets the clock that stamps the photo. */
@@ -30,7 +31,7 @@ export function ReviewComposerScreen({ route }: RootScreenProps<"ReviewComposer"
       <LoadPlaceholder state={getLoadState(query)}>
         <Skeleton>
           {[110, 240, 120].map((height) => (
-            <SkeletonBlock key={height} height={height} borderRadius={20} />
+            <SkeletonBlock key={height} height={height} borderRadius={CARD_RADIUS} />
           ))}
         </Skeleton>
       </LoadPlaceholder>
@@ -70,9 +71,9 @@ function ReviewForm({
         </>
       }
     >
-      <Card>
+      <YStack paddingVertical={8}>
         <RatingField control={control} name="stars" label={t("reviews.composer.stars")} />
-      </Card>
+      </YStack>
       <ReviewPhotoField {...photo} />
       <TextField
         control={control}

@@ -70,7 +70,11 @@ export function ReviewGalleryScreen({
         renderItem={renderRow}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={side} />
+            <XStack gap={GAP}>
+              {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+                <SkeletonBlock key={index} width={side} height={side} />
+              ))}
+            </XStack>
           </Skeleton>
         }
         emptyState={

@@ -16,6 +16,7 @@ import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { SearchField } from "@/components/ui/SearchField";
 import { Heading } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { isPhoneQuery } from "@/features/search/usePhoneLookup";
 import { useProblemSearch } from "@/features/search/useProblemSearch";
 import { useTradeCounts } from "@/features/search/useTradeCounts";
@@ -68,6 +69,7 @@ function ProblemSearchLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const { query, setQuery, trades, emergency, isUnmatched } = useProblemSearch();
   const isHeaderShown = query === "" || height / fontScale >= MIN_HEIGHT_FOR_HEADER;
 
@@ -87,7 +89,7 @@ function ProblemSearchLayout({
                   onPress={() => navigation.navigate("SavedWorkers")}
                 />
               </XStack>
-              <Heading level={1} variant="largeTitle" color="$onBrand">
+              <Heading level={1} variant={isNarrow ? "title" : "largeTitle"} color="$onBrand">
                 {t("search.homeTitle")}
               </Heading>
             </>

@@ -11,6 +11,7 @@ import { Chip } from "@/components/ui/Chip";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { WorkerListItem, WorkerListSkeleton } from "@/components/workers/WorkerListItem";
 import { useSearchCentre, useSearchCentreLabel } from "@/features/location/useSearchCentre";
 import { useWorkerSearch } from "@/features/search/useWorkerSearch";
@@ -24,6 +25,8 @@ export function ResultsScreen({
   const { t } = useTranslation();
   const centre = useSearchCentre();
   const centreLabel = useSearchCentreLabel();
+  const isNarrow = useIsNarrowScreen();
+  const subtitle = isNarrow ? centreLabel : `${t("search.nearestFirst")} · ${centreLabel}`;
   const { trade } = route.params;
   const search = useWorkerSearch(trade, route.params.isAvailableOnly);
   const { list, searchKey, isAvailableOnly, isTopRatedOnly } = search;
@@ -41,7 +44,7 @@ export function ResultsScreen({
         <>
           <ScreenHeader
             title={t(`trades.plural.${trade}`)}
-            subtitle={centre ? `${t("search.nearestFirst")} · ${centreLabel}` : undefined}
+            subtitle={centre ? subtitle : undefined}
             actions={<LocationButton />}
           />
           <RadiusSelector />
@@ -60,13 +63,13 @@ export function ResultsScreen({
               <XStack marginVertical={-3} columnGap={8} flexWrap="wrap">
                 <Chip
                   label={t("workers.availableNow")}
-                  icon={Clock}
+                  icon={isNarrow ? undefined : Clock}
                   isSelected={isAvailableOnly}
                   onPress={() => search.setIsAvailableOnly(!isAvailableOnly)}
                 />
                 <Chip
                   label={t("profile.topRated.filter")}
-                  icon={Star}
+                  icon={isNarrow ? undefined : Star}
                   isSelected={isTopRatedOnly}
                   onPress={() => search.setIsTopRatedOnly(!isTopRatedOnly)}
                 />

@@ -43,7 +43,7 @@ export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement 
               paddingTop={12}
               paddingBottom={10}
             >
-              <IconTile {...TRADE_STYLES[trade]} size={56} />
+              <IconTile {...TRADE_STYLES[trade]} size={hasThreeColumns ? 56 : 40} />
               <Text
                 variant="label"
                 fontSize={textWidth < COMPACT_TEXT_WIDTH && hasThreeColumns ? 12 : 13}

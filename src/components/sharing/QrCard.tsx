@@ -11,7 +11,7 @@ import { Heading, Text } from "@/components/ui/Text";
 import { useWorkerSharing } from "@/features/sharing/useSharing";
 import { formatTradeNames } from "@/features/trades/trades";
 import { formatDecimal } from "@/i18n/formatters";
-import { PALETTES } from "@/theme/colors";
+import { PALETTES, WHITE } from "@/theme/colors";
 import { CARD_RADIUS, GAP, GUTTER } from "@/theme/metrics";
 
 export const QR_CARD_RADIUS = 28;
@@ -55,7 +55,7 @@ export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
         position="relative"
         padding={GUTTER}
         borderRadius={CARD_RADIUS}
-        backgroundColor="white"
+        backgroundColor={WHITE}
       >
         <SvgXml
           xml={renderSVG(url, { ecc: "M", border: 0, blackColor: PALETTES.light.textPrimary })}

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { useShopDetails } from "@/features/shops/useShopDetails";
 import type { RootScreenProps } from "@/routes";
 import { TILE_GRADIENTS } from "@/theme/colors";
@@ -45,7 +45,13 @@ export function ShopDetailScreen({
       )}
       {!isNotFound && (
         <LoadPlaceholder state={loadState}>
-          <CardListSkeleton count={3} />
+          <Skeleton>
+            <SkeletonBlock width="65%" height={26} />
+            <SkeletonBlock width="40%" />
+            <SkeletonBlock height={148} marginTop={8} />
+            <SkeletonBlock width="80%" />
+            <SkeletonBlock width="55%" />
+          </Skeleton>
         </LoadPlaceholder>
       )}
     </Screen>

@@ -10,19 +10,20 @@ import { XStack, YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
 import { OpenStreetMapCredit } from "@/components/location/OpenStreetMapCredit";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { useDialer } from "@/features/calls/useDialer";
 import { formatShopAddress } from "@/features/shops/formatShop";
-import { PIN_COLORS, SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
+import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { useShopActions } from "@/features/shops/useShopActions";
 import { formatDistance } from "@/i18n/formatters";
 import { useScriptConverter } from "@/i18n/languages";
 import { GAP } from "@/theme/metrics";
+import { PIN_COLORS } from "@/theme/pinColors";
 import { formatPhone } from "@/utils/phone";
 import { ShopEditButton } from "./ShopEditButton";
 import { ShopOpenStatus } from "./ShopOpenStatus";
@@ -42,7 +43,7 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
   return (
     <Screen header={header} footer={<Button {...mainAction} />}>
       <ShopIdentity shop={shop} />
-      <Card gap={GAP}>
+      <YStack gap={GAP} paddingBottom={4}>
         <MapFrame
           height={148}
           centre={{ lat, lng }}
@@ -55,20 +56,11 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
           label={t("shops.address")}
           value={formatShopAddress(t, shop, convertScript)}
           fallback={t("shops.addressNotListed")}
+          action={<IconButton icon={Copy} label={t("shops.copyAddress")} onPress={copyAddress} />}
         />
-        <ButtonRow>
-          <Button
-            label={t("shops.copyAddress")}
-            icon={Copy}
-            variant="outline"
-            size="small"
-            isFlexible
-            onPress={copyAddress}
-          />
-          {phone && <Button {...mapsAction} variant="soft" size="small" isFlexible />}
-        </ButtonRow>
-      </Card>
-      <Card gap={GAP}>
+        {phone && <Button {...mapsAction} variant="soft" size="small" />}
+      </YStack>
+      <Section>
         <ShopFact
           icon={Phone}
           label={t("shops.phone")}
@@ -83,9 +75,9 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
             fallback={t("shops.hoursNotListed")}
           />
         )}
-        <ShopEditButton shop={shop} />
-      </Card>
+      </Section>
       {hours && <ShopWeekHours hours={hours} today={shop.open_status && shop.today} />}
+      <ShopEditButton shop={shop} />
       <OpenStreetMapCredit />
     </Screen>
   );
@@ -116,9 +108,10 @@ interface ShopFactProps {
   value: string | null;
   /** Replaces `label` and `value` when `value` is null. */
   fallback: string;
+  action?: ReactElement;
 }
 
-function ShopFact({ icon, label, value, fallback }: ShopFactProps): ReactElement {
+function ShopFact({ icon, label, value, fallback, action }: ShopFactProps): ReactElement {
   return (
     <XStack alignItems="center" gap={GAP}>
       <IconTile icon={icon} size={34} tone={value ? "accent" : "neutral"} />
@@ -132,6 +125,7 @@ function ShopFact({ icon, label, value, fallback }: ShopFactProps): ReactElement
           <Text color="$textSecondary">{fallback}</Text>
         )}
       </YStack>
+      {action}
     </XStack>
   );
 }

@@ -7,9 +7,9 @@ import { TextField } from "@/components/form/TextField";
 import { WeeklyHoursField } from "@/components/hours/WeeklyHoursField";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { SHOP_TYPE_STYLES, SHOP_TYPES } from "@/features/shops/shopTypes";
@@ -50,14 +50,14 @@ export function ShopFormScreen({ route: { params } }: RootScreenProps<"ShopForm"
       {!isClosed && <ContactFields form={form} />}
       {shop && !isClosed && <IdentityFields form={form} />}
       {shop && (
-        <Card>
+        <Section>
           <SwitchField
             control={control}
             name="isClosed"
             label={t("shops.form.closed")}
             description={t("shops.form.closedHint")}
           />
-        </Card>
+        </Section>
       )}
       <FailureBanner error={form.error} />
       <UnsavedChangesGuard hasChanges={form.hasUnsavedChanges} />
@@ -68,7 +68,7 @@ export function ShopFormScreen({ route: { params } }: RootScreenProps<"ShopForm"
 function IdentityFields({ form: { control, error } }: { form: ShopForm }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card gap={14}>
+    <Section gap={14}>
       <TextField control={control} name="name" label={t("shops.form.name")} submitError={error} />
       <SelectField
         control={control}
@@ -88,14 +88,14 @@ function IdentityFields({ form: { control, error } }: { form: ShopForm }): React
         label={t("shops.address")}
         hint={t("shops.form.addressHint")}
       />
-    </Card>
+    </Section>
   );
 }
 
 function ContactFields({ form: { control } }: { form: ShopForm }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card gap={14}>
+    <Section gap={14}>
       <TextField
         control={control}
         name="phone"
@@ -105,6 +105,6 @@ function ContactFields({ form: { control } }: { form: ShopForm }): ReactElement 
         autoComplete="off"
       />
       <WeeklyHoursField control={control} name="hours" label={t("shops.hours")} />
-    </Card>
+    </Section>
   );
 }

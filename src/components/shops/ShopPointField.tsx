@@ -6,8 +6,8 @@ import { FieldFrame } from "@/components/form/FieldFrame";
 import { Button } from "@/components/ui/Button";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { usePointPicker } from "@/features/location/usePointPicker";
-import { PIN_COLORS } from "@/features/shops/shopTypes";
 import type { ShopForm } from "@/features/shops/useShopForm";
+import { PIN_COLORS } from "@/theme/pinColors";
 
 export function ShopPointField({ control }: Pick<ShopForm, "control">): ReactElement {
   const { t } = useTranslation();

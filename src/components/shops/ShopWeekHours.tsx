@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Weekday, WeeklyHours } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { formatDayHours, WEEKDAYS } from "@/features/hours/weeklyHours";
 import { GAP } from "@/theme/metrics";
@@ -16,7 +16,7 @@ interface ShopWeekHoursProps {
 export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card gap={6}>
+    <Section gap={6}>
       <Heading>{t("shops.hours")}</Heading>
       <YStack marginHorizontal={-8}>
         {WEEKDAYS.map((weekday) => {
@@ -43,6 +43,6 @@ export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElemen
           );
         })}
       </YStack>
-    </Card>
+    </Section>
   );
 }

@@ -12,9 +12,9 @@ import { useBottomInset } from "@/components/ui/useBottomInset";
 import type { MapViewProps } from "@/device/types";
 import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
 import { computeMapRegion } from "@/features/shops/computeMapRegion";
-import { PIN_COLORS } from "@/features/shops/shopTypes";
 import type { ShopSearch } from "@/features/shops/useShopSearch";
 import { GAP, GUTTER } from "@/theme/metrics";
+import { PIN_COLORS } from "@/theme/pinColors";
 import type { Coordinates } from "@/utils/geography";
 import { ShopListItem } from "./ShopListItem";
 

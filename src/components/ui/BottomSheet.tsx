@@ -3,7 +3,7 @@ import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "reac
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet, YStack } from "tamagui";
 import { useOpenSheets } from "@/hooks/openSheets";
-import { GAP, GUTTER } from "@/theme/metrics";
+import { GAP, GUTTER, SHEET_RADIUS } from "@/theme/metrics";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { Heading, Text } from "./Text";
 
@@ -74,7 +74,11 @@ export function BottomSheet({
         exitStyle={{ opacity: 0 }}
         onPress={Keyboard.dismiss}
       />
-      <Sheet.Frame backgroundColor="$card" borderTopLeftRadius={28} borderTopRightRadius={28}>
+      <Sheet.Frame
+        backgroundColor="$card"
+        borderTopLeftRadius={SHEET_RADIUS}
+        borderTopRightRadius={SHEET_RADIUS}
+      >
         <YStack height={HANDLE_AREA_HEIGHT} alignItems="center" justifyContent="center">
           <YStack width={40} height={5} borderRadius={3} backgroundColor="$border" />
         </YStack>

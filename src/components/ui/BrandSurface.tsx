@@ -2,7 +2,7 @@ import { useId, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 import { YStack, type YStackProps } from "tamagui";
-import { BRAND_GRADIENT } from "@/theme/colors";
+import { BRAND_GRADIENT, WHITE } from "@/theme/colors";
 import { GradientFill } from "./GradientFill";
 
 const STAR_TILE_SIZE = 56;
@@ -23,7 +23,7 @@ export function BrandSurface({ children, ...props }: YStackProps): ReactElement 
               height={STAR_TILE_SIZE}
               patternUnits="userSpaceOnUse"
             >
-              <Path d={EIGHT_POINTED_STAR} fill="none" stroke="white" strokeOpacity={0.09} />
+              <Path d={EIGHT_POINTED_STAR} fill="none" stroke={WHITE} strokeOpacity={0.09} />
             </Pattern>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { BottomSheet, type SheetControlProps } from "./BottomSheet";
-import { Button } from "./Button";
+import { SheetActions } from "./SheetActions";
 
 interface ConfirmSheetProps extends SheetControlProps {
   title: string;
@@ -25,16 +24,13 @@ export function ConfirmSheet({
   onConfirm,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
-  const { t } = useTranslation();
   const confirmOnce = useExclusiveAction(onConfirm);
   return (
     <BottomSheet {...sheet}>
-      <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={confirmOnce} />
-      <Button
-        label={cancelLabel ?? t("common.cancel")}
-        variant="plain"
-        size="small"
-        onPress={sheet.onClose}
+      <SheetActions
+        confirmButton={{ label: confirmLabel, variant, isLoading, onPress: confirmOnce }}
+        cancelLabel={cancelLabel}
+        onCancel={sheet.onClose}
       />
     </BottomSheet>
   );

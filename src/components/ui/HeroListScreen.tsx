@@ -4,7 +4,7 @@ import { createContext, useRef, useState, type ReactElement, type ReactNode } fr
 import type { ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
-import { GAP, GUTTER } from "@/theme/metrics";
+import { GAP, GUTTER, HERO_RADIUS } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
 
 const CARD_OVERLAP = 34;
@@ -52,8 +52,8 @@ export function HeroListScreen({
           paddingHorizontal={GUTTER}
           paddingTop={topInset + 8}
           paddingBottom={CARD_OVERLAP + GAP}
-          borderBottomLeftRadius={32}
-          borderBottomRightRadius={32}
+          borderBottomLeftRadius={HERO_RADIUS}
+          borderBottomRightRadius={HERO_RADIUS}
         >
           {hero}
         </BrandSurface>

@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { YStack } from "tamagui";
-import { GAP, GUTTER } from "@/theme/metrics";
+import { GAP, GUTTER, HERO_RADIUS } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { FIELD_CLEARANCE, ScreenFooter } from "./Screen";
@@ -45,8 +45,8 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
           padding={GUTTER}
           paddingTop={topInset + 6}
           paddingBottom={24}
-          borderBottomLeftRadius={32}
-          borderBottomRightRadius={32}
+          borderBottomLeftRadius={HERO_RADIUS}
+          borderBottomRightRadius={HERO_RADIUS}
         >
           {hero}
         </BrandSurface>

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { XStack, YStack } from "tamagui";
+import { BLACK } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -65,7 +66,7 @@ export function PhotoViewer({
   }
 
   return (
-    <YStack flex={1} overflow="hidden" backgroundColor="black">
+    <YStack flex={1} overflow="hidden" backgroundColor={BLACK}>
       <StatusBar style="light" />
       <FlatList
         ref={pagerRef}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { XStack, YStack } from "tamagui";
-import { PILL_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
+import { PILL_RADIUS, RAISED_SHADOW, TOUCH_TARGET } from "@/theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     padding: 3,
   },
-  selected: { boxShadow: "0 1px 3px rgba(12, 17, 27, 0.14)" },
+  selected: { boxShadow: RAISED_SHADOW },
 });

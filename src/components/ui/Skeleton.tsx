@@ -13,7 +13,7 @@ import { Card } from "./Card";
 export const SkeletonBlock = styled(YStack, {
   height: 12,
   borderRadius: 12,
-  backgroundColor: "$input",
+  backgroundColor: "$border",
 });
 
 /** Pulses its children, which have the shape of the content that is loading. */

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { YStack } from "tamagui";
-import { BRAND_GRADIENT } from "@/theme/colors";
+import { BRAND_GRADIENT, WHITE } from "@/theme/colors";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";
 import { Text } from "./Text";
@@ -64,6 +64,6 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: GAP },
-  thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: "white" },
+  thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: WHITE },
   invertedThumb: { backgroundColor: BRAND_GRADIENT[0] },
 });

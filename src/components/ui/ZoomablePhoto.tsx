@@ -11,6 +11,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { YStack } from "tamagui";
+import { WHITE } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -97,7 +98,7 @@ export function ZoomablePhoto({
         {status === "loading" && (
           <ActivityIndicator
             aria-label={t("common.loading")}
-            color="white"
+            color={WHITE}
             style={StyleSheet.absoluteFill}
           />
         )}

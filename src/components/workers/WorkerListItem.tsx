@@ -15,13 +15,14 @@ import { Pill } from "@/components/ui/Pill";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
 import { formatTradeNames } from "@/features/trades/trades";
 import { isPaused, type ListedWorker } from "@/features/workers/listedWorker";
 import { useIsAvailableNow } from "@/features/workers/useIsAvailableNow";
 import { formatDecimal, formatDistance, formatInteger } from "@/i18n/formatters";
-import { GAP, TOUCH_TARGET } from "@/theme/metrics";
+import { GAP, PHOTO_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 
 const PHOTO_SLOTS = [0, 1, 2];
 const PHOTO_HEIGHT = 72;
@@ -37,6 +38,7 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
   const navigation = useNavigation();
   const isSelf = useIsCurrentUser(worker.id);
   const callWorker = useWorkerCall();
+  const isNarrow = useIsNarrowScreen();
   const phone = isSelf ? null : worker.phone;
 
   // The call button lies over the card, not inside it, so that screen readers reach both.
@@ -49,7 +51,11 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
       >
         <Card>
           <XStack gap={GAP}>
-            <Avatar name={worker.display_name} photoUrl={worker.photo_url} />
+            <Avatar
+              name={worker.display_name}
+              photoUrl={worker.photo_url}
+              size={isNarrow ? 44 : 56}
+            />
             <YStack flex={1} gap={3}>
               <YStack gap={3} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>
                 <Text variant="subtitle" numberOfLines={2}>
@@ -139,7 +145,7 @@ function JobPhotos({ urls }: { urls: string[] }): ReactElement {
             <Photo
               url={urls[index]}
               size="card"
-              style={{ height: PHOTO_HEIGHT, borderRadius: 12 }}
+              style={{ height: PHOTO_HEIGHT, borderRadius: PHOTO_RADIUS }}
             />
           )}
         </YStack>

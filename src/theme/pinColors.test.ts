@@ -1,4 +1,4 @@
-import { PIN_COLORS } from "./shopTypes";
+import { PIN_COLORS } from "./pinColors";
 
 function computeHue(color: string) {
   const [red, green, blue] = color.match(/\w\w/g).map((hex) => parseInt(hex, 16));

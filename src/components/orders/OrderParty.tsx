@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -13,13 +12,12 @@ import { formatUserName } from "@/features/account/formatUserName";
 import { useDialer } from "@/features/calls/useDialer";
 import { getOtherParty } from "@/features/orders/orderRules";
 import { formatDecimal } from "@/i18n/formatters";
-import { GAP } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
 import { CallButton } from "./CallButton";
 import { PartyAvatar } from "./PartyAvatar";
 
 /** The other party. A client can open the worker's profile, and a worker can call the client. */
-export function OrderPartyCard({
+export function OrderParty({
   order,
   role,
 }: {
@@ -34,8 +32,8 @@ export function OrderPartyCard({
   const worker = order.worker_contact;
   const clientPhone = role === "worker" ? party?.phone : null;
 
-  const card = (
-    <Card flexDirection="row" alignItems="center" gap={GAP}>
+  const summary = (
+    <XStack alignItems="center" gap={14} paddingTop={8} paddingBottom={6}>
       <PartyAvatar party={party} trade={order.trade} />
       <YStack flex={1} gap={2}>
         <Text variant="subtitle">{name}</Text>
@@ -49,9 +47,9 @@ export function OrderPartyCard({
       </YStack>
       {clientPhone && <CallButton name={name} onPress={() => dialNumber(clientPhone)} />}
       {worker && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
-    </Card>
+    </XStack>
   );
-  if (!worker) return card;
+  if (!worker) return summary;
 
   return (
     <Touchable
@@ -59,7 +57,7 @@ export function OrderPartyCard({
         navigation.navigate("WorkerProfile", { workerId: worker.id, trade: order.trade })
       }
     >
-      {card}
+      {summary}
     </Touchable>
   );
 }

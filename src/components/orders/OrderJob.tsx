@@ -8,14 +8,14 @@ import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useOrderAddress } from "@/features/orders/useOrderAddress";
 import { GAP } from "@/theme/metrics";
 
 /** The note and the address. It renders nothing without either. */
-export function OrderJobCard({
+export function OrderJob({
   order,
   role,
 }: {
@@ -28,7 +28,7 @@ export function OrderJobCard({
 
   const hintState = order.state === "accepted" ? "accepted" : "requested";
   return (
-    <Card gap={14}>
+    <Section>
       {order.note !== "" && (
         <XStack gap={GAP}>
           <Icon icon={MessageSquareText} size={22} color="textSecondary" />
@@ -66,6 +66,6 @@ export function OrderJobCard({
           />
         </ButtonRow>
       )}
-    </Card>
+    </Section>
   );
 }

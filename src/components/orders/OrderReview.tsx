@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { Review } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
-import { ReviewContent } from "./ReviewContent";
+import { ReviewContent } from "@/components/reviews/ReviewContent";
+import { Section } from "@/components/ui/Section";
 
-/** One review outside a list. */
-export function ReviewCard({ review }: { review: Review }): ReactElement {
+export function OrderReview({ review }: { review: Review }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Card>
+    <Section>
       <ReviewContent
         review={review}
         onPhotoPress={(photoUrl, caption) =>
           navigation.navigate("PhotoViewer", { photoUrl, caption })
         }
       />
-    </Card>
+    </Section>
   );
 }

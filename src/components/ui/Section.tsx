@@ -1,0 +1,11 @@
+import { styled, YStack } from "tamagui";
+import { GAP } from "@/theme/metrics";
+
+/** A part of a details screen, set off by a hairline instead of a card. */
+export const Section = styled(YStack, {
+  gap: GAP,
+  paddingTop: 16,
+  paddingBottom: 4,
+  borderTopWidth: 1,
+  borderColor: "$border",
+});
