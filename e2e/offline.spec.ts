@@ -54,6 +54,7 @@ test("saved workers stay after one more is saved", async ({ page }) => {
   await page.reload();
   await getButton(page, /^Saved workers/).click();
   await expect(getCallButton(page)).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, "Back").click();
 
   await getButton(page, /^Electrician/).click();

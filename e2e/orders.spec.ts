@@ -88,6 +88,20 @@ test("a client records an order after a call", async ({ page }) => {
   await getButton(page, "View").click();
 
   await expect(getText(page, "The boiler leaks")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a call without an order stays in the recent calls", async ({ page }) => {
+  await launchApp(page, { user: await createUser() });
+  await getButton(page, /^Plumber/).click();
+  await getButton(page, "Call Bahodir Karimov").click();
+  await getButton(page, "Return to the app").click();
+  await getButton(page, "Not now").click();
+  await page.getByRole("tab", { name: /^Orders/ }).click();
+  await getButton(page, /^Recent calls/).click();
+
+  await expect(getText(page, /^Called /)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test("a new request appears on the worker's open screen", async ({ page }) => {

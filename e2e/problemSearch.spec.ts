@@ -22,9 +22,18 @@ test("a described problem leads to the workers of its trade", async ({ page }) =
   await describeProblem(page, "кран оқяпти");
   await expect(getButton(page, /^Welder/)).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, /^Plumber/).first().click();
+  await getButton(page, /^Plumber/)
+    .first()
+    .click();
 
   await expect(getText(page, "Anvar Sobirov")).toBeVisible();
+});
+
+test("a phone number finds its worker", async ({ page }) => {
+  await describeProblem(page, "90 000 00 02");
+
+  await expect(getButton(page, "Call Bahodir Karimov")).toBeVisible();
+  await expectAccessible(page);
 });
 
 test("suggestions work offline", async ({ page }) => {
@@ -46,7 +55,9 @@ test("a gas smell offers a call to 104", async ({ page }) => {
 test("two suggestions fit above the keyboard of a small phone", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await describeProblem(page, "paint the gate");
-  const box = (await getButton(page, /^Welder/).first().boundingBox())!;
+  const box = (await getButton(page, /^Welder/)
+    .first()
+    .boundingBox())!;
 
   expect(box.y + box.height).toBeLessThanOrEqual(SMALL_PHONE_KEYBOARD_TOP);
 });

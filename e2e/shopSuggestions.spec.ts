@@ -54,6 +54,7 @@ test("a moderator edits a new shop before adding it, then undoes that", async ({
   await getButton(page, "Choose on the map").click();
   await page.getByLabel("Map", { exact: true }).last().click();
   await getButton(page, "Use this point").click();
+  await expectAccessible(page);
   await getButton(page, "Send for review").click();
   await expect(getText(page, "Thank you. A moderator will check it.")).toBeVisible();
 

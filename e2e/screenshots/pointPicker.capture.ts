@@ -4,7 +4,6 @@ import { defineScene, failRequests } from "./defineScene";
 defineScene("point picker", async ({ page, t, launch, press, capture }) => {
   await launch({ device: { location: "denies" } });
   await press(t("location.choose"));
-  await capture("location-picker-map-row");
   await page.getByRole("searchbox").fill("Zzyzx");
   await getText(page, t("location.noMatch.title")).waitFor();
   await capture("location-picker-no-address");

@@ -6,6 +6,7 @@ import { fetchIllustration, openLink, uploadPhoto } from "../support/sharing";
 import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
 
 const DEMO_WORKER = { name: "Bahodir Karimov", phone: "+998900000002" };
+const PROFILE_URL = /\/workers\/[\w-]{36}\?/;
 const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 defineScene("profile", async ({ page, t, launch, press, capture }) => {
@@ -54,8 +55,12 @@ defineScene("profile states", async ({ page, t, launch, press, capture }) => {
   await openLink(page, `yaqinusta://w/${author.id}`);
   await capture("profile-gone");
   await press(t("common.back"));
-  await stallRequests(page, /\/workers\/[\w-]{36}\?/);
+  await failRequests(page, PROFILE_URL);
   await openLink(page, `yaqinusta://w/${viewer.id}`);
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("profile-error");
+  await stallRequests(page, PROFILE_URL);
+  await press(t("common.retry"));
   await capture("profile-loading");
 });
 
