@@ -13,14 +13,17 @@ const isEndingTransition = isAnyOf(
   api.endpoints.terminateOrder.matchFulfilled,
 );
 
-function eraseCachedAddress(id: string): AppThunk<void> {
+const selectAccountQuery = api.endpoints.getAccount.select();
+
+function eraseCachedAddresses(hasEnded: (order: Order) => boolean): AppThunk<void> {
   function eraseAddress(order: Order): void {
-    if (order.id !== id) return;
+    if (!hasEnded(order)) return;
     order.address = order.address_lat = order.address_lng = order.district = null;
   }
 
   return (dispatch, getState) => {
-    dispatch(api.util.updateQueryData("getOrder", { id }, eraseAddress));
+    for (const query of api.util.selectCachedArgsForQuery(getState(), "getOrder"))
+      dispatch(api.util.updateQueryData("getOrder", query, eraseAddress));
     for (const query of pagedApi.util.selectCachedArgsForQuery(getState(), "listOrdersPages")) {
       dispatch(
         pagedApi.util.updateQueryData("listOrdersPages", query, ({ pages }) =>
@@ -31,14 +34,31 @@ function eraseCachedAddress(id: string): AppThunk<void> {
   };
 }
 
+/** Matches the orders that `action` shows to have ended. Null when it shows none. */
+function matchEndedOrders(action: unknown, state: RootState): ((order: Order) => boolean) | null {
+  const { listNotices, createBlock, getOrderSummary } = api.endpoints;
+  if (isEndingTransition(action)) return ({ id }) => id === action.payload.id;
+  if (listNotices.matchFulfilled(action)) {
+    const endings = action.payload.items.filter(({ kind }) => ENDING_KINDS.includes(kind));
+    return ({ id }) => endings.some(({ order }) => order?.id === id);
+  }
+  if (createBlock.matchFulfilled(action)) {
+    const blockedId = action.meta.arg.originalArgs.blockInput.user_id;
+    return (order) => [order.client_id, order.worker_id].includes(blockedId);
+  }
+  // A suspension, or the user's other phone, ends orders without a notice about them.
+  if (getOrderSummary.matchFulfilled(action) && action.payload.worker_active_count === 0) {
+    const userId = selectAccountQuery(state).data?.id;
+    return (order) => order.worker_id === userId;
+  }
+  return null;
+}
+
 /** A stored copy of an order is refetched only when it is opened, which may never happen. */
 export const eraseEndedAddresses: Middleware<object, RootState, AppDispatch> =
   (store) => (next) => (action) => {
     const result = next(action);
-    if (isEndingTransition(action)) store.dispatch(eraseCachedAddress(action.payload.id));
-    if (api.endpoints.listNotices.matchFulfilled(action)) {
-      for (const { kind, order } of action.payload.items)
-        if (order && ENDING_KINDS.includes(kind)) store.dispatch(eraseCachedAddress(order.id));
-    }
+    const hasEnded = matchEndedOrders(action, store.getState());
+    if (hasEnded) store.dispatch(eraseCachedAddresses(hasEnded));
     return result;
   };
