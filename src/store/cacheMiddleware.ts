@@ -32,6 +32,11 @@ export const removeMissingWorkers: CacheMiddleware = (store) => (next) => (actio
     const isMissing = ({ id }: { id: string }): boolean => id === action.meta.arg.originalArgs.id;
     store.dispatch(removeCachedItems("searchWorkersPages", isMissing));
     store.dispatch(removeCachedItems("listSavedWorkersPages", isMissing));
+    store.dispatch(
+      api.util.updateQueryData("listKnownWorkers", undefined, (list) => {
+        list.items = list.items.filter((worker) => !isMissing(worker));
+      }),
+    );
   }
   return result;
 };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
+import { hasFailureCode } from "@/api/failures";
 import { ENUMS } from "@/api/generated/constraints";
 import { api, type Contact } from "@/api/generated/endpoints";
 
@@ -45,6 +46,11 @@ export const recentCallsSlice = createSlice({
     builder
       .addMatcher(api.endpoints.listContacts.matchFulfilled, (calls, { meta, payload }) =>
         refreshCalls(calls, meta.arg.originalArgs.workerIds.split(","), payload.items),
+      )
+      .addMatcher(api.endpoints.getWorker.matchRejected, (calls, { meta, payload: error }) =>
+        hasFailureCode(error, "not_found")
+          ? calls.filter((call) => call.id !== meta.arg.originalArgs.id)
+          : calls,
       )
       .addMatcher(api.endpoints.createHide.matchFulfilled, (calls, { payload: hide }) =>
         calls.filter((call) => hide.target_type !== "worker" || call.id !== hide.target_id),

@@ -59,7 +59,7 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
         }
       />
     ),
-    isClient && order.cancellation_reason === "unfinished" && (
+    isClient && order.worker && order.cancellation_reason === "unfinished" && (
       <ListRow
         key="report"
         icon={Flag}

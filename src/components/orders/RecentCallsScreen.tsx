@@ -8,6 +8,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -43,9 +44,13 @@ export function RecentCallsScreen(): ReactElement {
         />
       }
     >
-      {calls.map((state) => (
-        <RecentCallCard key={state.call.id} {...state} />
-      ))}
+      <DoubleTapGuard>
+        {calls.map((state) => (
+          <GuardedRow key={state.call.id}>
+            <RecentCallCard {...state} />
+          </GuardedRow>
+        ))}
+      </DoubleTapGuard>
       {calls.length > 0 ? (
         <Button
           label={t("orders.recentCalls.clear")}

@@ -10,7 +10,7 @@ import {
   renderApp,
   typeText,
 } from "@/test-utils/renderApp";
-import { failWithNetworkError } from "@/test-utils/stubApi";
+import { failWithNetworkError, neverReply, replyWithError } from "@/test-utils/stubApi";
 
 const POINT = { lat: 41.27, lng: 69.2 };
 const CALL_LABEL = "Call Bahodir Karimov";
@@ -55,6 +55,29 @@ describe("your workers", () => {
   });
 });
 
+describe("a worker whose profile is gone", () => {
+  async function openMissingProfile() {
+    const app = await callWorker();
+    await pressButton("Not now");
+    app.api.routes["GET /workers/worker-1"] = replyWithError(404, "not_found");
+    app.api.routes["GET /workers/worker-1/reviews"] = replyWithError(404, "not_found");
+    await pressButton(/^Bahodir Karimov/);
+    await screen.findByText("This profile is unavailable");
+    return app;
+  }
+
+  it("leaves Your workers", async () => {
+    await openMissingProfile();
+    expect(screen.queryByLabelText(CALL_LABEL, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("leaves the recent calls", async () => {
+    const { device } = await openMissingProfile();
+    await advanceTime(1000);
+    expect(JSON.parse(device.storedValues.get("state:recentCalls")!).state).toEqual([]);
+  });
+});
+
 describe("the prompt after a call", () => {
   it("shows an open order in place of the form", async () => {
     await callWorker({ latest_order: buildOrder({ state: "accepted" }) });
@@ -66,6 +89,25 @@ describe("the prompt after a call", () => {
     await callWorker({ latest_order: buildOrder({ state: "accepted" }) });
     await pressButton("Record another order");
     expect(await screen.findByLabelText("What needs doing?")).toBeOnTheScreen();
+  });
+
+  it("keeps a note that the text filter refuses", async () => {
+    const { api } = await callWorker();
+    api.routes["POST /orders"] = replyWithError(422, "objectionable_text");
+    await typeText("What needs doing?", "A rude note");
+    await pressButton("Record order");
+    await screen.findByText(/^Remove the rude words/);
+    expect(screen.getByLabelText("What needs doing?")).toHaveDisplayValue("A rude note");
+  });
+
+  it("closes when the toast of an earlier order opens that order", async () => {
+    const { api } = await callWorker();
+    api.routes["GET /orders/order-1"] = buildOrder();
+    await pressButton("Record order");
+    await pressButton(CALL_LABEL);
+    await screen.findByText("Record an order?");
+    await pressButton("View");
+    expect(await screen.findByText("You recorded the order")).toBeOnTheScreen();
   });
 
   it("does not appear for a paused worker", async () => {
@@ -147,6 +189,32 @@ describe("recent calls", () => {
   ])("claims no missing order when the server %s", async (_name, reply) => {
     await openOrdersAfterCall(reply);
     expect(screen.queryByText(/no order recorded yet/)).toBeNull();
+  });
+
+  it("dials one worker on a double tap, although the call moves their row up", async () => {
+    const contacts = ["Anvar", "Timur"].map((name) =>
+      buildContact({ id: name, display_name: name }),
+    );
+    const device = createFakeDevice();
+    const calls = contacts.map((contact) => ({ ...contact, calledAt: Date.now() }));
+    device.storedValues.set("state:recentCalls", JSON.stringify(calls));
+    device.openDialer.mockImplementation(neverReply);
+    await renderApp({
+      device,
+      routes: {
+        "GET /contacts": { items: contacts },
+        "GET /orders": buildPage([]),
+        "POST /workers/Timur/interactions": null,
+      },
+    });
+    await pressControl("tab", /^Orders/);
+    await pressButton(/no order recorded yet/);
+
+    for (let tap = 0; tap < 2; tap += 1) {
+      fireEvent.press((await screen.findAllByRole("button", { name: /^Call / }))[1]);
+      await advanceTime(200);
+    }
+    expect(device.openDialer).toHaveBeenCalledTimes(1);
   });
 
   it("erases a worker who is gone", async () => {

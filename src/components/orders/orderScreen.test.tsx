@@ -89,6 +89,11 @@ describe("ending an accepted order", () => {
     expect(await screen.findByRole("button", { name: "Send report" })).toBeOnTheScreen();
   });
 
+  it("offers no report about a worker who has deleted their account", async () => {
+    await openOrder({ state: "cancelled", cancellation_reason: "unfinished", worker: null });
+    expect(screen.queryByText("Tell the moderators")).toBeNull();
+  });
+
   it.each([
     ["client", "client", "no_show", "You ended the order", "Nobody came"],
     ["worker", "client", "no_show", "The client ended the order", "Nobody came"],

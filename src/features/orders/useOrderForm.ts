@@ -10,6 +10,7 @@ import { usePointPicker } from "@/features/location/usePointPicker";
 import { TRADES } from "@/features/trades/trades";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import type { SheetFormFlow } from "@/hooks/formFlow";
+import { useOpenSheets } from "@/hooks/openSheets";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useScriptConverter } from "@/i18n/languages";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -41,6 +42,7 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
+  const { runAfterSheetsClose } = useOpenSheets();
   const pickPoint = usePointPicker();
   const lastAddress = useAppSelector((state) => state.lastAddress);
   const [isPickingPoint, setIsPickingPoint] = useState(false);
@@ -82,7 +84,8 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
       t(reason === "callBack" ? "orders.prompt.callBackSent" : "orders.prompt.recorded"),
       {
         label: t("orders.view"),
-        onPress: () => navigation.navigate("Order", { orderId: order.id }),
+        onPress: () =>
+          runAfterSheetsClose(() => navigation.navigate("Order", { orderId: order.id })),
       },
     );
   });
