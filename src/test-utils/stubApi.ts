@@ -33,6 +33,13 @@ export function neverReply() {
   return new Promise<never>(() => undefined);
 }
 
+/** A route's `reply` that is pending until the test calls `resolveReply`. */
+export function deferReply() {
+  let resolveReply!: (body: object) => void;
+  const promise = new Promise<object>((resolve) => (resolveReply = resolve));
+  return { reply: () => promise, resolveReply };
+}
+
 /** Answers `fetch` from `routes`, which a test may change later. An unmatched request fails the test. */
 export function stubApi(routes: StubRoutes) {
   const requests: StubRequest[] = [];

@@ -9,6 +9,7 @@ import {
   typeText,
 } from "@/test-utils/renderApp";
 import {
+  deferReply,
   failWithNetworkError,
   neverReply,
   replyWithError,
@@ -67,16 +68,16 @@ describe("hide", () => {
   });
 
   it("sends Undo only after the hide has been saved", async () => {
-    let resolveHide = (_hide: object) => undefined as void;
+    const { reply, resolveReply } = deferReply();
     const { api } = await openWorkerMenu({
-      "POST /hides": () => new Promise<object>((resolve) => (resolveHide = resolve)),
+      "POST /hides": reply,
       [DELETE_HIDE_ROUTE]: null,
     });
     await pressButton(/^Hide/);
     await pressButton("Undo");
     expect(api.listRequests(DELETE_HIDE_ROUTE)).toHaveLength(0);
 
-    resolveHide(buildHide());
+    resolveReply(buildHide());
     expect(await screen.findByText("Bahodir Karimov is visible again")).toBeOnTheScreen();
   });
 });

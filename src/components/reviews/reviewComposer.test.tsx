@@ -9,7 +9,7 @@ import {
   renderApp,
   typeText,
 } from "@/test-utils/renderApp";
-import { neverReply, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
+import { deferReply, neverReply, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -167,4 +167,27 @@ it("reopens with the comment and the photo after the app was killed behind the c
   await renderWithOrder({}, restartedDevice);
   expect(await screen.findByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
   expect(await screen.findByLabelText("Your photo of the job")).toBeOnTheScreen();
+});
+
+it("keeps a comment that the text filter refuses", async () => {
+  await openComposer({ "POST /reviews": replyWithError(422, "objectionable_text") });
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  await screen.findByText(/^Remove the rude words/);
+  expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
+});
+
+it("closes after a notification has covered it while the review was sent", async () => {
+  const { reply, resolveReply } = deferReply();
+  const { device } = await openComposer({ "POST /reviews": reply });
+  await addStar();
+  await takePhoto();
+  await pressButton("Submit review");
+  await device.pressNotification("order-1");
+  await screen.findByText("You recorded the order");
+  resolveReply(buildReview());
+  await screen.findByText(/Your review is published/);
+  await pressButton("Back");
+  expect(screen.queryByLabelText("Comment")).toBeNull();
 });

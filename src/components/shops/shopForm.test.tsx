@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
 import { buildAccount, buildPage } from "@/test-utils/factories";
+import { buildOrder } from "@/test-utils/orderFactories";
 import {
   advanceTime,
   pressButton,
@@ -9,7 +10,7 @@ import {
   typeText,
 } from "@/test-utils/renderApp";
 import { buildShop, buildShopSuggestion } from "@/test-utils/shopFactories";
-import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
+import { deferReply, failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
 
 const SUGGEST = "POST /shop-suggestions";
 const SEND = "Send for review";
@@ -53,6 +54,22 @@ describe("a correction", () => {
     await pressButton(SEND);
     expect(await screen.findByText("Thank you. A moderator will check it.")).toBeOnTheScreen();
     expect(await screen.findByRole("button", { name: "Copy address" })).toBeOnTheScreen();
+  });
+
+  it("leaves open the order that a notification opened while it was sent", async () => {
+    const { reply, resolveReply } = deferReply();
+    const { device } = await openCorrection({
+      [SUGGEST]: reply,
+      "GET /orders/order-1": buildOrder(),
+    });
+    await typeText("Address", "Muqimiy 44");
+    await pressButton(SEND);
+    await device.pressNotification("order-1");
+    await screen.findByText("You recorded the order");
+    resolveReply(buildShopSuggestion());
+    await screen.findByText("Thank you. A moderator will check it.");
+    await advanceTime(100);
+    expect(screen.getByText("You recorded the order")).toBeOnTheScreen();
   });
 
   it("is sent once on a double tap", async () => {

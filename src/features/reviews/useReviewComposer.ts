@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -9,6 +8,7 @@ import { CONSTRAINTS } from "@/api/generated/constraints";
 import { useCreateReviewMutation } from "@/api/generated/endpoints";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import type { FormFlow } from "@/hooks/formFlow";
+import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { flushPersistedSlices } from "@/store/persistence";
@@ -21,13 +21,13 @@ export function useReviewComposer(
   orderId: string,
 ): FormFlow<{ stars: number; comment: string }> & { canSubmit: boolean } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
   const { stars, comment, photo } = useAppSelector(
     (state) => state.reviewDrafts.byOrderId[orderId] ?? EMPTY_DRAFT,
   );
   const [createReview, { isLoading, error }] = useCreateReviewMutation();
+  const [isPublished, setIsPublished] = useState(false);
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(
       z.object({
@@ -37,6 +37,7 @@ export function useReviewComposer(
     ),
     defaultValues: { stars, comment },
   });
+  useCloseWhenDone(isPublished);
 
   useEffect(
     () =>
@@ -55,7 +56,7 @@ export function useReviewComposer(
     if (hasFailureCode(result.error, "photo_not_available"))
       dispatch(draftChanged({ orderId, photo: null }));
     if (result.error) return;
-    if (navigation.isFocused()) navigation.goBack();
+    setIsPublished(true);
     dispatch(draftDeleted(orderId));
     void dispatch(flushPersistedSlices("reviewDrafts"));
     showSuccess(t("reviews.composer.published"));

@@ -1,11 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ApiFailure } from "@/api/failures";
 import { api, type ShopChanges } from "@/api/generated/endpoints";
 import { useAccount } from "@/features/account/useAccount";
 import type { FormFlow } from "@/hooks/formFlow";
+import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { RootStackParams } from "@/routes";
@@ -23,7 +23,6 @@ export interface ShopForm extends FormFlow<ShopFormValues, ShopChanges> {
 
 export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): ShopForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
   const { confirmDecision } = useSuggestionDecision();
@@ -35,10 +34,7 @@ export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): 
     defaultValues: toFormValues({ ...shop?.fields, ...suggestion?.changes }),
   });
 
-  // The guard of unsaved changes must be released before the screen is left.
-  useEffect(() => {
-    if (isSent) navigation.goBack();
-  }, [isSent, navigation]);
+  useCloseWhenDone(isSent);
 
   function sendChanges(changes: ShopChanges) {
     const { applyShopSuggestion, createShopEdit, createShopSuggestion } = api.endpoints;

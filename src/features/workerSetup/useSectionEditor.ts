@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -10,6 +10,7 @@ import {
 } from "@/api/generated/endpoints";
 import { WEEKDAYS } from "@/features/hours/weeklyHours";
 import type { FormFlow } from "@/hooks/formFlow";
+import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch } from "@/store/hooks";
 import { workerDraftFieldsCleared, type WorkerFormValues } from "@/store/workerDraftSlice";
@@ -27,7 +28,6 @@ export function useSectionEditor(profile: OwnWorkerProfile, section: WorkerSecti
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const { showSuccess } = useFeedback();
   const { values, edits, hasUnsavedChanges } = useWorkerDraft(profile);
   const [updateProfile, { isLoading, isSuccess, error }] = useUpdateWorkerProfileMutation();
@@ -63,10 +63,7 @@ export function useSectionEditor(profile: OwnWorkerProfile, section: WorkerSecti
     showSuccess(t(isWaiting ? "workerSetup.waiting" : "workerSetup.saved"));
   }
 
-  // The screen closes in an effect, after the unsaved-changes guard has been lifted.
-  useEffect(() => {
-    if (isSuccess && isFocused) navigation.goBack();
-  }, [isSuccess, isFocused, navigation]);
+  useCloseWhenDone(isSuccess);
 
   // The edits are saved or discarded by the time that the screen closes.
   useEffect(() => () => void dispatch(workerDraftFieldsCleared(fields)), [dispatch, fields]);

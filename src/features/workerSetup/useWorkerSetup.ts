@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   api,
@@ -7,6 +7,7 @@ import {
   type OwnWorkerProfile,
   type WorkerProfileInput,
 } from "@/api/generated/endpoints";
+import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
@@ -41,7 +42,6 @@ export function useWorkerSetup(wasInterrupted: boolean): WorkerSetup {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const { showSuccess } = useFeedback();
   const { values, edits } = useWorkerDraft(undefined);
   const storedStepIndex = useAppSelector((state) => state.workerDraft.stepIndex);
@@ -61,10 +61,7 @@ export function useWorkerSetup(wasInterrupted: boolean): WorkerSetup {
     else if (!isLoading) openStep(stepIndex - 1);
   });
 
-  // The screen closes in an effect, after `usePreventRemove` has been lifted.
-  useEffect(() => {
-    if (isSuccess && isFocused) navigation.goBack();
-  }, [isSuccess, isFocused, navigation]);
+  useCloseWhenDone(isSuccess);
 
   async function publishProfile(): Promise<void> {
     const invalidIndex = SETUP_STEPS.findIndex(
