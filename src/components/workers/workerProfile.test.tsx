@@ -105,6 +105,13 @@ it("takes the heart back when saving fails", async () => {
   expect(screen.getByRole("button", { name: "Save this worker" })).toBeOnTheScreen();
 });
 
+it("keeps the worker saved after a double tap on the heart", async () => {
+  await openProfile({}, { "PUT /saved-workers/worker-1": neverReply });
+  await pressButton("Save this worker");
+  await pressButton("Remove from saved");
+  expect(screen.getByRole("button", { name: "Remove from saved" })).toBeOnTheScreen();
+});
+
 it("offers a call back instead of Call when the number is private", async () => {
   await openProfile({ phone: null });
   await screen.findByRole("button", { name: "Request a call back" });

@@ -5,6 +5,7 @@ import {
   useUnsaveWorkerMutation,
   type WorkerDetails,
 } from "@/api/generated/endpoints";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useFeedback } from "@/hooks/useFeedback";
 
 /** Shows the user's choice optimistically, and reverts it if the request fails. */
@@ -19,7 +20,7 @@ export function useSavedWorker(worker: WorkerDetails): {
   const [choice, setChoice] = useState<boolean | null>(null);
   const isSaved = choice ?? worker.is_saved;
 
-  async function toggleSaved(): Promise<void> {
+  const toggleSaved = useExclusiveAction(async () => {
     setChoice(!isSaved);
     const { error } = await (isSaved ? unsaveWorker : saveWorker)({ id: worker.id });
     if (error) {
@@ -28,7 +29,7 @@ export function useSavedWorker(worker: WorkerDetails): {
     } else {
       showSuccess(t(isSaved ? "workers.saved.removed" : "workers.saved.added"));
     }
-  }
+  });
 
   return { isSaved, toggleSaved };
 }
