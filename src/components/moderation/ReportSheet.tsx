@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CONSTRAINTS, ENUMS } from "@/api/generated/constraints";
+import { CONSTRAINTS } from "@/api/generated/constraints";
 import { FormSheet } from "@/components/form/FormSheet";
 import { SegmentedField } from "@/components/form/SegmentedField";
-import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { type SheetControlProps } from "@/components/ui/BottomSheet";
 import type { MenuTarget } from "@/features/moderation/targets";
 import { REVIEW_SUBJECTS, useReportForm } from "@/features/moderation/useReportForm";
+import { ReasonField } from "./ReasonField";
 
 export function ReportSheet({
   target,
@@ -42,16 +42,7 @@ export function ReportSheet({
           }))}
         />
       )}
-      <SelectField
-        control={form.control}
-        name="reason"
-        label={t("moderation.form.reason")}
-        placeholder={t("moderation.form.reasonPlaceholder")}
-        options={ENUMS.ReportReason.map((value) => ({
-          value,
-          label: t(`moderation.reasons.${value}`),
-        }))}
-      />
+      <ReasonField control={form.control} name="reason" labelPrefix="moderation.reasons" />
       <TextField
         control={form.control}
         name="text"

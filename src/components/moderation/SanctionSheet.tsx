@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CONSTRAINTS, ENUMS } from "@/api/generated/constraints";
+import { CONSTRAINTS } from "@/api/generated/constraints";
 import { FormSheet } from "@/components/form/FormSheet";
-import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import type { SheetControlProps } from "@/components/ui/BottomSheet";
 import type { DecisionRequest, Sanction } from "@/features/moderation/decisionRequests";
 import type { DecisionFlow } from "@/features/moderation/useDecisionActions";
 import { useSanctionForm } from "@/features/moderation/useSanctionForm";
+import { ReasonField } from "./ReasonField";
 
 function SanctionForm({
   request: { input, name },
@@ -29,16 +29,7 @@ function SanctionForm({
       submitLabel={t(`${prefix}.confirm`)}
       submitVariant={input.action === "require_edit" ? "primary" : "danger"}
     >
-      <SelectField
-        control={form.control}
-        name="reason"
-        label={t("moderation.form.reason")}
-        placeholder={t("moderation.form.reasonPlaceholder")}
-        options={ENUMS.ReportReason.map((value) => ({
-          value,
-          label: t(`standing.reasons.${value}`),
-        }))}
-      />
+      <ReasonField control={form.control} name="reason" labelPrefix="standing.reasons" />
       <TextField
         control={form.control}
         name="comment"

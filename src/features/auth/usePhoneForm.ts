@@ -4,8 +4,9 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { createPhoneSchema } from "@/hooks/createPhoneSchema";
 import type { FormFlow } from "@/hooks/formFlow";
-import { DEFAULT_PHONE_PREFIX, formatPhone, parsePhoneInput } from "@/utils/phone";
+import { DEFAULT_PHONE_PREFIX, formatPhone } from "@/utils/phone";
 import { mayHaveCode, useCodeRequest } from "./useCodeRequest";
 
 interface PhoneForm extends FormFlow<{ phone: string }> {
@@ -19,14 +20,7 @@ export function usePhoneForm(): PhoneForm {
   const { getPendingCode, ensureCode, isSending, error } = useCodeRequest("sign_in");
   const [phoneAtLaunch] = useState(() => getPendingCode()?.phone);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        phone: z
-          .string()
-          .transform(parsePhoneInput)
-          .pipe(z.string(t("errors.invalid_phone"))),
-      }),
-    ),
+    resolver: zodResolver(z.object({ phone: createPhoneSchema(t) })),
     defaultValues: { phone: phoneAtLaunch ? formatPhone(phoneAtLaunch) : DEFAULT_PHONE_PREFIX },
   });
 

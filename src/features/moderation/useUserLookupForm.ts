@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { hasFailureCode } from "@/api/failures";
 import { api, useLookUpUserMutation } from "@/api/generated/endpoints";
+import { createPhoneSchema } from "@/hooks/createPhoneSchema";
 import type { SheetFormFlow } from "@/hooks/formFlow";
 import { useAppDispatch } from "@/store/hooks";
-import { DEFAULT_PHONE_PREFIX, parsePhoneInput } from "@/utils/phone";
+import { DEFAULT_PHONE_PREFIX } from "@/utils/phone";
 
 export function useUserLookupForm(onFound: () => void): SheetFormFlow<{ phone: string }> {
   const { t } = useTranslation();
@@ -15,14 +16,7 @@ export function useUserLookupForm(onFound: () => void): SheetFormFlow<{ phone: s
   const dispatch = useAppDispatch();
   const [lookUpUser, { isLoading, error, reset: clearError }] = useLookUpUserMutation();
   const { control, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(
-      z.object({
-        phone: z
-          .string()
-          .transform(parsePhoneInput)
-          .pipe(z.string(t("errors.invalid_phone"))),
-      }),
-    ),
+    resolver: zodResolver(z.object({ phone: createPhoneSchema(t) })),
     defaultValues: { phone: DEFAULT_PHONE_PREFIX },
   });
 

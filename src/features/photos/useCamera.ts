@@ -5,9 +5,16 @@ import type { CameraSubject } from "@/device/types";
 import { useShowToast } from "@/hooks/ToastProvider";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { usePermission } from "@/hooks/usePermission";
+import { useServerClock } from "@/hooks/useServerClock";
 import { captureRouteChanged, type CaptureRoute } from "@/store/captureSlice";
 import { useAppDispatch } from "@/store/hooks";
 import { flushPersistedSlices } from "@/store/persistence";
+
+export interface CapturedPhoto {
+  fileUri: string;
+  /** By the server's clock. The server recognizes a repeated upload by it. */
+  capturedAt: string;
+}
 
 interface CameraOptions {
   subject: CameraSubject;
@@ -15,7 +22,7 @@ interface CameraOptions {
   route: CaptureRoute;
   /** The screen was reopened that way, so the camera may hold a photo. */
   wasInterrupted: boolean;
-  onPhoto(photo: { uri: string; ageMs: number }): void;
+  onPhoto(photo: CapturedPhoto): void;
 }
 
 interface Camera {
@@ -30,6 +37,7 @@ export function useCamera({ subject, route, wasInterrupted, onPhoto }: CameraOpt
   const dispatch = useAppDispatch();
   const { camera } = useDevice();
   const showToast = useShowToast();
+  const serverClock = useServerClock();
   const permission = usePermission(camera);
   const [hasAsked, setHasAsked] = useState(false);
 
@@ -49,16 +57,20 @@ export function useCamera({ subject, route, wasInterrupted, onPhoto }: CameraOpt
     }
   }
 
+  function emitPhoto(fileUri: string, ageMs: number): void {
+    onPhoto({ fileUri, capturedAt: new Date(serverClock.now().getTime() - ageMs).toISOString() });
+  }
+
   const takePhoto = useExclusiveAction(async () => {
     await storeCaptureRoute(route);
     const uri = await capturePhoto();
-    if (uri) onPhoto({ uri, ageMs: 0 });
+    if (uri) emitPhoto(uri, 0);
     await storeCaptureRoute(null);
   });
 
   const recoverPhoto = useEffectEvent(async () => {
     const photo = await camera.recoverPhoto().catch(() => null);
-    if (photo) onPhoto(photo);
+    if (photo) emitPhoto(photo.uri, photo.ageMs);
   });
   useEffect(() => {
     if (wasInterrupted) void recoverPhoto();

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useCamera } from "@/features/photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
-import { useServerClock } from "@/hooks/useServerClock";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { draftChanged, draftPhotoUploaded, type DraftPhoto } from "@/store/reviewDraftsSlice";
 
@@ -16,14 +15,8 @@ export interface ReviewPhoto {
 /** Takes the review's photo and uploads it at once, while the comment is being typed. */
 export function useReviewPhoto(orderId: string, wasInterrupted: boolean): ReviewPhoto {
   const dispatch = useAppDispatch();
-  const serverClock = useServerClock();
   const { status, uploadPhoto } = usePhotoUpload();
   const photo = useAppSelector((state) => state.reviewDrafts.byOrderId[orderId]?.photo ?? null);
-
-  function stampPhoto(fileUri: string, ageMs: number): DraftPhoto {
-    const capturedAt = new Date(serverClock.now().getTime() - ageMs).toISOString();
-    return { fileUri, capturedAt, photoUrl: null };
-  }
 
   async function uploadDraftPhoto(newPhoto: DraftPhoto): Promise<void> {
     dispatch(draftChanged({ orderId, photo: newPhoto }));
@@ -39,7 +32,7 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
     subject: "job",
     route: { name: "ReviewComposer", params: { orderId } },
     wasInterrupted,
-    onPhoto: ({ uri, ageMs }) => void uploadDraftPhoto(stampPhoto(uri, ageMs)),
+    onPhoto: (newPhoto) => void uploadDraftPhoto({ ...newPhoto, photoUrl: null }),
   });
 
   const resumeUpload = useEffectEvent(() => {

@@ -40,7 +40,7 @@ export function useProfilePhoto(wasInterrupted: boolean): ProfilePhoto {
     subject: "portrait",
     route: { name: "WorkerSetup" },
     wasInterrupted,
-    onPhoto: ({ uri }) => void uploadFile(uri),
+    onPhoto: (photo) => void uploadFile(photo.fileUri),
   });
 
   return {

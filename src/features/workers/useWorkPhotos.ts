@@ -6,18 +6,11 @@ import {
   useListWorkPhotosQuery,
   type WorkPhoto,
 } from "@/api/generated/endpoints";
-import { useCamera } from "@/features/photos/useCamera";
+import { useCamera, type CapturedPhoto } from "@/features/photos/useCamera";
 import { getLoadState, type LoadState } from "@/hooks/getLoadState";
 import { useFeedback } from "@/hooks/useFeedback";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
-import { useServerClock } from "@/hooks/useServerClock";
 import { useAppDispatch } from "@/store/hooks";
-
-interface PendingPhoto {
-  fileUri: string;
-  /** The server recognizes a retry by it. */
-  capturedAt: string;
-}
 
 interface WorkPhotos {
   photos: WorkPhoto[] | undefined;
@@ -35,14 +28,13 @@ interface WorkPhotos {
 export function useWorkPhotos(wasInterrupted: boolean): WorkPhotos {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const serverClock = useServerClock();
   const { showSuccess, showFailure } = useFeedback();
   const query = useListWorkPhotosQuery();
   const [deleteWorkPhoto] = useDeleteWorkPhotoMutation();
   const { status, uploadPhoto } = usePhotoUpload();
-  const [pendingPhoto, setPendingPhoto] = useState<PendingPhoto | null>(null);
+  const [pendingPhoto, setPendingPhoto] = useState<CapturedPhoto | null>(null);
 
-  async function addPhoto(photo: PendingPhoto): Promise<void> {
+  async function addPhoto(photo: CapturedPhoto): Promise<void> {
     setPendingPhoto(photo);
     const photoUrl = await uploadPhoto({
       path: "/account/work-photos",
@@ -67,10 +59,7 @@ export function useWorkPhotos(wasInterrupted: boolean): WorkPhotos {
     subject: "job",
     route: { name: "WorkPhotos" },
     wasInterrupted,
-    onPhoto({ uri, ageMs }) {
-      const capturedAt = new Date(serverClock.now().getTime() - ageMs).toISOString();
-      void addPhoto({ fileUri: uri, capturedAt });
-    },
+    onPhoto: (photo) => void addPhoto(photo),
   });
 
   return {
