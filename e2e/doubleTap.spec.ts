@@ -1,13 +1,12 @@
 import { createOrder, createUser, createWorker } from "./support/api";
-import { expect, getButton, launchApp, test } from "./support/app";
+import { expect, getButton, openTab, test } from "./support/app";
 
 test("a double tap on Accept accepts one of two requests", async ({ page }) => {
   const worker = await createWorker();
   await createOrder(await createUser(), worker);
   await createOrder(await createUser(), worker);
   await page.setViewportSize({ width: 390, height: 1400 });
-  await launchApp(page, { user: worker });
-  await page.getByRole("tab", { name: /^My work/ }).click();
+  await openTab(page, worker, "My work");
   await expect(getButton(page, "Accept")).toHaveCount(2);
   await getButton(page, "Accept").first().hover();
   const box = (await getButton(page, "Accept").first().boundingBox())!;

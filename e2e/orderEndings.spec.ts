@@ -7,17 +7,13 @@ import {
   getText,
   launchApp,
   listDeviceEvents,
+  openTab,
   test,
 } from "./support/app";
 
 const ADDRESS = "Qatortol 14, flat 32";
 
-async function openTab(page: Page, user: TestUser, tab: RegExp) {
-  await launchApp(page, { user, device: { notifications: "granted" } });
-  await page.getByRole("tab", { name: tab }).click();
-}
-
-async function openOrder(page: Page, user: TestUser, tab: RegExp) {
+async function openOrder(page: Page, user: TestUser, tab: "Orders" | "My work") {
   await openTab(page, user, tab);
   await getButton(page, /Pipe leaks/).click();
 }
@@ -42,8 +38,8 @@ for (const { role, reason, description } of [
     const [client, worker] = [await createUser(), await createWorker()];
     await createOrder(client, worker, ["accept"]);
     const pages = { client: page, worker: await openSecondPage(browser) };
-    await openOrder(pages.client, client, /^Orders/);
-    await openOrder(pages.worker, worker, /^My work/);
+    await openOrder(pages.client, client, "Orders");
+    await openOrder(pages.worker, worker, "My work");
     const otherPage = pages[role === "client" ? "worker" : "client"];
     await endOrder(pages[role], reason);
 
@@ -73,7 +69,7 @@ test("the worker sees the address only between acceptance and the end", async ({
   await getText(clientPage, "Order recorded").waitFor();
   await clientPage.context().close();
 
-  await openOrder(page, worker, /^My work/);
+  await openOrder(page, worker, "My work");
   await expect(getText(page, "Near Chilonzor")).toBeVisible();
   await expect(getText(page, ADDRESS)).toBeHidden();
 
@@ -93,7 +89,7 @@ test("the worker sees the address only between acceptance and the end", async ({
 test("a client who was offline during a decline is told once on return", async ({ page }) => {
   const [client, worker] = [await createUser(), await createWorker()];
   const order = await createOrder(client, worker);
-  await openTab(page, client, /^Orders/);
+  await openTab(page, client, "Orders");
   await getText(page, "Requested just now").waitFor();
   await page.context().setOffline(true);
   await worker.callApi("POST", `/orders/${order.id}/decline`);

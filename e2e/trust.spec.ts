@@ -1,17 +1,29 @@
-import type { Page } from "@playwright/test";
 import {
   createOrder,
   createReview,
   createUser,
   createWorker,
+  deleteAccount,
   PLACES,
-  readLastCode,
-  sendRequest,
   signIn,
   type TestUser,
 } from "./support/api";
-import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { findCard, getModerator, openConsole, openSettingsRow } from "./support/moderation";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  openTab,
+  test,
+} from "./support/app";
+import {
+  createDecision,
+  findCard,
+  getModerator,
+  openConsole,
+  openSettingsRow,
+} from "./support/moderation";
 
 // No other test creates welders, so the first page of results holds this file's workers.
 const WELDER_PROFILE = {
@@ -27,11 +39,6 @@ async function findInSearch(worker: TestUser) {
   const moderator = await getModerator();
   const { items } = await moderator.callApi("GET", `/workers?trade=welder&lat=${lat}&lng=${lng}`);
   return items.find(({ id }: { id: string }) => id === worker.id);
-}
-
-async function openMyWork(page: Page, worker: TestUser) {
-  await launchApp(page, { user: worker });
-  await page.getByRole("tab", { name: /^My work/ }).click();
 }
 
 test("five reviews from one account are reported, and removed as one decision", async ({
@@ -57,17 +64,13 @@ test("five reviews from one account are reported, and removed as one decision", 
 
 test("a suspended worker who starts again waits for a moderator", async ({ page, browser }) => {
   const suspended = await createWorker(WELDER_PROFILE);
-  const decision = { target_type: "worker", target_id: suspended.id, action: "suspend_profile" };
-  await (
-    await getModerator()
-  ).callApi("POST", "/moderation/decisions", { ...decision, reason: "fake" });
-  await sendRequest("POST", "/auth/otp/request", { phone: suspended.phone });
-  await suspended.callApi("DELETE", "/account", { code: await readLastCode(suspended.phone) });
+  await createDecision("suspend_profile", "worker", suspended.id, "fake");
+  await deleteAccount(suspended);
   const worker = await signIn(suspended.phone);
   await worker.callApi("PATCH", "/account", { display_name: suspended.name });
   await worker.callApi("PUT", "/account/worker-profile", WELDER_PROFILE);
 
-  await openMyWork(page, worker);
+  await openTab(page, worker, "My work");
   await expect(getText(page, "Your profile is waiting for a moderator")).toBeVisible();
   await expectAccessible(page);
   expect(await findInSearch(worker)).toBeUndefined();
@@ -81,10 +84,30 @@ test("a suspended worker who starts again waits for a moderator", async ({ page,
   await moderatorPage.close();
 });
 
+test("an obscene description is refused beside its field, and the text is kept", async ({
+  page,
+}) => {
+  const description = "Fucking good gates, railings and pipes.";
+  const worker = await createWorker(WELDER_PROFILE);
+  await openTab(page, worker, "My work");
+  await getButton(page, "Edit profile").click();
+  await getButton(page, /^Description/).click();
+  const field = page.getByLabel("About your work");
+  await field.fill(description);
+  await getButton(page, "Save").click();
+
+  await expect(field.locator("..").getByText(/^Remove the rude words/)).toBeVisible();
+  await expect(field).toHaveValue(description);
+  await expectAccessible(page);
+  expect(await worker.callApi("GET", "/account/worker-profile")).toMatchObject({
+    description: WELDER_PROFILE.description,
+  });
+});
+
 test("a worker reports and blocks an abusive client", async ({ page, browser }) => {
   const [client, worker] = [await createUser("Timur"), await createWorker()];
   const { note } = await createOrder(client, worker, ["accept"]);
-  await openMyWork(page, worker);
+  await openTab(page, worker, "My work");
   await getText(page, note).click();
   await getButton(page, "More actions").click();
   await page
@@ -129,10 +152,7 @@ test("a moderator sees a description that was cleaned up after its report", asyn
 test("an author reads why their review was removed", async ({ page }) => {
   const author = await createUser();
   const review = await createReview(author, await createWorker());
-  const decision = { target_type: "review", target_id: review.id, action: "remove_review" };
-  await (
-    await getModerator()
-  ).callApi("POST", "/moderation/decisions", { ...decision, reason: "spam" });
+  await createDecision("remove_review", "review", review.id, "spam");
 
   await launchApp(page, { user: author });
   await openSettingsRow(page, "Account status");

@@ -1,10 +1,9 @@
 import { createUser, createWorker } from "./support/api";
-import { expect, expectAccessible, getButton, launchApp, test } from "./support/app";
+import { expect, expectAccessible, getButton, openTab, test } from "./support/app";
 
 test("a worker's save keeps what another phone changed meanwhile", async ({ page }) => {
   const worker = await createWorker();
-  await launchApp(page, { user: worker });
-  await page.getByRole("tab", { name: "My work" }).click();
+  await openTab(page, worker, "My work");
   await getButton(page, "Edit profile").click();
   await expectAccessible(page);
   await getButton(page, /^Price/).click();
@@ -19,8 +18,7 @@ test("a worker's save keeps what another phone changed meanwhile", async ({ page
 });
 
 test("the editor of a day's hours is accessible", async ({ page }) => {
-  await launchApp(page, { user: await createWorker() });
-  await page.getByRole("tab", { name: "My work" }).click();
+  await openTab(page, await createWorker(), "My work");
   await getButton(page, "Hours").click();
   await page.getByRole("radio", { name: "By day" }).click();
   await getButton(page, /^Saturday/).click();
@@ -31,8 +29,7 @@ test("the editor of a day's hours is accessible", async ({ page }) => {
 test("My work counts a client's view", async ({ page }) => {
   const [worker, client] = [await createWorker(), await createUser()];
   await client.callApi("POST", `/workers/${worker.id}/interactions`, { kind: "view" });
-  await launchApp(page, { user: worker });
-  await page.getByRole("tab", { name: "My work" }).click();
+  await openTab(page, worker, "My work");
 
   await expect(page.getByLabel("1 profile view")).toBeVisible();
   await expectAccessible(page);
@@ -40,8 +37,7 @@ test("My work counts a client's view", async ({ page }) => {
 
 test("My work keeps its scroll offset when Reviews is selected", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await launchApp(page, { user: await createWorker() });
-  await page.getByRole("tab", { name: "My work" }).click();
+  await openTab(page, await createWorker(), "My work");
   await getButton(page, "First review").waitFor();
   await page.mouse.move(10, 300);
   await page.mouse.wheel(0, 400);

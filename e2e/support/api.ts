@@ -59,6 +59,11 @@ export async function createUser(name = "Madina", language: Language = "en") {
   return { ...user, name };
 }
 
+export async function deleteAccount(user: TestUser) {
+  await sendRequest("POST", "/auth/otp/request", { phone: user.phone });
+  await user.callApi("DELETE", "/account", { code: await readLastCode(user.phone) });
+}
+
 /** A plumber at the centre of Gazalkent, whose name no other worker has. */
 export async function createWorker(profile: Partial<WorkerProfileInput> = {}) {
   const worker = await createUser(`Usta ${randomInt(100_000, 1_000_000)}`);

@@ -64,6 +64,12 @@ export async function launchApp(
   await page.goto("/");
 }
 
+/** Opens the app as `user`, with notifications granted, and selects a tab. */
+export async function openTab(page: Page, user: { token: string }, name: "Orders" | "My work") {
+  await launchApp(page, { user, device: { notifications: "granted" } });
+  await page.getByRole("tab", { name }).click();
+}
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }

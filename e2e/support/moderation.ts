@@ -1,4 +1,9 @@
 import type { Page } from "@playwright/test";
+import type {
+  ModerationAction,
+  ModerationDecisionInput,
+  ReportReason,
+} from "@/api/generated/endpoints";
 import { DEMO_LOGINS } from "../../server/dev/demo/logins";
 import { signIn } from "./api";
 import { expect, getButton, launchApp } from "./app";
@@ -9,6 +14,16 @@ let moderator: ReturnType<typeof signIn> | undefined;
 export function getModerator() {
   moderator ??= signIn(DEMO_LOGINS.moderator.phone);
   return moderator;
+}
+
+export async function createDecision(
+  action: ModerationAction,
+  target_type: ModerationDecisionInput["target_type"],
+  target_id: string,
+  reason?: ReportReason,
+) {
+  const input = { action, target_type, target_id, reason };
+  return (await getModerator()).callApi("POST", "/moderation/decisions", input);
 }
 
 export async function openSettingsRow(page: Page, name: string | RegExp) {
