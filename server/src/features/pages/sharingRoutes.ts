@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getClientNetwork } from "../../domain/clientNetwork.ts";
 import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { WORKER_PAGE_PREFIX } from "../profiles/shareUrl.ts";
@@ -17,7 +18,7 @@ export const sharingRoutes = [
     params: z.object({ id: idSchema }),
     response: "page",
     async handle({ params, language, clientAddress }, context) {
-      await context.rateLimiter.consumePoint("pagesPerAddress", clientAddress);
+      await context.rateLimiter.consumePoint("pagesPerAddress", getClientNetwork(clientAddress));
       return { html: await renderWorkerPage(context, params.id, language) };
     },
   }),

@@ -16,6 +16,7 @@ const server = setUpTestServer((databaseUrl) => {
     settings: {
       ...settings,
       publicUrl: PUBLIC_URL,
+      trustedProxyCount: 1,
       rateLimits: {
         ...settings.rateLimits,
         pagesPerAddress: { ...settings.rateLimits.pagesPerAddress, points: 3 },
@@ -102,7 +103,9 @@ describe("a worker's page", () => {
       await createReview(server, parties, { comment: "ж".repeat(1000) });
     }
     const { text } = await fetchPage(parties.worker.id);
-    const maxPhotoBytes = PHOTO_SIZES.cover.maxBytes + PHOTO_SIZES.tile.maxBytes * (1 + text.match(/size=tile/g)!.length);
+    const maxPhotoBytes =
+      PHOTO_SIZES.cover.maxBytes +
+      PHOTO_SIZES.tile.maxBytes * (1 + text.match(/size=tile/g)!.length);
     expect(Buffer.byteLength(text) + maxPhotoBytes).toBeLessThan(100_000);
   });
 
@@ -126,6 +129,13 @@ describe("a worker's page", () => {
     const { id } = await createWorker(server);
     for (let index = 0; index < 3; index += 1) await fetchPage(id).expect(200);
     expect((await fetchPage(id)).status).toBe(429);
+  });
+
+  it("counts the addresses of one IPv6 /64 together", async () => {
+    const { id } = await createWorker(server);
+    const fetchFrom = (host: number) => fetchPage(id).set("X-Forwarded-For", `2001:db8::${host}`);
+    for (const host of [1, 2, 3]) await fetchFrom(host).expect(200);
+    expect((await fetchFrom(4)).status).toBe(429);
   });
 });
 

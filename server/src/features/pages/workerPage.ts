@@ -1,4 +1,3 @@
-import { findPhoneNumbersInText } from "libphonenumber-js/max";
 import type { Context } from "../../context.ts";
 import type { Language } from "../../domain/language.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
@@ -7,6 +6,7 @@ import { getWorkerDetails } from "../profiles/service.ts";
 import { toPublicUrl } from "../profiles/shareUrl.ts";
 import { selectWorkerReviews } from "../reviews/repository.ts";
 import { toReview } from "../reviews/reviewRow.ts";
+import { omitPhoneNumbers } from "./omitPhoneNumbers.ts";
 import { SHARING_TEXTS } from "./sharingTexts.ts";
 import { renderStoreLinks, STORE_LINK_STYLES } from "./storeLinks.ts";
 import { renderWorkerContent, WORKER_PAGE_STYLES } from "./workerPageTemplate.ts";
@@ -15,19 +15,14 @@ const REVIEW_COUNT = 5;
 /** The app's scheme. It opens the app from this page, where an App Link would only reload it. */
 const APP_URL_PREFIX = "yaqinusta://w/";
 
-/** The page needs no account, so a number that a user typed into a text is left out too. */
-function omitPhoneNumbers(text: string): string {
-  return findPhoneNumbersInText(text, "UZ").reduceRight(
-    (result, { startsAt, endsAt }) => `${result.slice(0, startsAt)}…${result.slice(endsAt)}`,
-    text,
-  );
-}
-
 function toSizedUrl(photoUrl: string | null | undefined, size: PhotoSize): string | null {
   return photoUrl ? `${photoUrl}?size=${size}` : null;
 }
 
-/** Throws `not_found` unless the profile is active. */
+/**
+ * Throws `not_found` unless the profile is active. The page needs no account, so it also omits the
+ * phone numbers that users typed into their texts.
+ */
 export async function renderWorkerPage(
   context: Context,
   workerId: string,
