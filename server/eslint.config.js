@@ -28,6 +28,7 @@ const FEATURE_ORDER = [
   "orders",
   "reviews",
   "savedWorkers",
+  "accountSettings",
   "contacts",
   "orderDetails",
   "search",

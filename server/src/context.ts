@@ -17,7 +17,7 @@ export interface Settings {
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
   /** The phone number, email address or link that users contact for support. */
-  supportContact: string | null;
+  supportContact: string;
   /** The origin of shared links, without a trailing slash. Null makes them relative. */
   publicUrl: string | null;
   /** What the stores and the operating systems know the app by. Null until it is published. */

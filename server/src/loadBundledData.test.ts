@@ -3,7 +3,7 @@ import { beforeEach, expect, it } from "vitest";
 import { createUser } from "../test/factories.ts";
 import { setUpTestServer } from "../test/testServer.ts";
 import { importAddresses, importShops } from "./features/imports/service.ts";
-import { selectAllShops } from "./features/shops/recordRepository.ts";
+import { lockAllShops } from "./features/shops/recordRepository.ts";
 import { shopTypeSchema } from "./domain/shopType.ts";
 import { loadBundledData } from "./loadBundledData.ts";
 
@@ -25,7 +25,7 @@ it("loads every row of the bundled files as written", async () => {
 });
 
 it("loads shops of every type", async () => {
-  const types = (await selectAllShops(server.pool)).map((shop) => shop.type);
+  const types = (await lockAllShops(server.pool)).map((shop) => shop.type);
   expect(new Set(types)).toEqual(new Set(shopTypeSchema.options));
 });
 
@@ -46,10 +46,10 @@ it("keeps an operator's changes to a bundled shop", async () => {
   const text = `id,name,type,lat,lng,phone,opening_hours
     bundled:jotun,Jotun Studio,paint,41.3256,69.2519,901120000,24/7`;
   await importShops(server.pool, text, server.clock.now());
-  const shops = await selectAllShops(server.pool);
+  const shops = await lockAllShops(server.pool);
 
   await loadBundledData(server.pool);
 
   expect(shops).toContainEqual(expect.objectContaining({ name: "Jotun Studio" }));
-  expect(await selectAllShops(server.pool)).toEqual(shops);
+  expect(await lockAllShops(server.pool)).toEqual(shops);
 });

@@ -36,9 +36,14 @@ export function buildWorkerProfile(overrides: Partial<WorkerProfileInput> = {}) 
   };
 }
 
+export async function saveProfile(user: TestUser, overrides: Partial<WorkerProfileInput> = {}) {
+  const profile = buildWorkerProfile(overrides);
+  return (await user.api.put("/account/worker-profile").send(profile).expect(200)).body;
+}
+
 export async function createWorker(server: TestServer, profile: Partial<WorkerProfileInput> = {}) {
   const worker = await createUser(server, "Bahodir Karimov");
-  await worker.api.put("/account/worker-profile").send(buildWorkerProfile(profile)).expect(200);
+  await saveProfile(worker, profile);
   return worker;
 }
 
@@ -52,6 +57,13 @@ export function getAreaAtDistance(distanceKm: number, origin: Coordinates = TASH
 
 export function createImage(width = 800, height = 600) {
   return sharp({ create: { width, height, channels: 3, background: "teal" } }).jpeg();
+}
+
+export async function postWorkPhoto(worker: TestUser, capturedAt: Date) {
+  return worker.api
+    .post("/account/work-photos")
+    .field("captured_at", capturedAt.toISOString())
+    .attach("photo", await createImage(64, 48).toBuffer(), "photo.jpg");
 }
 
 export async function searchPlumbers(viewer: TestUser) {

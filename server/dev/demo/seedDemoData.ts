@@ -5,7 +5,7 @@ import { runInTransaction } from "../../src/database/transaction.ts";
 import { selectEnabledPlaces } from "../../src/features/places/repository.ts";
 import { syncWorkerRating } from "../../src/features/reviews/ratingService.ts";
 import { insertSavedWorker } from "../../src/features/savedWorkers/repository.ts";
-import { selectAllShops, upsertShops } from "../../src/features/shops/recordRepository.ts";
+import { lockAllShops, upsertShops } from "../../src/features/shops/recordRepository.ts";
 import type { Illustration } from "../illustrations/loadIllustrations.ts";
 import { createOrders, findNeighbour } from "./createOrders.ts";
 import { createPeople } from "./createPeople.ts";
@@ -36,7 +36,7 @@ export async function seedDemoData(
   const workers = [people.worker, ...people.otherWorkers];
   const orders = createOrders(people);
   const photos = createPhotos(illustrations, workers, orders);
-  const shops = createShops(places, await selectAllShops(pool));
+  const shops = createShops(places, await lockAllShops(pool));
 
   await writePhotoFiles(photoDirectory, photos);
   await runInTransaction(pool, async (transaction) => {

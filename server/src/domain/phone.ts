@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/max";
+import { ApiError } from "./errors.ts";
 
 function parseNumber(text: string): PhoneNumber | null {
   const hasTrunkPrefix = /^8\d{9}$/.test(text);
@@ -13,4 +14,10 @@ function parseNumber(text: string): PhoneNumber | null {
 export function parsePhone(input: string): PhoneNumber | null {
   const text = input.normalize("NFKC").replace(/[^\d+]/g, "");
   return parseNumber(text) ?? parseNumber(text.replace(/^\+998/, ""));
+}
+
+export function requireValidPhone(input: string): PhoneNumber {
+  const phone = parsePhone(input);
+  if (!phone) throw new ApiError("invalid_phone", "phone is not a valid number");
+  return phone;
 }

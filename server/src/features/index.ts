@@ -1,6 +1,6 @@
 import type { Route } from "../http/defineRoute.ts";
 import type { Job } from "../jobs.ts";
-import { accountRoutes } from "./account/routes.ts";
+import { accountSettingsRoutes } from "./accountSettings/routes.ts";
 import { purgeExpiredCredentialsJob } from "./auth/jobs.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { contactRoutes } from "./contacts/routes.ts";
@@ -9,8 +9,10 @@ import { updateCityIndexesJob } from "./geocoding/jobs.ts";
 import { geocodingRoutes } from "./geocoding/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { hideRoutes } from "./hides/routes.ts";
+import { blockRoutes } from "./moderation/blockRoutes.ts";
+import { reportRoutes } from "./moderation/reportRoutes.ts";
 import { moderationRoutes } from "./moderation/routes.ts";
-import { safetyRoutes } from "./moderation/safetyRoutes.ts";
+import { standingRoutes } from "./moderation/standingRoutes.ts";
 import { purgeSeenNoticesJob } from "./notices/jobs.ts";
 import { noticeRoutes } from "./notices/routes.ts";
 import { orderDetailsRoutes } from "./orderDetails/routes.ts";
@@ -38,7 +40,7 @@ import { workerRoutes } from "./workers/routes.ts";
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
-  ...accountRoutes,
+  ...accountSettingsRoutes,
   ...placeRoutes,
   ...photoRoutes,
   ...searchRoutes,
@@ -50,7 +52,9 @@ export const routes: Route[] = [
   ...contactRoutes,
   ...reviewRoutes,
   ...hideRoutes,
-  ...safetyRoutes,
+  ...reportRoutes,
+  ...blockRoutes,
+  ...standingRoutes,
   ...moderationRoutes,
   ...deletionRoutes,
   ...supportRoutes,

@@ -1,5 +1,4 @@
 import { randomInt } from "node:crypto";
-import type { PhoneNumber } from "libphonenumber-js/max";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
@@ -7,7 +6,7 @@ import { getClientNetwork } from "../../domain/clientNetwork.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language, Script } from "../../domain/language.ts";
-import { parsePhone } from "../../domain/phone.ts";
+import { requireValidPhone } from "../../domain/phone.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { getMetrics } from "../../metrics/metrics.ts";
 import { isSmsTimeout, sendSms } from "../sms/service.ts";
@@ -23,12 +22,6 @@ import { CODE_LENGTH, type CodePurpose } from "./schemas.ts";
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_CODE_ATTEMPTS = 5;
-
-export function requireValidPhone(input: string): PhoneNumber {
-  const phone = parsePhone(input);
-  if (!phone) throw new ApiError("invalid_phone", "phone is not a valid number");
-  return phone;
-}
 
 export async function requestCode(
   context: Context,

@@ -4,13 +4,14 @@ import type { Database } from "../../database/queries.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeHash, computeKeyedHash } from "../../domain/hashing.ts";
 import type { Language } from "../../domain/language.ts";
+import { requireValidPhone } from "../../domain/phone.ts";
 import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
 import { getMetrics } from "../../metrics/metrics.ts";
 import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
 import { inheritSuspensions } from "../suspensions/service.ts";
 import { updateSessionSeed } from "./codeRepository.ts";
-import { createCodeExpiredError, requireValidPhone, runWithVerifiedCode } from "./codeService.ts";
+import { createCodeExpiredError, runWithVerifiedCode } from "./codeService.ts";
 import type { SignInResult } from "./schemas.ts";
 import {
   deleteSession,

@@ -9,13 +9,7 @@ import {
 import { getPageBounds } from "../../domain/paging.ts";
 import { getThumbnailUrl } from "../photos/photoFiles.ts";
 import { formatIsHiddenSql } from "./hideFilter.ts";
-import {
-  hideSchema,
-  listCountsSchema,
-  type Hide,
-  type HideTarget,
-  type ListCounts,
-} from "./schemas.ts";
+import { hideSchema, type Hide, type HideTarget } from "./schemas.ts";
 
 type UserHide = HideTarget & { userId: string };
 
@@ -24,7 +18,7 @@ const hideRowSchema = hideSchema
   .extend({ photo_id: z.string().nullable() })
   .transform((row): Hide => ({ ...row, photo_url: row.photo_id && getThumbnailUrl(row.photo_id) }));
 
-const SELECT_USER_HIDES_SQL = `
+export const SELECT_USER_HIDES_SQL = `
   SELECT hides.target_type, hides.target_id, hides.created_at, profile.photo_id,
     COALESCE(shops.name, users.display_name) AS display_name, shops.type AS shop_type
   FROM hides
@@ -58,20 +52,6 @@ export function selectHides(database: Database, userId: string, page: number): P
      ORDER BY hides.created_at DESC, hides.target_type, hides.target_id
      LIMIT :limit OFFSET :offset`,
     { userId, ...getPageBounds(page) },
-  );
-}
-
-export function selectListCounts(database: Database, userId: string): Promise<ListCounts> {
-  return selectRow(
-    database,
-    listCountsSchema,
-    `SELECT
-       (SELECT COUNT(*) FROM saved_workers JOIN worker_profiles ON worker_profiles.user_id = worker_id
-        WHERE saved_workers.user_id = :viewerId AND status = 'active'
-          AND NOT ${formatIsHiddenSql("worker", "worker_id")}) AS saved_worker_count,
-       (SELECT COUNT(*) FROM (${SELECT_USER_HIDES_SQL}) AS listed) AS hide_count,
-       (SELECT COUNT(*) FROM blocks WHERE blocker_id = :userId) AS block_count`,
-    { userId, viewerId: userId },
   );
 }
 

@@ -1,13 +1,7 @@
 import { buildPage, pageQuerySchema } from "../../domain/paging.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { deleteHide, selectHides, selectListCounts } from "./repository.ts";
-import {
-  hideInputSchema,
-  hidePageSchema,
-  hideSchema,
-  hideTargetSchema,
-  listCountsSchema,
-} from "./schemas.ts";
+import { deleteHide, selectHides } from "./repository.ts";
+import { hideInputSchema, hidePageSchema, hideSchema, hideTargetSchema } from "./schemas.ts";
 import { createHide } from "./service.ts";
 
 const FILTERED_TAGS = ["Hides", "Workers", "SavedWorkers", "Shops", "Reviews"];
@@ -48,15 +42,5 @@ export const hideRoutes = [
     response: "empty",
     handle: ({ session, params }, { pool }) =>
       deleteHide(pool, { userId: session.userId, ...params }),
-  }),
-  defineRoute({
-    method: "get",
-    path: "/account/list-counts",
-    operationId: "getListCounts",
-    summary: "The lengths of the user's lists of saved workers, hides and blocks",
-    tags: ["SavedWorkers", "Hides", "Blocks"],
-    access: "user",
-    response: listCountsSchema,
-    handle: ({ session }, { pool }) => selectListCounts(pool, session.userId),
   }),
 ];

@@ -26,8 +26,3 @@ export const hideSchema = hideTargetSchema
 export type Hide = z.infer<typeof hideSchema>;
 
 export const hidePageSchema = createPageSchema(hideSchema).meta({ id: "HidePage" });
-
-export const listCountsSchema = z
-  .object({ saved_worker_count: z.int(), hide_count: z.int(), block_count: z.int() })
-  .meta({ id: "ListCounts" });
-export type ListCounts = z.infer<typeof listCountsSchema>;

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { selectAllAddresses } from "../geocoding/repository.ts";
-import { selectAllShops } from "../shops/recordRepository.ts";
+import { lockAllShops } from "../shops/recordRepository.ts";
 import { MAX_ROW_COUNT } from "./limits.ts";
 import { importAddresses, importShops } from "./service.ts";
 
@@ -27,7 +27,7 @@ it.each([
   ["osmium with a unique id", { ...buildFeature(SHOP_TAGS), id: "a24" }],
 ])("reads a feature of %s", async (_, feature) => {
   await importFeatures(feature);
-  expect(await selectAllShops(server.pool)).toMatchObject([
+  expect(await lockAllShops(server.pool)).toMatchObject([
     { place_ref: "osm:way/12", name: "Rang", type: "paint", lat: 41.3, lng: 69.2 },
   ]);
 });
@@ -40,7 +40,7 @@ it("imports a closed way once, at the centre of its polygon", async () => {
     buildFeature(tags, "MultiPolygon", [[ring]]),
   );
   expect(report.skipped).toEqual([]);
-  expect(await selectAllShops(server.pool)).toMatchObject([
+  expect(await lockAllShops(server.pool)).toMatchObject([
     { lat: expect.closeTo(41.25, 6), lng: expect.closeTo(69.25, 6) },
   ]);
 });
@@ -60,7 +60,7 @@ it("takes the district from the boundary around a shop, but not from a hole in i
     buildFeature({ ...SHOP_TAGS, name: "Inside" }, "Point", [69.23, 41.3]),
     buildFeature({ ...SHOP_TAGS, name: "Hole" }),
   );
-  const shops = await selectAllShops(server.pool);
+  const shops = await lockAllShops(server.pool);
   expect(Object.fromEntries(shops.map((shop) => [shop.name, shop.district_id]))).toEqual({
     Inside: "chilonzor",
     Hole: null,

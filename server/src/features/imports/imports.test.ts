@@ -4,7 +4,7 @@ import { buildDailyHours } from "../../../test/shopFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { loadBundledData } from "../../loadBundledData.ts";
 import { selectAllAddresses } from "../geocoding/repository.ts";
-import { selectAllShops } from "../shops/recordRepository.ts";
+import { lockAllShops } from "../shops/recordRepository.ts";
 import { isBundled } from "./planImport.ts";
 import { importAddresses, importShops } from "./service.ts";
 
@@ -19,7 +19,7 @@ const importText = (text: string) => importShops(server.pool, text, server.clock
 const importRows = (...rows: string[]) => importText([HEADER, ...rows].join("\n"));
 
 async function listImportedShops() {
-  return (await selectAllShops(server.pool)).filter((shop) => !isBundled(shop));
+  return (await lockAllShops(server.pool)).filter((shop) => !isBundled(shop));
 }
 
 describe("importShops from CSV", () => {
@@ -57,7 +57,7 @@ describe("importShops from CSV", () => {
 
   it("merges a row into the bundled shop and keeps its corrected name and type", async () => {
     await importRows(",Студия цвета Tikkurila,tools,41.32812,69.2821,901120000,");
-    const shops = await selectAllShops(server.pool);
+    const shops = await lockAllShops(server.pool);
     expect(shops.filter((shop) => shop.name.includes("Tikkurila"))).toMatchObject([
       { name: "Tikkurila", type: "paint", phone: "+998901120000" },
     ]);

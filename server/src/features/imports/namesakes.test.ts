@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { setUpTestServer } from "../../../test/testServer.ts";
-import { selectAllShops } from "../shops/recordRepository.ts";
+import { lockAllShops } from "../shops/recordRepository.ts";
 import { importShops } from "./service.ts";
 
 const server = setUpTestServer();
@@ -11,7 +11,7 @@ async function importAfterStoredShop(row: string) {
     importShops(server.pool, `id,name,type,lat,lng,phone\n${text}`, server.clock.now());
   await importRow("1,Хозтовары,tools,41.28,69.21,901120000");
   const report = await importRow(row);
-  return { report, shops: await selectAllShops(server.pool) };
+  return { report, shops: await lockAllShops(server.pool) };
 }
 
 it.each([

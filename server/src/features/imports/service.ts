@@ -3,7 +3,7 @@ import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { upsertAddresses } from "../geocoding/repository.ts";
 import type { AddressRecord } from "../geocoding/schemas.ts";
-import { selectAllShops, upsertShops } from "../shops/recordRepository.ts";
+import { lockAllShops, upsertShops } from "../shops/recordRepository.ts";
 import type { ShopRecord } from "../shops/schemas.ts";
 import { createAddressImporter } from "./addressImporter.ts";
 import { lockGeography, type Geography } from "./geography.ts";
@@ -31,7 +31,7 @@ export async function planShopImport(
   const rows = isJson(text)
     ? readOsmRows(text, convertShopTags, geography.places)
     : readCsvRows(text, ["name", "type", "lat", "lng"], SHOP_COLUMNS);
-  return planImport(rows, await selectAllShops(transaction), createShopImporter(geography));
+  return planImport(rows, await lockAllShops(transaction), createShopImporter(geography));
 }
 
 export function planAddressImport(geography: Geography, text: string): ImportPlan<AddressRecord> {

@@ -45,7 +45,7 @@ export function filterAnsweredReports(
   );
 }
 
-export function findCommonestReason(reports: StoredReport[]): ReportReason {
+export function findMostFrequentReason(reports: StoredReport[]): ReportReason {
   const groups = groupBy(
     reports.flatMap((report) => report.reasons),
     (reason) => reason,

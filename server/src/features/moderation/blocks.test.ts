@@ -94,17 +94,3 @@ it("refuses to block someone with whom the caller has no order", async () => {
   const response = await postBlock(await createUser(server), await createUser(server));
   expect(getFailure(response)).toEqual([404, "not_found"]);
 });
-
-it("counts the user's saved workers, hides and blocks", async () => {
-  const { client, worker } = await createParties(server);
-  const { worker: hiddenWorker } = await createParties(server);
-  await createOrder({ client, worker });
-  for (const { id } of [worker, hiddenWorker]) await client.api.put(`/saved-workers/${id}`);
-  await client.api.post("/hides").send({ target_type: "worker", target_id: hiddenWorker.id });
-  await postBlock(client, worker).expect(201);
-  expect((await client.api.get("/account/list-counts")).body).toEqual({
-    saved_worker_count: 1,
-    hide_count: 1,
-    block_count: 1,
-  });
-});

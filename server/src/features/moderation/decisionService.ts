@@ -7,7 +7,7 @@ import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
 import { selectOpenReports, selectOpenUserReports } from "../reports/readRepository.ts";
 import { reopenReports, resolveReports } from "../reports/repository.ts";
 import type { StoredReport } from "../reports/storedReport.ts";
-import { filterAnsweredReports, findCommonestReason } from "./answeredReports.ts";
+import { filterAnsweredReports, findMostFrequentReason } from "./answeredReports.ts";
 import {
   insertDecision,
   markDecisionUndone,
@@ -17,7 +17,7 @@ import {
   type DecisionRecord,
   type DecisionRow,
 } from "./decisionRepository.ts";
-import { setDecisionEffect, SUSPENDED_ROLES, type DecisionEvents } from "./effectService.ts";
+import { getSuspendedRole, setDecisionEffect, type DecisionEvents } from "./effectService.ts";
 import { getDecision } from "./historyService.ts";
 import { canUndoDecision, getConcernedUserIds, isApplicable } from "./permissions.ts";
 import { selectPreviews } from "./previewRepository.ts";
@@ -39,10 +39,10 @@ async function lockDecisionTarget(
   transaction: Database,
   moderatorId: string,
   decision: PreviewTarget & { action: Action },
-  reviewIds: string[],
+  { reviewIds, isApplied }: { reviewIds: string[]; isApplied: boolean },
 ): Promise<LockedTarget> {
   const reviewTargets = reviewIds.map((id) => ({ target_type: "review", target_id: id }) as const);
-  const role = SUSPENDED_ROLES[decision.action];
+  const role = getSuspendedRole(decision.action, isApplied);
   const preview = await lockTarget(transaction, moderatorId, decision, async (unlocked) => {
     const userId = role && listSubjects(decision.action, unlocked, [])[0]?.user_id;
     const orders = role && userId ? await selectOpenOrders(transaction, role, userId) : [];
@@ -114,7 +114,7 @@ function buildRecord(
     target_type: input.target_type,
     target_id: input.target_id,
     action: input.action,
-    reason: input.reason ?? findCommonestReason(answeredReports),
+    reason: input.reason ?? findMostFrequentReason(answeredReports),
     comment: input.comment || null,
     photo_id: input.photo_url ? getPhotoIdFromUrl(input.photo_url) : null,
     previous_status: preview && "profile_status" in preview ? preview.profile_status : null,
@@ -128,7 +128,10 @@ async function recordDecision(
   moderatorId: string,
   input: DecisionInput,
 ): Promise<DecisionEvents & { id: string }> {
-  const target = await lockDecisionTarget(transaction, moderatorId, input, input.review_ids ?? []);
+  const target = await lockDecisionTarget(transaction, moderatorId, input, {
+    reviewIds: input.review_ids ?? [],
+    isApplied: true,
+  });
   const seenReports = await selectSeenReports(transaction, input);
   if (target.preview || seenReports.length === 0) requireTarget(input, target);
 
@@ -191,7 +194,10 @@ export async function undoDecision(
   const events = await runInTransaction(context.pool, async (transaction) => {
     const unlocked = await requireDecision(transaction, id);
     const reviewIds = unlocked.subjects.flatMap(({ review_id }) => review_id ?? []);
-    const { preview } = await lockDecisionTarget(transaction, moderatorId, unlocked, reviewIds);
+    const { preview } = await lockDecisionTarget(transaction, moderatorId, unlocked, {
+      reviewIds,
+      isApplied: false,
+    });
     const decision = await requireDecision(transaction, id);
     if (decision.undone_at) return NO_EVENTS;
     if (!canUndoDecision(decision, preview, moderatorId)) {

@@ -31,13 +31,7 @@ const NOTICE_KINDS: Partial<Record<Action, DecisionNoticeKind>> = {
   restore_account: "decision_undone",
 };
 
-/** An undo that restricts the user again is announced as that restriction. */
-const UNDO_NOTICE_KINDS: Partial<Record<Action, DecisionNoticeKind>> = {
-  restore_account: "account_suspended",
-};
-
-/** The role in which a suspension ends a user's open orders. */
-export const SUSPENDED_ROLES: Partial<Record<Action, ParticipantRole>> = {
+const SUSPENDED_ROLES: Partial<Record<Action, ParticipantRole>> = {
   suspend_profile: "worker",
   suspend_account: "client",
 };
@@ -47,6 +41,18 @@ const PROFILE_STATUSES = {
   approve_profile: "active",
   suspend_profile: "suspended",
 } as const;
+
+/** The action that takes effect: undoing `restore_account` suspends again. Null for other undos. */
+function getEffectiveAction(action: Action, isApplied: boolean): Action | null {
+  if (isApplied) return action;
+  return action === "restore_account" ? "suspend_account" : null;
+}
+
+/** The role in which applying or reverting `action` cancels its subject's open orders. */
+export function getSuspendedRole(action: Action, isApplied: boolean): ParticipantRole | null {
+  const effectiveAction = getEffectiveAction(action, isApplied);
+  return (effectiveAction && SUSPENDED_ROLES[effectiveAction]) ?? null;
+}
 
 async function setContentEffect(
   transaction: Database,
@@ -108,10 +114,9 @@ export async function setDecisionEffect(
   await setContentEffect(transaction, decision, isApplied);
 
   const userIds = [...new Set(decision.subjects.flatMap(({ user_id }) => user_id ?? []))];
-  const kind = isApplied
-    ? NOTICE_KINDS[decision.action]
-    : (UNDO_NOTICE_KINDS[decision.action] ?? "decision_undone");
-  const role = isApplied && SUSPENDED_ROLES[decision.action];
+  const effectiveAction = getEffectiveAction(decision.action, isApplied);
+  const kind = effectiveAction ? NOTICE_KINDS[effectiveAction] : "decision_undone";
+  const role = getSuspendedRole(decision.action, isApplied);
   const cancelledOrders: OrderReference[] = [];
   for (const userId of userIds) {
     await setStandingEffect(transaction, decision, { userId, isApplied, now });

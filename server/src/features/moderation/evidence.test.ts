@@ -5,6 +5,7 @@ import {
   createImage,
   createUser,
   type TestUser,
+  postWorkPhoto,
 } from "../../../test/factories.ts";
 import {
   createDecision,
@@ -17,7 +18,9 @@ import {
 import { createOrder, createParties, createReview } from "../../../test/orderFactories.ts";
 import { getFailure } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { addMilliseconds } from "../../domain/time.ts";
 import { purgePhotos } from "../photos/service.ts";
+import { MAX_WORK_PHOTO_COUNT } from "../profiles/schemas.ts";
 
 const server = setUpTestServer();
 
@@ -104,10 +107,7 @@ it("erases the photo of a reported review when its author's account is deleted",
 describe("a reported work photo", () => {
   async function reportWorkPhoto() {
     const { client, worker } = await createParties(server);
-    const { body: photo } = await worker.api
-      .post("/account/work-photos")
-      .field("captured_at", server.clock.now().toISOString())
-      .attach("photo", await createImage(64, 48).toBuffer(), "photo.jpg");
+    const { body: photo } = await postWorkPhoto(worker, server.clock.now());
     const fields = { ...toTarget("worker", worker), photo_url: photo.photo_url };
     await postReport(client, fields).expect(201);
     return { worker, fields, ...(await fetchFirstItem()) };
@@ -125,6 +125,15 @@ describe("a reported work photo", () => {
     expect(await fetchStatus(fields.photo_url)).toBe(404);
     await postUndo(moderator, decision).expect(200);
     expect(await fetchStatus(fields.photo_url)).toBe(200);
+  });
+
+  it("is not restored to a profile that has reached the photo limit", async () => {
+    const { worker, moderator, fields } = await reportWorkPhoto();
+    const decision = await createDecision(moderator, fields, "remove_photo");
+    for (let index = 1; index <= MAX_WORK_PHOTO_COUNT; index += 1) {
+      await postWorkPhoto(worker, addMilliseconds(server.clock.now(), index));
+    }
+    expect(getFailure(await postUndo(moderator, decision))).toEqual([409, "decision_conflict"]);
   });
 
   it("leaves a report on the rest of the profile open when it is removed", async () => {

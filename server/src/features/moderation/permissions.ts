@@ -1,4 +1,6 @@
+import { MAX_WORK_PHOTO_COUNT } from "../profiles/schemas.ts";
 import type { StoredReport } from "../reports/storedReport.ts";
+import type { ProfileStatus } from "../workers/schemas.ts";
 import type { Preview } from "./previewSchemas.ts";
 import { ACTIONS_BY_TARGET_TYPE, type Action } from "./schemas.ts";
 
@@ -17,11 +19,14 @@ export function getConcernedUserIds(preview: Preview | null): string[] {
   }
 }
 
-export function isOwnContent(preview: Preview | null, moderatorId: string): boolean {
+function isOwnContent(preview: Preview | null, moderatorId: string): boolean {
   return getConcernedUserIds(preview).includes(moderatorId);
 }
 
-function getPreviewStanding(preview: Preview) {
+function getPreviewStanding(preview: Preview): {
+  status: ProfileStatus | null;
+  isSuspended: boolean;
+} {
   return {
     status: "profile_status" in preview ? preview.profile_status : null,
     isSuspended: "is_account_suspended" in preview && preview.is_account_suspended,
@@ -62,7 +67,11 @@ export function isApplicable(action: Action, preview: Preview | null): boolean {
 }
 
 /** A card offers a removal of a photo, or a sanction on an order's party, only if it was reported. */
-function isCalledFor(action: Action, preview: Preview | null, reports: StoredReport[]): boolean {
+function matchesReportedSubject(
+  action: Action,
+  preview: Preview | null,
+  reports: StoredReport[],
+): boolean {
   const subjects = reports.flatMap((report) => report.subjects);
   if (action === "remove_photo") return subjects.includes("photo");
   if (preview?.type !== "order" || action === "dismiss") return true;
@@ -77,7 +86,7 @@ export function listAllowedActions(
   if (isOwnContent(preview, moderatorId)) return [];
   if (!preview) return ["dismiss"];
   return ACTIONS_BY_TARGET_TYPE[preview.type].filter(
-    (action) => isApplicable(action, preview) && isCalledFor(action, preview, reports),
+    (action) => isApplicable(action, preview) && matchesReportedSubject(action, preview, reports),
   );
 }
 
@@ -99,9 +108,10 @@ export function canUndoDecision(
       return preview.is_visible;
     case "remove_review":
     case "remove_reviews":
-    case "remove_photo":
     case "hide_shop":
       return true;
+    case "remove_photo":
+      return preview.type === "worker" && preview.work_photo_urls.length < MAX_WORK_PHOTO_COUNT;
     case "require_edit":
       return isLatest && status === "edit_required";
     case "approve_profile":

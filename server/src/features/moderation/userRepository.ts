@@ -2,7 +2,6 @@ import { z } from "zod";
 import {
   booleanColumn,
   executeStatement,
-  selectOptionalRow,
   selectRow,
   selectRows,
   type Database,
@@ -25,20 +24,6 @@ const reviewRowSchema = userReviewSchema
     photo_url: photo_id && getPhotoUrl(photo_id),
     thumbnail_url: photo_id && getThumbnailUrl(photo_id),
   }));
-
-/** `phone` is in E.164 form. */
-export async function selectUserIdByPhone(
-  database: Database,
-  phone: string,
-): Promise<string | null> {
-  const row = await selectOptionalRow(
-    database,
-    z.object({ id: z.string() }),
-    "SELECT id FROM users WHERE phone = :phone",
-    { phone },
-  );
-  return row?.id ?? null;
-}
 
 /** The reviews of which the user is the `role`. The photo of a removed one is not served. */
 export function selectUserReviews(

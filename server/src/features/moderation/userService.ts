@@ -1,6 +1,7 @@
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { requireValidPhone } from "../auth/codeService.ts";
+import { requireValidPhone } from "../../domain/phone.ts";
+import { selectUserIdByPhone } from "../account/phoneRepository.ts";
 import { selectLatestUserReports } from "../reports/readRepository.ts";
 import { selectSuspensions } from "../suspensions/repository.ts";
 import { selectUserDecisions } from "./decisionRepository.ts";
@@ -8,12 +9,7 @@ import { expandDecisions } from "./historyService.ts";
 import { isApplicable, listAllowedActions } from "./permissions.ts";
 import { selectPreview } from "./previewRepository.ts";
 import type { Action } from "./schemas.ts";
-import {
-  insertUserLookup,
-  selectReviewCounts,
-  selectUserIdByPhone,
-  selectUserReviews,
-} from "./userRepository.ts";
+import { insertUserLookup, selectReviewCounts, selectUserReviews } from "./userRepository.ts";
 import type { ModeratedUser } from "./userSchemas.ts";
 
 const PROFILE_ACTIONS: Action[] = ["approve_profile", "require_edit", "suspend_profile"];

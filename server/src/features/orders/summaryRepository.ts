@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { selectRow, selectRows, type Database } from "../../database/queries.ts";
+import { formatIsSuspendedSql } from "../suspensions/repository.ts";
 import { getOrderCutoffs, IS_ACTIVE_SQL, IS_OVERDUE_SQL, IS_REVIEWABLE_SQL } from "./orderRow.ts";
 import {
   orderSummarySchema,
@@ -42,7 +43,7 @@ function selectReviewReminders(
        orders.completed_at + INTERVAL 1 DAY AS remind_at
      FROM orders JOIN users AS worker ON worker.id = orders.worker_id
      WHERE orders.client_id = :userId AND ${IS_REVIEWABLE_SQL}
-       AND orders.completed_at > :now - INTERVAL 1 DAY
+       AND orders.completed_at > :now - INTERVAL 1 DAY AND NOT ${formatIsSuspendedSql(":userId")}
      ORDER BY orders.completed_at`,
     { userId, now, ...getOrderCutoffs(now) },
   );

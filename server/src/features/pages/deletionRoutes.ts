@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { ApiError, ERROR_STATUSES } from "../../domain/errors.ts";
+import { requireValidPhone } from "../../domain/phone.ts";
 import { defineRoute, type PageResponse } from "../../http/defineRoute.ts";
-import { requestCode, requireValidPhone } from "../auth/codeService.ts";
+import { requestCode } from "../auth/codeService.ts";
 import { codeSchema } from "../auth/schemas.ts";
 import { deleteAccountByPhone } from "../deletion/phoneService.ts";
 import {

@@ -30,8 +30,7 @@ const renderContactCard = defineTemplate<{
     <% } %>
   </section>`);
 
-function renderContact(language: Language, contact: string | null): string {
-  if (contact === null) return "";
+function renderContact(language: Language, contact: string): string {
   return renderContactCard({ ...HELP_TEXTS[language], contact, url: getContactUrl(contact) });
 }
 

@@ -13,9 +13,8 @@ export type Target = z.infer<typeof targetSchema>;
 export const subjectSchema = z
   .enum(["review", "reply", "photo", "client", "worker"])
   .meta({ id: "ReportSubject" });
-export type Subject = z.infer<typeof subjectSchema>;
 
-export const automaticRuleSchema = z
+const automaticRuleSchema = z
   .enum(["repeat_client", "new_accounts", "returning_account"])
   .meta({ id: "AutomaticReportRule" });
 export type AutomaticRule = z.infer<typeof automaticRuleSchema>;

@@ -7,24 +7,33 @@ import { lockAccountWithUsers } from "../account/lockRepository.ts";
 import { omitHiddenJobPhotos } from "../hides/service.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
-import { toLocatedWorkerCard } from "../workers/workerCard.ts";
+import { toLocatedWorkerCard, type LocatedCardRow } from "../workers/workerCard.ts";
 import { insertSavedWorker, selectSavedWorkers } from "./repository.ts";
 import type { SavedWorker } from "./schemas.ts";
 
-export async function listSavedWorkers(
+/** The cards of `rows` as the viewer sees them outside a search, where a paused worker is marked. */
+export async function buildSavedWorkers(
   { pool, clock }: Context,
-  { userId, centre, page }: { userId: string; centre: Coordinates | null; page: number },
-): Promise<Page<SavedWorker>> {
-  const [rows, cities] = await Promise.all([
-    selectSavedWorkers(pool, userId, page),
+  rows: LocatedCardRow[],
+  { viewerId, centre }: { viewerId: string; centre: Coordinates | null },
+): Promise<SavedWorker[]> {
+  const [visibleRows, cities] = await Promise.all([
+    omitHiddenJobPhotos(pool, viewerId, rows),
     selectEnabledCities(pool),
   ]);
   const now = clock.now();
-  const workers = (await omitHiddenJobPhotos(pool, userId, rows)).map((row) => ({
+  return visibleRows.map((row) => ({
     ...toLocatedWorkerCard(row, { centre, cities, now }),
     is_taking_orders: row.is_taking_orders,
   }));
-  return buildPage(workers, page);
+}
+
+export async function listSavedWorkers(
+  context: Context,
+  { userId, centre, page }: { userId: string; centre: Coordinates | null; page: number },
+): Promise<Page<SavedWorker>> {
+  const rows = await selectSavedWorkers(context.pool, userId, page);
+  return buildPage(await buildSavedWorkers(context, rows, { viewerId: userId, centre }), page);
 }
 
 export async function saveWorker(

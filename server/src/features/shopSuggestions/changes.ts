@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { ApiError } from "../../domain/errors.ts";
-import { parsePhone } from "../../domain/phone.ts";
+import { requireValidPhone } from "../../domain/phone.ts";
 import type { ShopWithStatus, StoredShop } from "../shops/recordRepository.ts";
 import { editedFieldSchema, type EditedField } from "../shops/schemas.ts";
 import type { SuggestionRow } from "./repository.ts";
@@ -13,9 +13,7 @@ export function normalizeChanges(changes: ShopChanges): ShopChanges {
   if ((changes.lat === undefined) !== (changes.lng === undefined))
     throw new ApiError("invalid_value", "lat and lng go together");
   if (!changes.phone) return changes;
-  const phone = parsePhone(changes.phone);
-  if (!phone) throw new ApiError("invalid_phone", "phone is not a valid number");
-  return { ...changes, phone: phone.number };
+  return { ...changes, phone: requireValidPhone(changes.phone).number };
 }
 
 export function toNewShopFields(changes: ShopChanges): ShopFields {

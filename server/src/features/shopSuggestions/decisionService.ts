@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { lockAccount } from "../account/repository.ts";
 import { deleteShop } from "../shops/recordRepository.ts";
 import {
   getShopId,
@@ -14,7 +14,7 @@ import {
 } from "./changes.ts";
 import { lockSuggestion, recordUndo, updateDecision, type SuggestionRow } from "./repository.ts";
 import type { ShopChanges, Suggestion } from "./schemas.ts";
-import { addShop, changeShop, revertShop, selectLockedShop } from "./shopWriter.ts";
+import { addShop, changeShop, lockShopWithStatus, revertShop } from "./shopWriter.ts";
 
 interface Decider {
   decided_by: string;
@@ -42,7 +42,7 @@ function runDecision(
   decide: Decide,
 ): Promise<Suggestion> {
   return runInTransaction(pool, async (transaction) => {
-    await lockAccountWithUsers(transaction, moderatorId, []);
+    await lockAccount(transaction, moderatorId);
     const row = await lockSuggestion(transaction, id);
     if (!row) throw new ApiError("not_found", "suggestion not found");
     return decide(transaction, row, { decided_by: moderatorId, decided_at: clock.now() });
@@ -67,7 +67,7 @@ export async function applyChanges(
     return saveDecision(transaction, { ...applied, applied_changes: changes });
   }
 
-  const shop = await selectLockedShop(transaction, row.shop_id);
+  const shop = await lockShopWithStatus(transaction, row.shop_id);
   if (shop?.status !== "visible") throw createConflict(row);
   const applied_changes = omitUnchanged(changes, toShopFields(shop));
   if (isEmpty(applied_changes))
@@ -87,7 +87,7 @@ export function applySuggestion(
     const changes = editedChanges ? normalizeChanges(editedChanges) : row.changes;
     if (row.state === "open") return applyChanges(transaction, row, changes, decider);
 
-    const shop = await selectLockedShop(transaction, getShopId(row));
+    const shop = await lockShopWithStatus(transaction, getShopId(row));
     const isRepeat =
       row.decided_by === moderatorId && isInEffect({ ...row, applied_changes: changes }, shop);
     if (!isRepeat) throw createConflict(row);
@@ -117,7 +117,7 @@ export function undoSuggestion(
     if (row.state === "open" || row.state === "undone") return row;
 
     if (row.applied_changes) {
-      const shop = await selectLockedShop(transaction, getShopId(row));
+      const shop = await lockShopWithStatus(transaction, getShopId(row));
       if (!shop || !isInEffect(row, shop)) throw createConflict(row);
       const previous = row.previous_shop;
       if (previous) await revertShop(transaction, { shop, previous }, row.applied_changes, now);

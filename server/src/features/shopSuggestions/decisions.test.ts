@@ -1,62 +1,43 @@
-import { beforeEach, describe, expect, it } from "vitest";
-import { createUser, type TestUser } from "../../../test/factories.ts";
+import { describe, expect, it } from "vitest";
 import { createModerator } from "../../../test/moderationFactories.ts";
-import { buildDailyHours, createShop } from "../../../test/shopFactories.ts";
+import { buildDailyHours } from "../../../test/shopFactories.ts";
 import {
   decideSuggestion,
   listSuggestions,
   NEW_SHOP,
+  setUpShopSuggestions,
+  SHOP_PHONE,
   suggestShop,
 } from "../../../test/shopSuggestionFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 
-const PHONE = "+998712001234";
 const server = setUpTestServer();
-let client: TestUser;
-let moderator: TestUser;
-let shopId: string;
-
-beforeEach(async () => {
-  client = await createUser(server);
-  moderator = await createModerator(server);
-  shopId = (
-    await createShop(server, { name: "Rang Olami", place_ref: "osm:1", district_id: "chilonzor" })
-  ).id;
-});
-
-const getShop = async (id = shopId) => (await client.api.get(`/shops/${id}`)).body;
-const suggestChanges = (changes: object) => suggestShop(client, { shop_id: shopId, ...changes });
-
-async function applyChanges(changes: object) {
-  const id = await suggestChanges(changes);
-  await decideSuggestion(moderator, id, "apply").expect(200);
-  return id;
-}
+const { fixture, getShop, suggestChanges, applyChanges } = setUpShopSuggestions(server);
 
 describe("apply", () => {
   it("makes the shop match the open_now filter", async () => {
-    await applyChanges({ phone: PHONE, hours: buildDailyHours("00:00-24:00") });
-    const { body } = await client.api
+    await applyChanges({ phone: SHOP_PHONE, hours: buildDailyHours("00:00-24:00") });
+    const { body } = await fixture.client.api
       .get("/shops")
       .query({ ...NEW_SHOP, type: "paint", open_now: true });
-    expect(body.items).toMatchObject([{ phone: PHONE, open_status: { state: "open" } }]);
+    expect(body.items).toMatchObject([{ phone: SHOP_PHONE, open_status: { state: "open" } }]);
   });
 
   it("adds a new shop under the suggestion's id", async () => {
-    const id = await suggestShop(client);
-    await decideSuggestion(moderator, id, "apply").expect(200);
+    const id = await suggestShop(fixture.client);
+    await decideSuggestion(fixture.moderator, id, "apply").expect(200);
     expect(await getShop(id)).toMatchObject(NEW_SHOP);
   });
 
   it("writes the moderator's changes instead of the suggested ones", async () => {
-    const id = await suggestChanges({ phone: PHONE, address: "muqimiy" });
-    await decideSuggestion(moderator, id, "apply", { changes: { address: "Muqimiy 44" } });
+    const id = await suggestChanges({ phone: SHOP_PHONE, address: "muqimiy" });
+    await decideSuggestion(fixture.moderator, id, "apply", { changes: { address: "Muqimiy 44" } });
     expect(await getShop()).toMatchObject({ phone: null, address: "Muqimiy 44" });
   });
 
   it("removes a shop that closed for good", async () => {
     await applyChanges({ is_closed: true });
-    await client.api.get(`/shops/${shopId}`).expect(404);
+    await fixture.client.api.get(`/shops/${fixture.shopId}`).expect(404);
   });
 
   it("drops the district of a moved shop", async () => {
@@ -65,14 +46,14 @@ describe("apply", () => {
   });
 
   it("answers a repeat with the stored result", async () => {
-    const id = await applyChanges({ phone: PHONE });
-    await decideSuggestion(moderator, id, "apply").expect(200);
+    const id = await applyChanges({ phone: SHOP_PHONE });
+    await decideSuggestion(fixture.moderator, id, "apply").expect(200);
   });
 
   it("lets one of two moderators win a race with reject", async () => {
-    const [id, otherModerator] = [await suggestShop(client), await createModerator(server)];
+    const [id, otherModerator] = [await suggestShop(fixture.client), await createModerator(server)];
     const responses = await Promise.all([
-      decideSuggestion(moderator, id, "apply"),
+      decideSuggestion(fixture.moderator, id, "apply"),
       decideSuggestion(otherModerator, id, "reject"),
     ]);
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
@@ -81,58 +62,62 @@ describe("apply", () => {
   it("refuses a shop that was hidden meanwhile", async () => {
     const id = await suggestChanges({ is_closed: true });
     await server.pool.query("UPDATE shops SET status = 'hidden'");
-    await decideSuggestion(moderator, id, "apply").expect(409);
+    await decideSuggestion(fixture.moderator, id, "apply").expect(409);
   });
 });
 
 describe("undo", () => {
-  it.each([{ phone: PHONE }, { lat: 41.36, lng: 69.29 }, { name: "Dekor" }, { is_closed: true }])(
-    "restores the shop after %j",
-    async (changes) => {
-      const original = await getShop();
-      await decideSuggestion(moderator, await applyChanges(changes), "undo").expect(200);
-      expect(await getShop()).toEqual(original);
-    },
-  );
+  it.each([
+    { phone: SHOP_PHONE },
+    { lat: 41.36, lng: 69.29 },
+    { name: "Dekor" },
+    { is_closed: true },
+  ])("restores the shop after %j", async (changes) => {
+    const original = await getShop();
+    await decideSuggestion(fixture.moderator, await applyChanges(changes), "undo").expect(200);
+    expect(await getShop()).toEqual(original);
+  });
 
   it("keeps a later edit of another field", async () => {
-    const id = await applyChanges({ phone: PHONE });
+    const id = await applyChanges({ phone: SHOP_PHONE });
     await applyChanges({ address: "Muqimiy 44" });
-    await decideSuggestion(moderator, id, "undo").expect(200);
+    await decideSuggestion(fixture.moderator, id, "undo").expect(200);
     expect(await getShop()).toMatchObject({ phone: null, address: "Muqimiy 44" });
   });
 
   it("refuses to overwrite a later edit of the same field", async () => {
     const id = await applyChanges({ address: "Muqimiy 44" });
     await applyChanges({ address: "Muqimiy 46" });
-    await decideSuggestion(moderator, id, "undo").expect(409);
+    await decideSuggestion(fixture.moderator, id, "undo").expect(409);
   });
 
   it("removes an added shop", async () => {
-    const id = await suggestShop(client);
-    await decideSuggestion(moderator, id, "apply");
-    await decideSuggestion(moderator, id, "undo").expect(200);
-    await client.api.get(`/shops/${id}`).expect(404);
+    const id = await suggestShop(fixture.client);
+    await decideSuggestion(fixture.moderator, id, "apply");
+    await decideSuggestion(fixture.moderator, id, "undo").expect(200);
+    await fixture.client.api.get(`/shops/${id}`).expect(404);
   });
 
   it.each(["apply", "reject"] as const)("reopens the suggestion after %s", async (action) => {
-    const id = await suggestChanges({ phone: PHONE });
-    await decideSuggestion(moderator, id, action);
-    await decideSuggestion(moderator, id, "undo");
-    expect((await listSuggestions(moderator)).items).toMatchObject([{ id, can_apply: true }]);
+    const id = await suggestChanges({ phone: SHOP_PHONE });
+    await decideSuggestion(fixture.moderator, id, action);
+    await decideSuggestion(fixture.moderator, id, "undo");
+    expect((await listSuggestions(fixture.moderator)).items).toMatchObject([
+      { id, can_apply: true },
+    ]);
   });
 });
 
 describe("POST /moderation/shop-edits", () => {
   const editShop = () =>
-    moderator.api
+    fixture.moderator.api
       .post("/moderation/shop-edits")
-      .send({ shop_id: shopId, phone: PHONE })
+      .send({ shop_id: fixture.shopId, phone: SHOP_PHONE })
       .expect(201);
 
   it("changes the shop at once", async () => {
     await editShop();
-    expect(await getShop()).toMatchObject({ phone: PHONE });
+    expect(await getShop()).toMatchObject({ phone: SHOP_PHONE });
   });
 
   it("answers a repeat with the stored edit", async () => {
@@ -140,8 +125,8 @@ describe("POST /moderation/shop-edits", () => {
   });
 
   it("is undone without entering the queue", async () => {
-    await decideSuggestion(moderator, (await editShop()).body.id, "undo").expect(200);
-    expect(await listSuggestions(moderator)).toMatchObject({
+    await decideSuggestion(fixture.moderator, (await editShop()).body.id, "undo").expect(200);
+    expect(await listSuggestions(fixture.moderator)).toMatchObject({
       open_count: 0,
       items: [{ state: "undone" }],
     });

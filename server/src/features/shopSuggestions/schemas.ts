@@ -24,7 +24,7 @@ const fieldsSchema = z.object({
 });
 
 /** What a suggestion can change. */
-export const shopFieldsSchema = fieldsSchema.meta({ id: "ShopFields" });
+const shopFieldsSchema = fieldsSchema.meta({ id: "ShopFields" });
 export type ShopFields = z.infer<typeof shopFieldsSchema>;
 
 /** An absent field stays as it is, and null erases it. */
@@ -47,7 +47,7 @@ export type SuggestionInput = z.infer<typeof suggestionInputSchema>;
 /** `changes` replaces what was suggested. */
 export const applyInputSchema = z.object({ changes: changesInputSchema.optional() });
 
-export const suggestionStateSchema = z
+const suggestionStateSchema = z
   .enum(["open", "applied", "rejected", "undone"])
   .meta({ id: "ShopSuggestionState" });
 

@@ -4,8 +4,9 @@ import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeHash } from "../../domain/hashing.ts";
-import { lockAccountWithUsers } from "../account/lockRepository.ts";
+import { lockAccount } from "../account/repository.ts";
 import { selectShopsByIds } from "../shops/recordRepository.ts";
+import { requireActiveAccount } from "../suspensions/service.ts";
 import {
   getShopId,
   isEmpty,
@@ -62,7 +63,8 @@ export function createSuggestion(
   const requestHash = computeHash(JSON.stringify([shopId, requestedChanges, isDirectEdit]));
 
   return runInTransaction(pool, async (transaction) => {
-    await lockAccountWithUsers(transaction, authorId, []);
+    await lockAccount(transaction, authorId);
+    await requireActiveAccount(transaction, authorId);
     const repeated = await findRepeatedSuggestion(transaction, authorId, requestHash);
     if (repeated) return repeated;
 

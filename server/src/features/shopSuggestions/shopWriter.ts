@@ -15,7 +15,7 @@ import {
 import { listEditedFields, toNewShopFields } from "./changes.ts";
 import type { ShopChanges } from "./schemas.ts";
 
-export async function selectLockedShop(
+export async function lockShopWithStatus(
   transaction: Database,
   id: string,
 ): Promise<ShopWithStatus | undefined> {

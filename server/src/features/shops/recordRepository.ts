@@ -37,7 +37,7 @@ const shopWithStatusSchema = storedShopSchema.extend({ status: shopStatusSchema 
 export type ShopWithStatus = z.infer<typeof shopWithStatusSchema>;
 
 /** Locks the rows, so that an import cannot write over an edit made while it runs. */
-export function selectAllShops(database: Database): Promise<StoredShop[]> {
+export function lockAllShops(database: Database): Promise<StoredShop[]> {
   return selectRows(database, storedShopSchema, "SELECT * FROM shops FOR UPDATE");
 }
 

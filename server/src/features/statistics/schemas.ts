@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const interactionKindSchema = z.enum(["view", "call"]).meta({ id: "InteractionKind" });
+const interactionKindSchema = z.enum(["view", "call"]).meta({ id: "InteractionKind" });
 export type InteractionKind = z.infer<typeof interactionKindSchema>;
 
 export const interactionInputSchema = z

@@ -3,7 +3,7 @@ import { defineRoute } from "../../http/defineRoute.ts";
 
 const supportSchema = z
   .object({
-    contact: z.string().nullable().meta({ description: "A phone number, email address or link" }),
+    contact: z.string().meta({ description: "A phone number, email address or link" }),
     play_store_url: z.string().nullable(),
     app_store_url: z.string().nullable(),
   })

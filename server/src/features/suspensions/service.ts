@@ -13,7 +13,7 @@ function computePhoneHash({ settings }: Context, phone: string): string {
   return computeKeyedHash(settings.secret, `suspension:${phone}`);
 }
 
-/** Guards ordering, reviewing and reporting. The caller holds the lock on `userId`. */
+/** Guards orders, reviews, reports and shop suggestions. The caller holds the lock on `userId`. */
 export async function requireActiveAccount(transaction: Database, userId: string): Promise<void> {
   const suspensions = await selectSuspensions(transaction, userId);
   if (suspensions.some(({ scope }) => scope === "account")) {

@@ -1,5 +1,7 @@
 import { expect, it } from "vitest";
 import { createUser } from "../../../test/factories.ts";
+import { postBlock } from "../../../test/moderationFactories.ts";
+import { createOrder, createParties } from "../../../test/orderFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 
 const server = setUpTestServer();
@@ -42,8 +44,22 @@ it.each([
   "удаленный пользователь",
   "O'chirilgan foydalanuvchi",
   "Ўчирилган фойдаланувчи",
-])("refuses the name %j", async (name) => {
+])("refuses the reserved name %j", async (name) => {
   const user = await createUser(server);
   const response = await user.api.patch("/account").send({ display_name: name }).expect(422);
   expect(response.body.error.code).toBe("name_reserved");
+});
+
+it("counts the user's saved workers, hides and blocks", async () => {
+  const { client, worker } = await createParties(server);
+  const { worker: hiddenWorker } = await createParties(server);
+  await createOrder({ client, worker });
+  for (const { id } of [worker, hiddenWorker]) await client.api.put(`/saved-workers/${id}`);
+  await client.api.post("/hides").send({ target_type: "worker", target_id: hiddenWorker.id });
+  await postBlock(client, worker).expect(201);
+  expect((await client.api.get("/account/list-counts")).body).toEqual({
+    saved_worker_count: 1,
+    hide_count: 1,
+    block_count: 1,
+  });
 });
