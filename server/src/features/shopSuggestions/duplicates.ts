@@ -2,7 +2,7 @@ import { distance as computeEditDistance } from "fastest-levenshtein";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { computeNameKey } from "../geocoding/names.ts";
 import { parseName } from "../geocoding/parseName.ts";
-import type { StoredShop } from "../shops/recordRepository.ts";
+import type { NearbyShop } from "../shops/recordRepository.ts";
 import type { Duplicate, ShopFields } from "./schemas.ts";
 
 export const DUPLICATE_RADIUS_METRES = 300;
@@ -20,11 +20,11 @@ function areKeysSimilar(first: string, second: string): boolean {
 }
 
 /** The nearest of `shops` that has the phone of `fields`, or a similar name in any script. */
-export function findDuplicate(fields: ShopFields, shops: StoredShop[]): Duplicate | null {
+export function findDuplicate(fields: ShopFields, shops: NearbyShop[]): Duplicate | null {
   const nameKey = toNameKey(fields.name);
   const match = shops
+    .filter((shop) => estimateDistanceMetres(fields, shop) <= DUPLICATE_RADIUS_METRES)
     .map((shop) => ({ ...shop, distance_m: Math.round(estimateDistanceMetres(fields, shop)) }))
-    .filter((shop) => shop.distance_m <= DUPLICATE_RADIUS_METRES)
     .sort((first, second) => first.distance_m - second.distance_m)
     .find(
       (shop) =>

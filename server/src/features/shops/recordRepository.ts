@@ -51,18 +51,28 @@ export async function selectShopsByIds(
   });
 }
 
+const nearbyShopSchema = storedShopSchema.pick({
+  id: true,
+  name: true,
+  alt_names: true,
+  phone: true,
+  lat: true,
+  lng: true,
+});
+export type NearbyShop = z.infer<typeof nearbyShopSchema>;
+
 /** At least the visible shops within `radiusKm` of any of `points`. */
 export async function selectShopsNear(
   database: Database,
   cityIds: string[],
   points: Coordinates[],
   radiusKm: number,
-): Promise<StoredShop[]> {
+): Promise<NearbyShop[]> {
   if (cityIds.length === 0 || points.length === 0) return [];
   return selectRows(
     database,
-    storedShopSchema,
-    `SELECT * FROM shops FORCE INDEX (shops_by_cell)
+    nearbyShopSchema,
+    `SELECT id, name, alt_names, phone, lat, lng FROM shops FORCE INDEX (shops_by_cell)
      WHERE city_id IN (:cityIds) AND status = 'visible'
        AND (${points.map((point) => formatProbeSql(point, radiusKm)).join(" OR ")})`,
     { cityIds },
