@@ -1,16 +1,16 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "Account",
+  "OwnWorkerProfile",
   "Workers",
   "SavedWorkers",
+  "Hides",
+  "Blocks",
   "WorkPhotos",
-  "OwnWorkerProfile",
   "Orders",
   "Reviews",
   "Notices",
-  "Hides",
   "Shops",
-  "Blocks",
   "Reports",
   "ShopSuggestions",
 ] as const;
@@ -57,7 +57,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.accountUpdate,
         }),
-        invalidatesTags: ["Account", "Workers"],
+        invalidatesTags: ["Account", "OwnWorkerProfile", "Workers"],
       }),
       deleteAccount: build.mutation<
         DeleteAccountApiResponse,
@@ -70,6 +70,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getListCounts: build.query<GetListCountsApiResponse, GetListCountsApiArg>(
+        {
+          query: () => ({ url: `/account/list-counts` }),
+          providesTags: ["SavedWorkers", "Hides", "Blocks"],
+        },
+      ),
       listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
         query: () => ({ url: `/places` }),
         providesTags: [],
@@ -444,12 +450,6 @@ const injectedRtkApi = api
           "Reviews",
         ],
       }),
-      getListCounts: build.query<GetListCountsApiResponse, GetListCountsApiArg>(
-        {
-          query: () => ({ url: `/account/list-counts` }),
-          providesTags: ["SavedWorkers", "Hides", "Blocks"],
-        },
-      ),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
           query: (queryArg) => ({
@@ -751,6 +751,8 @@ export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = {
   accountDeletion: AccountDeletion;
 };
+export type GetListCountsApiResponse = /** status 200 Success */ ListCounts;
+export type GetListCountsApiArg = void;
 export type ListPlacesApiResponse = /** status 200 Success */ {
   items: Place[];
   next_page: number | null;
@@ -934,8 +936,6 @@ export type DeleteHideApiArg = {
   targetType: HideTargetType;
   targetId: string;
 };
-export type GetListCountsApiResponse = /** status 200 Success */ ListCounts;
-export type GetListCountsApiArg = void;
 export type CreateReportApiResponse = /** status 201 Success */ Report;
 export type CreateReportApiArg = {
   reportInput: ReportInput;
@@ -1175,6 +1175,11 @@ export type AccountUpdate = {
 };
 export type AccountDeletion = {
   code: string;
+};
+export type ListCounts = {
+  saved_worker_count: number;
+  hide_count: number;
+  block_count: number;
 };
 export type Place = {
   id: string;
@@ -1679,11 +1684,6 @@ export type HideInput = {
   target_type: HideTargetType;
   target_id: string;
 };
-export type ListCounts = {
-  saved_worker_count: number;
-  hide_count: number;
-  block_count: number;
-};
 export type ReportTargetType = "worker" | "shop" | "review" | "order";
 export type ReportReason = "fake" | "abusive" | "wrong_info" | "spam" | "other";
 export type ReportSubject = "review" | "reply" | "photo" | "client" | "worker";
@@ -1970,7 +1970,7 @@ export type UserLookupInput = {
 };
 export type Support = {
   /** A phone number, email address or link */
-  contact: string | null;
+  contact: string;
   play_store_url: string | null;
   app_store_url: string | null;
 };
@@ -2120,6 +2120,7 @@ export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
   useDeleteAccountMutation,
+  useGetListCountsQuery,
   useListPlacesQuery,
   useListCitiesQuery,
   useGetPhotoQuery,
@@ -2159,7 +2160,6 @@ export const {
   useListHidesQuery,
   useCreateHideMutation,
   useDeleteHideMutation,
-  useGetListCountsQuery,
   useCreateReportMutation,
   useGetReportPhotoQuery,
   useListBlocksQuery,

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "76caf0a63f0811ce";
+export const API_VERSION = "04eb48fc7c2223ec";

@@ -133,12 +133,12 @@ export async function markDecisionUndone(
   );
 }
 
-/** The decisions stay, without the user and without the comments that were addressed to them. */
+/** The decisions stay, without the user, their photos and the comments that were addressed to them. */
 export async function anonymizeUserDecisions(transaction: Database, userId: string): Promise<void> {
   for (const sql of [
     `UPDATE moderation_decisions JOIN decision_subjects ON decision_id = moderation_decisions.id
      SET comment = NULL WHERE user_id = :userId`,
-    "UPDATE moderation_decisions SET comment = NULL WHERE target_id = :userId",
+    "UPDATE moderation_decisions SET comment = NULL, photo_id = NULL WHERE target_id = :userId",
     "UPDATE decision_subjects SET user_id = NULL WHERE user_id = :userId",
   ]) {
     await executeStatement(transaction, sql, { userId });
