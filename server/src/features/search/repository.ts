@@ -11,7 +11,7 @@ import { getPageBounds } from "../../domain/paging.ts";
 import { bindProbeSql } from "../../domain/probeSearch.ts";
 import type { Trade } from "../../domain/trade.ts";
 import { formatIsHiddenSql } from "../hides/hideFilter.ts";
-import { WORKER_CARD_COLUMNS_SQL, workerCardRowSchema } from "../workers/workerCard.ts";
+import { workerCardRowSchema } from "../workers/workerCard.ts";
 import { MAX_WORKER_COUNT } from "./schemas.ts";
 
 export type SearchFilter = Pick<Coordinates, "lat" | "lng"> & {
@@ -31,6 +31,14 @@ export type SearchRow = z.infer<typeof searchRowSchema>;
 const countRowSchema = z.object({ count: z.int() });
 const cellRowSchema = countRowSchema.extend({ cell: z.int() });
 
+// Only a worker who is taking orders has entries.
+const SEARCH_ROW_COLUMNS_SQL = `
+  entries.worker_id AS id, display_name, phone, photo_id, trades, rating_avg, rating_count,
+  job_photo_ids, price_from, working_hours, TRUE AS is_taking_orders,
+  EXISTS (
+    SELECT 1 FROM hides WHERE user_id = :viewerId AND target_type = 'review_author'
+  ) AS has_hidden_authors`;
+
 // A worker's intervals do not overlap, so the join repeats no row. Unlike a subquery, it runs after
 // the sort and stops at the LIMIT.
 const WORKING_HOURS_JOIN_SQL = `STRAIGHT_JOIN worker_search_intervals AS intervals
@@ -38,9 +46,12 @@ const WORKING_HOURS_JOIN_SQL = `STRAIGHT_JOIN worker_search_intervals AS interva
     AND start_minute <= :minuteOfWeek AND end_minute > :minuteOfWeek`;
 
 /** The visibility rules: every worker whom the viewer can find within `radiusTenths`. */
-function formatVisibleWorkersSql(filter: SearchFilter, probeSql: string): string {
-  return `SELECT entries.worker_id, area_radius_km, rating_avg, rating_count,
-      ${DISTANCE_TENTHS_SQL} AS distance_tenths
+function formatVisibleWorkersSql(
+  filter: SearchFilter,
+  probeSql: string,
+  columnsSql: string,
+): string {
+  return `SELECT ${columnsSql}, area_radius_km, ${DISTANCE_TENTHS_SQL} AS distance_tenths
     FROM worker_search_entries AS entries FORCE INDEX (PRIMARY)
     ${filter.minuteOfWeek === null ? "" : WORKING_HOURS_JOIN_SQL}
     WHERE trade = :trade
@@ -50,7 +61,7 @@ function formatVisibleWorkersSql(filter: SearchFilter, probeSql: string): string
     HAVING distance_tenths <= LEAST(:radiusTenths, area_radius_km * 10)`;
 }
 
-/** The rows of `page` among the workers within `radiusTenths`. Only those rows are joined. */
+/** The rows of `page` among the workers within `radiusTenths`. */
 export function selectNearestWorkers(
   database: Database,
   filter: SearchFilter,
@@ -62,18 +73,9 @@ export function selectNearestWorkers(
   return selectPreparedRows(
     database,
     searchRowSchema,
-    `SELECT ${WORKER_CARD_COLUMNS_SQL}, nearest.distance_tenths,
-       EXISTS (
-         SELECT 1 FROM hides WHERE user_id = :viewerId AND target_type = 'review_author'
-       ) AS has_hidden_authors
-     FROM (
-       ${formatVisibleWorkersSql(filter, probeSql)}
-       ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, entries.worker_id
-       LIMIT :limit OFFSET :offset
-     ) AS nearest
-     STRAIGHT_JOIN worker_profiles ON worker_profiles.user_id = nearest.worker_id
-     STRAIGHT_JOIN users ON users.id = nearest.worker_id
-     ORDER BY distance_tenths, nearest.rating_avg DESC, nearest.rating_count DESC, worker_id`,
+    `${formatVisibleWorkersSql(filter, probeSql, SEARCH_ROW_COLUMNS_SQL)}
+     ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, entries.worker_id
+     LIMIT :limit OFFSET :offset`,
     parameters,
   );
 }
@@ -90,7 +92,7 @@ export async function selectWorkerCount(
     database,
     countRowSchema,
     `SELECT COUNT(*) AS count
-     FROM (${formatVisibleWorkersSql(filter, probeSql)} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
+     FROM (${formatVisibleWorkersSql(filter, probeSql, "entries.worker_id")} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
     parameters,
   );
   return row?.count ?? 0;

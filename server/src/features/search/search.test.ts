@@ -69,3 +69,15 @@ it.each([{ lat: "" }, { lng: "NaN" }, { radius: 7 }, { page: 0 }, { page: 51 }, 
     expect((await searchWorkers(query)).body.error.code).toBe("invalid_value");
   },
 );
+
+it("shows a worker's new name", async () => {
+  const worker = await createWorker(server);
+  await worker.api.patch("/account").send({ display_name: "Bahodir Usta" }).expect(200);
+  expect((await searchWorkers()).body.items).toMatchObject([{ display_name: "Bahodir Usta" }]);
+});
+
+it("stops showing a number that has become private", async () => {
+  const worker = await createWorker(server);
+  await worker.api.patch("/account/worker-profile").send({ show_phone: false }).expect(200);
+  expect((await searchWorkers()).body.items).toMatchObject([{ phone: null }]);
+});

@@ -50,6 +50,11 @@ export function lockWorkerProfile(
   });
 }
 
+/** Search rows copy the profile and the account's name, so a new name needs this call. */
+export async function refreshSearchEntries(transaction: Database, userId: string): Promise<void> {
+  await replaceSearchEntries(transaction, userId, await lockWorkerProfile(transaction, userId));
+}
+
 /** Every change to a profile runs through here, so its search rows follow in the same transaction. */
 async function writeProfile(
   transaction: Database,
@@ -57,8 +62,7 @@ async function writeProfile(
   parameters: SqlParameters & { user_id: string },
 ): Promise<void> {
   await executeStatement(transaction, sql, parameters);
-  const profile = await lockWorkerProfile(transaction, parameters.user_id);
-  await replaceSearchEntries(transaction, parameters.user_id, profile);
+  await refreshSearchEntries(transaction, parameters.user_id);
 }
 
 export async function upsertWorkerProfile(

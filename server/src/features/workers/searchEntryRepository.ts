@@ -3,6 +3,15 @@ import { computeCellKey } from "../../domain/cellKeys.ts";
 import { toWeekIntervals } from "../hours/weekIntervals.ts";
 import type { OwnWorkerProfile } from "./schemas.ts";
 
+const INSERT_ENTRY_SQL = `
+  INSERT INTO worker_search_entries (trade, cell_key, worker_id, lat, lng, area_radius_km,
+    rating_avg, rating_count, display_name, phone, photo_id, trades, job_photo_ids, price_from,
+    working_hours)
+  SELECT :trade, :cellKey, user_id, area_lat, area_lng, area_radius_km,
+    rating_avg, rating_count, display_name, IF(show_phone, phone, NULL), photo_id, trades,
+    job_photo_ids, price_from, working_hours
+  FROM worker_profiles JOIN users ON users.id = user_id WHERE user_id = :workerId`;
+
 /** Replaces a worker's search rows with those derived from `profile`, which is null when deleted. */
 export async function replaceSearchEntries(
   transaction: Database,
@@ -21,26 +30,10 @@ export async function replaceSearchEntries(
   );
   if (profile?.status !== "active" || !profile.is_taking_orders) return;
 
-  const { area_lat: lat, area_lng: lng, area_radius_km, rating_avg, rating_count } = profile;
-  const cellKey = computeCellKey({ lat, lng });
-  await executeStatement(
-    transaction,
-    `INSERT INTO worker_search_entries
-       (trade, cell_key, worker_id, lat, lng, area_radius_km, rating_avg, rating_count)
-     VALUES :rows`,
-    {
-      rows: profile.trades.map((trade) => [
-        trade,
-        cellKey,
-        workerId,
-        lat,
-        lng,
-        area_radius_km,
-        rating_avg,
-        rating_count,
-      ]),
-    },
-  );
+  const cellKey = computeCellKey({ lat: profile.area_lat, lng: profile.area_lng });
+  for (const trade of profile.trades) {
+    await executeStatement(transaction, INSERT_ENTRY_SQL, { trade, cellKey, workerId });
+  }
 
   const intervals = profile.working_hours ? toWeekIntervals(profile.working_hours) : [];
   if (intervals.length === 0) return;
