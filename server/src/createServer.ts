@@ -14,6 +14,7 @@ import { getMetrics } from "./metrics/metrics.ts";
 import { createRateLimiter } from "./rateLimits.ts";
 import { authenticateSockets } from "./realtime/authenticateSockets.ts";
 import { createRealtime } from "./realtime/realtime.ts";
+import { sendLatestNotice } from "./realtime/sendLatestNotice.ts";
 
 // Clients send nothing over the socket but the handshake.
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
@@ -61,6 +62,7 @@ export function createServer(
   const httpServer = http.createServer(createApp(context, routes, middleware));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   authenticateSockets(io, context);
+  io.on("connection", (socket) => void sendLatestNotice(context, socket));
   io.attach(httpServer);
 
   const { poolWaits, sockets } = getMetrics(context);

@@ -11,9 +11,13 @@ export async function connectSocket(server: TestServer, token?: string) {
   });
   onTestFinished(() => void socket.disconnect());
   const events: { name: string; payload: unknown }[] = [];
-  socket.onAny((name, payload) => events.push({ name, payload }));
+  // `notice:latest` describes the time before the connection, so it is not among the events.
+  const latestNotices: unknown[] = [];
+  socket.onAny((name, payload) =>
+    name === "notice:latest" ? latestNotices.push(payload) : events.push({ name, payload }),
+  );
   await new Promise<void>((resolve, reject) => {
     socket.on("connect", resolve).on("connect_error", reject);
   });
-  return { socket, events, getEventNames: () => events.map((event) => event.name) };
+  return { socket, events, latestNotices, getEventNames: () => events.map((event) => event.name) };
 }

@@ -1,7 +1,11 @@
 import { io } from "socket.io-client";
 import { ENUMS } from "./generated/constraints";
+import type { ConnectionEventName, LatestNoticePayload } from "./generated/endpoints";
 
 const RECONNECT_DELAY_MS = 5000;
+/** A notice gets its time before its transaction commits. */
+const COMMIT_MARGIN_MS = 1000;
+const LATEST_NOTICE_EVENT: ConnectionEventName = "notice:latest";
 const EVENT_NAMES = [...ENUMS.OrderEventName, ...ENUMS.NoticeEventName];
 
 export type SocketEventName = (typeof EVENT_NAMES)[number];
@@ -27,6 +31,8 @@ export function openOrderSocket(
 ): OrderSocket {
   // Without HTTP polling, several server instances need no sticky sessions.
   const socket = io(apiUrl, { auth: { token }, transports: ["websocket"], forceNew: true });
+  const openedAt = Date.now();
+  let hasReconnected = false;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isFirstAttempt = true;
 
@@ -40,12 +46,20 @@ export function openOrderSocket(
   }
 
   function handleConnection(): void {
-    if (!isFirstAttempt) onReconnect();
+    hasReconnected = !isFirstAttempt;
+    if (hasReconnected) onReconnect();
     isFirstAttempt = false;
+  }
+
+  // The first connection refetches nothing, unless a notice was created while it was opening.
+  function handleLatestNotice({ age_ms }: LatestNoticePayload): void {
+    if (!hasReconnected && age_ms <= Date.now() - openedAt + COMMIT_MARGIN_MS)
+      onEvent("notice:created");
   }
 
   socket.on("connect", handleConnection).on("connect_error", handleDisconnection);
   socket.on("disconnect", (reason) => reason === "io server disconnect" && handleDisconnection());
+  socket.on(LATEST_NOTICE_EVENT, handleLatestNotice);
   for (const name of EVENT_NAMES) socket.on(name, () => onEvent(name));
 
   return {

@@ -7,6 +7,8 @@ import {
 } from "zod-openapi";
 import { ERROR_STATUSES } from "../domain/errors.ts";
 import {
+  connectionEventNameSchema,
+  latestNoticePayloadSchema,
   noticeEventNameSchema,
   orderEventNameSchema,
   orderEventPayloadSchema,
@@ -25,6 +27,7 @@ const errorSchema = z
   .meta({ id: "ErrorResponse" });
 
 const socketMessageSchema = z.tuple([orderEventNameSchema, orderEventPayloadSchema]);
+const connectionMessageSchema = z.tuple([connectionEventNameSchema, latestNoticePayloadSchema]);
 
 function describeSuccess({ response }: Route): ZodOpenApiResponseObject {
   if (response === "empty" || response === "page") return { description: "Success" };
@@ -66,6 +69,13 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     paths,
     webhooks: {
+      connectionEvent: {
+        post: {
+          summary: "A Socket.IO event, sent to a new socket whose user has an unseen notice",
+          requestBody: { content: { "application/json": { schema: connectionMessageSchema } } },
+          responses: {},
+        },
+      },
       noticeEvent: {
         post: {
           summary: "A Socket.IO event, sent to a user who has a notice without an order event",

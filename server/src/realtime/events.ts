@@ -23,3 +23,12 @@ export type OrderEventPayload = z.infer<typeof orderEventPayloadSchema>;
 export const noticeEventNameSchema = z
   .enum({ created: "notice:created" })
   .meta({ id: "NoticeEventName" });
+
+export const connectionEventNameSchema = z
+  .enum({ latestNotice: "notice:latest" })
+  .meta({ id: "ConnectionEventName" });
+
+export const latestNoticePayloadSchema = z
+  .object({ age_ms: z.int() })
+  .meta({ id: "LatestNoticePayload" });
+export type LatestNoticePayload = z.infer<typeof latestNoticePayloadSchema>;

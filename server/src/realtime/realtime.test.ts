@@ -45,6 +45,14 @@ it("sends no second event for a retried request", async () => {
     .toEqual(["order:requested", "order:accepted", "order:completed"]);
 });
 
+it("tells a new socket the age of the latest unseen notice", async () => {
+  const parties = await createParties(server);
+  await createOrder(parties);
+  server.clock.advanceBy(700);
+  const { latestNotices } = await connectSocket(server, parties.worker.token);
+  await expect.poll(() => latestNotices).toEqual([{ age_ms: 700 }]);
+});
+
 it("disconnects the socket on sign-out", async () => {
   const user = await createUser(server);
   const { socket } = await connectSocket(server, user.token);

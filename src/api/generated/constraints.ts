@@ -46,6 +46,7 @@ export const ENUMS = {
     "tools",
   ],
   InteractionKind: ["view", "call"],
+  ConnectionEventName: ["notice:latest"],
   NoticeEventName: ["notice:created"],
   OrderEventName: [
     "order:requested",

@@ -27,6 +27,22 @@ describe("a launch", () => {
     expect(repeatedRoutes).toEqual([]);
   });
 
+  it.each([
+    { noticeAgeMs: 1500, expectedRequestCount: 2 },
+    { noticeAgeMs: 60_000, expectedRequestCount: 1 },
+  ])(
+    "fetches the notices $expectedRequestCount times when the socket opens in 2 s and the latest is $noticeAgeMs ms old",
+    async ({ noticeAgeMs, expectedRequestCount }) => {
+      const { api } = await renderApp();
+      await screen.findByText("What needs fixing?");
+      await advanceTime(2000);
+      await getSocket().receive("connect");
+      await getSocket().receive("notice:latest", { age_ms: noticeAgeMs });
+      await advanceTime(1000);
+      expect(api.listRequests("GET /notices")).toHaveLength(expectedRequestCount);
+    },
+  );
+
   it("shows Home with its counts before any response, after the first", async () => {
     const counts = { items: [{ trade: "plumber", count: 7 }] };
     const { device } = await renderApp({ routes: { "GET /workers/counts": counts } });

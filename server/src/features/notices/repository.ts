@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   booleanColumn,
   executeStatement,
+  selectRow,
   selectRows,
   type Database,
 } from "../../database/queries.ts";
@@ -100,6 +101,20 @@ export function selectUnseenNotices(database: Database, userId: string): Promise
      ORDER BY notices.created_at DESC LIMIT :limit`,
     { userId, limit: MAX_LISTED_NOTICES },
   );
+}
+
+/** The creation time of the user's newest unseen notice. */
+export async function selectLatestNoticeTime(
+  database: Database,
+  userId: string,
+): Promise<Date | null> {
+  const { created_at } = await selectRow(
+    database,
+    z.object({ created_at: z.date().nullable() }),
+    "SELECT MAX(created_at) AS created_at FROM notices WHERE user_id = :userId AND seen_at IS NULL",
+    { userId },
+  );
+  return created_at;
 }
 
 /** A moderation decision has no row to be seen in, so its announcement also counts as seen. */
