@@ -37,6 +37,8 @@ interface DevServerOptions {
   /** False leaves only the bundled city, addresses and shops, as on launch day. */
   hasDemoData?: boolean;
   rateLimits?: Partial<RateLimits>;
+  /** Replaces the bundled drawings in the demo data and the camera. */
+  illustrations?: Illustration[];
 }
 
 /** Creates, migrates and seeds the database, then serves the API until SIGINT or SIGTERM. */
@@ -54,7 +56,7 @@ export async function runDevServer(options: DevServerOptions): Promise<void> {
     await applyMigrations(databaseUrl);
   });
   try {
-    const illustrations = await loadIllustrations();
+    const illustrations = options.illustrations ?? (await loadIllustrations());
     const server = createDevServer(options, illustrations);
     await loadBundledData(server.context.pool);
     if (hasDemoData) {
