@@ -6,17 +6,11 @@ import { Touchable } from "@/components/ui/Touchable";
 
 interface PreviewPhotoProps {
   photoUrl: string;
-  thumbnailUrl?: string | null;
   caption: string;
   size?: number;
 }
 
-export function PreviewPhoto({
-  photoUrl,
-  thumbnailUrl,
-  caption,
-  size = 72,
-}: PreviewPhotoProps): ReactElement {
+export function PreviewPhoto({ photoUrl, caption, size = 72 }: PreviewPhotoProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -24,11 +18,7 @@ export function PreviewPhoto({
       aria-label={t("moderation.preview.openPhoto")}
       onPress={() => navigation.navigate("PhotoViewer", { photoUrl, caption })}
     >
-      <Photo
-        url={thumbnailUrl ?? photoUrl}
-        size={thumbnailUrl ? undefined : "tile"}
-        style={{ width: size, height: size, borderRadius: 12 }}
-      />
+      <Photo url={photoUrl} size="tile" style={{ width: size, height: size, borderRadius: 12 }} />
     </Touchable>
   );
 }

@@ -27,9 +27,7 @@ export function SnapshotPanel({ snapshot, onRemovePhoto }: SnapshotPanelProps): 
         {title}
       </Text>
       <XStack gap={GAP}>
-        {photoUrl && (
-          <PreviewPhoto photoUrl={photoUrl} thumbnailUrl={snapshot.thumbnail_url} caption={title} />
-        )}
+        {photoUrl && <PreviewPhoto photoUrl={photoUrl} caption={title} />}
         <YStack flex={1} gap={2} alignItems="flex-start" justifyContent="center">
           {name && <Text variant="bodyStrong">{name}</Text>}
           {text && (

@@ -79,13 +79,7 @@ function ReviewContent({ review }: { review: ReviewPreview }): ReactElement {
   return (
     <>
       <XStack alignItems="flex-start" gap={GAP}>
-        {review.photo_url && (
-          <PreviewPhoto
-            photoUrl={review.photo_url}
-            thumbnailUrl={review.thumbnail_url}
-            caption={byline}
-          />
-        )}
+        {review.photo_url && <PreviewPhoto photoUrl={review.photo_url} caption={byline} />}
         <YStack flex={1} gap={3}>
           <Stars value={review.stars} />
           {review.comment !== "" && (

@@ -38,12 +38,7 @@ function ReviewRow({ review, selection }: ReviewRowProps): ReactElement {
   return (
     <XStack alignItems="center" gap={GAP} paddingLeft={16}>
       {review.photo_url ? (
-        <PreviewPhoto
-          photoUrl={review.photo_url}
-          thumbnailUrl={review.thumbnail_url}
-          caption={name}
-          size={PHOTO_SIZE}
-        />
+        <PreviewPhoto photoUrl={review.photo_url} caption={name} size={PHOTO_SIZE} />
       ) : (
         <IconTile icon={ImageOff} size={PHOTO_SIZE} tone="neutral" />
       )}
