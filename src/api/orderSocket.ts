@@ -1,11 +1,10 @@
 import { io } from "socket.io-client";
 import { ENUMS } from "./generated/constraints";
-import type { ConnectionEventName, LatestNoticePayload } from "./generated/endpoints";
 
 const RECONNECT_DELAY_MS = 5000;
 /** A notice gets its time before its transaction commits. */
 const COMMIT_MARGIN_MS = 1000;
-const LATEST_NOTICE_EVENT: ConnectionEventName = "notice:latest";
+const [LATEST_NOTICE_EVENT] = ENUMS.ConnectionEventName;
 const EVENT_NAMES = [...ENUMS.OrderEventName, ...ENUMS.NoticeEventName];
 
 export type SocketEventName = (typeof EVENT_NAMES)[number];
@@ -52,7 +51,7 @@ export function openOrderSocket(
   }
 
   // The first connection refetches nothing, unless a notice was created while it was opening.
-  function handleLatestNotice({ age_ms }: LatestNoticePayload): void {
+  function handleLatestNotice({ age_ms }: { age_ms: number }): void {
     if (!hasReconnected && age_ms <= Date.now() - openedAt + COMMIT_MARGIN_MS)
       onEvent("notice:created");
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 import type { Page } from "@/api/paging";
 import { useIsOnline } from "./deviceStatus";
@@ -64,8 +65,10 @@ export function usePagedList<Item>(
 
   // The end of the list can be reached during a refetch, which cannot also fetch the next page.
   const [itemCountAtEnd, setItemCountAtEnd] = useState<number | null>(null);
+  // A list behind another screen can lose its height, and then always reports its end.
+  const isAtEnd = useIsFocused() && itemCountAtEnd === items.length;
   const shouldLoadNextPage =
-    itemCountAtEnd === items.length && query.hasNextPage && isOnline && !isFetching && !query.error;
+    isAtEnd && query.hasNextPage && isOnline && !isFetching && !query.error;
   const { fetchNextPage } = query;
   useEffect(() => {
     if (shouldLoadNextPage) fetchNextPage();

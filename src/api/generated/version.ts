@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "04eb48fc7c2223ec";
+export const API_VERSION = "08d20226f81a8c39";

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
-import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { buildAccount, buildPage, buildWorkerCard } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import { buildOrder } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
@@ -25,6 +25,17 @@ describe("a launch", () => {
       (key) => api.listRequests(key).length > 1,
     );
     expect(repeatedRoutes).toEqual([]);
+  });
+
+  it("refetches nothing after it copies the language to the account", async () => {
+    const { api } = await renderApp({
+      account: buildAccount({ ui_lang: "ru" }),
+      routes: { "PATCH /account": buildAccount({ ui_lang: "en" }) },
+    });
+    await screen.findByText("What needs fixing?");
+    await advanceTime(1000);
+    const routeKeys = ["PATCH /account", "GET /account", "GET /workers/counts"];
+    expect(routeKeys.map((key) => api.listRequests(key).length)).toEqual([1, 1, 1]);
   });
 
   it.each([
@@ -79,6 +90,29 @@ describe("a return to the app", () => {
     await returnToTwoPages();
     expect(screen.getByText("Worker of page 2")).toBeOnTheScreen();
   });
+});
+
+it("refetches open results when the language changes", async () => {
+  const { api } = await openResults(buildPage([buildWorkerCard()]));
+  api.routes["PATCH /account"] = buildAccount({ ui_lang: "ru" });
+  await pressControl("tab", /Settings/);
+  await pressButton(/^Language/);
+  await pressControl("radio", /Русский/);
+  await advanceTime(1000);
+  expect(api.listRequests("GET /workers")).toHaveLength(2);
+});
+
+it("loads no further page of a list behind another tab", async () => {
+  const firstPage = { items: [buildWorkerCard()], next_page: 2 };
+  const { api } = await openResults(
+    () => new Promise((resolve) => setTimeout(resolve, 5000, firstPage)),
+  );
+  await pressControl("tab", /Settings/);
+  await advanceTime(5000);
+  const row = screen.getByText(buildWorkerCard().display_name, { includeHiddenElements: true });
+  await act(async () => fireEvent(row, "endReached"));
+  await advanceTime(1000);
+  expect(api.listRequests("GET /workers")).toHaveLength(1);
 });
 
 it("updates an open screen when the socket reconnects", async () => {
