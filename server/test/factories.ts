@@ -59,11 +59,13 @@ export function createImage(width = 800, height = 600) {
   return sharp({ create: { width, height, channels: 3, background: "teal" } }).jpeg();
 }
 
-export async function postWorkPhoto(worker: TestUser, capturedAt: Date) {
+const WORK_PHOTO = await createImage(64, 48).toBuffer();
+
+export function postWorkPhoto(worker: TestUser, capturedAt: Date) {
   return worker.api
     .post("/account/work-photos")
     .field("captured_at", capturedAt.toISOString())
-    .attach("photo", await createImage(64, 48).toBuffer(), "photo.jpg");
+    .attach("photo", WORK_PHOTO, "photo.jpg");
 }
 
 export async function searchPlumbers(viewer: TestUser) {

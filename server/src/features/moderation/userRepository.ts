@@ -7,6 +7,7 @@ import {
   type Database,
 } from "../../database/queries.ts";
 import { getPhotoUrl, getThumbnailUrl } from "../photos/photoFiles.ts";
+import { REVIEWER_COUNT_SQL } from "../reviews/reviewRow.ts";
 import { MAX_LISTED_REVIEWS } from "./schemas.ts";
 import { reviewCountsSchema, userReviewSchema, type UserReview } from "./userSchemas.ts";
 
@@ -60,8 +61,8 @@ export function selectReviewCounts(
     database,
     reviewCountsSchema,
     `SELECT * FROM (
-       SELECT COUNT(*) AS received_review_count, COUNT(DISTINCT orders.client_id) AS reviewer_count
-       FROM reviews STRAIGHT_JOIN orders ON orders.id = reviews.order_id
+       SELECT COUNT(*) AS received_review_count, ${REVIEWER_COUNT_SQL} AS reviewer_count
+       FROM reviews FORCE INDEX (reviews_by_reviewer)
        WHERE reviews.worker_id = :userId AND status = 'visible'
      ) AS received, (
        SELECT COUNT(*) AS given_review_count, COUNT(DISTINCT worker_id) AS reviewed_worker_count

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { receiveCode } from "../../../test/accountFactories.ts";
+import { deleteAccount } from "../../../test/accountFactories.ts";
 import { createUser, createWorker, TASHKENT, type TestUser } from "../../../test/factories.ts";
 import {
   createOrder,
@@ -37,8 +37,7 @@ it("counts a repeat client once", async () => {
 it("counts a repeat client once after their account is deleted", async () => {
   const { client, worker } = await createParties(server);
   await createReviews({ client, worker }, [5, 5]);
-  const code = await receiveCode(server, client.phone);
-  await client.api.delete("/account").send({ code }).expect(204);
+  await deleteAccount(server, client);
   expect((await fetchProfile(worker, worker)).reviewer_count).toBe(1);
 });
 

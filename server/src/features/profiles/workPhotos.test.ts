@@ -1,19 +1,14 @@
 import { expect, it } from "vitest";
-import { receiveCode } from "../../../test/accountFactories.ts";
-import { createImage, createUser, createWorker, type TestUser } from "../../../test/factories.ts";
+import { deleteAccount } from "../../../test/accountFactories.ts";
+import { createUser, createWorker, postWorkPhoto, type TestUser } from "../../../test/factories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { updateWorkerProfile } from "../workers/repository.ts";
 
-const PHOTO = await createImage(64, 48).toBuffer();
-
 const server = setUpTestServer();
 
 function postPhoto(worker: TestUser, ageMs = 0) {
-  return worker.api
-    .post("/account/work-photos")
-    .field("captured_at", addMilliseconds(server.clock.now(), -ageMs).toISOString())
-    .attach("photo", PHOTO, "photo.jpg");
+  return postWorkPhoto(worker, addMilliseconds(server.clock.now(), -ageMs));
 }
 
 async function fetchWorkPhotos(worker: TestUser) {
@@ -80,7 +75,6 @@ it("keeps a photo that another worker tries to delete", async () => {
 it("erases the files with the account", async () => {
   const worker = await createWorker(server);
   await postPhoto(worker).expect(201);
-  const code = await receiveCode(server, worker.phone);
-  await worker.api.delete("/account").send({ code }).expect(204);
+  await deleteAccount(server, worker);
   expect(server.photoStorage.files.size).toBe(0);
 });

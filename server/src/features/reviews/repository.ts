@@ -10,6 +10,7 @@ import {
 import { getPageBounds } from "../../domain/paging.ts";
 import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import {
+  REVIEWER_COUNT_SQL,
   reviewRowSchema,
   SELECT_REVIEW_SQL,
   type ContentStatus,
@@ -186,10 +187,7 @@ export async function anonymizeReviews(transaction: Database, authorId: string):
 
 const reviewTotalsSchema = z.object({ reviewer_count: z.int(), review_photo_count: z.int() });
 
-/**
- * Clients are counted through their orders, which still tell them apart after they delete their
- * accounts. Photos are those that the viewer can see.
- */
+/** Counts only the photos that the viewer can see. */
 export function selectReviewTotals(
   database: Database,
   ids: { workerId: string; viewerId: string | null },
@@ -197,10 +195,10 @@ export function selectReviewTotals(
   return selectRow(
     database,
     reviewTotalsSchema,
-    `SELECT COUNT(DISTINCT orders.client_id) AS reviewer_count,
+    `SELECT ${REVIEWER_COUNT_SQL} AS reviewer_count,
        COUNT(IF(${formatIsHiddenSql("review_author", "reviews.author_id")}, NULL, photo_id))
          AS review_photo_count
-     FROM reviews STRAIGHT_JOIN orders ON orders.id = reviews.order_id
+     FROM reviews FORCE INDEX (reviews_by_reviewer)
      WHERE reviews.worker_id = :workerId AND reviews.status = 'visible'`,
     ids,
   );

@@ -6,6 +6,10 @@ import { reviewSchema, type Review } from "./schemas.ts";
 const contentStatusSchema = z.enum(["visible", "removed"]);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
+/** A deleted author's id remains in the order, which is read only for their reviews. */
+export const REVIEWER_COUNT_SQL = `COUNT(DISTINCT COALESCE(
+  reviews.author_id, (SELECT client_id FROM orders WHERE orders.id = reviews.order_id)))`;
+
 export const SELECT_REVIEW_SQL = `
   SELECT reviews.id, reviews.order_id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,
     reviews.photo_id, reviews.status, reviews.created_at, orders.trade,
