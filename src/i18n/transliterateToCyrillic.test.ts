@@ -8,6 +8,8 @@ it.each([
   ["Isʼhoq", "Исҳоқ"],
   ["stansiya, militsiya", "станция, милиция"],
   ["Xadra (C-14)", "Хадра (Ц-14)"],
+  ["{{year}}-yil {{day}}-{{month}}", "{{year}} йил {{day}} {{month}}"],
+  ["2-buyurtma", "2-буюртма"],
   ["OʻCHIRISH", "ЎЧИРИШ"],
 ])("converts %s by rule", (latin, expected) => {
   expect(transliterateToCyrillic(latin)).toBe(expected);

@@ -45,6 +45,8 @@ const WORD_SOURCE = "[A-Za-z]+(?:['‘’ʻʼ`][A-Za-z]+)*(?:(?<=[oOgG])['‘ʻ`
 const TOKEN = new RegExp(`(${VERBATIM_SOURCE})|${WORD_SOURCE}`, "g");
 /** The "C" of Tashkent's quarters C-1 to C-27. */
 const CENTRAL_QUARTER_PREFIX = /\bC(?=-\d)/g;
+/** A date is "2026-yil 1-may" in Latin script, and "2026 йил 1 май" in Cyrillic. */
+const DATE_HYPHEN = /(?<=\d|}})-(?=yil|{{month}})/g;
 const LETTER = /[og]ʻ|sʼh|[sc]h|y(?:[uae]|o(?!ʻ))|./g;
 
 function applyRules(word: string): string {
@@ -82,5 +84,6 @@ function transliterateWord(word: string): string {
 export function transliterateToCyrillic(text: string): string {
   return text
     .replace(CENTRAL_QUARTER_PREFIX, "Ц")
+    .replace(DATE_HYPHEN, " ")
     .replace(TOKEN, (token, verbatim) => (verbatim ? token : transliterateWord(token)));
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { GeocodeResult, Language, Place } from "@/api/generated/endpoints";
 import type { LoadState } from "@/hooks/getLoadState";
-import { useLanguage } from "@/i18n/languages";
+import { useLanguage, useScriptConverter } from "@/i18n/languages";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { centreSelected, type SearchCentre } from "@/store/searchSlice";
 import { filterPlaces } from "./filterPlaces";
@@ -52,6 +52,7 @@ export function useLocationPicker(): LocationPicker {
   const pickPoint = usePointPicker();
   const dispatch = useAppDispatch();
   const language = useLanguage();
+  const convertScript = useScriptConverter();
   const centre = useAppSelector((state) => state.search.centre);
   const { places, loadState } = usePlaces();
   const cities = useCities();
@@ -65,7 +66,7 @@ export function useLocationPicker(): LocationPicker {
     const sorted = [...allPlaces].sort(
       (first, second) =>
         Number(second.kind === "city") - Number(first.kind === "city") ||
-        first[nameField].localeCompare(second[nameField]),
+        convertScript(first[nameField]).localeCompare(convertScript(second[nameField])),
     );
     const groupsByKey = new Map<string, PlaceGroup>();
     for (const place of filterPlaces(sorted, query)) {
