@@ -19,6 +19,7 @@ const SURFACES: ColorName[] = ["background", "card", "input"];
 const TEXT_COLORS: ColorName[] = ["textPrimary", "textSecondary", "accent", "danger"];
 const PAIRS = [
   ...Object.values(TONES),
+  { foreground: "accent", background: "raised" },
   ...TEXT_COLORS.flatMap((foreground) =>
     SURFACES.map((background) => ({ foreground, background })),
   ),

@@ -31,7 +31,9 @@ interface OrderStatusPillProps {
 export function OrderStatusPill({ order, warning }: OrderStatusPillProps): ReactElement {
   const { t } = useTranslation();
   const time = useRelativeTime(order.updated_at);
-  const label = useIsNarrowScreen()
+  const isNarrow = useIsNarrowScreen();
+  const { tone, icon } = STATE_STYLES[order.state];
+  const label = isNarrow
     ? t(`orders.stateNames.${order.state}`)
     : t(`orders.states.${order.state}`, { time });
 
@@ -40,7 +42,7 @@ export function OrderStatusPill({ order, warning }: OrderStatusPillProps): React
       {warning ? (
         <Pill label={warning} tone="warning" icon={Clock} />
       ) : (
-        <Pill label={label} {...STATE_STYLES[order.state]} />
+        <Pill label={label} tone={tone} icon={isNarrow ? undefined : icon} />
       )}
     </XStack>
   );

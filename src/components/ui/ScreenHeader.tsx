@@ -6,6 +6,7 @@ import { XStack, YStack } from "tamagui";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { IconButton } from "./IconButton";
 import { Heading, Text } from "./Text";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 interface ScreenHeaderProps {
   title?: string;
@@ -17,13 +18,14 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <XStack alignItems="center" gap={GAP}>
       <IconButton icon={ChevronLeft} label={t("common.back")} onPress={() => navigation.goBack()} />
       <YStack flex={1}>
         {title && (
-          <Heading level={1} variant="title" maxFontSizeMultiplier={1.2}>
+          <Heading level={1} variant={isNarrow ? "subtitle" : "title"} maxFontSizeMultiplier={1.2}>
             {title}
           </Heading>
         )}

@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
               justifyContent="center"
               paddingHorizontal={4}
               borderRadius={PILL_RADIUS}
-              backgroundColor={isSelected ? "$card" : "transparent"}
+              backgroundColor={isSelected ? "$raised" : "transparent"}
               style={isSelected && styles.selected}
             >
               <Text

@@ -4,6 +4,7 @@ import { YStack } from "tamagui";
 import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { SubmitArea } from "./errorScroll";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 interface SheetActionsProps {
   confirmButton: Omit<ButtonProps, "size" | "isFlexible">;
@@ -18,14 +19,20 @@ export function SheetActions({
   onCancel,
 }: SheetActionsProps): ReactElement {
   const { t } = useTranslation();
+  const size = useIsNarrowScreen() ? "small" : "large";
   return (
     <ButtonRow flexWrap="wrap-reverse" marginTop={4}>
       <YStack flexGrow={1} flexShrink={1}>
-        <Button label={cancelLabel ?? t("common.cancel")} variant="outline" onPress={onCancel} />
+        <Button
+          label={cancelLabel ?? t("common.cancel")}
+          variant="outline"
+          size={size}
+          onPress={onCancel}
+        />
       </YStack>
       <YStack flexGrow={4} flexShrink={1}>
         <SubmitArea>
-          <Button {...confirmButton} />
+          <Button {...confirmButton} size={size} />
         </SubmitArea>
       </YStack>
     </ButtonRow>

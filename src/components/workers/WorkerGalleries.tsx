@@ -5,13 +5,13 @@ import { FlatList } from "react-native";
 import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { PhotoTile } from "@/components/ui/PhotoTile";
+import { Section } from "@/components/ui/Section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Heading, Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
 import { formatUserName } from "@/features/account/formatUserName";
 import { hasPhoto, useCachedWorkerReviews } from "@/features/reviews/useWorkerReviews";
 import { GAP, GUTTER } from "@/theme/metrics";
-import { ProfileSection } from "./WorkerSummary";
 
 const TILE_SIDE = 104;
 const TILE_GAP = 8;
@@ -113,7 +113,7 @@ interface GallerySectionProps {
 
 function GallerySection({ title, note, action, children }: GallerySectionProps): ReactElement {
   return (
-    <ProfileSection>
+    <Section>
       <YStack>
         <XStack alignItems="center" gap={GAP}>
           <Heading flex={1}>{title}</Heading>
@@ -122,7 +122,7 @@ function GallerySection({ title, note, action, children }: GallerySectionProps):
         <Text variant="caption">{note}</Text>
       </YStack>
       {children}
-    </ProfileSection>
+    </Section>
   );
 }
 

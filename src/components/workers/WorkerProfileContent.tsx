@@ -7,6 +7,7 @@ import { ReviewList } from "@/components/reviews/ReviewList";
 import { Banner } from "@/components/ui/Banner";
 import { ListHeroContext } from "@/components/ui/HeroListScreen";
 import { ScreenFooter } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
@@ -20,7 +21,7 @@ import { WorkerNotices } from "./WorkerNotices";
 import { WorkerProfileBar } from "./WorkerProfileBar";
 import { WorkerProfileFooter } from "./WorkerProfileFooter";
 import { WorkerReviewsHeader } from "./WorkerReviewsHeader";
-import { ProfileSection, WorkerIdentity, WorkerStats } from "./WorkerSummary";
+import { WorkerIdentity, WorkerStats } from "./WorkerSummary";
 import { WorkerTerms } from "./WorkerTerms";
 
 interface WorkerProfileContentProps {
@@ -73,7 +74,7 @@ export function WorkerProfileContent({
             <>
               <WorkerNotices worker={worker} profile={profile} />
               <WorkerStats worker={worker} details={details} />
-              <ProfileSection>
+              <Section>
                 {details ? (
                   <>
                     <WorkerDescription worker={details} />
@@ -82,7 +83,7 @@ export function WorkerProfileContent({
                 ) : (
                   <DetailsPlaceholder {...loadState} />
                 )}
-              </ProfileSection>
+              </Section>
               {details && <WorkerGalleries worker={details} isSelf={isSelf} />}
               <WorkerReviewsHeader
                 worker={worker}

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
 import { isPaused, type ListedWorker } from "@/features/workers/listedWorker";
 import { useAppDispatch } from "@/store/hooks";
@@ -23,6 +24,7 @@ export function WorkerProfileFooter({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const callWorker = useWorkerCall();
+  const size = useIsNarrowScreen() ? "small" : "large";
 
   if (isSelf)
     return (
@@ -50,6 +52,7 @@ export function WorkerProfileFooter({
           <Button
             label={t("orders.recordShort")}
             variant="soft"
+            size={size}
             isFlexible
             onPress={() => dispatch(orderPromptOpened({ worker, reason: "record" }))}
           />
@@ -59,6 +62,7 @@ export function WorkerProfileFooter({
         <Button
           label={t("workers.call")}
           icon={Phone}
+          size={size}
           isFlexible
           onPress={() => callWorker(worker)}
         />

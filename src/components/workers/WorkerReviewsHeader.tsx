@@ -6,8 +6,8 @@ import type { StarCount, WorkerCard } from "@/api/generated/endpoints";
 import { RatingSummary } from "@/components/reviews/RatingSummary";
 import { Chip } from "@/components/ui/Chip";
 import { Pill } from "@/components/ui/Pill";
+import { Section } from "@/components/ui/Section";
 import { Heading } from "@/components/ui/Text";
-import { ProfileSection } from "./WorkerSummary";
 
 interface WorkerReviewsHeaderProps {
   worker: WorkerCard;
@@ -28,7 +28,7 @@ export function WorkerReviewsHeader({
   const { t } = useTranslation();
 
   return (
-    <ProfileSection paddingBottom={4}>
+    <Section>
       <XStack alignItems="center" justifyContent="space-between" gap={8} flexWrap="wrap">
         <Heading>{t("reviews.title")}</Heading>
         {count > 0 && <Pill label={t("reviews.verified")} tone="success" icon={BadgeCheck} />}
@@ -50,6 +50,6 @@ export function WorkerReviewsHeader({
           />
         </XStack>
       )}
-    </ProfileSection>
+    </Section>
   );
 }

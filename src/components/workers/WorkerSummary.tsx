@@ -1,7 +1,7 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { styled, XStack, YStack } from "tamagui";
+import { XStack, YStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
@@ -13,15 +13,6 @@ import { formatDecimal, formatDistance } from "@/i18n/formatters";
 import { useAppSelector } from "@/store/hooks";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
-
-/** A part of the profile, set off by a rule instead of a card. */
-export const ProfileSection = styled(YStack, {
-  gap: GAP,
-  marginTop: 4,
-  paddingTop: 16,
-  borderTopWidth: 1,
-  borderColor: "$border",
-});
 
 interface WorkerIdentityProps {
   worker: WorkerCard;
