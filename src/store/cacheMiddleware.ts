@@ -22,13 +22,11 @@ export const retainStoredCopies: CacheMiddleware = (store) => (next) => (action)
   return storedEntry ? store.dispatch(removeLaterPages(storedEntry[1])) : next(action);
 };
 
-/** A worker whose profile is gone leaves every stored list. */
-export const removeMissingWorkers: CacheMiddleware = (store) => (next) => (action) => {
+/** A worker or a shop whose own screen answers 404 leaves every stored list. */
+export const removeMissingItems: CacheMiddleware = (store) => (next) => (action) => {
   const result = next(action);
-  if (
-    api.endpoints.getWorker.matchRejected(action) &&
-    hasFailureCode(action.payload, "not_found")
-  ) {
+  const { getWorker, getShop } = api.endpoints;
+  if (getWorker.matchRejected(action) && hasFailureCode(action.payload, "not_found")) {
     const isMissing = ({ id }: { id: string }): boolean => id === action.meta.arg.originalArgs.id;
     store.dispatch(removeCachedItems("searchWorkersPages", isMissing));
     store.dispatch(removeCachedItems("listSavedWorkersPages", isMissing));
@@ -37,6 +35,10 @@ export const removeMissingWorkers: CacheMiddleware = (store) => (next) => (actio
         list.items = list.items.filter((worker) => !isMissing(worker));
       }),
     );
+  }
+  if (getShop.matchRejected(action) && hasFailureCode(action.payload, "not_found")) {
+    const shopId = action.meta.arg.originalArgs.id;
+    store.dispatch(removeCachedItems("listShopsPages", ({ id }) => id === shopId));
   }
   return result;
 };

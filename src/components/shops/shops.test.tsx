@@ -232,4 +232,10 @@ describe("shop details", () => {
     await openDetails({}, replyWithError(404, "not_found"));
     expect(await screen.findByText("This shop is no longer listed")).toBeOnTheScreen();
   });
+
+  it("drops the row of a shop that is no longer listed", async () => {
+    await openDetails({}, replyWithError(404, "not_found"));
+    await screen.findByText("This shop is no longer listed");
+    expect(screen.queryByText("Rang Olami", { includeHiddenElements: true })).toBeNull();
+  });
 });
