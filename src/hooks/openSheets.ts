@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
 
-export interface OpenSheets {
+interface OpenSheets {
   /** Returns the function that removes the sheet again. */
   registerSheet(requestClose: () => void): () => void;
   /** Asks every open sheet to close, and calls `action` once none is open. */

@@ -39,7 +39,7 @@ export function OrderList({ role, group, header, emptyState }: OrderListProps): 
   );
 }
 
-export function OrderListSkeleton({ count = 3 }: { count?: number }): ReactElement {
+function OrderListSkeleton({ count = 3 }: { count?: number }): ReactElement {
   return (
     <CardListSkeleton count={count} leadingShape="circle">
       <SkeletonBlock width="70%" />

@@ -15,7 +15,7 @@ import { Text } from "./Text";
 import { useSafeBottom } from "./useBottomInset";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
-export interface ViewerPhoto {
+interface ViewerPhoto {
   url: string;
   caption: string;
   note?: string;

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { isOrderOpen } from "./orderRules";
 
-export interface TimelineStep {
+interface TimelineStep {
   status: "done" | "pending" | "ended";
   label: string;
   detail?: string;

@@ -8,7 +8,7 @@ import { parsePhoneInput } from "@/utils/phone";
 const DEBOUNCE_MS = 500;
 const MIN_DIGIT_COUNT = 4;
 
-export type PhoneLookup =
+type PhoneLookup =
   | { status: "incomplete" | "loading" }
   | { status: "notFound"; phone: string }
   | { status: "found"; worker: SavedWorker }
