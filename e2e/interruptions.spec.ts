@@ -44,6 +44,8 @@ for (const [event, interrupt, message] of [
 ] as const) {
   test(`an order's note is kept when the worker ${event} meanwhile`, async ({ page }) => {
     const [client, worker] = [await createUser(), await createWorker()];
+    // Only the other party of an order can be blocked.
+    await createOrder(client, worker, ["accept", "complete"]);
     await openWorkerLink(page, client, worker);
     await getButton(page, /^Record/).click();
     await page.getByLabel("What needs doing?").fill(NOTE);

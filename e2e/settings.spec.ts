@@ -3,10 +3,9 @@ import {
   createReview,
   createUser,
   createWorker,
+  deleteAccount,
   PLACES,
   readLastCode,
-  sendRequest,
-  type TestUser,
 } from "./support/api";
 import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
 import { openSettingsRow } from "./support/moderation";
@@ -15,11 +14,6 @@ async function enterCode(page: Page, phone: string) {
   await getButton(page, "Get the code").click();
   await expect(getText(page, "Enter the code")).toBeVisible();
   await page.keyboard.insertText(await readLastCode(phone));
-}
-
-async function deleteAccount(user: TestUser) {
-  await sendRequest("POST", "/auth/otp/request", { phone: user.phone });
-  await user.callApi("DELETE", "/account", { code: await readLastCode(user.phone) });
 }
 
 test("check 12: account deletion", async ({ page }) => {

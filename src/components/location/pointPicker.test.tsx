@@ -53,13 +53,18 @@ it("drops the address of a point that is moved far from it", async () => {
   expect(screen.queryByText(BLOCK.label)).not.toBeOnTheScreen();
 });
 
-it("keeps the search centre when the user goes back, and opens again", async () => {
+it("keeps the search centre when the user goes back", async () => {
   const { api } = await openMap();
   await tapMap({ lat: 41.35, lng: 69.3 });
   await pressButton("Back");
+  expect(api.listRequests("GET /workers/counts").at(-1)?.query.lat).toBe(String(CHILONZOR.lat));
+});
+
+it("opens again after the user went back", async () => {
+  await openMap();
+  await pressButton("Back");
   await pressButton(/^Choose on the map/);
   expect(await screen.findByLabelText("Map")).toBeOnTheScreen();
-  expect(api.listRequests("GET /workers/counts").at(-1)?.query.lat).toBe(String(CHILONZOR.lat));
 });
 
 it("returns to the map while the geocoder is unreachable", async () => {

@@ -133,9 +133,14 @@ describe("unseen changes", () => {
     expect(await screen.findByRole("tab", { name: "Orders, 1" })).toBeOnTheScreen();
   });
 
-  it("clears the badge once the row is shown, and keeps the row marked", async () => {
+  it("clears the badge once the row is shown", async () => {
     await openOrders(buildOrder({ state: "accepted" }), stubNotice(buildNotice("order_accepted")));
     expect(await screen.findByRole("tab", { name: "Orders" })).toBeOnTheScreen();
+  });
+
+  it("keeps the row marked after the badge has cleared", async () => {
+    await openOrders(buildOrder({ state: "accepted" }), stubNotice(buildNotice("order_accepted")));
+    await screen.findByRole("tab", { name: "Orders" });
     expect(screen.getByLabelText("New")).toBeOnTheScreen();
   });
 

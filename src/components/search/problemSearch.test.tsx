@@ -9,12 +9,17 @@ jest.mock("./TradeGrid", () => ({
 
 const typeProblem = (text: string) => typeText("Describe the problem", text);
 
-it("shows a suggestion with its count, and keeps the grid", async () => {
+it("shows a suggestion with its count", async () => {
   await renderApp({
     routes: { "GET /workers/counts": { items: [{ trade: "plumber", count: 7 }] } },
   });
   await typeProblem("течёт кран");
   expect(await screen.findAllByText("7 nearby")).toHaveLength(2);
+});
+
+it("keeps the grid under a suggestion", async () => {
+  await renderApp();
+  await typeProblem("течёт кран");
   expect(screen.getAllByRole("button", { name: /^Plumber/ })).toHaveLength(2);
   expect(screen.getByRole("button", { name: /^Welder/ })).toBeOnTheScreen();
 });

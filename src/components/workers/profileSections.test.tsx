@@ -1,31 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import type { WorkerDetails } from "@/api/generated/endpoints";
-import { buildPage, buildWorkerCard, buildWorkerDetails } from "@/test-utils/factories";
+import { buildPage, buildWorkerCard } from "@/test-utils/factories";
+import { openProfile, PROFILE_ROUTE, REVIEWS_ROUTE } from "@/test-utils/openProfile";
 import { buildReview } from "@/test-utils/orderFactories";
 import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
-import { API_URL, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
+import { API_URL, replyWithError } from "@/test-utils/stubApi";
 
-const PROFILE_ROUTE = "GET /workers/worker-1";
-const REVIEWS_ROUTE = "GET /workers/worker-1/reviews";
 const NO_RATING = { rating_avg: null, rating_count: 0, rating_distribution: [] };
 
 const REVIEWS = ["Dilnoza", "Timur"].map((name) =>
   buildReview({ id: name, author: { id: name, display_name: name }, photo_url: `/photos/${name}` }),
 );
-
-async function openProfile(details: Partial<WorkerDetails> = {}, routes: StubRoutes = {}) {
-  const app = await renderApp({
-    routes: {
-      "GET /workers": buildPage([buildWorkerCard()]),
-      [PROFILE_ROUTE]: buildWorkerDetails(details),
-      [REVIEWS_ROUTE]: buildPage([]),
-      ...routes,
-    },
-  });
-  await pressButton(/^Welder/);
-  await pressButton(/^Bahodir Karimov/);
-  return app;
-}
 
 function listImageUris() {
   return screen.UNSAFE_root.findAll(
@@ -175,7 +159,7 @@ it("offers Unhide on a hidden worker's profile", async () => {
 });
 
 it("drops the card of a worker whose profile returned 404", async () => {
-  await openProfile({}, { [PROFILE_ROUTE]: replyWithError(404, "not_found"), "GET /workers/wider-radius": { radius: null, count: 0 } });
+  await openProfile({}, { [PROFILE_ROUTE]: replyWithError(404, "not_found") });
   await screen.findByText("This profile is unavailable");
   fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]);
   await screen.findByText("Welders");

@@ -1,45 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import type { WorkerDetails } from "@/api/generated/endpoints";
-import {
-  buildAccount,
-  buildPage,
-  buildWorkerCard,
-  buildWorkerDetails,
-} from "@/test-utils/factories";
+import { buildAccount, buildPage } from "@/test-utils/factories";
 import { buildHide } from "@/test-utils/moderationFactories";
-import { buildOrder, buildReview } from "@/test-utils/orderFactories";
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  renderApp,
-  typeText,
-} from "@/test-utils/renderApp";
-import {
-  failWithNetworkError,
-  neverReply,
-  replyWithError,
-  type StubRoutes,
-} from "@/test-utils/stubApi";
-
-const PROFILE_ROUTE = "GET /workers/worker-1";
-const REVIEWS_ROUTE = "GET /workers/worker-1/reviews";
-
-async function openProfile(details: Partial<WorkerDetails> = {}, routes: StubRoutes = {}) {
-  const app = await renderApp({
-    routes: {
-      "GET /workers": buildPage([buildWorkerCard()]),
-      [PROFILE_ROUTE]: buildWorkerDetails(details),
-      [REVIEWS_ROUTE]: buildPage([]),
-      "GET /workers/wider-radius": { radius: null, count: 0 },
-      "POST /orders": buildOrder(),
-      ...routes,
-    },
-  });
-  await pressButton(/^Welder/);
-  await pressButton(/^Bahodir Karimov/);
-  return app;
-}
+import { openProfile, PROFILE_ROUTE, REVIEWS_ROUTE } from "@/test-utils/openProfile";
+import { buildReview } from "@/test-utils/orderFactories";
+import { advanceTime, pressButton, pressControl, typeText } from "@/test-utils/renderApp";
+import { failWithNetworkError, neverReply, replyWithError } from "@/test-utils/stubApi";
 
 it("shows the card's data before the profile has loaded", async () => {
   await openProfile({}, { [PROFILE_ROUTE]: neverReply, [REVIEWS_ROUTE]: neverReply });
