@@ -128,9 +128,11 @@ export async function deleteUserReports(transaction: Database, userId: string): 
      WHERE orders.client_id = :userId`,
     `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
      WHERE orders.worker_id = :userId`,
-    `UPDATE photos STRAIGHT_JOIN report_entries FORCE INDEX (report_entries_by_photo)
-       ON snapshot_photo_id = photos.id
-     SET snapshot_photo_id = NULL, photo_token = NULL WHERE photos.owner_id = :userId`,
+    // Most entries have no photo. Without IS NOT NULL, MySQL scans and locks them all.
+    `UPDATE report_entries FORCE INDEX (report_entries_by_photo)
+     JOIN photos ON photos.id = snapshot_photo_id
+     SET snapshot_photo_id = NULL, photo_token = NULL
+     WHERE photos.owner_id = :userId AND snapshot_photo_id IS NOT NULL`,
   ]) {
     await executeStatement(transaction, sql, { userId });
   }
