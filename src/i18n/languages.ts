@@ -20,8 +20,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   en: "English",
 };
 
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
-
 /** The first supported language among the device's, or else Uzbek. */
 export function selectDefaultLanguage(deviceLanguages: readonly string[]): Language {
   return deviceLanguages.find((code): code is Language => code in LANGUAGE_NAMES) ?? "uz";
@@ -52,4 +50,15 @@ function keepText(text: string): string {
 /** Converts a text in the interface language, such as a place name from the API, to its script. */
 export function useScriptConverter(): (text: string) => string {
   return useLanguageChoice().script === "cyrillic" ? transliterateToCyrillic : keepText;
+}
+
+/** `LANGUAGE_NAMES`, with the name of Uzbek in the selected script. */
+export function useLanguageNames(): Record<Language, string> {
+  const convertScript = useScriptConverter();
+  return { ...LANGUAGE_NAMES, uz: convertScript(LANGUAGE_NAMES.uz) };
+}
+
+export function useLanguageOptions(): { value: Language; label: string }[] {
+  const names = useLanguageNames();
+  return LANGUAGES.map((value) => ({ value, label: names[value] }));
 }

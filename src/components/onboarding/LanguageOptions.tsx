@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OptionList } from "@/components/ui/OptionList";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { LANGUAGE_OPTIONS, useLanguageChoice, type LanguageChoice } from "@/i18n/languages";
+import { useLanguageChoice, useLanguageOptions, type LanguageChoice } from "@/i18n/languages";
 
 /** Each script under its own name, so that it is legible in either. */
 const SCRIPT_OPTIONS = [
@@ -19,11 +19,12 @@ interface LanguageOptionsProps {
 export function LanguageOptions({ label, onChange }: LanguageOptionsProps): ReactElement {
   const { t } = useTranslation();
   const choice = useLanguageChoice();
+  const options = useLanguageOptions();
 
   return (
     <OptionList
       label={label}
-      options={LANGUAGE_OPTIONS}
+      options={options}
       value={choice.language}
       onChange={(language) => onChange({ ...choice, language })}
       selectedDetail={

@@ -16,7 +16,7 @@ import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconTile } from "@/components/ui/IconTile";
 import { Heading, Text } from "@/components/ui/Text";
 import { usePhoneForm } from "@/features/auth/usePhoneForm";
-import { LANGUAGE_NAMES, useLanguage, useScriptConverter } from "@/i18n/languages";
+import { useLanguage, useLanguageNames } from "@/i18n/languages";
 import type { RootScreenProps } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
 import { FONT_FAMILIES } from "@/theme/fonts";
@@ -32,7 +32,7 @@ const BENEFITS = [
 export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const convertScript = useScriptConverter();
+  const languageNames = useLanguageNames();
   const endReason = useAppSelector((state) => state.session.endReason);
   const { control, submitForm, isSubmitting, error, skipRequest } = usePhoneForm();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
@@ -48,7 +48,7 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
               style={{ width: 44, height: 44 }}
             />
             <Button
-              label={convertScript(LANGUAGE_NAMES[language])}
+              label={languageNames[language]}
               icon={Languages}
               variant="outline"
               size="small"

@@ -26,6 +26,11 @@ it("stores the script in the account, for SMS", async () => {
   expect(api.listRequests("PATCH /account")[0]?.body).toMatchObject({ ui_script: "cyrillic" });
 });
 
+it("names the language in Cyrillic in Settings", async () => {
+  await chooseCyrillicInSettings();
+  expect(await screen.findByRole("button", { name: /^Тил.*Ўзбекча/ })).toBeOnTheScreen();
+});
+
 it("lists places in Cyrillic", async () => {
   await chooseCyrillicInSettings();
   await pressControl("tab", "Қидирув");

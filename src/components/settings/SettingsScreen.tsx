@@ -26,7 +26,7 @@ import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useAccount } from "@/features/account/useAccount";
 import { useSignOut } from "@/features/session/useSignOut";
 import { useNotificationSetting } from "@/features/settings/useNotificationSetting";
-import { LANGUAGE_NAMES, useLanguage } from "@/i18n/languages";
+import { useLanguage, useLanguageNames } from "@/i18n/languages";
 import { useAppSelector } from "@/store/hooks";
 import { AppearanceSheet } from "./AppearanceSheet";
 import { LanguageSheet } from "./LanguageSheet";
@@ -46,6 +46,7 @@ export function SettingsScreen(): ReactElement | null {
   const navigation = useNavigation();
   const account = useAccount();
   const language = useLanguage();
+  const languageNames = useLanguageNames();
   const appearance = useAppSelector((state) => state.preferences.appearance);
   const notifications = useNotificationSetting();
   const { signOut, isSigningOut } = useSignOut();
@@ -86,7 +87,7 @@ export function SettingsScreen(): ReactElement | null {
         <ListRow
           icon={Languages}
           label={t("settings.language")}
-          value={LANGUAGE_NAMES[language]}
+          value={languageNames[language]}
           onPress={() => setOpenSheet("language")}
         />
         <ListRow

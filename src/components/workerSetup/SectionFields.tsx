@@ -6,11 +6,10 @@ import { SegmentedField } from "@/components/form/SegmentedField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { WeeklyHoursField } from "@/components/hours/WeeklyHoursField";
-import { Card } from "@/components/ui/Card";
 import type { WorkerSection } from "@/features/workerSetup/sections";
 import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
 import { PROFILE_LIMITS } from "@/features/workerSetup/workerForm";
-import { LANGUAGE_OPTIONS } from "@/i18n/languages";
+import { useLanguageOptions } from "@/i18n/languages";
 import { GAP } from "@/theme/metrics";
 import { ProfilePhotoField } from "./ProfilePhotoField";
 import { TradesField } from "./TradesField";
@@ -32,6 +31,7 @@ export function SectionFields({
   wasInterrupted,
 }: SectionFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const languageOptions = useLanguageOptions();
   const hasHours = useWatch({ control, name: "hours" }) !== null;
 
   switch (section) {
@@ -58,7 +58,7 @@ export function SectionFields({
             name="descriptionLanguage"
             label={t("workerSetup.description.language")}
             hint={t("workerSetup.description.languageHint")}
-            options={LANGUAGE_OPTIONS}
+            options={languageOptions}
           />
         </YStack>
       );
@@ -84,14 +84,12 @@ export function SectionFields({
       );
     case "phone":
       return (
-        <Card>
-          <SwitchField
-            control={control}
-            name="showPhone"
-            label={t("workerSetup.phone.label")}
-            description={t("workerSetup.phone.hint")}
-          />
-        </Card>
+        <SwitchField
+          control={control}
+          name="showPhone"
+          label={t("workerSetup.phone.label")}
+          description={t("workerSetup.phone.hint")}
+        />
       );
   }
 }
