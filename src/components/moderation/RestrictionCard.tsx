@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Heading, Text } from "@/components/ui/Text";
-import { FIELD_RADIUS, GAP } from "@/theme/metrics";
+import { GAP } from "@/theme/metrics";
 
 const STYLES = {
   account_suspended: { icon: ShieldAlert, tone: "danger" },
@@ -25,7 +25,7 @@ export function DecisionReason({
 }: Pick<Restriction, "reason" | "comment">): ReactElement {
   const { t } = useTranslation();
   return (
-    <YStack gap={2} padding={10} borderRadius={FIELD_RADIUS} backgroundColor="$background">
+    <YStack gap={2} paddingLeft={10} borderLeftWidth={3} borderColor="$border">
       <Text variant="captionStrong">
         {t("standing.reason", { reason: t(`standing.reasons.${reason}`) })}
       </Text>

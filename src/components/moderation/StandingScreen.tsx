@@ -6,11 +6,11 @@ import { useGetStandingQuery, type OwnDecision, type Standing } from "@/api/gene
 import { SupportSheet } from "@/components/settings/SupportSheet";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { Heading, Text } from "@/components/ui/Text";
@@ -20,13 +20,13 @@ import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { DecisionReason } from "./RestrictionCard";
 import { StandingNotice } from "./StandingNotice";
 
-function OwnDecisionCard({ decision }: { decision: OwnDecision }): ReactElement {
+function OwnDecisionItem({ decision }: { decision: OwnDecision }): ReactElement {
   const { t } = useTranslation();
   const time = useRelativeTime(decision.created_at);
   const action = decision.action === "remove_reviews" ? "remove_review" : decision.action;
 
   return (
-    <Card>
+    <Section gap={8} paddingTop={12}>
       <XStack alignItems="baseline" justifyContent="space-between" columnGap={8} flexWrap="wrap">
         <Text variant="bodyStrong" flexShrink={1}>
           {t(`moderation.outcomes.${action}`)}
@@ -39,7 +39,7 @@ function OwnDecisionCard({ decision }: { decision: OwnDecision }): ReactElement 
         </Text>
       )}
       {isSanction(action) && <DecisionReason {...decision} />}
-    </Card>
+    </Section>
   );
 }
 
@@ -64,9 +64,9 @@ function StandingContent({ standing }: { standing: Standing }): ReactElement {
       {!isRestricted && (
         <Banner tone="success" icon={ShieldCheck} message={t("standing.unrestricted")} />
       )}
-      {decisions.length > 0 && <Heading>{t("standing.decisions")}</Heading>}
+      {decisions.length > 0 && <Heading marginTop={8}>{t("standing.decisions")}</Heading>}
       {decisions.map((decision) => (
-        <OwnDecisionCard key={decision.id} decision={decision} />
+        <OwnDecisionItem key={decision.id} decision={decision} />
       ))}
       {!isRestricted && (
         <Button

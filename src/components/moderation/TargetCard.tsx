@@ -33,10 +33,12 @@ export function TargetCard({
 
   return (
     <Card role="group" aria-label={type}>
-      <XStack alignItems="center" gap={8} flexWrap="wrap">
-        {statusPill}
-        <Pill label={type} />
-        <Text variant="caption" marginLeft="auto">
+      <XStack alignItems="flex-start" gap={8}>
+        <XStack flex={1} gap={6} flexWrap="wrap">
+          {statusPill}
+          <Pill label={type} />
+        </XStack>
+        <Text variant="caption" maxWidth="35%" marginTop={3} textAlign="right">
           {relativeTime}
         </Text>
       </XStack>

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { ModeratedUser, Report } from "@/api/generated/endpoints";
-import { Card } from "@/components/ui/Card";
 import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
 import { Icon } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -47,7 +46,7 @@ export function UserHistory({
     <>
       {reports.length > 0 && (
         <>
-          <Heading>{t("moderation.console.title")}</Heading>
+          <Heading marginTop={8}>{t("moderation.console.title")}</Heading>
           <ListGroup>
             {reports.map((report) => (
               <ReportRow key={report.id} report={report} />
@@ -57,7 +56,7 @@ export function UserHistory({
       )}
       {decisions.length > 0 ? (
         <DoubleTapGuard>
-          <Heading>{t("moderation.user.decisions")}</Heading>
+          <Heading marginTop={8}>{t("moderation.user.decisions")}</Heading>
           {decisions.map((decision) => (
             <GuardedRow key={decision.id}>
               <DecisionCard decision={decision} />
@@ -65,12 +64,12 @@ export function UserHistory({
           ))}
         </DoubleTapGuard>
       ) : (
-        <Card flexDirection="row" alignItems="center">
+        <XStack alignItems="center" gap={10} paddingVertical={8}>
           <Icon icon={Gavel} color="textSecondary" />
-          <Text variant="bodyStrong" flex={1}>
+          <Text color="$textSecondary" flex={1}>
             {t("moderation.user.noDecisions")}
           </Text>
-        </Card>
+        </XStack>
       )}
     </>
   );

@@ -7,8 +7,8 @@ import type { ModeratedUser, WorkerProfileStatus } from "@/api/generated/endpoin
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
+import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { Tone } from "@/theme/colors";
@@ -70,9 +70,6 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
                 label={t(`moderation.user.statuses.${status}`)}
               />
             ))}
-            <Text variant="caption" flexShrink={1}>
-              {t("moderation.user.joined", { time })}
-            </Text>
           </XStack>
         </YStack>
         {user.profile_status === "active" && (
@@ -84,6 +81,7 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
           />
         )}
       </XStack>
+      <Text variant="caption">{t("moderation.user.joined", { time })}</Text>
       {earlierReason && (
         <Banner
           tone="warning"
@@ -94,7 +92,7 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
         />
       )}
       <AutomaticReasons reports={paddingReports} />
-      <Card flexDirection="row" paddingHorizontal={8} gap={4}>
+      <Section flexDirection="row" gap={4} paddingVertical={12} borderBottomWidth={1}>
         {listFigures(user).map(([name, count]) => (
           <YStack key={name} accessible flex={1} alignItems="center">
             <Text variant="title">{count}</Text>
@@ -103,7 +101,7 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
             </Text>
           </YStack>
         ))}
-      </Card>
+      </Section>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Globe from "lucide-react-native/icons/globe";
 import MapIcon from "lucide-react-native/icons/map";
@@ -25,6 +26,11 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t("settings.about.title")} />}>
       <BrandSurface gap={6} padding={20} borderRadius={CARD_RADIUS}>
+        <Image
+          source={require("../../../assets/logo.png")}
+          accessibilityLabel=""
+          style={{ width: 52, height: 52, marginBottom: 4 }}
+        />
         <Text variant="largeTitle" color="$onBrand">
           Yaqin Usta
         </Text>

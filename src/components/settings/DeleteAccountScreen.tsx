@@ -12,10 +12,10 @@ import { TextField } from "@/components/form/TextField";
 import { CodeEntryForm } from "@/components/onboarding/CodeEntryForm";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useAccount } from "@/features/account/useAccount";
 import { useDeletionCode, useDeletionWordForm } from "@/features/settings/useAccountDeletion";
@@ -54,7 +54,7 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
       }
     >
       <Text color="$textSecondary">{t("settings.deletion.warning")}</Text>
-      <Card gap={14}>
+      <Section gap={14} paddingBottom={12}>
         {consequences.map(({ name, icon }) => (
           <XStack key={name} gap={GAP}>
             <IconTile icon={icon} size={34} tone="danger" />
@@ -65,7 +65,7 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
           <IconTile icon={ShieldAlert} size={34} tone="neutral" />
           <Text flex={1}>{t("standing.retention")}</Text>
         </XStack>
-      </Card>
+      </Section>
       <TextField
         control={control}
         name="word"

@@ -13,10 +13,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { GAP } from "@/theme/metrics";
 import { SupportSheet } from "./SupportSheet";
@@ -42,8 +42,8 @@ export function LegalScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t("settings.legal")} />}>
-      {SECTIONS.map(({ name, icon }) => (
-        <Card key={name}>
+      {SECTIONS.map(({ name, icon }, index) => (
+        <Section key={name} {...(index === 0 && { borderTopWidth: 0, paddingTop: 4 })}>
           <XStack alignItems="center" gap={GAP}>
             <IconTile icon={icon} size={34} />
             <Heading flex={1}>{t(`legal.${name}.title`)}</Heading>
@@ -53,7 +53,7 @@ export function LegalScreen(): ReactElement {
             .map((paragraph) => (
               <Text key={paragraph}>{paragraph}</Text>
             ))}
-        </Card>
+        </Section>
       ))}
       <Button
         label={t("settings.support.title")}

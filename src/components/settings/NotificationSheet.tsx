@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import type { NotificationSetting } from "@/features/settings/useNotificationSetting";
@@ -21,14 +20,12 @@ export function NotificationSheet({
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t("settings.notifications.title")}>
-      <Card>
-        <SwitchRow
-          label={t("settings.notifications.orders")}
-          description={t("settings.notifications.ordersHint")}
-          isOn={setting.isEnabled}
-          onChange={setting.setEnabled}
-        />
-      </Card>
+      <SwitchRow
+        label={t("settings.notifications.orders")}
+        description={t("settings.notifications.ordersHint")}
+        isOn={setting.isEnabled}
+        onChange={setting.setEnabled}
+      />
       {setting.status === "notAllowed" && (
         <Banner
           tone="warning"

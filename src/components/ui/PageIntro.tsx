@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { YStack } from "tamagui";
 import { Heading, Text } from "./Text";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 /** The large title and the explanation that open a single-purpose screen. */
 export function PageIntro({
@@ -12,7 +13,7 @@ export function PageIntro({
 }): ReactElement {
   return (
     <YStack gap={8} marginBottom={6}>
-      <Heading level={1} variant="largeTitle">
+      <Heading level={1} variant={useIsNarrowScreen() ? "title" : "largeTitle"}>
         {title}
       </Heading>
       <Text color="$textSecondary">{children}</Text>

@@ -2,6 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import Inbox from "lucide-react-native/icons/inbox";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { YStack } from "tamagui";
 import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "@/api/generated/endpoints";
 import { StandingNotice } from "@/components/moderation/StandingNotice";
 import { NotificationPrompt } from "@/components/orders/NotificationPrompt";
@@ -20,6 +21,7 @@ import { useOrderSummary } from "@/features/orders/useOrderSummary";
 import { useUnseenHistoryCount } from "@/features/orders/useUnseenChanges";
 import { buildChecklist } from "@/features/work/checklist";
 import { useWorkerStatistics } from "@/features/work/useWorkerStatistics";
+import { GAP } from "@/theme/metrics";
 import { ProfileActions } from "./ProfileActions";
 import { ProfileChecklist } from "./ProfileChecklist";
 import { WeeklyFigures } from "./WeeklyFigures";
@@ -50,7 +52,7 @@ export function WorkScreen(): ReactElement {
     reviews: "",
   };
 
-  const card = (
+  const figuresCard = (
     <Card gap={4} paddingBottom={isActive ? 2 : 14}>
       <Text variant="caption">{t("work.figures.title")}</Text>
       <WeeklyFigures {...statistics} />
@@ -71,7 +73,6 @@ export function WorkScreen(): ReactElement {
           action={{ label: t("common.retry"), onPress: refetch }}
         />
       )}
-      <StandingNotice />
       {overdueCount > 0 && (
         <Banner tone="warning" icon={Clock} message={t("work.overdue", { count: overdueCount })} />
       )}
@@ -96,7 +97,12 @@ export function WorkScreen(): ReactElement {
   return (
     <HeroListScreen
       hero={<WorkHero profile={profile} rating={rating} />}
-      card={card}
+      card={
+        <YStack gap={GAP}>
+          <StandingNotice />
+          {figuresCard}
+        </YStack>
+      }
       onRefresh={statistics.reloadData}
     >
       {section === "reviews" ? (

@@ -8,7 +8,6 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
-import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { UploadFeedback } from "@/components/ui/UploadFeedback";
 import { useAccount } from "@/features/account/useAccount";
@@ -33,7 +32,7 @@ export function ProfilePhotoField({
 
   return (
     <FieldFrame label={t("workerSetup.photo.label")} error={fieldState.error?.message}>
-      <Card gap={14}>
+      <YStack gap={14} paddingTop={4}>
         <XStack alignItems="center" gap={14}>
           <Avatar name={name} photoUrl={photoUrl} size={72} />
           <YStack flex={1} gap={2}>
@@ -66,7 +65,7 @@ export function ProfilePhotoField({
             />
           )}
         </ButtonRow>
-      </Card>
+      </YStack>
     </FieldFrame>
   );
 }

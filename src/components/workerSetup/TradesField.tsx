@@ -60,17 +60,17 @@ function TradeTile({ trade, isSelected }: { trade: Trade; isSelected: boolean })
     <Card
       flexGrow={1}
       alignItems="center"
-      gap={8}
+      gap={isNarrow ? 6 : 8}
       paddingHorizontal={isSelected ? 0 : 1}
-      paddingVertical={isSelected ? 15 : 16}
+      paddingVertical={(isNarrow ? 10 : 16) - (isSelected ? 1 : 0)}
       {...(isSelected && {
         borderWidth: 2,
         borderColor: "$accent",
         backgroundColor: "$accentSoft",
       })}
     >
-      <IconTile {...TRADE_STYLES[trade]} size={52} />
-      <Text variant="label" fontSize={isNarrow ? 14 : 12} letterSpacing={-0.2} textAlign="center">
+      <IconTile {...TRADE_STYLES[trade]} size={isNarrow ? 40 : 52} />
+      <Text variant="label" fontSize={isNarrow ? 13 : 12} letterSpacing={-0.2} textAlign="center">
         {t(`trades.name.${trade}`)}
       </Text>
       {isSelected && (

@@ -10,18 +10,19 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { MapFrame } from "@/components/ui/MapFrame";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useIsOutsideServiceArea } from "@/features/location/useServiceArea";
 import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
 import { PROFILE_LIMITS } from "@/features/workerSetup/workerForm";
 import { BRAND_GRADIENT } from "@/theme/colors";
-import { GAP } from "@/theme/metrics";
+import { FIELD_RADIUS, GAP } from "@/theme/metrics";
 
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = { narrow: 150, regular: 260 };
 const RADIUS_STEP_KM = 5;
 const { minimum: MIN_RADIUS_KM, maximum: MAX_RADIUS_KM } = PROFILE_LIMITS.area_radius_km;
 
@@ -36,6 +37,7 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
     field: { value: radiusKm, onChange: setRadiusKm },
   } = useController({ control, name: "radiusKm" });
   const isOutsideServiceArea = useIsOutsideServiceArea(area, radiusKm);
+  const mapHeight = MAP_HEIGHT[useIsNarrowScreen() ? "narrow" : "regular"];
   const label = t("workerSetup.sections.area");
 
   return (
@@ -44,33 +46,39 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
       {isOutsideServiceArea && (
         <Banner tone="warning" icon={Hourglass} message={t("workerSetup.area.outside")} />
       )}
-      <Card paddingHorizontal={10} paddingVertical={10}>
-        {area ? (
-          <MapFrame
-            height={MAP_HEIGHT}
-            label={label}
-            centre={area}
-            spanKm={radiusKm * 2.3}
-            circle={{ ...area, radiusKm }}
-            markers={[{ ...area, id: "area", label, color: BRAND_GRADIENT[1] }]}
-          />
-        ) : (
-          <YStack alignItems="center" gap={10} padding={16}>
-            <IconTile icon={MapPin} gradient={BRAND_GRADIENT} size={56} />
-            <Text color="$textSecondary" textAlign="center">
-              {t("workerSetup.area.instruction")}
-            </Text>
-          </YStack>
-        )}
-        <Button
-          label={t(area ? "workerSetup.area.change" : "workerSetup.area.choose")}
-          icon={area ? MapPin : Search}
-          variant="soft"
-          size="small"
-          onPress={() => navigation.navigate("WorkAreaPicker", { area, radiusKm })}
+      {area ? (
+        <MapFrame
+          height={mapHeight}
+          label={label}
+          centre={area}
+          spanKm={radiusKm * 2.3}
+          circle={{ ...area, radiusKm }}
+          markers={[{ ...area, id: "area", label, color: BRAND_GRADIENT[1] }]}
         />
-      </Card>
-      <Card>
+      ) : (
+        <YStack
+          minHeight={mapHeight}
+          alignItems="center"
+          justifyContent="center"
+          gap={10}
+          padding={16}
+          borderRadius={FIELD_RADIUS}
+          backgroundColor="$input"
+        >
+          <IconTile icon={MapPin} gradient={BRAND_GRADIENT} size={56} />
+          <Text color="$textSecondary" textAlign="center">
+            {t("workerSetup.area.instruction")}
+          </Text>
+        </YStack>
+      )}
+      <Button
+        label={t(area ? "workerSetup.area.change" : "workerSetup.area.choose")}
+        icon={area ? MapPin : Search}
+        variant="soft"
+        size="small"
+        onPress={() => navigation.navigate("WorkAreaPicker", { area, radiusKm })}
+      />
+      <Section marginTop={4}>
         <XStack alignItems="center" gap={8}>
           <YStack flex={1} aria-live="polite">
             <Text variant="caption">{t("workerSetup.area.radius")}</Text>
@@ -91,7 +99,7 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
             onPress={() => setRadiusKm(Math.min(MAX_RADIUS_KM, radiusKm + RADIUS_STEP_KM))}
           />
         </XStack>
-      </Card>
+      </Section>
     </YStack>
   );
 }
