@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { createPhone, readLastCode } from "../support/api";
 import { getText } from "../support/app";
-import { defineScene } from "./defineScene";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 defineScene("onboarding", async ({ page, language, script, t, launch, press, capture }) => {
   await launch({ user: undefined, language: null });
@@ -26,4 +26,23 @@ defineScene("onboarding", async ({ page, language, script, t, launch, press, cap
   await page.getByRole("textbox", { name: t("auth.profile.name") }).fill("Bahodir Karimov");
   await page.getByRole("switch").click();
   await capture("profile-setup");
+});
+
+defineScene("outdated app at sign-in", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: undefined });
+  await failRequests(page, /\/auth\/otp/, "update_required", 426);
+  await page.getByLabel(t("auth.phone.label")).fill(createPhone());
+  await press(t("auth.phone.submit"));
+  await getText(page, t("offline.update.title")).waitFor();
+  await capture("phone-update");
+});
+
+defineScene("first launch states", async ({ page, t, launch, press, capture }) => {
+  await failRequests(page, /\/account$/);
+  await launch();
+  await getText(page, t("common.retry")).waitFor();
+  await capture("launch-error");
+  await stallRequests(page, /\/account$/);
+  await press(t("common.retry"));
+  await capture("launch-loading");
 });

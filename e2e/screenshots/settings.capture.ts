@@ -9,6 +9,9 @@ defineScene("settings", async ({ page, t, launch, press, capture }) => {
   await press("Madina");
   await capture("settings-name");
   await press(t("common.cancel"));
+  await press(t("settings.language"));
+  await capture("settings-language");
+  await page.getByRole("dialog").getByRole("radio", { checked: true }).first().click();
   await press(t("settings.appearance.title"));
   await capture("settings-appearance");
   await page.getByRole("radio", { name: t("settings.appearance.system") }).click();
@@ -40,6 +43,9 @@ defineScene("account deletion", async ({ page, language, t, launch, press, captu
   await capture("settings-worker");
   await scrollBy(page, 1000);
   await capture("settings-end");
+  await press(t("settings.signOut.label"));
+  await capture("settings-sign-out");
+  await press(t("common.cancel"));
   await press(t("settings.deletion.title"));
   await capture("deletion");
   await press(t("auth.phone.submit"));

@@ -72,7 +72,11 @@ defineScene("block", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await scrollBy(page, 250);
   await capture("settings-counts");
+  await failRequests(page, /\/blocks\?/);
   await press(t("moderation.blocked.title"));
+  await capture("blocked-error");
+  await page.unroute(/\/blocks\?/);
+  await press(t("common.retry"));
   await capture("blocked");
   await press(t("moderation.block.unblock"));
   await capture("blocked-empty");
@@ -93,6 +97,7 @@ defineScene("standing", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await capture("settings-suspended");
   await press(t("standing.title"));
+  await capture("standing-restrictions");
   await scrollBy(page, 2000);
   await capture("standing");
 });

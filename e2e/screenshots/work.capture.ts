@@ -51,12 +51,20 @@ defineScene("my work with figures", async ({ page, t, launch, press, capture }) 
   await page.getByRole("tab", { name: t("tabs.work") }).click();
   await getText(page, t("work.viewAsClient")).waitFor();
   await capture("work-figures");
+  await scrollBy(page, 400);
+  await capture("work-orders");
+  await page.getByRole("radio", { name: t("work.sections.history") }).click();
+  await capture("work-history");
   await page.getByRole("radio", { name: t("work.sections.reviews") }).click();
-  await scrollBy(page, 300);
   await capture("work-rating");
 
   await press(t("work.editProfile"));
   await capture("profile-sections");
+  for (const section of ["photo", "area", "phone"] as const) {
+    await press(t(`workerSetup.sections.${section}`));
+    await capture(`section-${section}`);
+    await press(t("common.back"));
+  }
   await press(t("workerSetup.sections.hours"));
   await capture("section-hours");
   await page.getByRole("radio", { name: t("hours.editor.modes.unlisted") }).click();
@@ -64,11 +72,38 @@ defineScene("my work with figures", async ({ page, t, launch, press, capture }) 
   await capture("discard-sheet");
 });
 
-defineScene("my work without its data", async ({ page, t, launch, capture }) => {
+defineScene("my work without its data", async ({ page, t, launch, press, capture }) => {
   await stallRequests(page, /worker-statistics|\/orders\?/);
   await failRequests(page, /worker-profile$/);
   await launch({ user: await createWorker() });
   await page.getByRole("tab", { name: t("tabs.work") }).click();
   await getText(page, t("work.profileFailed")).waitFor();
   await capture("work-loading");
+  await press(t("work.editProfile"));
+  await capture("profile-sections-error");
+});
+
+defineScene("my work states", async ({ page, t, launch, press, capture }) => {
+  await failRequests(page, /worker-statistics|\/workers\/[\w-]{36}|\/account\/work-photos$/);
+  await launch({ user: await createWorker() });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await page.getByRole("switch").click();
+  await getText(page, t("work.figures.failed")).waitFor();
+  await capture("work-paused");
+  await scrollBy(page, 1000);
+  await capture("work-empty");
+
+  await press(t("sharing.card.title"));
+  await capture("my-card-error");
+  await stallRequests(page, /\/workers\/[\w-]{36}/);
+  await press(t("common.retry"));
+  await capture("my-card-loading");
+  await press(t("common.back"));
+
+  await press(t("work.editProfile"));
+  await press(t("profile.workPhotos.editorTitle"));
+  await capture("work-photos-error");
+  await stallRequests(page, /\/account\/work-photos$/);
+  await press(t("common.retry"));
+  await capture("work-photos-loading");
 });

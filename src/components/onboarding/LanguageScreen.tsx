@@ -13,12 +13,15 @@ import { LanguageOptions } from "./LanguageOptions";
 
 /** The height of everything on the screen but the hero's padding and the logo. */
 const FIXED_CONTENT_HEIGHT = 676;
+/** On a shorter screen the tagline would push the last language under the footer. */
+const MIN_TAGLINE_SCREEN_HEIGHT = 620;
 
 export function LanguageScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const choice = useLanguageChoice();
-  const spareHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
+  const { height } = useWindowDimensions();
+  const spareHeight = height - FIXED_CONTENT_HEIGHT;
   const logoSize = spareHeight > 88 ? 88 : 52;
 
   return (
@@ -37,9 +40,11 @@ export function LanguageScreen(): ReactElement {
           <Heading level={1} variant={spareHeight > 0 ? "display" : "title"} color="$onBrand">
             Yaqin Usta
           </Heading>
-          <Text color="$onBrand" textAlign="center">
-            {t("auth.tagline")}
-          </Text>
+          {height >= MIN_TAGLINE_SCREEN_HEIGHT && (
+            <Text color="$onBrand" textAlign="center">
+              {t("auth.tagline")}
+            </Text>
+          )}
         </YStack>
       }
       footer={
