@@ -89,7 +89,8 @@ function buildLargeTextCss(page: Page) {
       const scale = parseFloat(fontSize) > 11 ? 1.3 : 1;
       return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important; }`;
     });
-    return rules.join("\n");
+    // addStyleTag rejects empty content, and a loading screen has no text.
+    return ["/* 130% text */", ...rules].join("\n");
   });
 }
 

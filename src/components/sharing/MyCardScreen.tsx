@@ -1,4 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query";
+import Copy from "lucide-react-native/icons/copy";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Share2 from "lucide-react-native/icons/share-2";
 import Star from "lucide-react-native/icons/star";
@@ -11,6 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -73,21 +75,20 @@ function CardActions({ worker }: { worker: WorkerDetails }): ReactElement {
   const { url, shareWorker } = useWorkerSharing(worker);
   const copyText = useCopyText();
   const isNarrow = useIsNarrowScreen();
+  const copyButtonProps = {
+    label: t("sharing.copyLink"),
+    variant: "soft",
+    onPress: () => copyText(url, t("sharing.linkCopied")),
+  } as const;
 
   return (
-    <ButtonRow>
-      <Button
-        label={t("sharing.copyLink")}
-        variant="soft"
-        isFlexible
-        onPress={() => copyText(url, t("sharing.linkCopied"))}
-      />
-      <Button
-        label={t("sharing.share")}
-        icon={isNarrow ? undefined : Share2}
-        isFlexible
-        onPress={shareWorker}
-      />
+    <ButtonRow alignItems="center">
+      {isNarrow ? (
+        <IconButton {...copyButtonProps} icon={Copy} />
+      ) : (
+        <Button {...copyButtonProps} isFlexible />
+      )}
+      <Button label={t("sharing.share")} icon={Share2} isFlexible onPress={shareWorker} />
     </ButtonRow>
   );
 }
