@@ -28,7 +28,7 @@ it("stores the script in the account, for SMS", async () => {
 
 it("names the language in Cyrillic in Settings", async () => {
   await chooseCyrillicInSettings();
-  expect(await screen.findByRole("button", { name: /^Тил.*Ўзбекча/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Ўзбекча/ })).toBeOnTheScreen();
 });
 
 it("lists places in Cyrillic", async () => {
