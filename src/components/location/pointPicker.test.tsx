@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildGeocodeResult } from "@/test-utils/buildGeocodeResult";
 import { buildPage, CHILONZOR } from "@/test-utils/factories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";

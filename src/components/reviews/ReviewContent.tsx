@@ -51,7 +51,10 @@ export function ReviewContent({ review, onPhotoPress }: ReviewContentProps): Rea
               </Text>
             </XStack>
             <YStack margin={-GAP} marginLeft={-8}>
-              <ContentMenuButton key={id} target={{ type: "review", id, author, hasReply: reply !== null }} />
+              <ContentMenuButton
+                key={id}
+                target={{ type: "review", id, author, hasReply: reply !== null }}
+              />
             </YStack>
           </XStack>
           <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>

@@ -12,12 +12,20 @@ export function ReviewPhotosScreen({ route }: RootScreenProps<"ReviewPhotos">): 
   const { workerId, photoUrl, maxStars, photoCount } = route.params;
   const list = useCachedWorkerReviews(workerId, maxStars);
 
-  const photos = list.items.filter(hasPhoto).map(({ id, author, stars, comment, photo_url, reply }) => ({
-    url: photo_url,
-    caption: t("reviews.photoBy", { name: formatUserName(t, author) }),
-    note: `${"★".repeat(stars).padEnd(5, "☆")}  ${comment}`,
-    action: <ContentMenuButton key={id} target={{ type: "review", id, author, hasReply: reply !== null }} variant="overlay" />,
-  }));
+  const photos = list.items
+    .filter(hasPhoto)
+    .map(({ id, author, stars, comment, photo_url, reply }) => ({
+      url: photo_url,
+      caption: t("reviews.photoBy", { name: formatUserName(t, author) }),
+      note: `${"★".repeat(stars).padEnd(5, "☆")}  ${comment}`,
+      action: (
+        <ContentMenuButton
+          key={id}
+          target={{ type: "review", id, author, hasReply: reply !== null }}
+          variant="overlay"
+        />
+      ),
+    }));
 
   return (
     <PhotoViewer

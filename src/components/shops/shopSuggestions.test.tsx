@@ -7,12 +7,18 @@ import { replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const formatRoute = (action: string) => `POST /moderation/shop-suggestions/suggestion-1/${action}`;
 
-async function openSuggestions(overrides: Partial<ShopSuggestionItem> = {}, routes: StubRoutes = {}) {
+async function openSuggestions(
+  overrides: Partial<ShopSuggestionItem> = {},
+  routes: StubRoutes = {},
+) {
   const app = await renderApp({
     account: buildAccount({ role: "moderator" }),
     routes: {
       "GET /moderation/reports": { ...buildPage([]), open_count: 0 },
-      "GET /moderation/shop-suggestions": { ...buildPage([buildShopSuggestion(overrides)]), open_count: 1 },
+      "GET /moderation/shop-suggestions": {
+        ...buildPage([buildShopSuggestion(overrides)]),
+        open_count: 1,
+      },
       [formatRoute("apply")]: buildShopSuggestion({ state: "applied" }),
       [formatRoute("reject")]: buildShopSuggestion({ state: "rejected" }),
       [formatRoute("undo")]: buildShopSuggestion(),
@@ -27,7 +33,9 @@ async function openSuggestions(overrides: Partial<ShopSuggestionItem> = {}, rout
 
 it("shows the old value beside the new one", async () => {
   await openSuggestions();
-  expect(await screen.findByLabelText("Rang Olami")).toHaveTextContent(/PhoneNot listed\+998 71 200 01 01/);
+  expect(await screen.findByLabelText("Rang Olami")).toHaveTextContent(
+    /PhoneNot listed\+998 71 200 01 01/,
+  );
 });
 
 it.each(["Apply", "Reject"])("offers Undo after %s", async (label) => {
