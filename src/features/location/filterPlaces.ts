@@ -6,7 +6,7 @@ import { tokenizeSearchText } from "@/utils/searchText";
 // test-cases/placeNames.json tests both.
 
 const PHONETIC_RULES: [pattern: RegExp, replacement: string][] = [
-  [/(.{4})sk(iy|ij|y|aya|oye|oy|oe)$/, "$1"],
+  [/(.{4})sk(iy|ij|y|aya|oye|oy|oe|om|im|ogo|uyu)$/, "$1"],
   [/dzh|dj|zh/g, "j"],
   [/kh|x/g, "h"],
   [/q/g, "k"],
