@@ -99,15 +99,17 @@ export function stallRequests(page: Page, url: RegExp) {
   return page.route(url, () => undefined);
 }
 
-export function failRequests(page: Page, url: RegExp, code = "database_unavailable", status = 503) {
+export function stubResponse(page: Page, url: RegExp, json: object, status = 200) {
   return page.route(url, (route) =>
-    route.fulfill({
-      status,
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { error: { code, message: code } },
-    }),
+    route.fulfill({ status, headers: { "Access-Control-Allow-Origin": "*" }, json }),
   );
 }
+
+export function failRequests(page: Page, url: RegExp, code = "database_unavailable", status = 503) {
+  return stubResponse(page, url, { error: { code, message: code } }, status);
+}
+
+export const EMPTY_PAGE = { items: [], next_page: null };
 
 export async function scrollBy(page: Page, distance: number) {
   await page.mouse.move(10, 330);
