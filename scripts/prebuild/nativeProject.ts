@@ -3,7 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-export const PROJECT_ROOT = path.join(__dirname, "../..");
+const PROJECT_ROOT = path.join(__dirname, "../..");
 const EXPO_BIN_DIRECTORY = path.join(PROJECT_ROOT, "node_modules/expo/bin");
 const SOURCE_NAMES = ["app.config.ts", "package.json", "assets", "scripts/releaseSigning.gradle"];
 const ENVIRONMENT = {

@@ -65,7 +65,7 @@ export interface NotificationService extends PermissionService {
   onNotificationPress(listener: (orderId: string | null) => void): Unsubscribe;
 }
 
-interface MapMarker extends Coordinates {
+export interface MapMarker extends Coordinates {
   id: string;
   label: string;
   color: string;

@@ -3,7 +3,6 @@ import { ENUMS } from "@/api/generated/constraints";
 import type { Language, Script } from "@/api/generated/endpoints";
 import { transliterateToCyrillic } from "./transliterateToCyrillic";
 
-export const LANGUAGES = ENUMS.Language;
 export const UZBEK_CYRILLIC = "uz-Cyrl";
 
 export type Locale = Language | typeof UZBEK_CYRILLIC;
@@ -60,5 +59,5 @@ export function useLanguageNames(): Record<Language, string> {
 
 export function useLanguageOptions(): { value: Language; label: string }[] {
   const names = useLanguageNames();
-  return LANGUAGES.map((value) => ({ value, label: names[value] }));
+  return ENUMS.Language.map((value) => ({ value, label: names[value] }));
 }

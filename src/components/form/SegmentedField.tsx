@@ -14,7 +14,6 @@ interface SegmentedFieldProps<Values extends FieldValues, Output> {
   label: string;
   hint?: string;
   options: readonly Option<string>[];
-  onSelect?(): void;
 }
 
 export function SegmentedField<Values extends FieldValues, Output>({
@@ -23,7 +22,6 @@ export function SegmentedField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
-  onSelect,
 }: SegmentedFieldProps<Values, Output>): ReactElement {
   const { field } = useController({ control, name });
   return (
@@ -32,10 +30,7 @@ export function SegmentedField<Values extends FieldValues, Output>({
         label={label}
         options={options}
         value={field.value}
-        onChange={(value) => {
-          field.onChange(value);
-          onSelect?.();
-        }}
+        onChange={field.onChange}
       />
     </FieldFrame>
   );

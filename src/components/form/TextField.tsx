@@ -16,7 +16,7 @@ import { FieldFrame } from "./FieldFrame";
 
 interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
-  "maxLength"
+  "maxLength" | "value" | "onChangeText" | "onFocus" | "onBlur"
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -38,7 +38,6 @@ export function TextField<Values extends FieldValues, Output>({
   characterLimit,
   submitError,
   style,
-  onChangeText,
   ...input
 }: TextFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -68,10 +67,7 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={label}
         value={value}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
+        onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

@@ -23,14 +23,9 @@ export function LocationPickerScreen(): ReactElement {
   const convertScript = useScriptConverter();
   const language = useLanguage();
   const picker = useLocationPicker();
-  const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst } = picker;
+  const { query, setQuery, centre, groups, addressSearch, hasAddressesFirst, hasNoMatch } = picker;
   const { isLocating, explanation } = useLocationRequest();
   const selectedPlaceId = centre?.mode === "place" ? centre.placeId : null;
-  const hasNoMatch =
-    groups?.length === 0 &&
-    addressSearch.status !== "loading" &&
-    addressSearch.status !== "unavailable" &&
-    addressSearch.addresses.length === 0;
   const addressResults = <AddressResults search={addressSearch} onSelect={picker.selectAddress} />;
   const mapRow = (
     <ListRow

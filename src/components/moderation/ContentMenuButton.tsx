@@ -1,8 +1,8 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton, type IconButtonProps } from "@/components/ui/IconButton";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import type { MenuTarget } from "@/features/moderation/targets";
 import { BlockSheet } from "./BlockSheet";
@@ -13,7 +13,7 @@ interface ContentMenuButtonProps {
   target: MenuTarget;
   /** Called when the target itself has been hidden, so that its screen can close. */
   onHidden?(): void;
-  variant?: ComponentProps<typeof IconButton>["variant"];
+  variant?: IconButtonProps["variant"];
 }
 
 /** Opens Report, and Hide or Block. It renders nothing for the user's own profile or a deleted party. */

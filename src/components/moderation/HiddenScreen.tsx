@@ -1,5 +1,5 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Hide } from "@/api/generated/endpoints";
 import { useListHidesPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
@@ -17,7 +17,7 @@ import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { usePagedList } from "@/hooks/usePagedList";
 import { RestorableItem } from "./RestorableItem";
 
-const HiddenListItem = memo(function HiddenListItem({ hide }: { hide: Hide }): ReactElement {
+function HiddenListItem({ hide }: { hide: Hide }): ReactElement {
   const { t } = useTranslation();
   const { unhideTarget } = useHideActions();
 
@@ -36,7 +36,7 @@ const HiddenListItem = memo(function HiddenListItem({ hide }: { hide: Hide }): R
       onRestore={() => unhideTarget(hide)}
     />
   );
-});
+}
 
 function renderHide(hide: Hide): ReactElement {
   return <HiddenListItem hide={hide} />;

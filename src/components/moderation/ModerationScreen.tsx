@@ -13,14 +13,13 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { ActionCardListSkeleton } from "@/components/ui/Skeleton";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
 import { CONSOLE_TABS, useModerationConsole } from "@/features/moderation/useModerationConsole";
 import { useShopSuggestions } from "@/features/shops/useShopSuggestions";
 import type { RootScreenProps } from "@/routes";
 import { TILE_GRADIENTS } from "@/theme/colors";
-import { TOUCH_TARGET } from "@/theme/metrics";
 import { DecisionCard } from "./DecisionCard";
 import { QueueCard } from "./QueueCard";
 import { SanctionSheet } from "./SanctionSheet";
@@ -29,12 +28,6 @@ import { UserLookupSheet } from "./UserLookupSheet";
 function renderDecision(decision: ModerationDecision): ReactElement {
   return <DecisionCard decision={decision} />;
 }
-
-const SKELETON = (
-  <CardListSkeleton count={3}>
-    <SkeletonBlock height={TOUCH_TARGET} borderRadius={TOUCH_TARGET / 2} />
-  </CardListSkeleton>
-);
 
 export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">): ReactElement {
   const { t } = useTranslation();
@@ -105,7 +98,7 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
         <PagedList
           list={queue}
           renderItem={renderQueueItem}
-          skeleton={SKELETON}
+          skeleton={<ActionCardListSkeleton />}
           emptyState={
             <EmptyState
               icon={ShieldCheck}
@@ -120,7 +113,7 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
         <PagedList
           list={decisions}
           renderItem={renderDecision}
-          skeleton={SKELETON}
+          skeleton={<ActionCardListSkeleton />}
           emptyState={
             <EmptyState
               icon={History}

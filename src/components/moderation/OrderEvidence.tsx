@@ -1,22 +1,12 @@
-import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { OrderPreview } from "@/api/generated/endpoints";
 import { Divider } from "@/components/ui/ListGroup";
 import { Text } from "@/components/ui/Text";
+import { formatOrderEnding } from "@/features/moderation/formatEvidence";
 import { formatTradeNames } from "@/features/trades/trades";
 import { formatDateTime } from "@/i18n/formatters";
-
-function formatEnding(t: TFunction, order: OrderPreview): string | null {
-  const { state, cancelled_by: role, cancellation_reason: reason } = order;
-  if (state === "declined" || state === "reviewed") return t(`moderation.timeline.${state}`);
-  if (state !== "cancelled") return null;
-  const label = t(
-    role ? `moderation.timeline.cancelledBy.${role}` : "moderation.timeline.cancelled",
-  );
-  return reason ? `${label}: ${t(`moderation.timeline.reasons.${reason}`)}` : label;
-}
 
 /** A reported order's parties, note and timeline. */
 export function OrderEvidence({ order }: { order: OrderPreview }): ReactElement {
@@ -25,7 +15,7 @@ export function OrderEvidence({ order }: { order: OrderPreview }): ReactElement 
     [t("moderation.timeline.requested"), order.created_at],
     [t("moderation.timeline.accepted"), order.accepted_at],
     [t("moderation.timeline.completed"), order.completed_at],
-    [formatEnding(t, order), order.updated_at],
+    [formatOrderEnding(t, order), order.updated_at],
   ];
 
   return (

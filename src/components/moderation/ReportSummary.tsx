@@ -3,23 +3,13 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import { ENUMS } from "@/api/generated/constraints";
 import type { ReasonCount, Report } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { formatAutomaticReason, formatSubjects } from "@/features/moderation/formatEvidence";
+import { formatAutomaticReason, formatReasonSummary } from "@/features/moderation/formatEvidence";
 
 const COLLAPSED_COMMENT_COUNT = 2;
-
-function countReasons(reports: Report[]): ReasonCount[] {
-  return ENUMS.ReportReason.map((reason) => ({
-    reason,
-    count: reports.filter((report) => report.reasons.includes(reason)).length,
-  }))
-    .filter(({ count }) => count > 0)
-    .sort((first, second) => second.count - first.count);
-}
 
 /** Why the server filed each automatic report among `reports`. */
 export function AutomaticReasons({ reports }: { reports: Report[] }): ReactElement {
@@ -50,18 +40,13 @@ export function ReportSummary({ reports, reasonCounts }: ReportSummaryProps): Re
   const userReports = reports.filter((report) => report.automatic_rule === null);
   const comments = userReports.filter((report) => report.text);
   const shownComments = isExpanded ? comments : comments.slice(0, COLLAPSED_COMMENT_COUNT);
-  const reasons = (reasonCounts ?? countReasons(userReports)).map(({ reason, count }) => {
-    const label = t(`moderation.reasons.${reason}`);
-    return userReports.length > 1 ? `${label}\u00a0×${count}` : label;
-  });
-  const subjects = formatSubjects(t, userReports);
 
   return (
     <>
       <AutomaticReasons reports={reports} />
       {userReports.length > 0 && (
         <YStack gap={4} alignItems="flex-start">
-          <Text variant="captionStrong">{[reasons.join(", "), ...subjects].join(" · ")}</Text>
+          <Text variant="captionStrong">{formatReasonSummary(t, userReports, reasonCounts)}</Text>
           {shownComments.map(({ id, text }) => (
             <Text key={id} variant="caption" maxWidth="100%">
               {t("moderation.console.quote", { text })}

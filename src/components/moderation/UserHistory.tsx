@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Pill } from "@/components/ui/Pill";
 import { Heading, Text } from "@/components/ui/Text";
-import { formatAutomaticReason, formatReportReasons } from "@/features/moderation/formatEvidence";
+import { formatAutomaticReason, formatReasonSummary } from "@/features/moderation/formatEvidence";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { DecisionCard } from "./DecisionCard";
 
@@ -26,7 +26,7 @@ function ReportRow({ report }: { report: Report }): ReactElement {
         <Text variant="caption">{`${t(`moderation.targetTypes.${report.target_type}`)} · ${time}`}</Text>
       </XStack>
       <Text variant="captionStrong">
-        {formatAutomaticReason(t, report) ?? formatReportReasons(t, report)}
+        {formatAutomaticReason(t, report) ?? formatReasonSummary(t, [report])}
       </Text>
       {report.text && (
         <Text variant="caption">{t("moderation.console.quote", { text: report.text })}</Text>

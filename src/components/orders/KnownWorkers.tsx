@@ -7,9 +7,9 @@ import { useListKnownWorkersQuery, type Contact } from "@/api/generated/endpoint
 import { Card } from "@/components/ui/Card";
 import { Heading, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { CallButton } from "@/components/workers/CallButton";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
 import { GAP, GUTTER } from "@/theme/metrics";
-import { CallButton } from "./CallButton";
 import { PartyAvatar } from "./PartyAvatar";
 
 /** Narrow enough for the next card to show at 320 wide. */

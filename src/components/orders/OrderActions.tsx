@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { countReviewDaysLeft, isOrderOpen } from "@/features/orders/orderRules";
+import { countReviewDaysLeft, hasNextStep } from "@/features/orders/orderRules";
 import { useOrderTransitions, type OrderTransition } from "@/features/orders/useOrderTransitions";
 import { useServerClock } from "@/hooks/useServerClock";
 import { TransitionSheet } from "./TransitionSheet";
@@ -14,10 +14,6 @@ import { TransitionSheet } from "./TransitionSheet";
 interface ActionProps {
   order: Order;
   size: ButtonProps["size"];
-}
-
-export function hasNextStep(order: Order, role: ParticipantRole): boolean {
-  return role === "worker" ? isOrderOpen(order) : order.review_deadline !== null;
 }
 
 /** The step that the order awaits from `role`, if any. */

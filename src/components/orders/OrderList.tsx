@@ -34,15 +34,11 @@ export function OrderList({ role, group, header, emptyState }: OrderListProps): 
       header={header}
       isSection={role === "worker"}
       emptyState={emptyState}
-      skeleton={<OrderListSkeleton />}
+      skeleton={
+        <CardListSkeleton count={3} leadingShape="circle">
+          <SkeletonBlock width="70%" />
+        </CardListSkeleton>
+      }
     />
-  );
-}
-
-function OrderListSkeleton({ count = 3 }: { count?: number }): ReactElement {
-  return (
-    <CardListSkeleton count={count} leadingShape="circle">
-      <SkeletonBlock width="70%" />
-    </CardListSkeleton>
   );
 }

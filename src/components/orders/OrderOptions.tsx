@@ -35,47 +35,42 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
   const isAccepted = order.state === "accepted";
   const shopType = SHOP_TYPE_BY_TRADE[order.trade];
 
-  const rows = [
-    isClient && isAccepted && !order.completion_requested_at && (
-      <ListRow
-        key="completion"
-        icon={CheckCheck}
-        label={t("orders.transitions.requestCompletion.title")}
-        description={t("orders.completionRequest.description")}
-        onPress={() => transitions.requestTransition("requestCompletion")}
-      />
-    ),
-    isOrderOpen(order) && (
-      <ListRow
-        key="shops"
-        icon={Store}
-        label={t("orders.nearbyShops", { type: t(`shops.types.${shopType}`) })}
-        onPress={() =>
-          navigation.navigate(
-            "Tabs",
-            { screen: "Shops", params: { type: shopType } },
-            { pop: true },
-          )
-        }
-      />
-    ),
-    isClient && order.worker && order.cancellation_reason === "unfinished" && (
-      <ListRow
-        key="report"
-        icon={Flag}
-        label={t("orders.termination.report")}
-        onPress={() => setOpenSheet("report")}
-      />
-    ),
-    // The footer holds Order again unless it holds Leave review.
-    orderAgain && order.review_deadline && (
-      <ListRow key="again" icon={Repeat} label={t("orders.orderAgain")} onPress={orderAgain} />
-    ),
-  ].filter(Boolean);
-
   return (
     <>
-      {rows.length > 0 && <ListGroup>{rows}</ListGroup>}
+      <ListGroup>
+        {isClient && isAccepted && !order.completion_requested_at && (
+          <ListRow
+            icon={CheckCheck}
+            label={t("orders.transitions.requestCompletion.title")}
+            description={t("orders.completionRequest.description")}
+            onPress={() => transitions.requestTransition("requestCompletion")}
+          />
+        )}
+        {isOrderOpen(order) && (
+          <ListRow
+            icon={Store}
+            label={t("orders.nearbyShops", { type: t(`shops.types.${shopType}`) })}
+            onPress={() =>
+              navigation.navigate(
+                "Tabs",
+                { screen: "Shops", params: { type: shopType } },
+                { pop: true },
+              )
+            }
+          />
+        )}
+        {isClient && order.worker && order.cancellation_reason === "unfinished" && (
+          <ListRow
+            icon={Flag}
+            label={t("orders.termination.report")}
+            onPress={() => setOpenSheet("report")}
+          />
+        )}
+        {/* The footer holds Order again unless it holds Leave review. */}
+        {orderAgain && order.review_deadline && (
+          <ListRow icon={Repeat} label={t("orders.orderAgain")} onPress={orderAgain} />
+        )}
+      </ListGroup>
       {isClient && order.state === "requested" && (
         <Button
           label={t("orders.transitions.cancel.label")}

@@ -8,12 +8,12 @@ import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { CallButton } from "@/components/workers/CallButton";
 import { formatUserName } from "@/features/account/formatUserName";
 import { useDialer } from "@/features/calls/useDialer";
 import { getOtherParty } from "@/features/orders/orderRules";
 import { formatDecimal } from "@/i18n/formatters";
 import { formatPhone } from "@/utils/phone";
-import { CallButton } from "./CallButton";
 import { PartyAvatar } from "./PartyAvatar";
 
 /** The other party. A client can open the worker's profile, and a worker can call the client. */

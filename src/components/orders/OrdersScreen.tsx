@@ -10,33 +10,23 @@ import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useGroupSuffixes } from "@/features/orders/useGroupSuffixes";
 import { useOrderSummary } from "@/features/orders/useOrderSummary";
 import { useRecentCalls } from "@/features/orders/useRecentCalls";
-import { useUnseenHistoryCount } from "@/features/orders/useUnseenChanges";
 import { NotificationPrompt } from "./NotificationPrompt";
 import { OrderList } from "./OrderList";
+
+const GROUPS: OrderGroup[] = ["active", "history"];
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [group, setGroup] = useState<OrderGroup>("active");
   const activeCount = useOrderSummary()?.client_active_count ?? 0;
-  const unseenCount = useUnseenHistoryCount("client");
+  const labelSuffixes = useGroupSuffixes("client");
   const lastCallWithoutOrder = useRecentCalls().find(
     ({ order, isTakingOrders }) => order === null && isTakingOrders,
   )?.call;
-  const historyLabel = t("orders.groups.history");
-
-  const groupOptions = [
-    {
-      value: "active",
-      label:
-        activeCount > 0
-          ? `${t("orders.groups.active")} · ${activeCount}`
-          : t("orders.groups.active"),
-    },
-    { value: "history", label: unseenCount > 0 ? `${historyLabel} +${unseenCount}` : historyLabel },
-  ] as const;
 
   return (
     <Screen
@@ -46,7 +36,10 @@ export function OrdersScreen(): ReactElement {
           <TabHeader title={t("orders.title")} />
           <SegmentedControl
             label={t("orders.title")}
-            options={groupOptions}
+            options={GROUPS.map((value) => ({
+              value,
+              label: t(`orders.groups.${value}`) + labelSuffixes[value],
+            }))}
             value={group}
             onChange={setGroup}
           />

@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { CallButton } from "@/components/workers/CallButton";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
 import { useRecentCalls, type RecentCallState } from "@/features/orders/useRecentCalls";
 import { formatDateTime } from "@/i18n/formatters";
@@ -21,7 +22,6 @@ import { useAppDispatch } from "@/store/hooks";
 import { orderPromptOpened } from "@/store/orderPromptSlice";
 import { recentCallsCleared } from "@/store/recentCallsSlice";
 import { GAP } from "@/theme/metrics";
-import { CallButton } from "./CallButton";
 import { OrderStatusPill } from "./OrderStatusPill";
 
 export function RecentCallsScreen(): ReactElement {

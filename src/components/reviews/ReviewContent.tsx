@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { formatUserName } from "@/features/account/formatUserName";
+import { formatPhotoCaption } from "@/features/reviews/formatPhotoCaption";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { GAP } from "@/theme/metrics";
 import { ReplyButton } from "./ReplyButton";
@@ -31,7 +32,7 @@ export function ReviewContent({ review, onPhotoPress }: ReviewContentProps): Rea
   const isNarrow = useIsNarrowScreen();
   const { id, author, photo_url: photoUrl, reply } = review;
   const authorName = formatUserName(t, author);
-  const caption = t("reviews.photoBy", { name: authorName });
+  const caption = formatPhotoCaption(t, author);
   const facts = [
     t(`trades.name.${review.trade}`),
     useRelativeTime(review.created_at),

@@ -9,7 +9,7 @@ import { PhotoTile } from "@/components/ui/PhotoTile";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { formatUserName } from "@/features/account/formatUserName";
+import { formatPhotoCaption } from "@/features/reviews/formatPhotoCaption";
 import {
   hasPhoto,
   useCachedWorkerReviews,
@@ -48,7 +48,7 @@ export function ReviewGalleryScreen({
           <PhotoTile
             key={columnIndex}
             url={photoUrl}
-            label={t("reviews.photoBy", { name: formatUserName(t, author) })}
+            label={formatPhotoCaption(t, author)}
             side={side}
             onPress={() => navigation.navigate("ReviewPhotos", { workerId, photoUrl, photoCount })}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { PhotoViewer } from "@/components/ui/PhotoViewer";
-import { formatUserName } from "@/features/account/formatUserName";
+import { formatPhotoCaption } from "@/features/reviews/formatPhotoCaption";
 import { hasPhoto, useCachedWorkerReviews } from "@/features/reviews/useWorkerReviews";
 import type { RootScreenProps } from "@/routes";
 
@@ -16,7 +16,7 @@ export function ReviewPhotosScreen({ route }: RootScreenProps<"ReviewPhotos">): 
     .filter(hasPhoto)
     .map(({ id, author, stars, comment, photo_url, reply }) => ({
       url: photo_url,
-      caption: t("reviews.photoBy", { name: formatUserName(t, author) }),
+      caption: formatPhotoCaption(t, author),
       note: `${"★".repeat(stars).padEnd(5, "☆")}  ${comment}`,
       action: (
         <ContentMenuButton

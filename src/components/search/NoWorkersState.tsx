@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { InvitationButtons } from "@/components/sharing/InvitationButtons";
@@ -8,14 +7,12 @@ import { WorkerFaces } from "@/components/sharing/WorkerFaces";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { formatWorkerCount } from "@/features/search/useTradeCounts";
 import type { WorkerSearch } from "@/features/search/useWorkerSearch";
 import { TRADE_STYLES } from "@/features/trades/trades";
 import { useAppDispatch } from "@/store/hooks";
 import { radiusSelected } from "@/store/searchSlice";
-
-/** On a shorter screen the full sizes would push the actions under the tab bar. */
-const MIN_REGULAR_HEIGHT = 700;
 
 interface NoWorkersStateProps {
   trade: Trade;
@@ -25,7 +22,7 @@ interface NoWorkersStateProps {
 export function NoWorkersState({ trade, search }: NoWorkersStateProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShort = useIsShortScreen();
   const { radius, widerRadius, widerCount, isAvailableOnly, isTopRatedOnly } = search;
   const mayFindWider = widerRadius !== undefined && widerCount !== 0;
   const size = isShort ? "small" : "large";

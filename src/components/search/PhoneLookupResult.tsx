@@ -2,8 +2,7 @@ import Phone from "lucide-react-native/icons/phone";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describeFailure";
-import { Banner } from "@/components/ui/Banner";
+import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { WorkerListItem } from "@/components/workers/WorkerListItem";
 import { usePhoneLookup } from "@/features/search/usePhoneLookup";
@@ -33,11 +32,6 @@ export function PhoneLookupResult({ query }: { query: string }): ReactElement {
         />
       );
     case "failed":
-      return (
-        <Banner
-          message={describeFailure(t, lookup.error)}
-          action={{ label: t("common.retry"), onPress: lookup.retryLookup }}
-        />
-      );
+      return <FailureBanner error={lookup.error} onRetry={lookup.retryLookup} />;
   }
 }

@@ -1,9 +1,8 @@
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { describeFailure } from "@/api/describeFailure";
 import { useGetSupportQuery } from "@/api/generated/endpoints";
-import { Banner } from "@/components/ui/Banner";
+import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -25,10 +24,7 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   if (!data) {
     const { error, reloadData } = getLoadState(query);
     return error ? (
-      <Banner
-        message={describeFailure(t, error)}
-        action={{ label: t("common.retry"), onPress: reloadData }}
-      />
+      <FailureBanner error={error} onRetry={reloadData} />
     ) : (
       <Skeleton>
         <SkeletonBlock height={64} />

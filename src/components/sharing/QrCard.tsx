@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { YStack } from "tamagui";
 import { renderSVG } from "uqr";
@@ -8,6 +7,7 @@ import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useWorkerSharing } from "@/features/sharing/useSharing";
 import { formatTradeNames } from "@/features/trades/trades";
 import { formatDecimal } from "@/i18n/formatters";
@@ -16,13 +16,10 @@ import { CARD_RADIUS, GAP, GUTTER } from "@/theme/metrics";
 
 export const QR_CARD_RADIUS = 28;
 
-/** On a shorter screen the photo would push the code under the footer. */
-const MIN_HEIGHT_FOR_PHOTO = 700;
-
 export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
   const { url } = useWorkerSharing(worker);
-  const hasPhoto = useWindowDimensions().height >= MIN_HEIGHT_FOR_PHOTO;
+  const hasPhoto = !useIsShortScreen();
   const rating =
     worker.rating_avg === null ? "" : ` · ★\u00a0${formatDecimal(t, worker.rating_avg)}`;
 

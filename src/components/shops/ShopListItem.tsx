@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
@@ -15,7 +15,7 @@ import { useScriptConverter } from "@/i18n/languages";
 import { GAP } from "@/theme/metrics";
 import { ShopOpenStatus } from "./ShopOpenStatus";
 
-export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop }): ReactElement {
+export function ShopListItem({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const convertScript = useScriptConverter();
   const navigation = useNavigation();
@@ -50,4 +50,4 @@ export const ShopListItem = memo(function ShopListItem({ shop }: { shop: Shop })
       </Card>
     </Touchable>
   );
-});
+}

@@ -22,13 +22,15 @@ export function ShopSuggestionActions({ item, onEdit }: ShopSuggestionActionsPro
   const { id, state } = item;
   const pendingAction = pendingDecision?.id === id ? pendingDecision.action : null;
 
-  function describeButton(action: SuggestionAction): ButtonProps {
+  function getButtonProps(action: SuggestionAction): ButtonProps {
     return {
       label: t(`shops.suggestions.${action === "apply" && !item.previous ? "add" : action}`),
       variant: action === "apply" ? "primary" : "outline",
       size: "small",
       isLoading: pendingAction === action,
-      onPress: () => pendingAction ?? decideSuggestion(id, action),
+      onPress() {
+        if (!pendingAction) void decideSuggestion(id, action);
+      },
     };
   }
 
@@ -39,7 +41,7 @@ export function ShopSuggestionActions({ item, onEdit }: ShopSuggestionActionsPro
           label={t(`shops.suggestions.states.${state}`)}
           tone={state === "applied" ? "success" : "neutral"}
         />
-        {item.can_undo && <Button {...describeButton("undo")} icon={Undo2} />}
+        {item.can_undo && <Button {...getButtonProps("undo")} icon={Undo2} />}
       </XStack>
     );
   }
@@ -51,8 +53,8 @@ export function ShopSuggestionActions({ item, onEdit }: ShopSuggestionActionsPro
     onPress: onEdit,
   };
   const buttons = [
-    describeButton("reject"),
-    ...(item.can_apply ? [editButton, describeButton("apply")] : []),
+    getButtonProps("reject"),
+    ...(item.can_apply ? [editButton, getButtonProps("apply")] : []),
   ];
   return (
     <>

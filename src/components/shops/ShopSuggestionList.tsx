@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { ShopSuggestionItem } from "@/api/generated/endpoints";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
-import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { ActionCardListSkeleton } from "@/components/ui/Skeleton";
 import type { PagedListState } from "@/hooks/usePagedList";
-import { TOUCH_TARGET } from "@/theme/metrics";
 import { ShopSuggestionCard } from "./ShopSuggestionCard";
 
 function renderSuggestion(item: ShopSuggestionItem): ReactElement {
@@ -23,11 +22,7 @@ export function ShopSuggestionList({
     <PagedList
       list={list}
       renderItem={renderSuggestion}
-      skeleton={
-        <CardListSkeleton count={3}>
-          <SkeletonBlock height={TOUCH_TARGET} borderRadius={TOUCH_TARGET / 2} />
-        </CardListSkeleton>
-      }
+      skeleton={<ActionCardListSkeleton />}
       emptyState={
         <EmptyState
           icon={Store}

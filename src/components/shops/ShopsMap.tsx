@@ -9,7 +9,7 @@ import { MapFrame } from "@/components/ui/MapFrame";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { useBottomInset } from "@/components/ui/useBottomInset";
-import type { MapViewProps } from "@/device/types";
+import type { MapMarker } from "@/device/types";
 import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
 import { computeMapRegion } from "@/features/shops/computeMapRegion";
 import type { ShopSearch } from "@/features/shops/useShopSearch";
@@ -17,8 +17,6 @@ import { GAP, GUTTER } from "@/theme/metrics";
 import { PIN_COLORS } from "@/theme/pinColors";
 import type { Coordinates } from "@/utils/geography";
 import { ShopListItem } from "./ShopListItem";
-
-type MapMarker = NonNullable<MapViewProps["markers"]>[number];
 
 function toMarker({ id, name, lat, lng }: Shop, color: string): MapMarker {
   return { id, label: name, lat, lng, color };

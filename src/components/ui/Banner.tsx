@@ -67,10 +67,20 @@ export function Banner({
   );
 }
 
+interface FailureBannerProps {
+  error: unknown;
+  onRetry?(): void;
+}
+
 /** Explains the `error` of a request, and renders nothing without one. */
-export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
+export function FailureBanner({ error, onRetry }: FailureBannerProps): ReactElement | null {
   const { t } = useTranslation();
   // TextField shows a refusal by the text filter.
   if (!error || hasFailureCode(error, "objectionable_text")) return null;
-  return <Banner message={describeFailure(t, error)} />;
+  return (
+    <Banner
+      message={describeFailure(t, error)}
+      action={onRetry && { label: t("common.retry"), onPress: onRetry }}
+    />
+  );
 }

@@ -5,8 +5,8 @@ import { YStack } from "tamagui";
 import { BRAND_GRADIENT, type Gradient } from "@/theme/colors";
 import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";
+import { useIsShortScreen } from "./useIsShortScreen";
 
-const SHORT_SCREEN_HEIGHT = 700;
 /** On a shorter screen the rings would push the action under the tab bar. */
 const MIN_HEIGHT_FOR_RINGS = 620;
 
@@ -30,7 +30,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
-  const isSmall = height < SHORT_SCREEN_HEIGHT || isCompact;
+  const isSmall = useIsShortScreen() || isCompact;
   const tile = <IconTile icon={icon} gradient={gradient} size={isSmall ? 46 : 76} />;
 
   return (

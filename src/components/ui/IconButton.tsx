@@ -15,7 +15,7 @@ const ICON_COLORS = {
   overlay: "onBrand",
 } as const;
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress(): void;

@@ -13,18 +13,19 @@ import { Touchable } from "./Touchable";
 
 export const Divider = styled(YStack, { height: 1, backgroundColor: "$border" });
 
-/** A card of rows with dividers between them. */
-export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+/** A card of rows with dividers between them. It renders nothing without rows. */
+export function ListGroup({ children }: { children: ReactNode }): ReactElement | null {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+
   return (
     <Card paddingHorizontal={0} paddingVertical={0} gap={0} overflow="hidden">
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
     </Card>
   );
 }

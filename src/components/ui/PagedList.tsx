@@ -3,11 +3,10 @@ import { memo, useCallback, useContext, useRef, type ReactElement, type ReactNod
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl, View } from "react-native";
 import { YStack } from "tamagui";
-import { describeFailure } from "@/api/describeFailure";
 import type { PagedListState } from "@/hooks/usePagedList";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
-import { Banner } from "./Banner";
+import { FailureBanner } from "./Banner";
 import { DoubleTapGuard, GuardedRow } from "./DoubleTapGuard";
 import { ErrorState } from "./ErrorState";
 import { ListHeroContext } from "./HeroListScreen";
@@ -129,12 +128,7 @@ export function PagedList<Item>({
             {list.isLoadingNextPage && (
               <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
             )}
-            {list.nextPageError !== undefined && (
-              <Banner
-                message={describeFailure(t, list.nextPageError)}
-                action={{ label: t("common.retry"), onPress: list.retryNextPage }}
-              />
-            )}
+            <FailureBanner error={list.nextPageError} onRetry={list.retryNextPage} />
           </>
         }
       />

@@ -1,10 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
-import { IconButton } from "./IconButton";
+import { BackButton } from "./BackButton";
 import { Heading, Text } from "./Text";
 import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
@@ -16,13 +13,11 @@ interface ScreenHeaderProps {
 
 /** The header of a pushed screen, with its back button. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const isNarrow = useIsNarrowScreen();
 
   return (
     <XStack alignItems="center" gap={GAP}>
-      <IconButton icon={ChevronLeft} label={t("common.back")} onPress={() => navigation.goBack()} />
+      <BackButton />
       <YStack flex={1}>
         {title && (
           <Heading level={1} variant={isNarrow ? "subtitle" : "title"} maxFontSizeMultiplier={1.2}>

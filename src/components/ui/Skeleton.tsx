@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { styled, XStack, YStack } from "tamagui";
-import { GAP } from "@/theme/metrics";
+import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { Card } from "./Card";
 
 export const SkeletonBlock = styled(YStack, {
@@ -72,5 +72,14 @@ export function CardListSkeleton({
         </Card>
       ))}
     </Skeleton>
+  );
+}
+
+/** For a list whose cards end with a row of buttons. */
+export function ActionCardListSkeleton(): ReactElement {
+  return (
+    <CardListSkeleton count={3}>
+      <SkeletonBlock height={TOUCH_TARGET} borderRadius={TOUCH_TARGET / 2} />
+    </CardListSkeleton>
   );
 }

@@ -3,7 +3,6 @@ import Inbox from "lucide-react-native/icons/inbox";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
-import { useGetOwnRatingQuery, useGetOwnWorkerProfileQuery } from "@/api/generated/endpoints";
 import { StandingNotice } from "@/components/moderation/StandingNotice";
 import { NotificationPrompt } from "@/components/orders/NotificationPrompt";
 import { OrderList } from "@/components/orders/OrderList";
@@ -16,11 +15,9 @@ import { HeroListScreen } from "@/components/ui/HeroListScreen";
 import { Divider } from "@/components/ui/ListGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
-import { useAccount } from "@/features/account/useAccount";
-import { useOrderSummary } from "@/features/orders/useOrderSummary";
-import { useUnseenHistoryCount } from "@/features/orders/useUnseenChanges";
+import { useGroupSuffixes } from "@/features/orders/useGroupSuffixes";
 import { buildChecklist } from "@/features/work/checklist";
-import { useWorkerStatistics } from "@/features/work/useWorkerStatistics";
+import { useWorkDashboard } from "@/features/work/useWorkDashboard";
 import { GAP } from "@/theme/metrics";
 import { ProfileActions } from "./ProfileActions";
 import { ProfileChecklist } from "./ProfileChecklist";
@@ -29,28 +26,13 @@ import { WorkHero } from "./WorkHero";
 
 const SECTIONS = ["active", "history", "reviews"] as const;
 
-/** Every part loads at once, so the screen takes one round trip and no failure hides the orders. */
 export function WorkScreen(): ReactElement {
   const { t } = useTranslation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("active");
-  const workerId = useAccount()?.id ?? "";
-  const { data: profile, isError, refetch } = useGetOwnWorkerProfileQuery();
-  const { data: fullRating } = useGetOwnRatingQuery();
-  const statistics = useWorkerStatistics();
-  const summary = useOrderSummary();
-  const unseenCount = useUnseenHistoryCount("worker");
-
-  const rating =
-    fullRating ?? (profile && { average: profile.rating_avg, count: profile.rating_count });
+  const dashboard = useWorkDashboard();
+  const { workerId, profile, rating, fullRating, statistics, overdueCount } = dashboard;
+  const labelSuffixes = { ...useGroupSuffixes("worker"), reviews: "" };
   const isActive = profile?.status === "active";
-  const activeCount = summary?.worker_active_count ?? 0;
-  const overdueCount = summary?.worker_overdue_count ?? 0;
-
-  const labelSuffixes = {
-    active: activeCount > 0 ? ` · ${activeCount}` : "",
-    history: unseenCount > 0 ? ` +${unseenCount}` : "",
-    reviews: "",
-  };
 
   const figuresCard = (
     <Card gap={4} paddingBottom={isActive ? 2 : 14}>
@@ -67,10 +49,10 @@ export function WorkScreen(): ReactElement {
 
   const header = (
     <>
-      {!profile && isError && (
+      {dashboard.hasProfileFailed && (
         <Banner
           message={t("work.profileFailed")}
-          action={{ label: t("common.retry"), onPress: refetch }}
+          action={{ label: t("common.retry"), onPress: dashboard.reloadProfile }}
         />
       )}
       {overdueCount > 0 && (

@@ -1,12 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
+import { BackButton } from "@/components/ui/BackButton";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/components/ui/DoubleTapGuard";
-import { IconButton } from "@/components/ui/IconButton";
 import { PageIntro } from "@/components/ui/PageIntro";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -76,11 +74,10 @@ function StepForm({ setup, wasInterrupted }: StepFormProps): ReactElement {
 
 function StepProgress({ stepIndex }: { stepIndex: number }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <XStack alignItems="center" gap={GAP}>
-      <IconButton icon={ChevronLeft} label={t("common.back")} onPress={() => navigation.goBack()} />
+      <BackButton />
       <XStack aria-hidden flex={1} gap={GAP}>
         {SETUP_STEPS.map((step, index) => (
           <YStack

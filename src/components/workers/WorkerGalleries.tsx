@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/Section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Heading, Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
-import { formatUserName } from "@/features/account/formatUserName";
+import { formatPhotoCaption } from "@/features/reviews/formatPhotoCaption";
 import { hasPhoto, useCachedWorkerReviews } from "@/features/reviews/useWorkerReviews";
 import { GAP, GUTTER } from "@/theme/metrics";
 
@@ -43,7 +43,7 @@ function ReviewPhotoStrip({ worker }: { worker: WorkerDetails }): ReactElement |
 
   const photos = list.items.filter(hasPhoto).map(({ author, photo_url }) => ({
     url: photo_url,
-    label: t("reviews.photoBy", { name: formatUserName(t, author) }),
+    label: formatPhotoCaption(t, author),
   }));
 
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
-import Phone from "lucide-react-native/icons/phone";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +8,6 @@ import type { Trade, WorkerCard } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
 import { Photo } from "@/components/ui/Photo";
 import { Pill } from "@/components/ui/Pill";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
@@ -23,6 +21,7 @@ import { isPaused, type ListedWorker } from "@/features/workers/listedWorker";
 import { useIsAvailableNow } from "@/features/workers/useIsAvailableNow";
 import { formatDecimal, formatDistance, formatInteger } from "@/i18n/formatters";
 import { GAP, PHOTO_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
+import { CallButton } from "./CallButton";
 
 const PHOTO_SLOTS = [0, 1, 2];
 const PHOTO_HEIGHT = 72;
@@ -74,12 +73,7 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
       </Touchable>
       {phone && (
         <YStack position="absolute" top={14} right={14}>
-          <IconButton
-            icon={Phone}
-            variant="soft"
-            label={t("workers.callName", { name: worker.display_name })}
-            onPress={() => callWorker({ ...worker, trade })}
-          />
+          <CallButton name={worker.display_name} onPress={() => callWorker({ ...worker, trade })} />
         </YStack>
       )}
     </YStack>

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +10,7 @@ import { XStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
+import { BackButton } from "@/components/ui/BackButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
@@ -37,7 +37,6 @@ export function WorkerProfileBar({
   details,
   isCollapsed,
 }: WorkerProfileBarProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
   const topInset = useSafeAreaInsets().top;
@@ -62,12 +61,7 @@ export function WorkerProfileBar({
         ]}
       />
       <XStack position="relative" height={PROFILE_BAR_HEIGHT} alignItems="center" gap={8}>
-        <IconButton
-          icon={ChevronLeft}
-          variant={variant}
-          label={t("common.back")}
-          onPress={() => navigation.goBack()}
-        />
+        <BackButton variant={variant} />
         <XStack flex={1} alignItems="center" gap={8}>
           {isCollapsed && !isNarrow && <Avatar name={name} photoUrl={worker.photo_url} size={36} />}
           {isCollapsed && (

@@ -11,17 +11,18 @@ import { Section } from "@/components/ui/Section";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";
-import { MAX_LOW_STARS } from "@/features/reviews/useWorkerReviews";
+import { useReviewFilter } from "@/features/reviews/useReviewFilter";
 import type { ListedWorker } from "@/features/workers/listedWorker";
 import type { WorkerProfile } from "@/features/workers/useWorkerProfile";
 import { useCollapseOffset, WorkerCover } from "./WorkerCover";
 import { WorkerDescription } from "./WorkerDescription";
 import { WorkerGalleries } from "./WorkerGalleries";
+import { WorkerIdentity } from "./WorkerIdentity";
 import { WorkerNotices } from "./WorkerNotices";
 import { WorkerProfileBar } from "./WorkerProfileBar";
 import { WorkerProfileFooter } from "./WorkerProfileFooter";
 import { WorkerReviewsHeader } from "./WorkerReviewsHeader";
-import { WorkerIdentity, WorkerStats } from "./WorkerSummary";
+import { WorkerStats } from "./WorkerStats";
 import { WorkerTerms } from "./WorkerTerms";
 
 interface WorkerProfileContentProps {
@@ -42,13 +43,10 @@ export function WorkerProfileContent({
   const callWorker = useWorkerCall();
   const collapseOffset = useCollapseOffset();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const [isLowSelected, setIsLowSelected] = useState(false);
+  const filter = useReviewFilter(details?.rating_distribution);
 
   const contact = { ...worker, trade: worker.trades.find((offered) => offered === trade) };
-  const lowCount = (details?.rating_distribution ?? [])
-    .filter(({ stars }) => stars <= MAX_LOW_STARS)
-    .reduce((sum, { count }) => sum + count, 0);
-  const isLowOnly = isLowSelected && lowCount > 0;
+
   const hero = (
     <>
       <WorkerCover worker={worker} photoUrl={details?.work_photos[0]?.photo_url} />
@@ -67,8 +65,8 @@ export function WorkerProfileContent({
       <ListHeroContext value={{ hero, onScroll: trackScroll }}>
         <ReviewList
           workerId={worker.id}
-          maxStars={isLowOnly ? MAX_LOW_STARS : undefined}
-          reviewCount={isLowOnly ? lowCount : worker.rating_count}
+          maxStars={filter.maxStars}
+          reviewCount={filter.isLowOnly ? filter.lowCount : worker.rating_count}
           onReload={loadState.reloadData}
           header={
             <>
@@ -88,9 +86,7 @@ export function WorkerProfileContent({
               <WorkerReviewsHeader
                 worker={worker}
                 distribution={details?.rating_distribution}
-                lowCount={lowCount}
-                isLowOnly={isLowOnly}
-                onFilterChange={setIsLowSelected}
+                filter={filter}
               />
             </>
           }

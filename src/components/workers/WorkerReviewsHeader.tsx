@@ -8,22 +8,18 @@ import { Chip } from "@/components/ui/Chip";
 import { Pill } from "@/components/ui/Pill";
 import { Section } from "@/components/ui/Section";
 import { Heading } from "@/components/ui/Text";
+import type { ReviewFilter } from "@/features/reviews/useReviewFilter";
 
 interface WorkerReviewsHeaderProps {
   worker: WorkerCard;
   distribution: StarCount[] | undefined;
-  /** The reviews with 3 stars or fewer. Without any there is no filter. */
-  lowCount: number;
-  isLowOnly: boolean;
-  onFilterChange(isLowOnly: boolean): void;
+  filter: ReviewFilter;
 }
 
 export function WorkerReviewsHeader({
   worker: { rating_avg: average, rating_count: count },
   distribution,
-  lowCount,
-  isLowOnly,
-  onFilterChange,
+  filter: { lowCount, isLowOnly, setIsLowOnly },
 }: WorkerReviewsHeaderProps): ReactElement {
   const { t } = useTranslation();
 
@@ -40,13 +36,13 @@ export function WorkerReviewsHeader({
             role="radio"
             label={t("profile.reviews.newest")}
             isSelected={!isLowOnly}
-            onPress={() => onFilterChange(false)}
+            onPress={() => setIsLowOnly(false)}
           />
           <Chip
             role="radio"
             label={t("profile.reviews.lowOnly", { total: lowCount })}
             isSelected={isLowOnly}
-            onPress={() => onFilterChange(true)}
+            onPress={() => setIsLowOnly(true)}
           />
         </XStack>
       )}

@@ -30,6 +30,8 @@ interface LocationPicker {
   addressSearch: AddressSearch;
   /** A number in `query` names a block or a house, which the place list does not have. */
   hasAddressesFirst: boolean;
+  /** Both the places and the address search have answered with nothing. */
+  hasNoMatch: boolean;
   loadState: LoadState;
   selectPlace(place: Place): void;
   selectAddress(address: GeocodeResult): void;
@@ -116,6 +118,11 @@ export function useLocationPicker(): LocationPicker {
     groups,
     addressSearch,
     hasAddressesFirst: /\d/.test(query),
+    hasNoMatch:
+      groups?.length === 0 &&
+      addressSearch.status !== "loading" &&
+      addressSearch.status !== "unavailable" &&
+      addressSearch.addresses.length === 0,
     loadState,
     selectPlace,
     selectAddress,

@@ -5,6 +5,11 @@ export function isOrderOpen({ state }: Pick<Order, "state">): boolean {
   return state === "requested" || state === "accepted";
 }
 
+/** Whether the order awaits an action of `role`. */
+export function hasNextStep(order: Order, role: ParticipantRole): boolean {
+  return role === "worker" ? isOrderOpen(order) : order.review_deadline !== null;
+}
+
 /** Null when that party has deleted their account. */
 export function getOtherParty(order: Order, role: ParticipantRole): OrderParticipant | null {
   return role === "client" ? order.worker : order.client;

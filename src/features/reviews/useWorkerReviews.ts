@@ -2,8 +2,6 @@ import type { Review } from "@/api/generated/endpoints";
 import { useListWorkerReviewsPagesInfiniteQuery } from "@/api/generated/pagedEndpoints";
 import { getItemId, usePagedList, type PagedListState } from "@/hooks/usePagedList";
 
-export const MAX_LOW_STARS = 3;
-
 export type ReviewWithPhoto = Review & { photo_url: string };
 
 export function hasPhoto(review: Review): review is ReviewWithPhoto {

@@ -4,63 +4,10 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
-import { Pill } from "@/components/ui/Pill";
-import { Heading, Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
-import { formatTradeNames } from "@/features/trades/trades";
 import { formatDecimal, formatDistance } from "@/i18n/formatters";
 import { useAppSelector } from "@/store/hooks";
-import { GAP, TOUCH_TARGET } from "@/theme/metrics";
-import { formatPhone } from "@/utils/phone";
-
-interface WorkerIdentityProps {
-  worker: WorkerCard;
-  isSelf: boolean;
-  onCall(): void;
-}
-
-export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps): ReactElement {
-  const { t } = useTranslation();
-  const isNarrow = useIsNarrowScreen();
-  const phoneText = worker.phone && (
-    <Text variant="bodyStrong" color="$accent">
-      {formatPhone(worker.phone)}
-    </Text>
-  );
-
-  return (
-    <YStack gap={4} marginTop={-8}>
-      <XStack alignItems="center" columnGap={8} flexWrap="wrap">
-        <Heading
-          level={1}
-          variant={isNarrow ? "title" : "largeTitle"}
-          maxFontSizeMultiplier={1.2}
-          maxWidth="100%"
-        >
-          {worker.display_name}
-        </Heading>
-        {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
-      </XStack>
-      <XStack alignItems="center" columnGap={GAP} rowGap={4} flexWrap="wrap">
-        <Text color="$textSecondary" maxWidth="100%">
-          {formatTradeNames(t, worker.trades)}
-        </Text>
-        {phoneText && isSelf && phoneText}
-        {phoneText && !isSelf && (
-          <Touchable
-            role="link"
-            onPress={onCall}
-            style={{ minHeight: TOUCH_TARGET, justifyContent: "center", marginVertical: -GAP }}
-          >
-            {phoneText}
-          </Touchable>
-        )}
-      </XStack>
-      {!phoneText && <Text variant="caption">{t("workers.privateNumber")}</Text>}
-    </YStack>
-  );
-}
 
 interface WorkerStatsProps {
   worker: WorkerCard;
