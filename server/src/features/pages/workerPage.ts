@@ -1,12 +1,12 @@
 import type { Context } from "../../context.ts";
 import type { Language } from "../../domain/language.ts";
+import { omitPhoneNumbers } from "../../domain/omitPhoneNumbers.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
 import type { PhotoSize } from "../photos/schemas.ts";
 import { getWorkerDetails } from "../profiles/service.ts";
 import { toPublicUrl } from "../profiles/shareUrl.ts";
 import { selectWorkerReviews } from "../reviews/repository.ts";
 import { toReview } from "../reviews/reviewRow.ts";
-import { omitPhoneNumbers } from "./omitPhoneNumbers.ts";
 import { SHARING_TEXTS } from "./sharingTexts.ts";
 import { renderStoreLinks, STORE_LINK_STYLES } from "./storeLinks.ts";
 import { renderWorkerContent, WORKER_PAGE_STYLES } from "./workerPageTemplate.ts";
