@@ -12,8 +12,13 @@ export interface PhotoUpload {
   onProgress(fraction: number): void;
 }
 
-type PhotoUploadResult =
+export type PhotoUploadResult =
   { photoUrl: string; failure?: never } | { photoUrl?: never; failure: ApiFailure };
+
+/** Whether the server rejected the photo itself, so that only a new photo can succeed. */
+export function isPhotoRefused({ code }: ApiFailure): boolean {
+  return code.startsWith("photo_") && code !== "photo_storage_unavailable";
+}
 
 function parseResponse({ status, body }: { status: number; body: string }): PhotoUploadResult {
   try {

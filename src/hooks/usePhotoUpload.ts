@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import type { ApiFailure } from "@/api/failures";
-import { sendPhoto, type PhotoUpload } from "@/api/photoUpload";
+import { sendPhoto, type PhotoUpload, type PhotoUploadResult } from "@/api/photoUpload";
 import { useAppDispatch } from "@/store/hooks";
 
 export interface UploadStatus {
@@ -11,8 +11,8 @@ export interface UploadStatus {
 
 interface PhotoUploader {
   status: UploadStatus;
-  /** Resolves to the photo's URL, or to null after a failure or when a newer upload has started. */
-  uploadPhoto(upload: Omit<PhotoUpload, "onProgress">): Promise<string | null>;
+  /** Resolves to null when a newer upload has started meanwhile. */
+  uploadPhoto(upload: Omit<PhotoUpload, "onProgress">): Promise<PhotoUploadResult | null>;
 }
 
 export function usePhotoUpload(): PhotoUploader {
@@ -20,12 +20,14 @@ export function usePhotoUpload(): PhotoUploader {
   const [status, setStatus] = useState<UploadStatus>({});
   const latestUploadRef = useRef<object>(null);
 
-  async function uploadPhoto(upload: Omit<PhotoUpload, "onProgress">): Promise<string | null> {
+  async function uploadPhoto(
+    upload: Omit<PhotoUpload, "onProgress">,
+  ): Promise<PhotoUploadResult | null> {
     latestUploadRef.current = upload;
     const isLatest = (): boolean => latestUploadRef.current === upload;
     setStatus({ progress: 0 });
 
-    const { photoUrl, failure } = await dispatch((_dispatch, _getState, context) =>
+    const result = await dispatch((_dispatch, _getState, context) =>
       sendPhoto(context, {
         ...upload,
         onProgress: (progress) => isLatest() && setStatus({ progress }),
@@ -33,8 +35,8 @@ export function usePhotoUpload(): PhotoUploader {
     );
     if (!isLatest()) return null;
     latestUploadRef.current = null;
-    setStatus({ failure });
-    return photoUrl ?? null;
+    setStatus({ failure: result.failure });
+    return result;
   }
 
   return { status, uploadPhoto };

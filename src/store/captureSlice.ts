@@ -1,6 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
+export const capturedPhotoSchema = z.object({
+  fileUri: z.string(),
+  /** By the server's clock. The server recognizes a repeated upload by it. */
+  capturedAt: z.string(),
+});
+
+export type CapturedPhoto = z.infer<typeof capturedPhotoSchema>;
+
 const captureRouteSchema = z.discriminatedUnion("name", [
   z.object({ name: z.literal("ReviewComposer"), params: z.object({ orderId: z.string() }) }),
   z.object({ name: z.literal("WorkPhotos") }),

@@ -1,10 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
+import { capturedPhotoSchema } from "./captureSlice";
 
-const draftPhotoSchema = z.object({
-  fileUri: z.string(),
-  /** By the server's clock. */
-  capturedAt: z.string(),
+const draftPhotoSchema = capturedPhotoSchema.extend({
   /** Null until the upload has succeeded. */
   photoUrl: z.string().nullable(),
 });

@@ -13,7 +13,8 @@ import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
 import { sharedLinkSlice } from "./sharedLinkSlice";
 import { verificationSlice } from "./verificationSlice";
-import { workerDraftSlice } from "./workerDraftSlice";
+import { workerDraftChanged, workerDraftSlice } from "./workerDraftSlice";
+import { workPhotoSlice, workPhotoTaken } from "./workPhotoSlice";
 
 const combinedReducer = combineSlices(
   api,
@@ -27,6 +28,7 @@ const combinedReducer = combineSlices(
   lastAddressSlice,
   reviewDraftsSlice,
   workerDraftSlice,
+  workPhotoSlice,
   captureSlice,
   sharedLinkSlice,
   serverClockSlice,
@@ -40,7 +42,12 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
   UnknownAction
 >;
 
-const isUserContentAction = isAnyOf(orderPromptOpened, draftChanged);
+const isUserContentAction = isAnyOf(
+  orderPromptOpened,
+  draftChanged,
+  workerDraftChanged,
+  workPhotoTaken,
+);
 
 /** The end of a session resets every slice but the preferences. `endSession` resets the API cache. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

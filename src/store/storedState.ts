@@ -11,6 +11,7 @@ import { sharedLinkSchema } from "./sharedLinkSlice";
 import { selectStoredCache, storedCacheSchema } from "./storedCache";
 import { verificationSchema } from "./verificationSlice";
 import { workerDraftSchema } from "./workerDraftSlice";
+import { workPhotoSchema } from "./workPhotoSlice";
 
 const STATE_VERSION = 2;
 
@@ -23,6 +24,7 @@ const SLICE_SCHEMAS = {
   lastAddress: orderAddressSchema,
   reviewDrafts: reviewDraftsSchema,
   workerDraft: workerDraftSchema,
+  workPhoto: workPhotoSchema,
   capture: captureSchema,
   sharedLink: sharedLinkSchema,
   serverClock: serverClockSchema,

@@ -61,6 +61,15 @@ export const workerDraftSlice = createSlice({
     workerDraftChanged(state, action: PayloadAction<Partial<WorkerFormValues>>) {
       Object.assign(state.values, action.payload);
     },
+    /** It does nothing when the photo was removed or discarded during the upload. */
+    profilePhotoUploaded(
+      { values },
+      { payload }: PayloadAction<{ fileUri: string; photoUrl: string }>,
+    ) {
+      if (values.photoFileUri !== payload.fileUri) return;
+      values.photoUrl = payload.photoUrl;
+      values.photoFileUri = null;
+    },
     workerDraftFieldsCleared(state, action: PayloadAction<readonly WorkerField[]>) {
       for (const field of action.payload) delete state.values[field];
     },
@@ -73,6 +82,7 @@ export const workerDraftSlice = createSlice({
 
 export const {
   workerDraftChanged,
+  profilePhotoUploaded,
   workerDraftFieldsCleared,
   workerDraftCleared,
   setupStepChanged,

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { YStack } from "tamagui";
 import { describeFailure } from "@/api/describeFailure";
+import { isPhotoRefused } from "@/api/photoUpload";
 import type { UploadStatus } from "@/hooks/usePhotoUpload";
 import { Banner } from "./Banner";
 import { Text } from "./Text";
@@ -21,9 +22,7 @@ export function UploadFeedback({
   const { t } = useTranslation();
 
   if (failure) {
-    const isPhotoRefused =
-      failure.code.startsWith("photo_") && failure.code !== "photo_storage_unavailable";
-    const action = isPhotoRefused
+    const action = isPhotoRefused(failure)
       ? { label: t("photos.takeNew"), onPress: onRetake }
       : { label: t("photos.retryUpload"), onPress: onRetry };
     return <Banner message={describeFailure(t, failure)} action={action} />;

@@ -14,20 +14,22 @@ import { Text } from "@/components/ui/Text";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
 import { UploadFeedback } from "@/components/ui/UploadFeedback";
 import { useWorkPhotos } from "@/features/workers/useWorkPhotos";
+import { useWorkPhotoUpload } from "@/features/workers/useWorkPhotoUpload";
 import type { RootScreenProps } from "@/routes";
 import { WorkPhotoGrid } from "./WorkPhotoGrid";
 
 /** Where a worker adds and deletes the photos of their own work. */
 export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): ReactElement {
   const { t } = useTranslation();
-  const editor = useWorkPhotos(route.params?.wasInterrupted ?? false);
-  const { photos, maxCount, pendingUri, uploadStatus, takePhoto } = editor;
+  const { photos, maxCount, loadState, deletePhoto } = useWorkPhotos();
+  const upload = useWorkPhotoUpload(route.params?.wasInterrupted ?? false);
+  const { pendingUri, status: uploadStatus, takePhoto } = upload;
   const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
   const count = photos?.length ?? 0;
   const isFull = count === maxCount;
 
   async function confirmDeletion(): Promise<void> {
-    if (photoIdToDelete) await editor.deletePhoto(photoIdToDelete);
+    if (photoIdToDelete) await deletePhoto(photoIdToDelete);
     setPhotoIdToDelete(null);
   }
 
@@ -49,16 +51,17 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
         />
       }
     >
-      {editor.isCameraDenied && (
+      {upload.isCameraDenied && (
         <CameraDeniedBanner message={t("profile.workPhotos.cameraDenied")} />
       )}
       {uploadStatus.failure?.code === "photo_stale" ? (
         <Banner message={t("profile.workPhotos.stale")} />
       ) : (
-        <UploadFeedback status={uploadStatus} onRetry={editor.retryUpload} onRetake={takePhoto} />
+        <UploadFeedback status={uploadStatus} onRetry={upload.retryUpload} onRetake={takePhoto} />
       )}
+      {upload.canRetry && <Text variant="caption">{t("profile.workPhotos.timeLimit")}</Text>}
       {!photos && (
-        <LoadPlaceholder state={editor.loadState}>
+        <LoadPlaceholder state={loadState}>
           <Skeleton>
             <SkeletonBlock height={168} />
           </Skeleton>
@@ -87,7 +90,7 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
         confirmLabel={t("profile.workPhotos.delete")}
         onConfirm={confirmDeletion}
       />
-      <UnsavedChangesGuard hasChanges={pendingUri !== undefined} />
+      <UnsavedChangesGuard hasChanges={upload.canRetry} onDiscard={upload.discardPhoto} />
     </Screen>
   );
 }

@@ -6,15 +6,9 @@ import { useShowToast } from "@/hooks/ToastProvider";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { usePermission } from "@/hooks/usePermission";
 import { useServerClock } from "@/hooks/useServerClock";
-import { captureRouteChanged, type CaptureRoute } from "@/store/captureSlice";
+import { captureRouteChanged, type CapturedPhoto, type CaptureRoute } from "@/store/captureSlice";
 import { useAppDispatch } from "@/store/hooks";
 import { flushPersistedSlices } from "@/store/persistence";
-
-export interface CapturedPhoto {
-  fileUri: string;
-  /** By the server's clock. The server recognizes a repeated upload by it. */
-  capturedAt: string;
-}
 
 interface CameraOptions {
   subject: CameraSubject;
@@ -43,7 +37,7 @@ export function useCamera({ subject, route, wasInterrupted, onPhoto }: CameraOpt
 
   function storeCaptureRoute(captureRoute: CaptureRoute | null): Promise<void> {
     dispatch(captureRouteChanged(captureRoute));
-    return dispatch(flushPersistedSlices("capture", "reviewDrafts", "workerDraft"));
+    return dispatch(flushPersistedSlices("capture", "reviewDrafts", "workerDraft", "workPhoto"));
   }
 
   async function capturePhoto(): Promise<string | null> {

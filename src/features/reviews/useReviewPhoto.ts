@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from "react";
 import { useCamera } from "@/features/photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
+import { useUploadResumption } from "@/hooks/useUploadResumption";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { draftChanged, draftPhotoUploaded, type DraftPhoto } from "@/store/reviewDraftsSlice";
 
@@ -20,11 +20,12 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
 
   async function uploadDraftPhoto(newPhoto: DraftPhoto): Promise<void> {
     dispatch(draftChanged({ orderId, photo: newPhoto }));
-    const photoUrl = await uploadPhoto({
+    const result = await uploadPhoto({
       path: "/reviews/photo",
       fileUri: newPhoto.fileUri,
       fields: { captured_at: newPhoto.capturedAt },
     });
+    const photoUrl = result?.photoUrl;
     if (photoUrl) dispatch(draftPhotoUploaded({ orderId, fileUri: newPhoto.fileUri, photoUrl }));
   }
 
@@ -35,16 +36,17 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
     onPhoto: (newPhoto) => void uploadDraftPhoto({ ...newPhoto, photoUrl: null }),
   });
 
-  const resumeUpload = useEffectEvent(() => {
+  function retryUpload(): void {
     if (photo?.photoUrl === null) void uploadDraftPhoto(photo);
-  });
-  useEffect(() => resumeUpload(), []);
+  }
+
+  useUploadResumption(status, retryUpload);
 
   return {
     photo,
     uploadStatus: status,
     isCameraDenied: camera.isDenied,
     takePhoto: camera.takePhoto,
-    retryUpload: () => photo && void uploadDraftPhoto(photo),
+    retryUpload,
   };
 }

@@ -5,6 +5,7 @@ import { useNoticeAnnouncer } from "@/features/notifications/useNoticeAnnouncer"
 import { useOrderEvents } from "@/features/orders/useOrderEvents";
 import { useInterruptedCapture } from "@/features/photos/useInterruptedCapture";
 import { useLinkedWorkerNavigation } from "@/features/sharing/useWorkerLinks";
+import { usePendingWorkPhoto } from "@/features/workers/useWorkPhotoUpload";
 import { usePendingWorkerSetup } from "@/features/workerSetup/usePendingWorkerSetup";
 
 /** The effects that run while a user is signed in. */
@@ -15,6 +16,7 @@ export function useSessionEffects(): void {
   useNoticeAnnouncer();
   useBackgroundNotifications();
   usePendingWorkerSetup();
+  usePendingWorkPhoto();
   useInterruptedCapture();
   useLinkedWorkerNavigation();
 }

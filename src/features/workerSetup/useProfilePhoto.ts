@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from "react";
 import { useCamera } from "@/features/photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
+import { useUploadResumption } from "@/hooks/useUploadResumption";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { workerDraftChanged } from "@/store/workerDraftSlice";
+import { profilePhotoUploaded, workerDraftChanged } from "@/store/workerDraftSlice";
 
 interface ProfilePhoto {
   uploadStatus: UploadStatus;
@@ -24,17 +24,12 @@ export function useProfilePhoto(wasInterrupted: boolean): ProfilePhoto {
   async function uploadFile(uri: string | null | undefined): Promise<void> {
     if (!uri) return;
     dispatch(workerDraftChanged({ photoFileUri: uri }));
-    const photoUrl = await uploadPhoto({ path: "/account/worker-profile/photo", fileUri: uri });
-    // The photo may have been removed or discarded during the upload.
-    const pendingUri = dispatch(
-      (_dispatch, getState) => getState().workerDraft.values.photoFileUri,
-    );
-    if (photoUrl && pendingUri === uri)
-      dispatch(workerDraftChanged({ photoUrl, photoFileUri: null }));
+    const result = await uploadPhoto({ path: "/account/worker-profile/photo", fileUri: uri });
+    const photoUrl = result?.photoUrl;
+    if (photoUrl) dispatch(profilePhotoUploaded({ fileUri: uri, photoUrl }));
   }
 
-  const resumeUpload = useEffectEvent(() => uploadFile(fileUri));
-  useEffect(() => void resumeUpload(), []);
+  useUploadResumption(status, () => uploadFile(fileUri));
 
   const camera = useCamera({
     subject: "portrait",

@@ -1,0 +1,92 @@
+import { act, screen } from "@testing-library/react-native";
+import { createFakeDevice, type FakeDevice } from "@/test-utils/createFakeDevice";
+import { advanceTime, pressButton, renderApp } from "@/test-utils/renderApp";
+import { deferReply } from "@/test-utils/stubApi";
+
+const ROUTES = { "GET /account/work-photos": { items: [], max_count: 6 } };
+const NETWORK_ERROR = new Error("Network request failed");
+const STALE_RESPONSE = { status: 422, body: JSON.stringify({ error: { code: "photo_stale" } }) };
+
+async function takePhoto(device: FakeDevice) {
+  device.storedValues.set("state:capture", JSON.stringify({ route: { name: "WorkPhotos" } }));
+  await renderApp({ device, routes: ROUTES });
+  await screen.findByText("0 of 6");
+  await pressButton("Take a photo");
+}
+
+async function failUpload() {
+  const device = createFakeDevice();
+  device.uploadPhoto.mockRejectedValueOnce(NETWORK_ERROR);
+  await takePhoto(device);
+  await screen.findByText("Upload again");
+  return device;
+}
+
+async function restartWithDevice(device: FakeDevice) {
+  await advanceTime(1000);
+  screen.unmount();
+  await renderApp({ device, routes: ROUTES });
+  await advanceTime(1000);
+}
+
+describe("a work photo whose upload failed", () => {
+  it("is uploaded after a restart, with its capture time", async () => {
+    const device = await failUpload();
+    await restartWithDevice(device);
+    const [first, second] = device.uploadPhoto.mock.calls.map(([request]) => request.fields);
+    expect(second).toEqual({ captured_at: first.captured_at });
+  });
+
+  it("is uploaded when the network returns", async () => {
+    const device = await failUpload();
+    await device.setOnline(false);
+    await device.setOnline(true);
+    expect(await screen.findByText("Photo added")).toBeOnTheScreen();
+  });
+
+  it("comes with the time limit for its upload", async () => {
+    await failUpload();
+    expect(screen.getByText(/within 10 minutes of taking it/)).toBeOnTheScreen();
+  });
+
+  it("is reported as not added when the restart comes too late", async () => {
+    const device = await failUpload();
+    device.uploadPhoto.mockResolvedValue(STALE_RESPONSE);
+    await restartWithDevice(device);
+    expect(await screen.findByText(/^The photo was not added/)).toBeOnTheScreen();
+  });
+
+  it("is not sent again after the server has refused it", async () => {
+    const device = await failUpload();
+    device.uploadPhoto.mockResolvedValue(STALE_RESPONSE);
+    await pressButton("Upload again");
+    await restartWithDevice(device);
+    expect(device.uploadPhoto).toHaveBeenCalledTimes(2);
+  });
+
+  it("is not sent again after the user has discarded it", async () => {
+    const device = await failUpload();
+    await pressButton("Back");
+    await pressButton("Discard");
+    await restartWithDevice(device);
+    expect(device.uploadPhoto).toHaveBeenCalledTimes(1);
+  });
+});
+
+it("reports an upload that fails after the user has left the editor", async () => {
+  const device = createFakeDevice();
+  const { reply, resolveReply } = deferReply();
+  device.uploadPhoto.mockImplementation(reply);
+  await takePhoto(device);
+  await pressButton("Back");
+  await act(async () => resolveReply({ status: 502, body: "Bad Gateway" }));
+  expect(await screen.findByText("Your work photo was not uploaded.")).toBeOnTheScreen();
+});
+
+it("does not send an uploaded photo again after a restart", async () => {
+  const device = createFakeDevice();
+  await takePhoto(device);
+  await screen.findByText("Photo added");
+  await restartWithDevice(device);
+  expect(device.uploadPhoto).toHaveBeenCalledTimes(1);
+});
