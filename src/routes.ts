@@ -34,7 +34,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LocationPicker: undefined;
   /** Open it with `usePointPicker`, which returns the point. */
-  PointPicker: { title: string; initialPoint: Coordinates | null; note?: string };
+  PointPicker: { callerId: string; title: string; initialPoint: Coordinates | null; note?: string };
   /** `card` fills the screen until the profile has loaded. */
   WorkerProfile: { workerId: string; card?: WorkerCard; trade?: Trade };
   /** The three steps for a new worker, or the profile's sections for an existing one. */

@@ -9,12 +9,10 @@ export interface FormFlow<Values extends FieldValues, Output = Values> {
   error: unknown;
 }
 
-/** A form that outlives its sheet, and so is reset when the sheet is dismissed. */
+/** What a form's hook gives to its `FormSheet`. */
 export interface SheetFormFlow<Values extends FieldValues, Output = Values> extends FormFlow<
   Values,
   Output
 > {
   hasUnsavedText: boolean;
-  /** Clears the typed values and `error`. */
-  resetForm(): void;
 }

@@ -20,7 +20,10 @@ interface FormSheetProps extends SheetControlProps {
   children: ReactNode;
 }
 
-/** A sheet with a form's failure and buttons. It asks before discarding typed text. */
+/**
+ * A sheet with a form's failure and buttons. It asks before discarding typed text. It resets
+ * nothing, so each opening mounts a new one, as `useShowSheet` does.
+ */
 export function FormSheet({
   form,
   isOpen,
@@ -35,23 +38,12 @@ export function FormSheet({
   const { t } = useTranslation();
   const { cancelPendingAction } = useOpenSheets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [wasOpen, setWasOpen] = useState(isOpen);
   // The portal renders in a transition, so the button is disabled later than a second tap arrives.
-  const submitOnce = useExclusiveAction(form.submitForm);
-
-  // Reset on opening, so that the content does not change while the sheet slides out.
-  if (isOpen !== wasOpen) {
-    setWasOpen(isOpen);
-    if (isOpen) setIsConfirmingDiscard(false);
-  }
-
-  function discardForm(): void {
-    form.resetForm();
-    onClose();
-  }
+  // It also stays pressable while the sheet slides out.
+  const submitOnce = useExclusiveAction(() => isOpen && form.submitForm());
 
   function requestClose(): void {
-    if (!form.hasUnsavedText) return discardForm();
+    if (!form.hasUnsavedText) return onClose();
     Keyboard.dismiss();
     setIsConfirmingDiscard(true);
   }
@@ -75,7 +67,7 @@ export function FormSheet({
           confirmButton={{
             label: t("common.discard.confirm"),
             variant: "danger",
-            onPress: discardForm,
+            onPress: onClose,
           }}
           cancelLabel={t("common.discard.cancel")}
           onCancel={resumeEditing}

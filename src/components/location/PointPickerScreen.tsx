@@ -9,13 +9,14 @@ export function PointPickerScreen({
   navigation,
   route,
 }: RootScreenProps<"PointPicker">): ReactElement {
-  useEffect(() => () => resolvePointRequest(null), []);
+  const { callerId, ...request } = route.params;
+  useEffect(() => () => resolvePointRequest(callerId, null), [callerId]);
 
   function confirmPoint(picked: PickedPoint): void {
     if (!navigation.isFocused()) return;
     navigation.goBack();
-    resolvePointRequest(picked);
+    resolvePointRequest(callerId, picked);
   }
 
-  return <PointPicker {...route.params} onConfirm={confirmPoint} />;
+  return <PointPicker {...request} onConfirm={confirmPoint} />;
 }

@@ -3,6 +3,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, type IconButtonProps } from "@/components/ui/IconButton";
+import { useShowSheet } from "@/components/ui/SheetHost";
 import { useIsCurrentUser } from "@/features/account/useAccount";
 import type { MenuTarget } from "@/features/moderation/targets";
 import { BlockSheet } from "./BlockSheet";
@@ -23,15 +24,21 @@ export function ContentMenuButton({
   variant,
 }: ContentMenuButtonProps): ReactElement | null {
   const { t } = useTranslation();
+  const showSheet = useShowSheet();
   const isOwnProfile = useIsCurrentUser(target.id);
   // A list can recycle this row while a sheet is open, so the sheets keep the target that was pressed.
   const [pressedTarget, setPressedTarget] = useState<MenuTarget | null>(null);
-  const [openSheet, setOpenSheet] = useState<"menu" | "report" | "block" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"menu" | "block" | null>(null);
   if (isOwnProfile || (target.type === "order" && !target.otherParty)) return null;
 
   const isReview = target.type === "review";
   const closeSheet = (sheet: typeof openSheet) =>
     setOpenSheet((current) => (current === sheet ? null : current));
+
+  function openReport(reportTarget: MenuTarget): void {
+    setOpenSheet(null);
+    showSheet((props) => <ReportSheet {...props} target={reportTarget} />);
+  }
 
   return (
     <>
@@ -51,15 +58,9 @@ export function ContentMenuButton({
             target={pressedTarget}
             isOpen={openSheet === "menu"}
             onClose={() => closeSheet("menu")}
-            onReport={() => setOpenSheet("report")}
+            onReport={() => openReport(pressedTarget)}
             onBlock={() => setOpenSheet("block")}
             onHidden={isReview ? undefined : onHidden}
-          />
-          <ReportSheet
-            key={pressedTarget.id}
-            target={pressedTarget}
-            isOpen={openSheet === "report"}
-            onClose={() => closeSheet("report")}
           />
           {pressedTarget.type === "order" && pressedTarget.otherParty && (
             <BlockSheet

@@ -2,7 +2,7 @@ import History from "lucide-react-native/icons/history";
 import Lock from "lucide-react-native/icons/lock";
 import Search from "lucide-react-native/icons/search";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ModerationDecision, ModerationQueueItem } from "@/api/generated/endpoints";
 import { ShopSuggestionList } from "@/components/shops/ShopSuggestionList";
@@ -13,16 +13,17 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useShowSheet } from "@/components/ui/SheetHost";
 import { ActionCardListSkeleton } from "@/components/ui/Skeleton";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
-import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
+import { useStartDecision } from "@/features/moderation/useDecisionActions";
 import { CONSOLE_TABS, useModerationConsole } from "@/features/moderation/useModerationConsole";
 import { useShopSuggestions } from "@/features/shops/useShopSuggestions";
 import type { RootScreenProps } from "@/routes";
 import { TILE_GRADIENTS } from "@/theme/colors";
 import { DecisionCard } from "./DecisionCard";
 import { QueueCard } from "./QueueCard";
-import { SanctionSheet } from "./SanctionSheet";
+import { useSanctionSheet } from "./SanctionSheet";
 import { UserLookupSheet } from "./UserLookupSheet";
 
 function renderDecision(decision: ModerationDecision): ReactElement {
@@ -33,13 +34,12 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
   const { t } = useTranslation();
   const { tab, setTab, queue, decisions, openCount, hasAccess } = useModerationConsole();
   const shops = useShopSuggestions();
-  const decisionFlow = useDecisionFlow();
-  const { startDecision } = decisionFlow;
+  const showSheet = useShowSheet();
+  const startDecision = useStartDecision(useSanctionSheet());
   const renderQueueItem = useCallback(
     (item: ModerationQueueItem) => <QueueCard item={item} onDecide={startDecision} />,
     [startDecision],
   );
-  const [isLookupOpen, setIsLookupOpen] = useState(false);
   const countSeparator = useIsNarrowScreen() ? " " : " · ";
   const shopsLabel = [t("shops.suggestions.tab"), shops.openCount]
     .filter(Boolean)
@@ -78,7 +78,7 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
               <IconButton
                 icon={Search}
                 label={t("moderation.lookup.title")}
-                onPress={() => setIsLookupOpen(true)}
+                onPress={() => showSheet((props) => <UserLookupSheet {...props} />)}
               />
             }
           />
@@ -123,8 +123,6 @@ export function ModerationScreen({ navigation }: RootScreenProps<"Moderation">):
           }
         />
       )}
-      <SanctionSheet flow={decisionFlow} />
-      <UserLookupSheet isOpen={isLookupOpen} onClose={() => setIsLookupOpen(false)} />
     </Screen>
   );
 }

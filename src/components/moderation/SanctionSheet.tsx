@@ -1,15 +1,15 @@
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CONSTRAINTS } from "@/api/generated/constraints";
 import { FormSheet } from "@/components/form/FormSheet";
 import { TextField } from "@/components/form/TextField";
 import type { SheetControlProps } from "@/components/ui/BottomSheet";
+import { useShowSheet } from "@/components/ui/SheetHost";
 import type { DecisionRequest, Sanction } from "@/features/moderation/decisionRequests";
-import type { DecisionFlow } from "@/features/moderation/useDecisionActions";
 import { useSanctionForm } from "@/features/moderation/useSanctionForm";
 import { ReasonField } from "./ReasonField";
 
-function SanctionForm({
+function SanctionSheet({
   request: { input, name },
   isOpen,
   onClose,
@@ -42,11 +42,11 @@ function SanctionForm({
   );
 }
 
-/** Asks for the reason of a decision against a person. */
-export function SanctionSheet({ flow }: { flow: DecisionFlow }): ReactElement | null {
-  const { sanction, isFormOpen, closeForm } = flow;
-  if (!sanction) return null;
-  return (
-    <SanctionForm key={sanction.key} request={sanction} isOpen={isFormOpen} onClose={closeForm} />
+/** The function asks for the reason of a decision against a person, and keeps its identity. */
+export function useSanctionSheet(): (request: DecisionRequest) => void {
+  const showSheet = useShowSheet();
+  return useCallback(
+    (request) => showSheet((props) => <SanctionSheet {...props} request={request} />),
+    [showSheet],
   );
 }

@@ -7,8 +7,8 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { buildUserRequest } from "@/features/moderation/decisionRequests";
-import { useDecisionFlow } from "@/features/moderation/useDecisionActions";
-import { SanctionSheet } from "./SanctionSheet";
+import { useStartDecision } from "@/features/moderation/useDecisionActions";
+import { useSanctionSheet } from "./SanctionSheet";
 
 const MENU_ACTIONS = [
   "approve_profile",
@@ -23,10 +23,10 @@ interface UserActionsProps {
   selectedReviewIds: string[];
 }
 
-/** The footer of the account screen, with its sheets. */
+/** The footer of the account screen, with its menu. */
 export function UserActions({ user, selectedReviewIds }: UserActionsProps): ReactElement {
   const { t } = useTranslation();
-  const flow = useDecisionFlow();
+  const startDecision = useStartDecision(useSanctionSheet());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions = [...user.profile_actions, ...user.account_actions];
   if (actions.length === 0) return <Banner tone="neutral" message={t("errors.own_content")} />;
@@ -38,7 +38,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
     // The row stays pressable while the sheet slides out.
     if (!isMenuOpen) return;
     setIsMenuOpen(false);
-    void flow.startDecision(buildUserRequest(user, action));
+    void startDecision(buildUserRequest(user, action));
   }
 
   return (
@@ -61,7 +61,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
             isFlexible
             isDisabled={count === 0}
             onPress={() =>
-              flow.startDecision(buildUserRequest(user, "remove_reviews", selectedReviewIds))
+              startDecision(buildUserRequest(user, "remove_reviews", selectedReviewIds))
             }
           />
         )}
@@ -88,7 +88,6 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
           onPress={() => setIsMenuOpen(false)}
         />
       </BottomSheet>
-      <SanctionSheet flow={flow} />
     </>
   );
 }

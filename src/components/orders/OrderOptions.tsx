@@ -9,6 +9,7 @@ import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
 import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { useShowSheet } from "@/components/ui/SheetHost";
 import type { MenuTarget } from "@/features/moderation/targets";
 import { isOrderOpen } from "@/features/orders/orderRules";
 import { useOrderAgain } from "@/features/orders/useOrderAgain";
@@ -29,8 +30,8 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
   const navigation = useNavigation();
   const transitions = useOrderTransitions(order.id);
   const orderAgain = useOrderAgain(order);
-  const [openSheet, setOpenSheet] = useState<"termination" | "report" | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const showSheet = useShowSheet();
+  const [isTerminating, setIsTerminating] = useState(false);
   const isClient = role === "client";
   const isAccepted = order.state === "accepted";
   const shopType = SHOP_TYPE_BY_TRADE[order.trade];
@@ -63,7 +64,7 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
           <ListRow
             icon={Flag}
             label={t("orders.termination.report")}
-            onPress={() => setOpenSheet("report")}
+            onPress={() => showSheet((props) => <ReportSheet {...props} target={reportTarget} />)}
           />
         )}
         {/* The footer holds Order again unless it holds Leave review. */}
@@ -84,17 +85,16 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
           label={t("orders.termination.open")}
           variant="plain"
           size="small"
-          onPress={() => setOpenSheet("termination")}
+          onPress={() => setIsTerminating(true)}
         />
       )}
       <TransitionSheet transitions={transitions} />
       <TerminationSheet
         orderId={order.id}
         role={role}
-        isOpen={openSheet === "termination" && isAccepted}
-        onClose={closeSheet}
+        isOpen={isTerminating && isAccepted}
+        onClose={() => setIsTerminating(false)}
       />
-      <ReportSheet target={reportTarget} isOpen={openSheet === "report"} onClose={closeSheet} />
     </>
   );
 }

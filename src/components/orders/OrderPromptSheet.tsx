@@ -11,39 +11,33 @@ import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useOpenOrder } from "@/features/orders/useOpenOrder";
 import { useOrderForm } from "@/features/orders/useOrderForm";
 import { listTradeOptions } from "@/features/trades/trades";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
+import { useAppSelector } from "@/store/hooks";
+import type { OrderPrompt } from "@/store/orderPromptSlice";
 import { FIELD_HEIGHT } from "@/theme/metrics";
 import { AddressField } from "./AddressField";
 import { OpenOrderLink } from "./OpenOrderNotice";
 
-/** The one sheet that records an order, over whichever screen asked for it. */
-export function OrderPromptSheet(): ReactElement | null {
-  const { prompt, isOpen } = useAppSelector((state) => state.orderPrompt);
-  return prompt && <OrderFormSheet prompt={prompt} isOpen={isOpen} />;
+/** The sheet that records an order, over whichever screen asked for it. */
+export function OrderPromptSheet(): ReactElement[] {
+  const prompts = useAppSelector((state) => state.orderPrompts);
+  return prompts.map((prompt) => <OrderFormSheet key={prompt.id} prompt={prompt} />);
 }
 
-function OrderFormSheet({
-  prompt,
-  isOpen,
-}: {
-  prompt: OrderPrompt;
-  isOpen: boolean;
-}): ReactElement {
+function OrderFormSheet({ prompt }: { prompt: OrderPrompt }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowScreen();
   const form = useOrderForm(prompt);
-  const { worker, reason } = prompt;
+  const { closeSheet } = form;
+  const { worker, reason, status } = prompt;
+  const isOpen = status === "open";
   const isAfterCall = reason === "afterCall";
   const isCallBack = reason === "callBack";
   const openOrder = useOpenOrder(worker.id, isOpen && isAfterCall);
-  const [promptWithForm, setPromptWithForm] = useState<OrderPrompt | null>(null);
-  const closeSheet = () => dispatch(orderPromptClosed());
+  const [isFormRequested, setIsFormRequested] = useState(false);
 
   // An open order that loads late must not replace a form in use.
-  const isFormInUse = promptWithForm === prompt || form.hasUnsavedText || form.isPickingPoint;
+  const isFormInUse = isFormRequested || form.isTouched;
 
   if (isAfterCall && openOrder && !isFormInUse) {
     return (
@@ -60,7 +54,7 @@ function OrderFormSheet({
           label={t("orders.prompt.another")}
           variant="plain"
           size="small"
-          onPress={() => setPromptWithForm(prompt)}
+          onPress={() => setIsFormRequested(true)}
         />
       </BottomSheet>
     );
@@ -69,7 +63,7 @@ function OrderFormSheet({
   return (
     <FormSheet
       form={form}
-      isOpen={isOpen && !form.isPickingPoint}
+      isOpen={isOpen}
       onClose={closeSheet}
       submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.prompt.submit")}
       cancelLabel={isAfterCall ? t("orders.prompt.notNow") : undefined}

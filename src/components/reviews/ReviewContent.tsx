@@ -80,7 +80,7 @@ export function ReviewContent({ review, onPhotoPress }: ReviewContentProps): Rea
       )}
       {review.can_reply && (
         <XStack>
-          <ReplyButton key={id} reviewId={id} />
+          <ReplyButton reviewId={id} />
         </XStack>
       )}
     </YStack>

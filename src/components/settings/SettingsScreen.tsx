@@ -23,6 +23,7 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
+import { useShowSheet } from "@/components/ui/SheetHost";
 import { useAccount } from "@/features/account/useAccount";
 import { useSignOut } from "@/features/session/useSignOut";
 import { useNotificationSetting } from "@/features/settings/useNotificationSetting";
@@ -35,7 +36,7 @@ import { NotificationSheet } from "./NotificationSheet";
 import { AccountCard, OfferServicesCard } from "./SettingsCards";
 import { SupportSheet } from "./SupportSheet";
 
-type SheetName = "name" | "language" | "appearance" | "notifications" | "support" | "signOut";
+type SheetName = "language" | "appearance" | "notifications" | "support" | "signOut";
 
 function formatCount(count: number | undefined): string | undefined {
   return count ? String(count) : undefined;
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement | null {
   const { signOut, isSigningOut } = useSignOut();
   const { data: counts } = useGetListCountsQuery();
   const { data: standing } = useGetStandingQuery();
+  const showSheet = useShowSheet();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   if (!account) return null;
 
@@ -61,7 +63,10 @@ export function SettingsScreen(): ReactElement | null {
 
   return (
     <Screen header={<TabHeader title={t("tabs.settings")} />}>
-      <AccountCard account={account} onPress={() => setOpenSheet("name")} />
+      <AccountCard
+        account={account}
+        onPress={() => showSheet((props) => <NameSheet {...props} />)}
+      />
       <StandingNotice />
       {account.has_worker_profile ? (
         <ListGroup>
@@ -169,7 +174,6 @@ export function SettingsScreen(): ReactElement | null {
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </ListGroup>
-      <NameSheet {...getSheetProps("name")} />
       <LanguageSheet {...getSheetProps("language")} />
       <AppearanceSheet {...getSheetProps("appearance")} />
       <NotificationSheet {...getSheetProps("notifications")} setting={notifications} />

@@ -6,13 +6,12 @@ interface AccountUpdater {
   updateAccount(update: AccountUpdate): Promise<boolean>;
   pendingUpdate: AccountUpdate | undefined;
   error: unknown;
-  clearError(): void;
 }
 
 /** Caches the saved account, so that screens change without waiting for its refetch. */
 export function useAccountUpdate(): AccountUpdater {
   const dispatch = useAppDispatch();
-  const [sendUpdate, { isLoading, originalArgs, error, reset }] = useUpdateAccountMutation();
+  const [sendUpdate, { isLoading, originalArgs, error }] = useUpdateAccountMutation();
 
   async function updateAccount(accountUpdate: AccountUpdate): Promise<boolean> {
     const { data } = await sendUpdate({ accountUpdate });
@@ -21,5 +20,5 @@ export function useAccountUpdate(): AccountUpdater {
   }
 
   const pendingUpdate = isLoading ? originalArgs?.accountUpdate : undefined;
-  return { updateAccount, pendingUpdate, error, clearError: reset };
+  return { updateAccount, pendingUpdate, error };
 }

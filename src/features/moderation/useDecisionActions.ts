@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { api, type ModerationDecisionInput } from "@/api/generated/endpoints";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -59,33 +59,17 @@ export function useSendDecision(): (input: ModerationDecisionInput) => Promise<u
 
 export type StartDecision = (request: DecisionRequest) => Promise<void>;
 
-export interface DecisionFlow {
-  /** Opens the reason form for a sanction, and sends any other decision at once. */
-  startDecision: StartDecision;
-  /** The last sanction, which stays while its sheet slides out. `key` changes with each one. */
-  sanction: (DecisionRequest & { key: number }) | null;
-  isFormOpen: boolean;
-  closeForm(): void;
-}
-
-/** A screen owns the flow, so a list that moves or recycles a row cannot change its target. */
-export function useDecisionFlow(): DecisionFlow {
+/** The function passes a sanction to `requestReason`, and sends any other decision at once. */
+export function useStartDecision(requestReason: (request: DecisionRequest) => void): StartDecision {
   const sendDecision = useSendDecision();
   const { showFailure } = useFeedback();
-  const [sanction, setSanction] = useState<DecisionFlow["sanction"]>(null);
-  const [isFormOpen, setIsFormOpen] = useState(false);
 
-  const startDecision = useCallback<StartDecision>(
+  return useCallback(
     async (request) => {
-      if (isSanction(request.input.action)) {
-        setSanction((previous) => ({ ...request, key: (previous?.key ?? 0) + 1 }));
-        return setIsFormOpen(true);
-      }
+      if (isSanction(request.input.action)) return requestReason(request);
       const error = await sendDecision(request.input);
       if (error) showFailure(error);
     },
-    [sendDecision, showFailure],
+    [requestReason, sendDecision, showFailure],
   );
-
-  return { startDecision, sanction, isFormOpen, closeForm: () => setIsFormOpen(false) };
 }

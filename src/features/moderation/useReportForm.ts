@@ -29,8 +29,8 @@ function getReportedPart(target: MenuTarget, subject: ReviewSubject): Partial<Re
 export function useReportForm(target: MenuTarget, onSent: () => void): ReportForm {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [createReport, { isLoading, error, reset: clearError }] = useCreateReportMutation();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const [createReport, { isLoading, error }] = useCreateReportMutation();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       z.object({
         reason: z.string().pipe(z.enum(ENUMS.ReportReason, t("moderation.form.reasonRequired"))),
@@ -52,7 +52,6 @@ export function useReportForm(target: MenuTarget, onSent: () => void): ReportFor
     });
     if (result.error) return;
     showSuccess(t("moderation.form.sent"));
-    reset();
     onSent();
   });
 
@@ -62,9 +61,5 @@ export function useReportForm(target: MenuTarget, onSent: () => void): ReportFor
     isSubmitting: isLoading,
     error,
     hasUnsavedText: formState.dirtyFields.text ?? false,
-    resetForm() {
-      reset();
-      clearError();
-    },
   };
 }

@@ -18,7 +18,7 @@ export function useSanctionForm(input: ModerationDecisionInput, onSent: () => vo
   const { t } = useTranslation();
   const sendDecision = useSendDecision();
   const [error, setError] = useState<unknown>();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       z.object({
         reason: z.string().pipe(z.enum(ENUMS.ReportReason, t("moderation.form.reasonPlaceholder"))),
@@ -41,6 +41,5 @@ export function useSanctionForm(input: ModerationDecisionInput, onSent: () => vo
     isSubmitting: formState.isSubmitting,
     error,
     hasUnsavedText: formState.dirtyFields.comment ?? false,
-    resetForm: reset,
   };
 }

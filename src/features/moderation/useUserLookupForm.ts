@@ -14,8 +14,8 @@ export function useUserLookupForm(onFound: () => void): SheetFormFlow<{ phone: s
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [lookUpUser, { isLoading, error, reset: clearError }] = useLookUpUserMutation();
-  const { control, handleSubmit, reset, setError } = useForm({
+  const [lookUpUser, { isLoading, error }] = useLookUpUserMutation();
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ phone: createPhoneSchema(t) })),
     defaultValues: { phone: DEFAULT_PHONE_PREFIX },
   });
@@ -27,7 +27,6 @@ export function useUserLookupForm(onFound: () => void): SheetFormFlow<{ phone: s
     }
     if (!user) return;
     await dispatch(api.util.upsertQueryData("getModeratedUser", { id: user.id }, user));
-    reset();
     onFound();
     navigation.navigate("ModeratedUser", { userId: user.id, isFromLookup: true });
   });
@@ -38,9 +37,5 @@ export function useUserLookupForm(onFound: () => void): SheetFormFlow<{ phone: s
     isSubmitting: isLoading,
     error: hasFailureCode(error, "not_found") ? undefined : error,
     hasUnsavedText: false,
-    resetForm() {
-      reset();
-      clearError();
-    },
   };
 }

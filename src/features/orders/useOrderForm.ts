@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -15,7 +15,7 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { useScriptConverter } from "@/i18n/languages";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { addressUsed, orderAddressSchema } from "@/store/lastAddressSlice";
-import { orderPromptClosed, type OrderPrompt } from "@/store/orderPromptSlice";
+import { orderPromptStatusChanged, type OrderPrompt } from "@/store/orderPromptSlice";
 import type { Coordinates } from "@/utils/geography";
 
 const LIMITS = CONSTRAINTS.OrderInput;
@@ -29,14 +29,15 @@ interface OrderValues {
 
 export interface OrderForm extends SheetFormFlow<OrderValues> {
   hasPoint: boolean;
-  /** The sheet hides while the map is open. */
-  isPickingPoint: boolean;
+  /** The user has typed or opened the map, or the order is being sent. */
+  isTouched: boolean;
+  closeSheet(): void;
   pickAddressPoint(): Promise<void>;
   handleAddressEdit(): void;
   clearAddress(): void;
 }
 
-export function useOrderForm(prompt: OrderPrompt): OrderForm {
+export function useOrderForm({ id, worker, reason }: OrderPrompt): OrderForm {
   const { t } = useTranslation();
   const convertScript = useScriptConverter();
   const navigation = useNavigation();
@@ -45,10 +46,10 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
   const { runAfterSheetsClose } = useOpenSheets();
   const pickPoint = usePointPicker();
   const lastAddress = useAppSelector((state) => state.lastAddress);
-  const [isPickingPoint, setIsPickingPoint] = useState(false);
+  const [hasOpenedMap, setHasOpenedMap] = useState(false);
   const [hasPickedPoint, setHasPickedPoint] = useState(false);
-  const [createOrder, { isLoading, error, reset: clearError }] = useCreateOrderMutation();
-  const { control, handleSubmit, reset, getValues, setValue, formState } = useForm<OrderValues>({
+  const [createOrder, { isLoading, error }] = useCreateOrderMutation();
+  const { control, handleSubmit, getValues, setValue, formState } = useForm<OrderValues>({
     resolver: zodResolver(
       orderAddressSchema.extend({
         trade: z.enum(TRADES),
@@ -56,16 +57,17 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
         address: createTextSchema(t, LIMITS.address),
       }),
     ),
-    defaultValues: { note: "", ...lastAddress },
+    defaultValues: {
+      trade: worker.trades.find((trade) => trade === worker.trade) ?? worker.trades[0],
+      note: "",
+      ...lastAddress,
+    },
   });
   const point = useWatch({ control, name: "point" });
-  const { worker, reason } = prompt;
 
-  const startForm = useEffectEvent(() => {
-    const trade = worker.trades.find((trade) => trade === worker.trade) ?? worker.trades[0];
-    reset({ trade, note: "", ...lastAddress });
-  });
-  useEffect(() => startForm(), [prompt]);
+  function setStatus(status: OrderPrompt["status"]): void {
+    dispatch(orderPromptStatusChanged({ id, status }));
+  }
 
   const submitForm = handleSubmit(async ({ point, ...values }) => {
     const { data: order } = await createOrder({
@@ -78,8 +80,7 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
     });
     if (!order) return;
     dispatch(addressUsed({ address: values.address, point }));
-    dispatch(orderPromptClosed());
-    setHasPickedPoint(false);
+    setStatus("closed");
     showSuccess(
       t(reason === "callBack" ? "orders.prompt.callBackSent" : "orders.prompt.recorded"),
       {
@@ -91,9 +92,10 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
   });
 
   async function pickAddressPoint(): Promise<void> {
-    setIsPickingPoint(true);
+    setHasOpenedMap(true);
+    setStatus("pickingPoint");
     const picked = await pickPoint({ title: t("orders.address.pickerTitle"), initialPoint: point });
-    setIsPickingPoint(false);
+    setStatus("open");
     if (!picked) return;
     setValue("point", picked.point);
     setHasPickedPoint(true);
@@ -102,19 +104,16 @@ export function useOrderForm(prompt: OrderPrompt): OrderForm {
       setValue("address", convertScript(picked.address.label), { shouldDirty: true });
   }
 
+  const hasUnsavedText = Boolean(formState.dirtyFields.note || formState.dirtyFields.address);
   return {
     control,
     submitForm,
     isSubmitting: isLoading,
     error,
-    hasUnsavedText: Boolean(formState.dirtyFields.note || formState.dirtyFields.address),
-    resetForm() {
-      reset();
-      clearError();
-      setHasPickedPoint(false);
-    },
+    hasUnsavedText,
+    isTouched: hasUnsavedText || hasOpenedMap || isLoading,
+    closeSheet: () => setStatus("closed"),
     hasPoint: point !== null,
-    isPickingPoint,
     pickAddressPoint,
     // The remembered point belongs to the remembered text, and would misdirect the worker otherwise.
     handleAddressEdit: () => !hasPickedPoint && setValue("point", null),

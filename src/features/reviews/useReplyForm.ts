@@ -16,8 +16,8 @@ export function useReplyForm(
 ): SheetFormFlow<{ text: string }> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const [replyToReview, { isLoading, error, reset: clearError }] = useReplyToReviewMutation();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const [replyToReview, { isLoading, error }] = useReplyToReviewMutation();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ text: createTextSchema(t, REPLY_LIMITS) })),
     defaultValues: { text: "" },
   });
@@ -35,9 +35,5 @@ export function useReplyForm(
     isSubmitting: isLoading,
     error,
     hasUnsavedText: formState.isDirty,
-    resetForm() {
-      reset();
-      clearError();
-    },
   };
 }

@@ -12,8 +12,8 @@ import { useFeedback } from "@/hooks/useFeedback";
 export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: string }> {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const { updateAccount, pendingUpdate, error, clearError } = useAccountUpdate();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { updateAccount, pendingUpdate, error } = useAccountUpdate();
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       z.object({ displayName: createTextSchema(t, CONSTRAINTS.AccountUpdate.display_name) }),
     ),
@@ -37,9 +37,5 @@ export function useNameForm(onSaved: () => void): SheetFormFlow<{ displayName: s
     isSubmitting: pendingUpdate !== undefined,
     error,
     hasUnsavedText: isDirty,
-    resetForm() {
-      reset(undefined, { keepDirtyValues: false });
-      clearError();
-    },
   };
 }
