@@ -10,22 +10,23 @@ export function formatProbeSql(centre: Coordinates, radiusKm: number): string {
 }
 
 /**
- * `formatProbeSql` for a prepared statement. It returns the condition and adds its values to
- * `parameters`. The last range repeats up to an even count, which halves the statement's variants.
+ * `formatProbeSql` for a prepared statement: the condition and the values of its placeholders. The
+ * last range repeats up to an even count, which halves the statement's variants.
  */
-export function bindProbeSql(
+export function buildPreparedProbe(
   centre: Coordinates,
   radiusKm: number,
-  parameters: Record<string, unknown>,
-): string {
+): { sql: string; parameters: Record<string, string> } {
   const ranges = computeKeyRanges(centre, radiusKm);
   if (ranges.length % 2 === 1) ranges.push(...ranges.slice(-1));
+  const parameters: Record<string, string> = {};
   const conditions = ranges.map(([first, last], index) => {
-    parameters[`first${index}`] = first;
-    parameters[`last${index}`] = last;
+    // mysql2 encodes a BIGINT faster from a string than from a number.
+    parameters[`first${index}`] = String(first);
+    parameters[`last${index}`] = String(last);
     return `cell_key BETWEEN :first${index} AND :last${index}`;
   });
-  return `(${conditions.join(" OR ")})`;
+  return { sql: `(${conditions.join(" OR ")})`, parameters };
 }
 
 /**

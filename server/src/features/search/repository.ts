@@ -8,7 +8,7 @@ import {
 import { KEYS_PER_DENSITY_CELL } from "../../domain/cellKeys.ts";
 import { DISTANCE_TENTHS_SQL, type Coordinates } from "../../domain/distance.ts";
 import { getPageBounds } from "../../domain/paging.ts";
-import { bindProbeSql } from "../../domain/probeSearch.ts";
+import { buildPreparedProbe } from "../../domain/probeSearch.ts";
 import type { Trade } from "../../domain/trade.ts";
 import { formatIsHiddenSql } from "../hides/hideFilter.ts";
 import { workerCardRowSchema } from "../workers/workerCard.ts";
@@ -68,15 +68,14 @@ export function selectNearestWorkers(
   radiusTenths: number,
   page: number,
 ): Promise<SearchRow[]> {
-  const parameters = { ...filter, ...getPageBounds(page), radiusTenths };
-  const probeSql = bindProbeSql(filter, radiusTenths / 10, parameters);
+  const probe = buildPreparedProbe(filter, radiusTenths / 10);
   return selectPreparedRows(
     database,
     searchRowSchema,
-    `${formatVisibleWorkersSql(filter, probeSql, SEARCH_ROW_COLUMNS_SQL)}
+    `${formatVisibleWorkersSql(filter, probe.sql, SEARCH_ROW_COLUMNS_SQL)}
      ORDER BY distance_tenths, rating_avg DESC, rating_count DESC, entries.worker_id
      LIMIT :limit OFFSET :offset`,
-    parameters,
+    { radiusTenths, ...filter, ...probe.parameters, ...getPageBounds(page) },
   );
 }
 
@@ -86,14 +85,13 @@ export async function selectWorkerCount(
   filter: SearchFilter,
   radiusTenths: number,
 ): Promise<number> {
-  const parameters = { ...filter, radiusTenths };
-  const probeSql = bindProbeSql(filter, radiusTenths / 10, parameters);
+  const probe = buildPreparedProbe(filter, radiusTenths / 10);
   const [row] = await selectPreparedRows(
     database,
     countRowSchema,
     `SELECT COUNT(*) AS count
-     FROM (${formatVisibleWorkersSql(filter, probeSql, "entries.worker_id")} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
-    parameters,
+     FROM (${formatVisibleWorkersSql(filter, probe.sql, "entries.worker_id")} LIMIT ${MAX_WORKER_COUNT}) AS visible`,
+    { radiusTenths, ...filter, ...probe.parameters },
   );
   return row?.count ?? 0;
 }
