@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import type { Language, Script } from "@/api/generated/endpoints";
 import { createI18n } from "@/i18n/createI18n";
@@ -24,8 +24,11 @@ interface Scene {
   launch(options?: LaunchOptions): Promise<TestUser>;
   /** Presses the first button whose name starts with `name`. */
   press(name: string): Promise<void>;
-  /** Saves the screen in both themes, at both sizes and with large text, under screenshots/. */
-  capture(name: string): Promise<void>;
+  /**
+   * Saves the screen in both themes, at both sizes and with large text, under screenshots/.
+   * `anchor` is scrolled to the middle of each size.
+   */
+  capture(name: string, anchor?: Locator): Promise<void>;
 }
 
 /** A sequence of steps that captures screens, run once in each language. */
@@ -48,28 +51,42 @@ export function defineScene(title: string, runScene: (scene: Scene) => Promise<v
           getButton(page, new RegExp(`^${name.replace(/[.*+?()[\]\\/]/g, "\\$&")}`))
             .first()
             .click(),
-        capture: (name) => captureVariants(page, `${locale}/${name}`),
+        capture: (name, anchor) => captureVariants(page, `${locale}/${name}`, anchor),
       });
     });
   }
 }
 
-async function captureVariants(page: Page, name: string) {
+async function captureVariants(page: Page, name: string, anchor?: Locator) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(ANIMATION_MS);
+    await waitForLayout(page, anchor);
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_MS / 3);
+      await page.waitForTimeout(ANIMATION_MS / 2);
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
     }
   }
   const largeTextStyle = await page.addStyleTag({ content: await buildLargeTextCss(page) });
-  await page.waitForTimeout(ANIMATION_MS);
+  await waitForLayout(page, anchor);
   await page.screenshot({ path: `screenshots/390-large-text/${name}.png` });
   await largeTextStyle.evaluate((style: Element) => style.remove());
 
   expect(await page.locator("body").innerText()).not.toMatch(RAW_KEY);
+}
+
+/** A change of size moves the scroll position, and restarts the spring of an open sheet. */
+async function waitForLayout(page: Page, anchor?: Locator) {
+  const readSheetTop = () =>
+    page.evaluate(() => document.querySelector("[role=dialog]")?.getBoundingClientRect().top);
+
+  await page.waitForTimeout(ANIMATION_MS / 2);
+  await anchor?.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await expect(async () => {
+    const sheetTop = await readSheetTop();
+    await page.waitForTimeout(ANIMATION_MS / 2);
+    expect(await readSheetTop()).toBe(sheetTop);
+  }).toPass({ intervals: [0] });
 }
 
 /**
@@ -80,7 +97,7 @@ function buildLargeTextCss(page: Page) {
   return page.evaluate(() => {
     const texts = [
       ...document.querySelectorAll<HTMLElement>(
-        ".is_Text, input, textarea, main :is(h1, h2, p, label, a, button)",
+        ".is_Text, [role=button][dir=auto], input, textarea, main :is(h1, h2, p, label, a, button)",
       ),
     ];
     const rules = texts.map((text, index) => {

@@ -59,7 +59,15 @@ export function SelectField<Values extends FieldValues, Output>({
           maxFontSizeMultiplier: 1.6,
           "aria-label": `${label}: ${selected?.label ?? placeholder}`,
         }}
-        flatListProps={{ role: "radiogroup", accessibilityLabel: label }}
+        flatListProps={{
+          role: "radiogroup",
+          accessibilityLabel: label,
+          ListHeaderComponent: (
+            <Text variant="subtitle" padding={16}>
+              {label}
+            </Text>
+          ),
+        }}
         onChange={(option: SelectOption) => onChange(option.value)}
         onFocus={Keyboard.dismiss}
         autoScroll={false}
@@ -90,6 +98,8 @@ export function SelectField<Values extends FieldValues, Output>({
             alignItems="center"
             gap={10}
             paddingHorizontal={16}
+            borderTopWidth={1}
+            borderColor="$border"
           >
             {option.icon && <Icon icon={option.icon} size={18} color="accent" />}
             <Text flex={1}>{option.label}</Text>

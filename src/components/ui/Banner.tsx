@@ -15,6 +15,8 @@ import { useAnnouncement } from "./useAnnouncement";
 
 interface BannerProps {
   message: string;
+  /** Follows `message`, which is then set in bold. */
+  detail?: string;
   tone?: Tone;
   icon?: LucideIcon;
   action?: { label: string; onPress(): void };
@@ -22,13 +24,14 @@ interface BannerProps {
 
 export function Banner({
   message,
+  detail,
   tone = "danger",
   icon = CircleAlert,
   action,
 }: BannerProps): ReactElement {
   const { foreground, background } = TONES[tone];
   const isAlert = tone === "danger" || tone === "warning";
-  useAnnouncement(isAlert ? message : undefined);
+  useAnnouncement(isAlert ? [message, detail].filter(Boolean).join(" ") : undefined);
 
   return (
     <ErrorAnchor error={tone === "danger" ? message : undefined}>
@@ -43,7 +46,16 @@ export function Banner({
         <Icon icon={icon} size={18} color={foreground} />
         <YStack flex={1} alignItems="flex-start">
           <Text variant="caption" color={`$${foreground}`}>
-            {message}
+            {detail ? (
+              <>
+                <Text variant="captionStrong" color={`$${foreground}`}>
+                  {message}
+                </Text>{" "}
+                {detail}
+              </>
+            ) : (
+              message
+            )}
           </Text>
           {action && (
             <Touchable

@@ -6,6 +6,7 @@ import { useOpenSheets } from "@/hooks/openSheets";
 import { GAP, GUTTER, SHEET_RADIUS } from "@/theme/metrics";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { Heading, Text } from "./Text";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 const CLOSE_ANIMATION_MS = 300;
 const HANDLE_AREA_HEIGHT = 24;
@@ -44,6 +45,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - HANDLE_AREA_HEIGHT - GAP;
+  const isNarrow = useIsNarrowScreen();
   const isMounted = useDelayedUnmount(isOpen);
   const { errorScroll, scrollProps } = useErrorScroll();
   useSheetRegistration(isOpen, onInterrupt);
@@ -97,7 +99,7 @@ export function BottomSheet({
             style={{ gap: GAP, paddingHorizontal: GUTTER, paddingBottom: insets.bottom + GAP }}
           >
             <YStack gap={6}>
-              <Heading variant="title">{title}</Heading>
+              <Heading variant={isNarrow ? "subtitle" : "title"}>{title}</Heading>
               {description && <Text color="$textSecondary">{description}</Text>}
             </YStack>
             <ErrorScrollContext value={errorScroll}>{children}</ErrorScrollContext>

@@ -5,10 +5,12 @@ import { YStack } from "tamagui";
 import { BRAND_GRADIENT, type Gradient } from "@/theme/colors";
 import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";
+import { useHasTabBar } from "./useBottomInset";
 import { useIsShortScreen } from "./useIsShortScreen";
 
 /** On a shorter screen the rings would push the action under the tab bar. */
 const MIN_HEIGHT_FOR_RINGS = 620;
+const MAX_MESSAGE_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -31,15 +33,18 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
   const isSmall = useIsShortScreen() || isCompact;
+  const hasWholeScreen = !useHasTabBar() && !isCompact;
+  const hasRings = hasWholeScreen || height >= MIN_HEIGHT_FOR_RINGS;
+  const smallPadding = hasWholeScreen ? 28 : 8;
   const tile = <IconTile icon={icon} gradient={gradient} size={isSmall ? 46 : 76} />;
 
   return (
-    <YStack alignItems="center" gap={8} paddingTop={isSmall ? 8 : 48} paddingBottom={12}>
-      {height < MIN_HEIGHT_FOR_RINGS ? tile : <Rings size={isSmall ? 112 : 208}>{tile}</Rings>}
+    <YStack alignItems="center" gap={8} paddingTop={isSmall ? smallPadding : 48} paddingBottom={12}>
+      {hasRings ? <Rings size={isSmall ? 112 : 208}>{tile}</Rings> : tile}
       <Heading variant={isSmall ? "subtitle" : "title"} textAlign="center">
         {title}
       </Heading>
-      <Text color="$textSecondary" textAlign="center">
+      <Text color="$textSecondary" textAlign="center" maxWidth={MAX_MESSAGE_WIDTH}>
         {message}
       </Text>
       {children && (

@@ -11,21 +11,32 @@ import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const ROW_PADDING = 16;
+
 export const Divider = styled(YStack, { height: 1, backgroundColor: "$border" });
 
+interface ListGroupProps {
+  /** Drops the card and aligns the rows with the gutter, for a sheet or a screen of `Section`s. */
+  isPlain?: boolean;
+  children: ReactNode;
+}
+
 /** A card of rows with dividers between them. It renders nothing without rows. */
-export function ListGroup({ children }: { children: ReactNode }): ReactElement | null {
+export function ListGroup({ isPlain, children }: ListGroupProps): ReactElement | null {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
 
+  const dividedRows = rows.map((row, index) => (
+    <Fragment key={row.key}>
+      {index > 0 && <Divider marginHorizontal={isPlain ? ROW_PADDING : 0} />}
+      {row}
+    </Fragment>
+  ));
+  if (isPlain) return <YStack marginHorizontal={-ROW_PADDING}>{dividedRows}</YStack>;
+
   return (
     <Card paddingHorizontal={0} paddingVertical={0} gap={0} overflow="hidden">
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      {dividedRows}
     </Card>
   );
 }
@@ -84,7 +95,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: GAP,
-    paddingHorizontal: 16,
+    paddingHorizontal: ROW_PADDING,
     paddingVertical: 10,
   },
 });

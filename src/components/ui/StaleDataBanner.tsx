@@ -30,21 +30,21 @@ export function StaleDataBanner({
   if (updatedAt === undefined || (isOnline && !error && copyNote === undefined)) return null;
 
   const time = formatDateTime(t, updatedAt);
-  if (hasFailureCode(error, "update_required")) {
-    const sentences = [t("offline.update.since", { time }), copyNote, offlineHint];
-    return <Banner tone="warning" message={sentences.filter(Boolean).join(" ")} />;
-  }
+  const offlineDetail = [copyNote, offlineHint].filter(Boolean).join(" ");
+  if (hasFailureCode(error, "update_required"))
+    return (
+      <Banner tone="warning" message={t("offline.update.since", { time })} detail={offlineDetail} />
+    );
 
   const isOffline = !isOnline || hasFailureCode(error, "network");
-  const sentences = isOffline
-    ? [t("common.offlineSince", { time }), copyNote, offlineHint]
-    : [t(error ? "common.refreshFailed" : "offline.stillLoading", { time }), copyNote];
+  const onlineKey = error ? "common.refreshFailed" : "offline.stillLoading";
 
   return (
     <Banner
       tone="warning"
       icon={isOffline ? WifiOff : undefined}
-      message={sentences.filter(Boolean).join(" ")}
+      message={t(isOffline ? "common.offlineSince" : onlineKey, { time })}
+      detail={isOffline ? offlineDetail : copyNote}
       action={isOnline && error ? { label: t("common.retry"), onPress: onRetry } : undefined}
     />
   );

@@ -107,14 +107,16 @@ function TabBadge({ value }: { value: string | number }): ReactElement {
   return (
     <YStack
       position="absolute"
-      top={-6}
-      left={13}
-      minWidth={17}
-      height={17}
+      top={-7}
+      left={12}
+      minWidth={19}
+      height={19}
       alignItems="center"
       justifyContent="center"
-      paddingHorizontal={4}
-      borderRadius={9}
+      paddingHorizontal={3}
+      borderRadius={PILL_RADIUS}
+      borderWidth={1.5}
+      borderColor="$card"
       backgroundColor="$danger"
     >
       <Text variant="micro" color="$card" numberOfLines={1} maxFontSizeMultiplier={1}>

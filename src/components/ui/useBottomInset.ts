@@ -8,8 +8,12 @@ export function useSafeBottom(): number {
   return Math.max(useSafeAreaInsets().bottom, GAP);
 }
 
+export function useHasTabBar(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** The padding that keeps the end of scrolling content clear of the tab bar and the home bar. */
 export function useBottomInset(): number {
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useHasTabBar();
   return useSafeBottom() + (hasTabBar ? TAB_BAR_HEIGHT : 0) + GAP;
 }
