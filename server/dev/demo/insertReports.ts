@@ -59,7 +59,7 @@ export async function insertReports(
     await fileReport(transaction, {
       target,
       reporterId: reporterId ?? getCyclicItem(people.otherClients, index).id,
-      entry: { text: null, subject: null, ...snapshot, ...fields },
+      entry: { text: null, subject: null, review_count: null, ...snapshot, ...fields },
       now: addMilliseconds(now, -(index + 1) * REPORT_INTERVAL_MS),
     });
   }

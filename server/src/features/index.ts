@@ -4,6 +4,7 @@ import { accountSettingsRoutes } from "./accountSettings/routes.ts";
 import { purgeExpiredCredentialsJob } from "./auth/jobs.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { contactRoutes } from "./contacts/routes.ts";
+import { logDeletionsJob, purgeRetainedPhonesJob } from "./deletion/jobs.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
 import { updateCityIndexesJob } from "./geocoding/jobs.ts";
 import { geocodingRoutes } from "./geocoding/routes.ts";
@@ -33,7 +34,6 @@ import { shopSuggestionRoutes } from "./shopSuggestions/routes.ts";
 import { purgeInteractionsJob } from "./statistics/jobs.ts";
 import { statisticsRoutes } from "./statistics/routes.ts";
 import { supportRoutes } from "./support/routes.ts";
-import { purgeExpiredSuspensionsJob } from "./suspensions/jobs.ts";
 import { translatePendingDescriptionsJob } from "./translations/jobs.ts";
 import { workerRoutes } from "./workers/routes.ts";
 
@@ -69,10 +69,11 @@ export const routes: Route[] = [
 ];
 
 export const jobs: Job[] = [
+  logDeletionsJob,
   purgeExpiredCredentialsJob,
   purgeInteractionsJob,
-  purgeExpiredSuspensionsJob,
   purgePhotosJob,
+  purgeRetainedPhonesJob,
   purgeSeenNoticesJob,
   sendOrderRemindersJob,
   translatePendingDescriptionsJob,

@@ -35,11 +35,11 @@ it("accepts the retry of a failed upload", async () => {
 it("purges the file that a partly failed upload left", async () => {
   failNextWrite();
   await uploadPhoto(await createUser(server));
-  expect(server.photoStorage.files.size).toBe(1);
+  expect(server.photoStorage.countPhotoFiles()).toBe(1);
 
   server.clock.advanceBy(DAY_MS);
   await purgePhotos(server.context);
-  expect(server.photoStorage.files.size).toBe(0);
+  expect(server.photoStorage.countPhotoFiles()).toBe(0);
 });
 
 it("reports a failed read as a storage failure, not as a missing photo", async () => {
@@ -59,5 +59,5 @@ it("deletes an account while the store fails, and its photos afterwards", async 
   await client.api.delete("/account").send({ code }).expect(204);
   deleteFile.mockRestore();
   await purgePhotos(server.context);
-  expect(server.photoStorage.files.size).toBe(0);
+  expect(server.photoStorage.countPhotoFiles()).toBe(0);
 });

@@ -22,7 +22,7 @@ export const ENUMS = {
   HideTargetType: ["worker", "shop", "review_author"],
   ReportTargetType: ["worker", "shop", "review", "order"],
   ReportReason: ["fake", "abusive", "wrong_info", "spam", "other"],
-  DecisionTargetType: ["worker", "shop", "review", "order", "user"],
+  DecisionTargetType: ["worker", "shop", "review", "order", "deleted_account", "user"],
   ModerationAction: [
     "dismiss",
     "remove_review",
@@ -34,6 +34,7 @@ export const ENUMS = {
     "suspend_profile",
     "suspend_account",
     "restore_account",
+    "suspend_phone",
     "hide_shop",
   ],
   ShopType: [
@@ -134,6 +135,7 @@ export const ENUMS = {
     "account_suspended",
     "decision_undone",
   ],
+  StoredReportTargetType: ["worker", "shop", "review", "order", "deleted_account"],
   ReportSubject: ["review", "reply", "photo", "client", "worker"],
   AutomaticReportRule: ["repeat_client", "new_accounts", "returning_account"],
   ReportState: ["open", "dismissed", "actioned"],

@@ -1684,14 +1684,15 @@ export type HideInput = {
   target_type: HideTargetType;
   target_id: string;
 };
-export type ReportTargetType = "worker" | "shop" | "review" | "order";
+export type StoredReportTargetType =
+  "worker" | "shop" | "review" | "order" | "deleted_account";
 export type ReportReason = "fake" | "abusive" | "wrong_info" | "spam" | "other";
 export type ReportSubject = "review" | "reply" | "photo" | "client" | "worker";
 export type AutomaticReportRule =
   "repeat_client" | "new_accounts" | "returning_account";
 export type ReportState = "open" | "dismissed" | "actioned";
 export type Report = {
-  target_type: ReportTargetType;
+  target_type: StoredReportTargetType;
   target_id: string;
   id: string;
   /** The first of `reasons` */
@@ -1707,6 +1708,7 @@ export type Report = {
   state: ReportState;
   created_at: string;
 };
+export type ReportTargetType = "worker" | "shop" | "review" | "order";
 export type ReportInput = {
   target_type: ReportTargetType;
   target_id: string;
@@ -1719,7 +1721,8 @@ export type ReportInput = {
 };
 export type Block = {
   user_id: string;
-  display_name: string;
+  /** Null when deleted */
+  display_name: string | null;
   photo_url: string | null;
   created_at: string;
 };
@@ -1748,6 +1751,7 @@ export type ModerationAction =
   | "suspend_profile"
   | "suspend_account"
   | "restore_account"
+  | "suspend_phone"
   | "hide_shop";
 export type OwnDecision = {
   id: string;
@@ -1856,10 +1860,27 @@ export type UserPreview = {
   photo_url: string | null;
   created_at: string;
 };
+export type DeletedAccountPreview = {
+  type: "deleted_account";
+  id: string;
+  /** False while other users cannot see the target */
+  is_visible: boolean;
+  /** Null without a profile */
+  profile_status: WorkerProfileStatus | null;
+  is_account_suspended: boolean;
+  deleted_at: string;
+  /** The account that has the phone number now */
+  successor_id: string | null;
+};
 export type TargetPreview =
-  WorkerPreview | ShopPreview | ReviewPreview | OrderPreview | UserPreview;
+  | WorkerPreview
+  | ShopPreview
+  | ReviewPreview
+  | OrderPreview
+  | UserPreview
+  | DeletedAccountPreview;
 export type ModerationQueueItem = {
-  target_type: ReportTargetType;
+  target_type: StoredReportTargetType;
   target_id: string;
   is_priority: boolean;
   report_count: number;
@@ -1881,7 +1902,7 @@ export type ModerationQueuePage = {
   open_count: number;
 };
 export type DecisionTargetType =
-  "worker" | "shop" | "review" | "order" | "user";
+  "worker" | "shop" | "review" | "order" | "deleted_account" | "user";
 export type ModerationDecision = {
   target_type: DecisionTargetType;
   target_id: string;

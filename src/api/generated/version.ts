@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "08d20226f81a8c39";
+export const API_VERSION = "240d8f55e2552f15";

@@ -9,6 +9,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { formatUserName } from "@/features/account/formatUserName";
 import { useBlockActions } from "@/features/moderation/useBlockActions";
 import { usePagedList } from "@/hooks/usePagedList";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
@@ -18,14 +19,18 @@ function BlockedListItem({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
   const { unblockUser } = useBlockActions();
   const time = useRelativeTime(block.created_at);
+  const name = formatUserName(t, block);
+  const isDeleted = block.display_name === null;
 
   return (
     <RestorableItem
       leading={<Avatar name={block.display_name} photoUrl={block.photo_url} size={44} />}
-      name={block.display_name}
-      caption={t("moderation.blocked.since", { time })}
+      name={name}
+      caption={
+        isDeleted ? t("moderation.blocked.retained") : t("moderation.blocked.since", { time })
+      }
       actionLabel={t("moderation.block.unblock")}
-      onRestore={() => unblockUser({ id: block.user_id, display_name: block.display_name })}
+      onRestore={() => unblockUser({ id: block.user_id, display_name: name })}
     />
   );
 }

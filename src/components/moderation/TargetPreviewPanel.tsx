@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type {
+  DeletedAccountPreview,
   ReviewPreview,
   ShopPreview,
   TargetPreview,
@@ -16,6 +17,7 @@ import { formatUserName } from "@/features/account/formatUserName";
 import { formatWeeklyHours } from "@/features/hours/weeklyHours";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { formatTradeNames } from "@/features/trades/trades";
+import { formatDateTime } from "@/i18n/formatters";
 import { FIELD_RADIUS, GAP } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
 import { OrderEvidence } from "./OrderEvidence";
@@ -109,6 +111,29 @@ function ReviewContent({ review }: { review: ReviewPreview }): ReactElement {
   );
 }
 
+function DeletedAccountContent({ account }: { account: DeletedAccountPreview }): ReactElement {
+  const { t } = useTranslation();
+  const time = formatDateTime(t, account.deleted_at);
+  return (
+    <XStack alignItems="center" gap={GAP}>
+      <Avatar name={null} size={44} />
+      <YStack flex={1}>
+        <Text variant="captionStrong">
+          {t("moderation.preview.deletedAccount.deletedAt", { time })}
+        </Text>
+        <Text variant="caption">
+          {t(`moderation.preview.deletedAccount.${account.successor_id ? "reused" : "unused"}`)}
+        </Text>
+        {account.is_account_suspended && (
+          <Text variant="captionStrong" color="$warning">
+            {t("moderation.outcomes.suspend_phone")}
+          </Text>
+        )}
+      </YStack>
+    </XStack>
+  );
+}
+
 /** The reported content, untruncated and in its original language. */
 export function TargetPreviewPanel({
   preview,
@@ -130,6 +155,7 @@ export function TargetPreviewPanel({
       {preview?.type === "shop" && <ShopContent shop={preview} />}
       {preview?.type === "review" && <ReviewContent review={preview} />}
       {preview?.type === "order" && <OrderEvidence order={preview} />}
+      {preview?.type === "deleted_account" && <DeletedAccountContent account={preview} />}
       {preview?.type === "user" && (
         <Text variant="bodyStrong">{preview.display_name ?? t("moderation.user.noName")}</Text>
       )}

@@ -15,6 +15,7 @@ const SANCTIONS = [
   "require_edit",
   "suspend_profile",
   "suspend_account",
+  "suspend_phone",
 ] as const satisfies ModerationAction[];
 export type Sanction = (typeof SANCTIONS)[number];
 

@@ -1,7 +1,7 @@
 import type { TargetPreview } from "@/api/generated/endpoints";
 
 export interface TargetLink {
-  name: "profile" | "shop" | "account" | "author" | "client" | "worker";
+  name: "profile" | "shop" | "account" | "author" | "client" | "worker" | "successor";
   id: string;
 }
 
@@ -15,6 +15,9 @@ export function listTargetLinks(preview: TargetPreview): TargetLink[] {
       break;
     case "user":
       links.push({ name: "account", id: preview.id });
+      break;
+    case "deleted_account":
+      if (preview.successor_id) links.push({ name: "successor", id: preview.successor_id });
       break;
     case "shop":
       if (preview.is_visible) links.push({ name: "shop", id: preview.id });

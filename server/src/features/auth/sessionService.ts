@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
 import { getMetrics } from "../../metrics/metrics.ts";
 import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
-import { inheritSuspensions } from "../suspensions/service.ts";
+import { claimRetainedPhone } from "../suspensions/phoneService.ts";
 import { updateSessionSeed } from "./codeRepository.ts";
 import { createCodeExpiredError, runWithVerifiedCode } from "./codeService.ts";
 import type { SignInResult } from "./schemas.ts";
@@ -51,11 +51,12 @@ export function signIn(
   { code, language, ...request }: { phone: string; code: string; language: Language },
 ): Promise<SignInResult> {
   const phone = requireValidPhone(request.phone).number;
+  const { secret } = context.settings;
   const now = context.clock.now();
 
   return runWithVerifiedCode(context, { phone, code }, async (transaction, stored) => {
     const seed = stored.session_seed ?? randomBytes(TOKEN_BYTES).toString("hex");
-    const token = computeKeyedHash(context.settings.secret, `${seed}:${code}`);
+    const token = computeKeyedHash(secret, `${seed}:${code}`);
     const tokenHash = computeHash(token);
 
     if (stored.session_seed !== null) {
@@ -65,7 +66,7 @@ export function signIn(
     }
 
     const user = await upsertAccount(transaction, { phone, language, now });
-    await inheritSuspensions(transaction, context, user);
+    await claimRetainedPhone(transaction, { userId: user.id, phone, secret, now });
     await insertSession(transaction, { tokenHash, userId: user.id, now, isUsed: false });
     await updateSessionSeed(transaction, stored.phone_hash, seed);
     getMetrics(context).signIns.inc();

@@ -27,17 +27,38 @@ const SELECT_USER_BLOCKS_SQL = `
   LEFT JOIN worker_profiles AS profile ON profile.user_id = users.id AND profile.status = 'active'
   WHERE blocks.blocker_id = :userId`;
 
-export function selectBlockDirections(
+/** The SQL condition that a user has blocked a deleted account with the phone of `holderId`. */
+function formatHasBlockedPhoneSql(blockerId: string, holderId: string): string {
+  return `EXISTS (
+    SELECT 1 FROM retained_phones WHERE retained_phones.holder_id = ${holderId}
+      AND ${formatHasBlockedSql(blockerId, "retained_phones.user_id")}
+  )`;
+}
+
+/** Only `has_blocked`, the user's own block of that very account, may be disclosed to them. */
+export function selectBlockState(
   database: Database,
   pair: UserPair,
-): Promise<{ has_blocked: boolean; is_blocked: boolean }> {
+): Promise<{ has_blocked: boolean; has_undisclosed_block: boolean }> {
   return selectRow(
     database,
-    z.object({ has_blocked: booleanColumn, is_blocked: booleanColumn }),
+    z.object({ has_blocked: booleanColumn, has_undisclosed_block: booleanColumn }),
     `SELECT ${formatHasBlockedSql(":userId", ":otherUserId")} AS has_blocked,
-       ${formatHasBlockedSql(":otherUserId", ":userId")} AS is_blocked`,
+       ${formatHasBlockedSql(":otherUserId", ":userId")}
+       OR ${formatHasBlockedPhoneSql(":otherUserId", ":userId")}
+       OR ${formatHasBlockedPhoneSql(":userId", ":otherUserId")} AS has_undisclosed_block`,
     pair,
   );
+}
+
+export async function isBlockedByAnyone(database: Database, userId: string): Promise<boolean> {
+  const row = await selectRow(
+    database,
+    z.object({ is_blocked: booleanColumn }),
+    "SELECT EXISTS (SELECT 1 FROM blocks WHERE blocked_id = :userId) AS is_blocked",
+    { userId },
+  );
+  return row.is_blocked;
 }
 
 /** Whether the two users are the parties of an order, and neither account is deleted. */
@@ -91,8 +112,10 @@ export async function deleteBlock(database: Database, pair: UserPair): Promise<v
   );
 }
 
-/** Deletes the user's own blocks, and other users' blocks of the user. */
-export async function deleteUserBlocks(transaction: Database, userId: string): Promise<void> {
+export async function deleteOwnBlocks(transaction: Database, userId: string): Promise<void> {
   await executeStatement(transaction, "DELETE FROM blocks WHERE blocker_id = :userId", { userId });
+}
+
+export async function deleteReceivedBlocks(transaction: Database, userId: string): Promise<void> {
   await executeStatement(transaction, "DELETE FROM blocks WHERE blocked_id = :userId", { userId });
 }

@@ -8,7 +8,7 @@ export const blockInputSchema = blockTargetSchema.meta({ id: "BlockInput" });
 
 export const blockSchema = blockTargetSchema
   .extend({
-    display_name: z.string(),
+    display_name: z.string().nullable().meta({ description: "Null when deleted" }),
     photo_url: z.string().nullable(),
     created_at: timestampSchema,
   })

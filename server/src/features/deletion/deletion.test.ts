@@ -62,9 +62,9 @@ it("leaves a failed file removal to the purge job", async () => {
   await uploadReviewPhoto(user, server.clock.now());
   vi.spyOn(server.photoStorage, "deleteFile").mockRejectedValueOnce(new Error("storage failure"));
   await deleteAccount(server, user);
-  expect(server.photoStorage.files.size).toBe(2);
+  expect(server.photoStorage.countPhotoFiles()).toBe(2);
   await purgePhotos(server.context);
-  expect(server.photoStorage.files.size).toBe(0);
+  expect(server.photoStorage.countPhotoFiles()).toBe(0);
 });
 
 it.each(["/reviews/photo", "/account/worker-profile/photo"])(
@@ -82,7 +82,7 @@ it.each(["/reviews/photo", "/account/worker-profile/photo"])(
       .field("captured_at", server.clock.now().toISOString())
       .attach("photo", await createImage().toBuffer(), "photo.jpg")
       .expect(401);
-    expect(server.photoStorage.files.size).toBe(0);
+    expect(server.photoStorage.countPhotoFiles()).toBe(0);
   },
 );
 
@@ -106,7 +106,7 @@ it.each(["client", "worker"] as const)(
     const [rows] = await server.pool.query(
       `SELECT id FROM orders WHERE state = 'requested'
      UNION SELECT id FROM reviews WHERE author_id IS NOT NULL
-     UNION SELECT id FROM reports
+     UNION SELECT id FROM reports WHERE target_type <> 'deleted_account'
      UNION SELECT user_id FROM hides`,
     );
     expect(rows).toEqual([]);

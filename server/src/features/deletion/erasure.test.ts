@@ -27,8 +27,10 @@ import {
 import { NEW_SHOP, suggestShop } from "../../../test/shopSuggestionFactories.ts";
 import { listTableNames } from "../../../test/testDatabase.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { DAY_MS } from "../../domain/time.ts";
 import { buildWeeklyHours } from "../hours/weekIntervals.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
+import { purgeRetainedPhonesJob } from "./jobs.ts";
 
 const server = setUpTestServer(() => ({
   translator: { translateText: async () => "Translation about Zafarbek" },
@@ -120,13 +122,33 @@ describe("deleting an account that has used every feature", () => {
     expect(await findTablesContaining(traces)).toContain("description_translations");
     await deleteAccount(server, user);
     await expect.poll(() => findTablesContaining(traces)).toEqual([]);
-    expect([...server.photoStorage.files.keys()]).toEqual([]);
+    expect(server.photoStorage.countPhotoFiles()).toBe(0);
   });
 
-  it("keeps the id only in the anonymous user row, orders and decisions", async () => {
+  it("keeps the id only in the anonymous user row, orders, decisions and what is retained", async () => {
     const { user } = await createUserOfEveryFeature();
-    expect(await findTablesContaining([user.id])).toContain("reports");
     await deleteAccount(server, user);
+    await expect
+      .poll(() => findTablesContaining([user.id]))
+      .toEqual(["blocks", "moderation_decisions", "orders", "reports", "retained_phones", "users"]);
+  });
+
+  it("erases the user's own blocks and reports", async () => {
+    const { user } = await createUserOfEveryFeature();
+    await deleteAccount(server, user);
+    const [rows] = await server.pool.query(
+      `SELECT blocker_id FROM blocks WHERE blocker_id = :id
+       UNION SELECT reporter_id FROM reports WHERE reporter_id = :id`,
+      { id: user.id },
+    );
+    expect(rows).toEqual([]);
+  });
+
+  it("retains nothing after 12 months", async () => {
+    const { user } = await createUserOfEveryFeature();
+    await deleteAccount(server, user);
+    server.clock.advanceBy(365 * DAY_MS);
+    await purgeRetainedPhonesJob.run(server.context, new AbortController().signal);
     await expect
       .poll(() => findTablesContaining([user.id]))
       .toEqual(["moderation_decisions", "orders", "users"]);

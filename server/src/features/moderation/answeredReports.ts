@@ -13,6 +13,7 @@ function isEntryAnswered(entry: ReportEntry, input: DecisionInput): boolean {
     case "dismiss":
     case "remove_review":
     case "hide_shop":
+    case "suspend_phone":
       return true;
     case "remove_reply":
       return subject ? subject === "reply" : REPLY_REASONS.includes(entry.reason);

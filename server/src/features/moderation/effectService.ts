@@ -8,7 +8,12 @@ import { reportReturningAccount } from "../reports/service.ts";
 import { setReviewVisibility } from "../reviews/removalService.ts";
 import { updateReplyStatus } from "../reviews/repository.ts";
 import { updateShopStatus } from "../shops/recordRepository.ts";
-import { updateSuspensionLift, upsertSuspension } from "../suspensions/repository.ts";
+import {
+  liftPhoneSuspension,
+  updateSuspensionLift,
+  upsertPhoneSuspension,
+  upsertSuspension,
+} from "../suspensions/repository.ts";
 import { updateWorkerProfile } from "../workers/repository.ts";
 import type { DecisionRecord } from "./decisionRepository.ts";
 import type { Action } from "./schemas.ts";
@@ -28,12 +33,14 @@ const NOTICE_KINDS: Partial<Record<Action, DecisionNoticeKind>> = {
   approve_profile: "profile_approved",
   suspend_profile: "profile_suspended",
   suspend_account: "account_suspended",
+  suspend_phone: "account_suspended",
   restore_account: "decision_undone",
 };
 
 const SUSPENDED_ROLES: Partial<Record<Action, ParticipantRole>> = {
   suspend_profile: "worker",
   suspend_account: "client",
+  suspend_phone: "client",
 };
 
 const PROFILE_STATUSES = {
@@ -54,9 +61,9 @@ export function getSuspendedRole(action: Action, isApplied: boolean): Participan
   return (effectiveAction && SUSPENDED_ROLES[effectiveAction]) ?? null;
 }
 
-async function setContentEffect(
+async function setTargetEffect(
   transaction: Database,
-  { action, target_id, photo_id, subjects }: DecisionRecord,
+  { action, target_id, reason, photo_id, subjects }: DecisionRecord,
   isApplied: boolean,
 ): Promise<void> {
   switch (action) {
@@ -70,11 +77,14 @@ async function setContentEffect(
     case "remove_reply":
       return updateReplyStatus(transaction, target_id, isApplied ? "removed" : "visible");
     case "remove_photo":
-      if (photo_id)
-        await updatePhotoState(transaction, photo_id, isApplied ? "withheld" : "attached");
-      return;
+      if (!photo_id) return;
+      return updatePhotoState(transaction, photo_id, isApplied ? "withheld" : "attached");
     case "hide_shop":
       return updateShopStatus(transaction, target_id, isApplied ? "hidden" : "visible");
+    case "suspend_phone":
+      return isApplied
+        ? upsertPhoneSuspension(transaction, { deletedUserId: target_id, reason })
+        : liftPhoneSuspension(transaction, target_id);
   }
 }
 
@@ -99,6 +109,11 @@ async function setStandingEffect(
         : updateSuspensionLift(transaction, { userId, scope: "account" }, true);
     case "restore_account":
       return updateSuspensionLift(transaction, { userId, scope: "account" }, isApplied);
+    case "suspend_phone":
+      // The profile waits, as one that is created after this decision would.
+      if (previous_status !== "active" && previous_status !== "edit_required") return;
+      await updateWorkerProfile(transaction, userId, { status: "pending_approval" });
+      return reportReturningAccount(transaction, userId, now);
   }
 }
 
@@ -111,7 +126,7 @@ export async function setDecisionEffect(
   decision: DecisionRecord,
   { isApplied, now }: { isApplied: boolean; now: Date },
 ): Promise<DecisionEvents> {
-  await setContentEffect(transaction, decision, isApplied);
+  await setTargetEffect(transaction, decision, isApplied);
 
   const userIds = [...new Set(decision.subjects.flatMap(({ user_id }) => user_id ?? []))];
   const effectiveAction = getEffectiveAction(decision.action, isApplied);

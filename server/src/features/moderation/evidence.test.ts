@@ -84,8 +84,8 @@ describe("a reported profile that the worker cleans up", () => {
 
   it("is erased, with the photo, when the worker's account is deleted", async () => {
     await deleteAccount(server, (await cleanUpProfile()).worker);
-    expect((await server.pool.query("SELECT * FROM report_entries"))[0]).toEqual([]);
-    await expect.poll(() => server.photoStorage.files.size).toBe(0);
+    expect((await fetchFirstItem()).item.snapshots).toEqual([]);
+    await expect.poll(() => server.photoStorage.countPhotoFiles()).toBe(0);
   });
 });
 
@@ -101,7 +101,7 @@ it("erases the photo of a reported review when its author's account is deleted",
   await postReport(worker, toTarget("review", review)).expect(201);
   await deleteAccount(server, client);
   expect((await fetchFirstItem()).item.snapshots).toEqual([]);
-  await expect.poll(() => server.photoStorage.files.size).toBe(0);
+  await expect.poll(() => server.photoStorage.countPhotoFiles()).toBe(0);
 });
 
 describe("a reported work photo", () => {
@@ -182,9 +182,11 @@ describe("a reported order", () => {
     expect(getFailure(response)).toEqual([404, "not_found"]);
   });
 
-  it("leaves the queue when the reported client's account is deleted", async () => {
+  it("gives way to the deleted account of the reported client", async () => {
     const { client, moderator } = await reportOrder("worker");
     await deleteAccount(server, client);
-    expect((await fetchQueue(moderator)).items).toEqual([]);
+    expect((await fetchQueue(moderator)).items).toMatchObject([
+      toTarget("deleted_account", client),
+    ]);
   });
 });

@@ -4,7 +4,7 @@ import type { ProfileStatus } from "../workers/schemas.ts";
 import type { Preview } from "./previewSchemas.ts";
 import { ACTIONS_BY_TARGET_TYPE, type Action } from "./schemas.ts";
 
-/** The owner of a profile or account, or both parties of a review or order. */
+/** The owner of a profile, account or phone number, or both parties of a review or order. */
 export function getConcernedUserIds(preview: Preview | null): string[] {
   switch (preview?.type) {
     case "worker":
@@ -14,6 +14,8 @@ export function getConcernedUserIds(preview: Preview | null): string[] {
       return preview.author ? [preview.worker.id, preview.author.id] : [preview.worker.id];
     case "order":
       return [preview.worker.id, preview.client.id];
+    case "deleted_account":
+      return preview.successor_id ? [preview.id, preview.successor_id] : [preview.id];
     default:
       return [];
   }
@@ -60,6 +62,7 @@ export function isApplicable(action: Action, preview: Preview | null): boolean {
     case "suspend_profile":
       return status !== null && status !== "suspended";
     case "suspend_account":
+    case "suspend_phone":
       return !isSuspended;
     case "restore_account":
       return isSuspended;
@@ -122,5 +125,8 @@ export function canUndoDecision(
       return isLatest && isSuspended;
     case "restore_account":
       return isLatest && !isSuspended;
+    case "suspend_phone":
+      // A successor's suspension is lifted on that account, with `restore_account`.
+      return preview.type === "deleted_account" && !preview.successor_id && isSuspended;
   }
 }

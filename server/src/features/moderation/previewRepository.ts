@@ -17,6 +17,7 @@ import {
 import { formatIsSuspendedSql } from "../suspensions/repository.ts";
 import { workerCardRowSchema } from "../workers/workerCard.ts";
 import {
+  deletedAccountPreviewSchema,
   orderPreviewSchema,
   shopPreviewSchema,
   userPreviewSchema,
@@ -73,6 +74,11 @@ const userRowSchema = userPreviewSchema
     photo_url: row.photo_id && getPhotoUrl(row.photo_id),
   }));
 
+const deletedAccountRowSchema = deletedAccountPreviewSchema.extend({
+  is_visible: booleanColumn,
+  is_account_suspended: booleanColumn,
+});
+
 /** The photo of a removed review is not served, so the preview has none. */
 function toReviewPreview(row: ReviewRow): ReviewPreview {
   const isVisible = row.status === "visible";
@@ -127,9 +133,19 @@ const PREVIEW_QUERIES: Record<Preview["type"], { rowSchema: z.ZodType<Preview>; 
           FROM users LEFT JOIN worker_profiles AS profile ON profile.user_id = users.id
           WHERE users.id IN (:ids) AND deleted_at IS NULL`,
   },
+  deleted_account: {
+    rowSchema: deletedAccountRowSchema,
+    sql: `SELECT 'deleted_account' AS type, users.id, TRUE AS is_visible, users.deleted_at,
+            successor.id AS successor_id, profile.status AS profile_status,
+            ${formatIsSuspendedSql("phones.holder_id")} AS is_account_suspended
+          FROM retained_phones AS phones JOIN users ON users.id = phones.user_id
+          LEFT JOIN users AS successor ON successor.id = holder_id AND successor.deleted_at IS NULL
+          LEFT JOIN worker_profiles AS profile ON profile.user_id = successor.id
+          WHERE phones.user_id IN (:ids)`,
+  },
 };
 
-/** One query per target type. A target has no preview once it, or a party to it, is deleted. */
+/** One query per target type. Content has no preview once it, or a party to it, is deleted. */
 export async function selectPreviews(
   database: Database,
   targets: PreviewTarget[],

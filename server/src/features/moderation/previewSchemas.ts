@@ -98,6 +98,20 @@ export const userPreviewSchema = z
   })
   .meta({ id: "UserPreview" });
 
+/** The standing is that of the latest account with the same phone number. */
+export const deletedAccountPreviewSchema = z
+  .object({
+    type: z.literal("deleted_account"),
+    ...previewFields,
+    ...standingFields,
+    deleted_at: timestampSchema,
+    successor_id: z
+      .string()
+      .nullable()
+      .meta({ description: "The account that has the phone number now" }),
+  })
+  .meta({ id: "DeletedAccountPreview" });
+
 export const previewSchema = z
   .union([
     workerPreviewSchema,
@@ -105,6 +119,7 @@ export const previewSchema = z
     reviewPreviewSchema,
     orderPreviewSchema,
     userPreviewSchema,
+    deletedAccountPreviewSchema,
   ])
   .meta({ id: "TargetPreview" });
 export type Preview = z.infer<typeof previewSchema>;

@@ -59,12 +59,14 @@ it("ends a target's priority when one of its three reporters is deleted", async 
   ]);
 });
 
-it("removes a deleted worker's profile and reviews from the queue", async () => {
+it("replaces a deleted worker's profile and reviews with the deleted account", async () => {
   const parties = await createParties(server);
   await createReport(server, toTarget("review", await createReview(server, parties)));
   await createReport(server, toTarget("worker", parties.worker));
   await deleteAccount(server, parties.worker);
-  expect(await fetchQueue(await createModerator(server))).toMatchObject(EMPTY_QUEUE);
+  expect((await fetchQueue(await createModerator(server))).items).toMatchObject([
+    { ...toTarget("deleted_account", parties.worker), report_count: 1 },
+  ]);
 });
 
 it("answers every request when reports, a decision, an undo and deletions race", async () => {

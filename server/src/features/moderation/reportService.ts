@@ -14,7 +14,13 @@ import { lockTarget } from "./targetService.ts";
 
 function buildEntry(preview: Preview, reporterId: string, input: ReportInput): NewEntry {
   const { reason, text, subject, photo_url: photoUrl } = input;
-  const entry = { reason, text: text || null, subject: null, ...takeSnapshot(preview) };
+  const entry = {
+    reason,
+    text: text || null,
+    subject: null,
+    review_count: null,
+    ...takeSnapshot(preview),
+  };
   if (preview.type === "review") return { ...entry, subject: subject ?? null };
   if (preview.type === "order") {
     if (reporterId === preview.client.id) return { ...entry, subject: "worker" };

@@ -3,7 +3,7 @@ import { createPageSchema } from "../../domain/paging.ts";
 import { reportReasonSchema } from "../../domain/reportReason.ts";
 import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
-import { reportSchema, targetSchema } from "../reports/schemas.ts";
+import { reportSchema, storedTargetSchema } from "../reports/schemas.ts";
 import { userNameSchema } from "../reviews/schemas.ts";
 import { previewSchema, snapshotSchema, type Preview } from "./previewSchemas.ts";
 
@@ -21,6 +21,7 @@ export const actionSchema = z
     "suspend_profile",
     "suspend_account",
     "restore_account",
+    "suspend_phone",
     "hide_shop",
   ])
   .meta({ id: "ModerationAction" });
@@ -33,11 +34,12 @@ export const ACTIONS_BY_TARGET_TYPE: Record<Preview["type"], Action[]> = {
   review: ["dismiss", "remove_reply", "remove_review"],
   order: ["dismiss", "suspend_account", "suspend_profile"],
   user: ["restore_account", "remove_reviews", "suspend_account"],
+  deleted_account: ["dismiss", "suspend_phone"],
 };
 
-const decisionTargetSchema = targetSchema.extend({
+const decisionTargetSchema = storedTargetSchema.extend({
   target_type: z
-    .enum([...targetSchema.shape.target_type.options, "user"])
+    .enum([...storedTargetSchema.shape.target_type.options, "user"])
     .meta({ id: "DecisionTargetType" }),
 });
 
@@ -51,7 +53,7 @@ export const reasonCountSchema = z
   .object({ reason: reportReasonSchema, count: z.int() })
   .meta({ id: "ReasonCount" });
 
-export const queueItemSchema = targetSchema
+export const queueItemSchema = storedTargetSchema
   .extend({
     is_priority: z.boolean(),
     report_count: z.int(),

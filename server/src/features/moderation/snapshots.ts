@@ -4,7 +4,12 @@ import {
   getPhotoUrl,
   getThumbnailFileName,
 } from "../photos/photoFiles.ts";
-import type { ReportEntry, Snapshot, StoredReport } from "../reports/storedReport.ts";
+import {
+  EMPTY_SNAPSHOT,
+  type ReportEntry,
+  type Snapshot,
+  type StoredReport,
+} from "../reports/storedReport.ts";
 import type { Preview, ReportSnapshot } from "./previewSchemas.ts";
 
 export const REPORT_PHOTO_PATH = "/photos/reported/";
@@ -30,7 +35,7 @@ export function takeSnapshot(preview: Preview | null): Snapshot {
     case "order":
       return buildSnapshot(null, preview.note, null);
     default:
-      return buildSnapshot(null, null, null);
+      return EMPTY_SNAPSHOT;
   }
 }
 

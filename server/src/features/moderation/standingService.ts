@@ -1,19 +1,20 @@
-import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
-import { selectAccount } from "../account/repository.ts";
-import { selectSuspensions, upsertSuspension } from "../suspensions/repository.ts";
-import { retainSuspensions } from "../suspensions/service.ts";
+import {
+  deleteLiftedSuspensions,
+  selectSuspensions,
+  upsertSuspension,
+} from "../suspensions/repository.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import type { Action } from "./schemas.ts";
 import { selectOwnDecisions } from "./standingRepository.ts";
 import type { Restriction, Standing } from "./standingSchemas.ts";
 
 /** A profile waits for approval because of an earlier account, so no decision names it. */
-const CAUSING_ACTIONS: Record<Restriction["kind"], Action | null> = {
-  account_suspended: "suspend_account",
-  suspended: "suspend_profile",
-  edit_required: "require_edit",
-  pending_approval: null,
+const CAUSING_ACTIONS: Record<Restriction["kind"], Action[]> = {
+  account_suspended: ["suspend_account", "suspend_phone"],
+  suspended: ["suspend_profile"],
+  edit_required: ["require_edit"],
+  pending_approval: [],
 };
 
 export async function getStanding(database: Database, userId: string): Promise<Standing> {
@@ -28,7 +29,7 @@ export async function getStanding(database: Database, userId: string): Promise<S
 
   return {
     restrictions: kinds.map((kind) => {
-      const decision = decisions.find(({ action }) => action === CAUSING_ACTIONS[kind]);
+      const decision = decisions.find(({ action }) => CAUSING_ACTIONS[kind].includes(action));
       const reason = (decision ?? accountSuspension ?? suspensions[0])?.reason ?? "other";
       return { kind, reason, comment: decision?.comment ?? null };
     }),
@@ -36,16 +37,16 @@ export async function getStanding(database: Database, userId: string): Promise<S
   };
 }
 
-/** Account deletion calls it before it erases the profile, the decisions' subjects and the phone. */
-export async function retainStanding(
-  transaction: Database,
-  userId: string,
-  context: Context,
-): Promise<void> {
+/**
+ * Stores the suspension of a profile that is about to be deleted, and drops the lifted ones.
+ * Returns whether the user has any suspension.
+ */
+export async function retainSuspensions(transaction: Database, userId: string): Promise<boolean> {
   const { restrictions } = await getStanding(transaction, userId);
   const suspension = restrictions.find(({ kind }) => kind === "suspended");
   if (suspension) {
     await upsertSuspension(transaction, { userId, scope: "profile", reason: suspension.reason });
   }
-  await retainSuspensions(transaction, context, await selectAccount(transaction, userId));
+  await deleteLiftedSuspensions(transaction, userId);
+  return (await selectSuspensions(transaction, userId)).length > 0;
 }

@@ -20,6 +20,8 @@ export function listSubjects(
     case "worker":
     case "user":
       return [{ user_id: preview.id, review_id: null }];
+    case "deleted_account":
+      return preview.successor_id ? [{ user_id: preview.successor_id, review_id: null }] : [];
     case "review": {
       const user = action === "remove_reply" ? preview.worker : preview.author;
       return [{ user_id: user?.id ?? null, review_id: preview.id }];

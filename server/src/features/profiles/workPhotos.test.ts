@@ -76,5 +76,5 @@ it("erases the files with the account", async () => {
   const worker = await createWorker(server);
   await postPhoto(worker).expect(201);
   await deleteAccount(server, worker);
-  expect(server.photoStorage.files.size).toBe(0);
+  expect(server.photoStorage.countPhotoFiles()).toBe(0);
 });

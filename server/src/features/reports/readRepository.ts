@@ -9,14 +9,19 @@ import { entryRowSchema, groupEntries, type StoredReport } from "./storedReport.
 
 const MAX_LISTED_REPORTS = 20;
 
-/** The reports on a user's profile, on reviews by or of them, and on their orders, by others. */
+/** The ids of the user's profile, reviews and orders, each with the user's role in it. */
+export const USER_TARGETS_SQL = `
+  SELECT user_id AS id, 'worker' AS role FROM worker_profiles WHERE user_id = :userId
+  UNION ALL SELECT id, 'client' FROM reviews WHERE author_id = :userId
+  UNION ALL SELECT id, 'worker' FROM reviews WHERE worker_id = :userId
+  UNION ALL SELECT id, 'client' FROM orders WHERE client_id = :userId
+  UNION ALL SELECT id, 'worker' FROM orders WHERE worker_id = :userId`;
+
+/** Other people's reports on those targets, and on deleted accounts with the user's number. */
 const USER_REPORTS_SQL = `
   SELECT reports.* FROM (
-    SELECT user_id AS id FROM worker_profiles WHERE user_id = :userId
-    UNION ALL SELECT id FROM reviews WHERE author_id = :userId
-    UNION ALL SELECT id FROM reviews WHERE worker_id = :userId
-    UNION ALL SELECT id FROM orders WHERE client_id = :userId
-    UNION ALL SELECT id FROM orders WHERE worker_id = :userId
+    ${USER_TARGETS_SQL}
+    UNION ALL SELECT user_id, NULL FROM retained_phones WHERE holder_id = :userId
   ) AS targets STRAIGHT_JOIN reports ON reports.target_id = targets.id
   WHERE NOT reports.reporter_id <=> :userId`;
 

@@ -2,24 +2,30 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { z } from "zod";
 import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
 import type { RecentReview } from "./paddingRules.ts";
-import type { AutomaticRule, Target } from "./schemas.ts";
-import type { ReportEntry, Snapshot } from "./storedReport.ts";
+import type { AutomaticRule, Report } from "./schemas.ts";
+import { EMPTY_SNAPSHOT, type ReportEntry, type Snapshot } from "./storedReport.ts";
 
-export type NewEntry = Pick<ReportEntry, "reason" | "text" | "subject"> & Snapshot;
+export type NewEntry = Pick<ReportEntry, "reason" | "text" | "subject" | "review_count"> & Snapshot;
+
+/** A user or a rule. The other field is null. */
+interface ReportSource {
+  reporter_id: string | null;
+  automatic_rule: AutomaticRule | null;
+}
 
 /** Returns the id of the new report, which needs an entry. */
 export async function insertReport(
   transaction: Database,
-  { target_type, target_id }: Target,
-  reporterId: string,
+  { target_type, target_id }: Pick<Report, "target_type" | "target_id">,
+  { reporter_id, automatic_rule }: ReportSource,
   now: Date,
 ): Promise<string> {
   const id = randomUUID();
   await executeStatement(
     transaction,
-    `INSERT INTO reports (id, reporter_id, target_type, target_id, created_at)
-     VALUES (:id, :reporterId, :target_type, :target_id, :now)`,
-    { id, reporterId, target_type, target_id, now },
+    `INSERT INTO reports (id, reporter_id, automatic_rule, target_type, target_id, created_at)
+     VALUES (:id, :reporter_id, :automatic_rule, :target_type, :target_id, :now)`,
+    { id, reporter_id, automatic_rule, target_type, target_id, now },
   );
   return id;
 }
@@ -33,10 +39,10 @@ export async function insertReportEntry(
   const photoToken = entry.snapshot_photo_id && randomBytes(16).toString("hex");
   await executeStatement(
     transaction,
-    `INSERT INTO report_entries (report_id, reason, text, subject, snapshot_name, snapshot_text,
-       snapshot_photo_id, photo_token, created_at)
-     VALUES (:reportId, :reason, :text, :subject, :snapshot_name, :snapshot_text,
-       :snapshot_photo_id, :photoToken, :now)`,
+    `INSERT INTO report_entries (report_id, reason, text, subject, review_count, snapshot_name,
+       snapshot_text, snapshot_photo_id, photo_token, created_at)
+     VALUES (:reportId, :reason, :text, :subject, :review_count, :snapshot_name,
+       :snapshot_text, :snapshot_photo_id, :photoToken, :now)`,
     { ...entry, reportId, photoToken, now },
   );
 }
@@ -57,19 +63,20 @@ export async function upsertAutomaticReport(
   );
   if (rowCount > 0) return;
 
-  const reason = report.rule === "returning_account" ? "other" : "fake";
-  const parameters = { ...report, reason, id: randomUUID() };
-  await executeStatement(
+  const { workerId, rule, reviewCount, now } = report;
+  const target = { target_type: "worker", target_id: workerId } as const;
+  const id = await insertReport(
     transaction,
-    `INSERT INTO reports (id, target_type, target_id, automatic_rule, created_at)
-     VALUES (:id, 'worker', :workerId, :rule, :now)`,
-    parameters,
+    target,
+    { reporter_id: null, automatic_rule: rule },
+    now,
   );
-  await executeStatement(
+  const reason = rule === "returning_account" ? "other" : "fake";
+  await insertReportEntry(
     transaction,
-    `INSERT INTO report_entries (report_id, reason, review_count, created_at)
-     VALUES (:id, :reason, :reviewCount, :now)`,
-    parameters,
+    id,
+    { ...EMPTY_SNAPSHOT, reason, text: null, subject: null, review_count: reviewCount },
+    now,
   );
 }
 
@@ -112,28 +119,4 @@ export async function reopenReports(transaction: Database, decisionId: string): 
     "UPDATE IGNORE reports SET state = 'open', decision_id = NULL WHERE decision_id = :decisionId",
     { decisionId },
   );
-}
-
-/**
- * Deletes the reports by the user, on the user, on their orders and on reviews of their work.
- * A review that they wrote stays without its photo, and so do the snapshots of it.
- */
-export async function deleteUserReports(transaction: Database, userId: string): Promise<void> {
-  for (const sql of [
-    "DELETE FROM reports WHERE reporter_id = :userId",
-    "DELETE FROM reports WHERE target_id = :userId",
-    `DELETE reports FROM reviews JOIN reports ON reports.target_id = reviews.id
-     WHERE reviews.worker_id = :userId`,
-    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
-     WHERE orders.client_id = :userId`,
-    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
-     WHERE orders.worker_id = :userId`,
-    // Most entries have no photo. Without IS NOT NULL, MySQL scans and locks them all.
-    `UPDATE report_entries FORCE INDEX (report_entries_by_photo)
-     JOIN photos ON photos.id = snapshot_photo_id
-     SET snapshot_photo_id = NULL, photo_token = NULL
-     WHERE photos.owner_id = :userId AND snapshot_photo_id IS NOT NULL`,
-  ]) {
-    await executeStatement(transaction, sql, { userId });
-  }
 }

@@ -9,7 +9,14 @@ export const targetSchema = z.object({
 });
 export type Target = z.infer<typeof targetSchema>;
 
-/** The part of the target that a report is about. For an order, it is the reported party. */
+/** Deleting an account moves the open reports about it to the target `deleted_account`. */
+export const storedTargetSchema = targetSchema.extend({
+  target_type: z
+    .enum([...targetSchema.shape.target_type.options, "deleted_account"])
+    .meta({ id: "StoredReportTargetType" }),
+});
+
+/** The part of the target that a report is about. For an order or an account, it is the role. */
 export const subjectSchema = z
   .enum(["review", "reply", "photo", "client", "worker"])
   .meta({ id: "ReportSubject" });
@@ -35,7 +42,7 @@ export const reportInputSchema = targetSchema
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 /** It does not name the reporter, not even to moderators. */
-export const reportSchema = targetSchema
+export const reportSchema = storedTargetSchema
   .extend({
     id: z.string(),
     reason: reportReasonSchema.meta({ description: "The first of `reasons`" }),

@@ -33,7 +33,8 @@ export async function fileReport(
     throw new ApiError("report_limit_reached", `an open report takes ${MAX_ENTRY_COUNT} entries`);
   }
 
-  const reportId = existing?.id ?? (await insertReport(transaction, target, reporterId, now));
+  const source = { reporter_id: reporterId, automatic_rule: null };
+  const reportId = existing?.id ?? (await insertReport(transaction, target, source, now));
   await insertReportEntry(transaction, reportId, entry, now);
   const report = await selectOwnOpenReport(transaction, ids);
   if (!report) throw new Error(`Report ${reportId} is not open after its entry was added`);

@@ -10,6 +10,12 @@ const snapshotSchema = z.object({
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
+export const EMPTY_SNAPSHOT: Snapshot = {
+  snapshot_name: null,
+  snapshot_text: null,
+  snapshot_photo_id: null,
+};
+
 /** A row of report_entries, joined to its report. */
 export const entryRowSchema = reportSchema
   .pick({

@@ -54,34 +54,66 @@ export async function updateSuspensionLift(
   );
 }
 
-/** Deletes the user's lifted suspensions and keys the others by phone. An expiry is never extended. */
-export async function detachSuspensions(
+/** Suspends the holder of a deleted account's phone number, for as long as that is retained. */
+export async function upsertPhoneSuspension(
   transaction: Database,
-  retention: { userId: string; phoneHash: string; expiresAt: Date },
+  suspension: { deletedUserId: string; reason: ReportReason },
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `INSERT INTO suspensions (user_id, scope, reason, expires_at)
+     SELECT holder_id, 'account', :reason, expires_at FROM retained_phones
+     WHERE user_id = :deletedUserId
+     ON DUPLICATE KEY UPDATE
+       reason = :reason, is_lifted = FALSE, suspensions.expires_at = retained_phones.expires_at`,
+    suspension,
+  );
+}
+
+export async function liftPhoneSuspension(
+  transaction: Database,
+  deletedUserId: string,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE suspensions SET is_lifted = TRUE WHERE scope = 'account'
+       AND user_id = (SELECT holder_id FROM retained_phones WHERE user_id = :deletedUserId)`,
+    { deletedUserId },
+  );
+}
+
+export async function deleteLiftedSuspensions(
+  transaction: Database,
+  userId: string,
 ): Promise<void> {
   await executeStatement(
     transaction,
     "DELETE FROM suspensions WHERE user_id = :userId AND is_lifted",
-    retention,
-  );
-  await executeStatement(
-    transaction,
-    `UPDATE suspensions
-     SET user_id = NULL, phone_hash = :phoneHash, expires_at = COALESCE(expires_at, :expiresAt)
-     WHERE user_id = :userId`,
-    retention,
+    { userId },
   );
 }
 
-export async function attachSuspensions(
+/** An expiry is never extended. */
+export async function setSuspensionExpiry(
   transaction: Database,
-  account: { userId: string; phoneHash: string; now: Date },
+  userId: string,
+  expiresAt: Date,
 ): Promise<void> {
   await executeStatement(
     transaction,
-    `UPDATE suspensions SET user_id = :userId, phone_hash = NULL
-     WHERE phone_hash = :phoneHash AND expires_at > :now`,
-    account,
+    "UPDATE suspensions SET expires_at = COALESCE(expires_at, :expiresAt) WHERE user_id = :userId",
+    { userId, expiresAt },
+  );
+}
+
+export async function transferSuspensions(
+  transaction: Database,
+  transfer: { previousId: string; userId: string; now: Date },
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    "UPDATE suspensions SET user_id = :userId WHERE user_id = :previousId AND expires_at > :now",
+    transfer,
   );
 }
 

@@ -13,12 +13,14 @@ import { postOrder } from "../../../test/orderFactories.ts";
 import { getIds } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS } from "../../domain/time.ts";
-import { purgeExpiredSuspensionsJob } from "../suspensions/jobs.ts";
+import { purgeRetainedPhonesJob } from "./jobs.ts";
 
 const server = setUpTestServer();
 
-async function selectSuspensionRows() {
-  return (await server.pool.query("SELECT * FROM suspensions"))[0];
+async function selectRetainedRows() {
+  const [phones] = await server.pool.query("SELECT * FROM retained_phones");
+  const [suspensions] = await server.pool.query("SELECT * FROM suspensions");
+  return { phones, suspensions };
 }
 
 async function deleteSuspendedWorker() {
@@ -42,8 +44,8 @@ async function returnAsWorker() {
 describe("a suspended worker who deletes the account", () => {
   it("leaves only a keyed hash and the reason", async () => {
     const { worker } = await deleteSuspendedWorker();
-    const rows = await selectSuspensionRows();
-    expect(rows).toMatchObject([{ user_id: null, reason: "fake" }]);
+    const rows = await selectRetainedRows();
+    expect(rows).toMatchObject({ phones: [{}], suspensions: [{ reason: "fake" }] });
     expect(JSON.stringify(rows)).not.toContain(worker.phone.slice(4));
   });
 
@@ -91,11 +93,11 @@ describe("a suspended worker who deletes the account", () => {
     ]);
   });
 
-  it("leaves nothing when the approved account is deleted", async () => {
+  it("leaves no suspension when the approved account is deleted", async () => {
     const { worker, moderator } = await returnAsWorker();
     await createDecision(moderator, toTarget("worker", worker), "approve_profile");
     await deleteAccount(server, worker);
-    expect(await selectSuspensionRows()).toEqual([]);
+    expect((await selectRetainedRows()).suspensions).toEqual([]);
   });
 
   it("still waits after a second deletion", async () => {
@@ -116,12 +118,12 @@ describe("a suspended worker who deletes the account", () => {
   it("is purged after 12 months", async () => {
     await deleteSuspendedWorker();
     server.clock.advanceBy(365 * DAY_MS);
-    await purgeExpiredSuspensionsJob.run(server.context, new AbortController().signal);
-    expect(await selectSuspensionRows()).toEqual([]);
+    await purgeRetainedPhonesJob.run(server.context, new AbortController().signal);
+    expect(await selectRetainedRows()).toEqual({ phones: [], suspensions: [] });
   });
 });
 
 it("keeps nothing of a deleted worker in good standing", async () => {
   await deleteAccount(server, await createWorker(server));
-  expect(await selectSuspensionRows()).toEqual([]);
+  expect(await selectRetainedRows()).toEqual({ phones: [], suspensions: [] });
 });
