@@ -187,6 +187,13 @@ export async function anonymizeReviews(transaction: Database, authorId: string):
 
 const reviewTotalsSchema = z.object({ reviewer_count: z.int(), review_photo_count: z.int() });
 
+// It starts from the viewer's hides, which are few, instead of looking one up for each review.
+const HIDDEN_PHOTO_COUNT_SQL = `
+  SELECT COUNT(hidden.photo_id) FROM hides
+  STRAIGHT_JOIN reviews AS hidden FORCE INDEX (reviews_by_reviewer)
+    ON hidden.worker_id = :workerId AND hidden.status = 'visible' AND hidden.author_id = target_id
+  WHERE user_id = :viewerId AND target_type = 'review_author'`;
+
 /** Counts only the photos that the viewer can see. */
 export function selectReviewTotals(
   database: Database,
@@ -196,8 +203,7 @@ export function selectReviewTotals(
     database,
     reviewTotalsSchema,
     `SELECT ${REVIEWER_COUNT_SQL} AS reviewer_count,
-       COUNT(IF(${formatIsHiddenSql("review_author", "reviews.author_id")}, NULL, photo_id))
-         AS review_photo_count
+       COUNT(photo_id) - (${HIDDEN_PHOTO_COUNT_SQL}) AS review_photo_count
      FROM reviews FORCE INDEX (reviews_by_reviewer)
      WHERE reviews.worker_id = :workerId AND reviews.status = 'visible'`,
     ids,

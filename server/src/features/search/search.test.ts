@@ -6,6 +6,7 @@ import {
   getAreaAtDistance,
   TASHKENT,
 } from "../../../test/factories.ts";
+import { createReview } from "../../../test/orderFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 
 const server = setUpTestServer();
@@ -34,6 +35,16 @@ it("applies the radius to the rounded distance", async () => {
 it("omits a worker whose service radius does not reach the client", async () => {
   await createWorker(server, { ...getAreaAtDistance(6), area_radius_km: 5 });
   expect(await searchDistances()).toEqual([]);
+});
+
+it("finds only the workers rated at least min_rating", async () => {
+  const client = await createUser(server);
+  const worker = await createWorker(server);
+  for (const stars of [5, 4]) await createReview(server, { client, worker }, { stars });
+  await createReview(server, { client, worker: await createWorker(server) }, { stars: 4 });
+  await createWorker(server);
+  const { body } = await searchWorkers({ min_rating: 4.5 });
+  expect(body.items).toMatchObject([{ id: worker.id }]);
 });
 
 it("follows a profile change at once", async () => {
