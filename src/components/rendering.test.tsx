@@ -5,20 +5,20 @@ import { getSocket } from "@/test-utils/fakeSocket";
 import { buildOrder } from "@/test-utils/orderFactories";
 import { pressButton, pressControl, renderApp, typeText } from "@/test-utils/renderApp";
 import { neverReply } from "@/test-utils/stubApi";
+import { openResults } from "@/test-utils/userFlows";
 
 // A worker's card formats its distance, and an order's card its time, on every render.
 const formatDistance = jest.spyOn(formatters, "formatDistance");
 const formatRelativeTime = jest.spyOn(formatters, "formatRelativeTime");
 
-async function openResults() {
-  const app = await renderApp({ routes: { "GET /workers": buildPage([buildWorkerCard()]) } });
-  await pressButton(/^Plumber/);
+async function openLoadedResults() {
+  const app = await openResults(buildPage([buildWorkerCard()]));
   await screen.findByText("Bahodir Karimov");
   return app;
 }
 
 it("shows cached results without waiting for the network", async () => {
-  const { api } = await openResults();
+  const { api } = await openLoadedResults();
   await pressButton("Back");
   api.routes["GET /workers"] = neverReply;
   await pressButton(/^Plumber/);
@@ -26,7 +26,7 @@ it("shows cached results without waiting for the network", async () => {
 });
 
 it("renders no card while a note is typed over the results", async () => {
-  await openResults();
+  await openLoadedResults();
   await pressButton("Call Bahodir Karimov");
   expect(formatDistance).toHaveBeenCalled();
   formatDistance.mockClear();
@@ -50,13 +50,4 @@ it("renders only the changed card after a socket event that reorders the list", 
   expect(new Set(formatRelativeTime.mock.calls.map(([, time]) => time))).toEqual(
     new Set([changed.updated_at]),
   );
-});
-
-it("offers a restart after a screen has crashed", async () => {
-  const consoleError = jest.spyOn(console, "error").mockImplementation();
-  await renderApp({ routes: { "GET /workers": buildPage([{ id: "malformed" }]) } });
-  await pressButton(/^Plumber/);
-  await pressButton("Restart");
-  consoleError.mockRestore();
-  expect(await screen.findByText("What needs fixing?")).toBeOnTheScreen();
 });

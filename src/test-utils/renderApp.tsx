@@ -9,7 +9,7 @@ import { buildAccount, buildPage, buildPlace, TASHKENT } from "./factories";
 import { buildContact, buildOrderSummary } from "./orderFactories";
 import { stubApi, type StubRoutes } from "./stubApi";
 
-interface RenderOptions {
+export interface RenderOptions {
   routes?: StubRoutes;
   /** Null starts signed out. */
   account?: Account | null;
@@ -80,6 +80,16 @@ export async function pressControl(
 
 export function pressButton(name: string | RegExp) {
   return pressControl("button", name);
+}
+
+/** Both taps arrive before the app renders again. */
+export async function doubleTapButton(name: string | RegExp) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
 }
 
 export async function typeText(label: string | RegExp, text: string) {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { buildGeocodeResult } from "@/test-utils/buildGeocodeResult";
-import { buildAccount, buildPage, CHILONZOR } from "@/test-utils/factories";
+import { closeApp } from "@/test-utils/appLifecycle";
+
+import { buildAccount, buildGeocodeResult, buildPage, CHILONZOR } from "@/test-utils/factories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
 
@@ -79,8 +80,7 @@ it("names the selected address in the current language", async () => {
   const { device } = await openPicker();
   await searchAddress("Chilonzor 9");
   await pressButton(/^Chilonzor 9/);
-  await advanceTime(2000);
-  screen.unmount();
+  await closeApp();
   await renderApp({
     device,
     language: "ru",

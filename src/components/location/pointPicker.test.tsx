@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { buildGeocodeResult } from "@/test-utils/buildGeocodeResult";
-import { buildPage, CHILONZOR } from "@/test-utils/factories";
+
+import { buildGeocodeResult, buildPage, CHILONZOR } from "@/test-utils/factories";
 import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
 

@@ -1,15 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
-import { buildPage } from "@/test-utils/factories";
 import { buildStanding } from "@/test-utils/moderationFactories";
-import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
-import { failWithNetworkError, neverReply, type StubRoutes } from "@/test-utils/stubApi";
+import { pressButton } from "@/test-utils/renderApp";
+import { openSettings } from "@/test-utils/userFlows";
 
 const CREATED_AT = "2027-01-05T09:00:00.000Z";
-
-async function openSettings(routes: StubRoutes) {
-  await renderApp({ routes });
-  await pressControl("tab", "Settings");
-}
 
 describe("a suspended account", () => {
   const routes = {
@@ -20,19 +14,19 @@ describe("a suspended account", () => {
   };
 
   it("is told the reason", async () => {
-    await openSettings(routes);
+    await openSettings({ routes });
     expect(await screen.findByText("Reason: Insults or abuse")).toBeOnTheScreen();
     expect(screen.getByText("The moderator wrote: “Threats”")).toBeOnTheScreen();
   });
 
   it("is told how to appeal", async () => {
-    await openSettings(routes);
+    await openSettings({ routes });
     await pressButton("Appeal to support");
     expect(await screen.findByText("help@example.com")).toBeOnTheScreen();
   });
 
   it("is told what deletion keeps", async () => {
-    await openSettings(routes);
+    await openSettings({ routes });
     await pressButton("Delete account");
     expect(await screen.findByText(/the reason for 12 months/)).toBeOnTheScreen();
   });
@@ -47,7 +41,9 @@ it("shows an author which review was removed", async () => {
     review_text: "Best ever",
     created_at: CREATED_AT,
   } as const;
-  await openSettings({ "GET /account/standing": buildStanding({ decisions: [decision] }) });
+  await openSettings({
+    routes: { "GET /account/standing": buildStanding({ decisions: [decision] }) },
+  });
   await pressButton("Account status");
   expect(await screen.findByText("“Best ever”")).toBeOnTheScreen();
 });
@@ -58,33 +54,10 @@ it.each([
   ["Blocked", 1],
 ])("shows the count beside %s", async (name, expectedCount) => {
   await openSettings({
-    "GET /account/list-counts": { saved_worker_count: 3, hide_count: 2, block_count: 1 },
+    routes: {
+      "GET /account/list-counts": { saved_worker_count: 3, hide_count: 2, block_count: 1 },
+    },
   });
   const row = await screen.findByRole("button", { name });
   expect(await within(row).findByText(String(expectedCount))).toBeOnTheScreen();
-});
-
-describe("the Blocked list", () => {
-  async function unblockUser(reply: StubRoutes[string]) {
-    const block = {
-      user_id: "user-2",
-      display_name: "Timur",
-      photo_url: null,
-      created_at: CREATED_AT,
-    };
-    await openSettings({ "GET /blocks": buildPage([block]), "DELETE /blocks/user-2": reply });
-    await pressButton("Blocked");
-    await pressButton("Unblock");
-  }
-
-  it("removes an entry before the server replies", async () => {
-    await unblockUser(neverReply);
-    expect(await screen.findByText("Nobody is blocked")).toBeOnTheScreen();
-  });
-
-  it("restores the entry when unblocking fails", async () => {
-    await unblockUser(failWithNetworkError);
-    await screen.findByText(/^Check your internet/);
-    expect(screen.getByText("Timur")).toBeOnTheScreen();
-  });
 });

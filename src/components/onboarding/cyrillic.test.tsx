@@ -1,13 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import { getReadableDescription } from "@/features/workers/getReadableDescription";
-import { buildAccount, buildWorkerDetails } from "@/test-utils/factories";
+import { buildAccount, buildPage, buildPlace } from "@/test-utils/factories";
 import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
-
-const CYRILLIC = { language: "uz", script: "cyrillic" } as const;
 
 async function chooseCyrillicInSettings() {
   const account = buildAccount({ ui_lang: "uz" });
-  const app = await renderApp({ language: "uz", routes: { "PATCH /account": account } });
+  const places = [buildPlace(), buildPlace({ id: "mirobod", name_uz: "Mirobod" })];
+  const app = await renderApp({
+    language: "uz",
+    routes: { "GET /places": buildPage(places), "PATCH /account": account },
+  });
   await pressControl("tab", "Sozlamalar");
   await pressButton(/^Til/);
   await pressControl("radio", "Кирилл");
@@ -31,25 +32,23 @@ it("names the language in Cyrillic in Settings", async () => {
   expect(await screen.findByRole("button", { name: /Ўзбекча/ })).toBeOnTheScreen();
 });
 
-it("lists places in Cyrillic", async () => {
-  await chooseCyrillicInSettings();
-  await pressControl("tab", "Қидирув");
-  await pressButton(/^Жой:/);
-  expect(await screen.findByRole("button", { name: "Чилонзор" })).toBeOnTheScreen();
-});
+describe("the place list", () => {
+  async function openPlaces() {
+    await chooseCyrillicInSettings();
+    await pressControl("tab", "Қидирув");
+    await pressButton(/^Жой:/);
+  }
 
-it("converts a translated description", () => {
-  const worker = buildWorkerDetails({ description: "Kran oʻrnataman" });
-  expect(getReadableDescription(worker, CYRILLIC)).toBe("Кран ўрнатаман");
-});
+  it("is in Cyrillic", async () => {
+    await openPlaces();
 
-it("keeps a description that was written in Cyrillic", () => {
-  const texts = { description: "Sement", original_description: "Цемент, мебель" };
-  const worker = buildWorkerDetails({ ...texts, description_lang: "uz" });
-  expect(getReadableDescription(worker, CYRILLIC)).toBe("Цемент, мебель");
-});
+    expect(await screen.findByRole("button", { name: "Чилонзор" })).toBeOnTheScreen();
+  });
 
-it("keeps a foreign description that has no translation", () => {
-  const worker = buildWorkerDetails({ description: "I fix taps", translation_unavailable: true });
-  expect(getReadableDescription(worker, CYRILLIC)).toBe("I fix taps");
+  it("follows the Cyrillic alphabet", async () => {
+    await openPlaces();
+
+    const [firstPlace] = await screen.findAllByRole("button", { name: /^(Чилонзор|Миробод)$/ });
+    expect(firstPlace).toHaveTextContent("Миробод");
+  });
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { Contact } from "@/api/generated/endpoints";
+import { closeApp, readStoredSlice } from "@/test-utils/appLifecycle";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage } from "@/test-utils/factories";
 import { buildContact, buildOrder } from "@/test-utils/orderFactories";
@@ -73,8 +74,8 @@ describe("a worker whose profile is gone", () => {
 
   it("leaves the recent calls", async () => {
     const { device } = await openMissingProfile();
-    await advanceTime(1000);
-    expect(JSON.parse(device.storedValues.get("state:recentCalls")!).state).toEqual([]);
+
+    expect(await readStoredSlice(device, "recentCalls")).toEqual([]);
   });
 });
 
@@ -135,8 +136,7 @@ describe("the address of an order", () => {
     const { device } = await callWorker();
     await typeText("Address", "Qatortol 14");
     await pressButton("Record order");
-    await advanceTime(1000);
-    screen.unmount();
+    await closeApp();
     await callWorker({}, device);
     expect(await screen.findByDisplayValue("Qatortol 14")).toBeOnTheScreen();
   });
@@ -166,13 +166,11 @@ describe("recent calls", () => {
   async function openOrdersAfterCall(reply: object) {
     const { device } = await callWorker();
     await pressButton("Not now");
-    await advanceTime(1000);
-    screen.unmount();
+    await closeApp();
     await renderApp({ device, routes: { "GET /contacts": reply, "GET /orders": buildPage([]) } });
     await pressControl("tab", /^Orders/);
     await screen.findByText("No active orders");
-    await advanceTime(1000);
-    return JSON.parse(device.storedValues.get("state:recentCalls")!).state;
+    return readStoredSlice(device, "recentCalls");
   }
 
   it("reminds of a call without an order", async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { killAppBehindCamera } from "@/test-utils/appLifecycle";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage } from "@/test-utils/factories";
 import { buildCompletedOrder, buildReview } from "@/test-utils/orderFactories";
@@ -54,7 +55,10 @@ it("disables Submit until the photo has been uploaded", async () => {
 
 it("shows the upload's progress", async () => {
   const { device } = await openComposer();
-  device.uploadPhoto.mockImplementation(({ onProgress }) => (onProgress(0.4), neverReply()));
+  device.uploadPhoto.mockImplementation(({ onProgress }) => {
+    onProgress(0.4);
+    return neverReply();
+  });
   await takePhoto();
   expect(screen.getByText("Uploading the photo: 40%")).toBeOnTheScreen();
 });
@@ -106,11 +110,21 @@ it.each([
   ["photo_corrupted", /is damaged/],
   ["photo_too_large", /larger than 1 MB/],
   ["photo_stale", /more than 10 minutes old/],
-])("explains %s and keeps the comment", async (code, message) => {
+])("explains %s", async (code, message) => {
   const { device } = await openComposer();
   device.uploadPhoto.mockResolvedValue({ status: 422, body: JSON.stringify({ error: { code } }) });
   await takePhoto();
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it("keeps the comment when the photo is refused", async () => {
+  const { device } = await openComposer();
+  const body = JSON.stringify({ error: { code: "photo_stale" } });
+  device.uploadPhoto.mockResolvedValue({ status: 422, body });
+
+  await takePhoto();
+
+  await screen.findByText(/more than 10 minutes old/);
   expect(screen.getByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
 });
 
@@ -152,18 +166,8 @@ it("links to settings when the camera is denied", async () => {
 
 it("reopens with the comment and the photo after the app was killed behind the camera", async () => {
   const { device } = await openComposer();
-  const restartedDevice = createFakeDevice();
-  device.camera.takePhoto.mockImplementation(() => {
-    device.storedValues.forEach((value, key) => restartedDevice.storedValues.set(key, value));
-    return neverReply();
-  });
-  await takePhoto();
-  screen.unmount();
+  const restartedDevice = await killAppBehindCamera(device, takePhoto);
 
-  restartedDevice.camera.recoverPhoto.mockResolvedValue({
-    uri: "file:///recovered.jpg",
-    ageMs: 20_000,
-  });
   await renderWithOrder({}, restartedDevice);
   expect(await screen.findByLabelText("Comment")).toHaveDisplayValue("Quick and tidy");
   expect(await screen.findByLabelText("Your photo of the job")).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { closeApp } from "@/test-utils/appLifecycle";
 import { createFakeDevice, type FakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage, buildWorkerCard, buildWorkerDetails, CHILONZOR } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
@@ -83,7 +84,7 @@ describe("stored results", () => {
     expect(screen.getByText(/The radius was 10 km/)).toBeOnTheScreen();
   });
 
-  it.each([/Available now/, /4\.5/])("stand in for the filter %s", async (name) => {
+  it.each([/Available now/, /4\.5/])("show with a note for the filter %s", async (name) => {
     await storePlumbers();
     await openPlumbers();
     await pressControl("checkbox", name);
@@ -108,13 +109,13 @@ describe("stored results", () => {
     expect(screen.getByText(/Still loading.* 8\.0 km away/)).toBeOnTheScreen();
   });
 
-  it("never stand in for another trade", async () => {
+  it("never show for another trade", async () => {
     await storePlumbers();
     await pressButton(/^Welder/);
     expect(await screen.findByText("No connection")).toBeOnTheScreen();
   });
 
-  it("lose a worker whose profile is gone", async () => {
+  it("omit a worker whose profile is gone", async () => {
     await storePlumbers({
       "GET /workers/worker-1": replyWithError(404, "not_found"),
       "GET /workers/worker-1/reviews": replyWithError(404, "not_found"),
@@ -136,8 +137,7 @@ it("keeps stored orders through an online launch that does not open them", async
   await renderApp({ device, routes: { "GET /orders": orders } });
   await pressControl("tab", /Orders/);
   await screen.findByText(/Kitchen tap/);
-  await advanceTime(1000);
-  screen.unmount();
+  await closeApp();
 
   await renderApp({ device, routes: { "GET /orders": failWithNetworkError } });
   await getSocket().receive("connect");
@@ -171,8 +171,7 @@ it("opens a stored review draft after an offline restart", async () => {
   await pressControl("tab", /Orders/);
   await pressButton(/^Leave review/);
   await typeText("Comment", "Quick and tidy");
-  await advanceTime(1000);
-  screen.unmount();
+  await closeApp();
 
   await renderApp({
     device,

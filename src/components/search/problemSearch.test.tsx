@@ -61,10 +61,18 @@ it("suggests no trade for a fire", async () => {
   expect(screen.getAllByRole("button", { name: /^Carpenter/ })).toHaveLength(1);
 });
 
+it("advises what to do in a flood", async () => {
+  await renderApp();
+
+  await typeProblem("прорвало трубу");
+
+  expect(screen.getByText(/Shut the water valve/)).toBeOnTheScreen();
+});
+
 it("leads from a flood to the plumbers who are available now", async () => {
   const { api } = await renderApp({ routes: { "GET /workers": buildPage([buildWorkerCard()]) } });
   await typeProblem("прорвало трубу");
-  expect(screen.getByText(/Shut the water valve/)).toBeOnTheScreen();
+
   await pressButton("Plumbers available now");
   expect(api.listRequests("GET /workers")[0]?.query).toMatchObject({
     trade: "plumber",

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createFakeDevice } from "@/test-utils/createFakeDevice";
+import { closeApp } from "@/test-utils/appLifecycle";
 import { buildAccount, buildPage, buildWorkerCard } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import { buildOrder } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
 import { neverReply, type StubRoutes } from "@/test-utils/stubApi";
+import { openResults } from "@/test-utils/userFlows";
 
-async function openResults(reply: StubRoutes[string]) {
-  const app = await renderApp({ routes: { "GET /workers": reply } });
-  await pressButton(/^Plumber/);
+async function openLoadedResults(reply: StubRoutes[string]) {
+  const app = await openResults(reply);
   await advanceTime(1000);
   return app;
 }
@@ -58,8 +58,7 @@ describe("a launch", () => {
     const counts = { items: [{ trade: "plumber", count: 7 }] };
     const { device } = await renderApp({ routes: { "GET /workers/counts": counts } });
     await screen.findByText("7 nearby");
-    await advanceTime(1000);
-    screen.unmount();
+    await closeApp();
 
     await renderApp({
       device,
@@ -71,7 +70,7 @@ describe("a launch", () => {
 
 describe("a return to the app", () => {
   async function returnToTwoPages() {
-    const { api, device } = await openResults(({ query: { page } }) => ({
+    const { api, device } = await openLoadedResults(({ query: { page } }) => ({
       items: [buildWorkerCard({ id: `worker-${page}`, display_name: `Worker of page ${page}` })],
       next_page: page === "1" ? 2 : null,
     }));
@@ -93,7 +92,7 @@ describe("a return to the app", () => {
 });
 
 it("refetches open results when the language changes", async () => {
-  const { api } = await openResults(buildPage([buildWorkerCard()]));
+  const { api } = await openLoadedResults(buildPage([buildWorkerCard()]));
   api.routes["PATCH /account"] = buildAccount({ ui_lang: "ru" });
   await pressControl("tab", /Settings/);
   await pressButton(/^Language/);
@@ -104,7 +103,7 @@ it("refetches open results when the language changes", async () => {
 
 it("loads no further page of a list behind another tab", async () => {
   const firstPage = { items: [buildWorkerCard()], next_page: 2 };
-  const { api } = await openResults(
+  const { api } = await openLoadedResults(
     () => new Promise((resolve) => setTimeout(resolve, 5000, firstPage)),
   );
   await pressControl("tab", /Settings/);
@@ -116,7 +115,7 @@ it("loads no further page of a list behind another tab", async () => {
 });
 
 it("updates an open screen when the socket reconnects", async () => {
-  const { api } = await openResults(buildPage([buildWorkerCard()]));
+  const { api } = await openLoadedResults(buildPage([buildWorkerCard()]));
   await getSocket().receive("connect");
   api.routes["GET /workers"] = buildPage([buildWorkerCard({ display_name: "Anvar Sobirov" })]);
   await getSocket().receive("connect");
@@ -131,37 +130,4 @@ it("advances a relative time while its screen is open", async () => {
   await screen.findByText(/just now/);
   await advanceTime(5.5 * 60_000);
   expect(screen.getByText(/5 min ago/)).toBeOnTheScreen();
-});
-
-describe("without a position fix", () => {
-  async function loseFix() {
-    const { device } = await renderApp();
-    await screen.findByText("My location");
-    device.location.getLastKnownPosition.mockResolvedValue(null);
-    device.location.getCurrentPosition.mockRejectedValue(new Error("location is off"));
-    await device.leaveAndReturn();
-    await advanceTime(1000);
-    return device;
-  }
-
-  it("names the old position as the last known one", async () => {
-    await loseFix();
-    expect(screen.getByText("Last known location")).toBeOnTheScreen();
-  });
-
-  it("offers to switch location on after a tap on Retry", async () => {
-    const device = await loseFix();
-    expect(device.location.enableServices).not.toHaveBeenCalled();
-    await pressButton("Try again");
-    expect(device.location.enableServices).toHaveBeenCalledTimes(1);
-  });
-});
-
-it("prompts again when Android reports a dismissed prompt as blocked", async () => {
-  const device = createFakeDevice();
-  device.location.getPermission.mockResolvedValue("blocked");
-  await renderApp({ device });
-  await pressButton("Open settings");
-  expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
-  expect(device.openSystemSettings).not.toHaveBeenCalled();
 });

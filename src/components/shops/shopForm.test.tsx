@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
 import { buildAccount, buildPage } from "@/test-utils/factories";
 import { buildOrder } from "@/test-utils/orderFactories";
 import {
   advanceTime,
+  doubleTapButton,
   pressButton,
   pressControl,
   renderApp,
@@ -12,8 +13,8 @@ import {
 import { buildShop, buildShopSuggestion } from "@/test-utils/shopFactories";
 import { deferReply, failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
 
-const SUGGEST = "POST /shop-suggestions";
-const SEND = "Send for review";
+const SUGGEST_ROUTE = "POST /shop-suggestions";
+const SEND_LABEL = "Send for review";
 const SHOP = buildShop({ phone: null, hours: null, open_status: null });
 
 async function openShops(routes: StubRoutes = {}, account = buildAccount()) {
@@ -22,7 +23,7 @@ async function openShops(routes: StubRoutes = {}, account = buildAccount()) {
     routes: {
       "GET /shops": buildPage([SHOP]),
       "GET /shops/shop-1": SHOP,
-      [SUGGEST]: buildShopSuggestion(),
+      [SUGGEST_ROUTE]: buildShopSuggestion(),
       ...routes,
     },
   });
@@ -42,8 +43,8 @@ describe("a correction", () => {
     const { api } = await openCorrection();
     await typeText("Phone", "+998 71 200-01-01");
     await pressControl("radio", /^By day/);
-    await pressButton(SEND);
-    expect(api.listRequests(SUGGEST).map((request) => request.body)).toEqual([
+    await pressButton(SEND_LABEL);
+    expect(api.listRequests(SUGGEST_ROUTE).map((request) => request.body)).toEqual([
       { shop_id: "shop-1", phone: "+998712000101", hours: DEFAULT_HOURS },
     ]);
   });
@@ -51,7 +52,7 @@ describe("a correction", () => {
   it("returns to the shop with a confirmation", async () => {
     await openCorrection();
     await typeText("Address", "Muqimiy 44");
-    await pressButton(SEND);
+    await pressButton(SEND_LABEL);
     expect(await screen.findByText("Thank you. A moderator will check it.")).toBeOnTheScreen();
     expect(await screen.findByRole("button", { name: "Copy address" })).toBeOnTheScreen();
   });
@@ -59,11 +60,11 @@ describe("a correction", () => {
   it("leaves open the order that a notification opened while it was sent", async () => {
     const { reply, resolveReply } = deferReply();
     const { device } = await openCorrection({
-      [SUGGEST]: reply,
+      [SUGGEST_ROUTE]: reply,
       "GET /orders/order-1": buildOrder(),
     });
     await typeText("Address", "Muqimiy 44");
-    await pressButton(SEND);
+    await pressButton(SEND_LABEL);
     await device.pressNotification("order-1");
     await screen.findByText("You recorded the order");
     resolveReply(buildShopSuggestion());
@@ -75,34 +76,30 @@ describe("a correction", () => {
   it("is sent once on a double tap", async () => {
     const { api } = await openCorrection();
     await typeText("Address", "Muqimiy 44");
-    const button = screen.getByRole("button", { name: SEND });
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await advanceTime(0);
-    expect(api.listRequests(SUGGEST)).toHaveLength(1);
+
+    await doubleTapButton(SEND_LABEL);
+    expect(api.listRequests(SUGGEST_ROUTE)).toHaveLength(1);
   });
 
   it("is not sent without a change", async () => {
     const { api } = await openCorrection();
-    await pressButton(SEND);
+    await pressButton(SEND_LABEL);
     expect(await screen.findByText("The shop already has these details.")).toBeOnTheScreen();
-    expect(api.listRequests(SUGGEST)).toEqual([]);
+    expect(api.listRequests(SUGGEST_ROUTE)).toEqual([]);
   });
 
   it("sends a closure alone, whatever else was typed", async () => {
     const { api } = await openCorrection();
     await typeText("Phone", "12");
     await pressControl("switch", /Closed for good/);
-    await pressButton(SEND);
-    expect(api.listRequests(SUGGEST)[0].body).toEqual({ shop_id: "shop-1", is_closed: true });
+    await pressButton(SEND_LABEL);
+    expect(api.listRequests(SUGGEST_ROUTE)[0].body).toEqual({ shop_id: "shop-1", is_closed: true });
   });
 
   it("keeps the typed text after a failure", async () => {
-    await openCorrection({ [SUGGEST]: failWithNetworkError });
+    await openCorrection({ [SUGGEST_ROUTE]: failWithNetworkError });
     await typeText("Address", "Muqimiy 44");
-    await pressButton(SEND);
+    await pressButton(SEND_LABEL);
     expect(screen.getByLabelText("Address")).toHaveDisplayValue("Muqimiy 44");
   });
 
@@ -128,7 +125,7 @@ describe("a correction", () => {
 it("asks for the name, type and point of a new shop", async () => {
   await openShops();
   await pressButton("Add a shop");
-  await pressButton(SEND);
+  await pressButton(SEND_LABEL);
   for (const message of [
     /at least 2 characters/,
     /Choose the shop’s type/,

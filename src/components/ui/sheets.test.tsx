@@ -1,9 +1,15 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Keyboard, Platform, StyleSheet } from "react-native";
 import { buildPage, buildWorkerCard } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import { buildNotice, buildOrder } from "@/test-utils/orderFactories";
-import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
+import {
+  advanceTime,
+  doubleTapButton,
+  pressButton,
+  renderApp,
+  typeText,
+} from "@/test-utils/renderApp";
 import { neverReply } from "@/test-utils/stubApi";
 
 const SHEET_TITLE = "Record an order?";
@@ -46,12 +52,8 @@ it("shows a toast above an open sheet", async () => {
 describe("a form sheet", () => {
   it("submits once on a double tap", async () => {
     const { api } = await openOrderSheet();
-    const button = screen.getByRole("button", { name: "Record order" });
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await advanceTime(0);
+
+    await doubleTapButton("Record order");
     expect(api.listRequests("POST /orders")).toHaveLength(1);
   });
 

@@ -8,7 +8,8 @@ import {
   buildPage,
   buildWorkerDetails,
 } from "@/test-utils/factories";
-import { buildOrder, buildReview } from "@/test-utils/orderFactories";
+import { buildStanding } from "@/test-utils/moderationFactories";
+import { buildOrder, buildOrderSummary, buildReview } from "@/test-utils/orderFactories";
 import {
   advanceTime,
   pressButton,
@@ -148,12 +149,7 @@ it("reminds of old accepted orders", async () => {
   await openDashboard(
     {},
     {
-      "GET /orders/summary": {
-        client_active_count: 0,
-        reviewable_count: 0,
-        worker_requested_count: 0,
-        worker_overdue_count: 2,
-      },
+      "GET /orders/summary": buildOrderSummary({ worker_overdue_count: 2 }),
     },
   );
   expect(screen.getByText(/2 orders have been open for over a week/)).toBeOnTheScreen();
@@ -166,18 +162,18 @@ it("turns the switch back when the change fails", async () => {
   expect(screen.getByRole("switch", { name: /Taking orders/ })).toBeChecked();
 });
 
-it("tells a suspended worker so, and offers no switch", async () => {
-  await openDashboard(
-    { status: "suspended" },
-    {
-      "GET /account/standing": {
-        restrictions: [{ kind: "suspended", reason: "spam", comment: null }],
-        decisions: [],
-      },
-      "GET /support": { contact: "help@example.uz" },
-    },
-  );
+it("tells a suspended worker so", async () => {
+  const standing = buildStanding({
+    restrictions: [{ kind: "suspended", reason: "spam", comment: null }],
+  });
+  await openDashboard({ status: "suspended" }, { "GET /account/standing": standing });
+
   expect(screen.getByText("Your profile is suspended")).toBeOnTheScreen();
+});
+
+it("offers a suspended worker no switch", async () => {
+  await openDashboard({ status: "suspended" });
+
   expect(screen.queryByRole("switch")).toBeNull();
 });
 

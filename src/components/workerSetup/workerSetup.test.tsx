@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { closeApp, killAppBehindCamera } from "@/test-utils/appLifecycle";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
 import { buildOwnWorkerProfile } from "@/test-utils/factories";
 import {
@@ -93,8 +94,7 @@ describe("steps", () => {
   it("reopen at the same step with the same text after a restart", async () => {
     const { device } = await openSetup();
     await fillRequiredFields();
-    await advanceTime(1000);
-    screen.unmount();
+    await closeApp();
 
     await openSetup({}, device);
     expect(screen.getByLabelText("About your work")).toHaveDisplayValue(DESCRIPTION);
@@ -242,15 +242,8 @@ describe("the photo", () => {
 
   it("is recovered with the text after the app was killed behind the camera", async () => {
     const { device } = await openLastStep();
-    const restartedDevice = createFakeDevice();
-    device.camera.takePhoto.mockImplementation(() => {
-      device.storedValues.forEach((value, key) => restartedDevice.storedValues.set(key, value));
-      return neverReply();
-    });
-    await pressButton("Take a photo");
-    screen.unmount();
+    const restartedDevice = await killAppBehindCamera(device, () => pressButton("Take a photo"));
 
-    restartedDevice.camera.recoverPhoto.mockResolvedValue({ uri: "file:///new.jpg", ageMs: 0 });
     await renderApp({ device: restartedDevice });
     expect(await screen.findByRole("button", { name: "Retake" })).toBeOnTheScreen();
     expect(screen.getByLabelText("About your work")).toHaveDisplayValue(DESCRIPTION);

@@ -5,6 +5,7 @@ import { openProfile, PROFILE_ROUTE, REVIEWS_ROUTE } from "@/test-utils/openProf
 import { buildReview } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, typeText } from "@/test-utils/renderApp";
 import { failWithNetworkError, neverReply, replyWithError } from "@/test-utils/stubApi";
+import { signIn } from "@/test-utils/userFlows";
 
 it("shows the card's data before the profile has loaded", async () => {
   await openProfile({}, { [PROFILE_ROUTE]: neverReply, [REVIEWS_ROUTE]: neverReply });
@@ -63,14 +64,14 @@ it("opens a review's photo full screen", async () => {
   expect(await screen.findByRole("button", { name: "Close" })).toBeOnTheScreen();
 });
 
-it("takes the heart back when saving fails", async () => {
+it("reverts the save button when saving fails", async () => {
   await openProfile({}, { "PUT /saved-workers/worker-1": failWithNetworkError });
   await pressButton("Save this worker");
   await screen.findByText(/Check your internet/);
   expect(screen.getByRole("button", { name: "Save this worker" })).toBeOnTheScreen();
 });
 
-it("keeps the worker saved after a double tap on the heart", async () => {
+it("keeps the worker saved after a double tap on the save button", async () => {
   await openProfile({}, { "PUT /saved-workers/worker-1": neverReply });
   await pressButton("Save this worker");
   await pressButton("Remove from saved");
@@ -136,15 +137,7 @@ describe("after a call", () => {
     await screen.findByText("Your phone number");
     returnFromDialer();
 
-    const user = buildAccount({ id: "client-2" });
-    Object.assign(api.routes, {
-      "GET /account": user,
-      "POST /auth/otp/request": null,
-      "POST /auth/otp/verify": { token: "new-token", user },
-    });
-    await typeText("Phone number", "+998 90 765 43 21");
-    await pressButton("Get the code");
-    await typeText("Digit of the code", "481516");
+    await signIn(api.routes, buildAccount({ id: "client-2" }));
     await screen.findByText("What needs fixing?", { includeHiddenElements: true });
     await advanceTime(500);
     expect(screen.queryByText("Record an order?")).toBeNull();
