@@ -7,6 +7,7 @@ import { expect, it, onTestFinished } from "vitest";
 import { createPool } from "../../src/database/pool.ts";
 import { upsertAccount } from "../../src/features/account/repository.ts";
 import { createSession } from "../../src/features/auth/sessionService.ts";
+import { getPhotoIdFromFileName } from "../../src/features/photos/photoFiles.ts";
 import { MAX_SOCKETS_PER_USER } from "../../src/realtime/authenticateSockets.ts";
 import { buildWorkerProfile, createImage } from "../factories.ts";
 import { readDocumentedBlock } from "../readDocumentedBlock.ts";
@@ -55,6 +56,24 @@ async function listFilePaths(directory: string) {
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name))
     .toSorted();
+}
+
+async function restoreBackup({ runAsOperator, startServer }: Deployment) {
+  await runAsOperator(`
+    mysql -e 'DROP DATABASE yaqin_usta; CREATE DATABASE yaqin_usta CHARACTER SET utf8mb4'
+    BACKUP=$(echo /var/backups/yaqin-usta/*)
+    ${readDocumentedBlock("reconcile:photos")}`);
+  await startServer();
+}
+
+async function deleteAccount(deployment: Deployment, user: Awaited<ReturnType<Deployment["signIn"]>>) {
+  const code = await deployment.receiveCode(user.phone);
+  await user.api.delete("/account").send({ code }).expect(204);
+}
+
+async function listPhotoPaths({ host }: Deployment) {
+  const filePaths = await listFilePaths(host.getPath(PHOTO_DIRECTORY));
+  return filePaths.filter((filePath) => getPhotoIdFromFileName(path.basename(filePath)));
 }
 
 it("keeps sessions, photos and sockets working across a restart", async () => {
@@ -126,10 +145,9 @@ it("answers requests while 2,000 apps are open", async () => {
 it("restores a whole backup that was taken during deletions and uploads", async () => {
   const deployment = await startDeployment(release.directory);
   const { host, runAsOperator } = deployment;
-  const workers = [];
-  for (const index of [0, 1, 2])
-    workers.push(await createWorkerWithPhoto(deployment, getPhone(index)));
-  const expectedPaths = await listFilePaths(host.getPath(PHOTO_DIRECTORY));
+  const remainingWorker = await createWorkerWithPhoto(deployment, getPhone(0));
+  const expectedPaths = await listPhotoPaths(deployment);
+  const deletedWorker = await createWorkerWithPhoto(deployment, getPhone(1));
 
   // This tar holds the backup between the dump and the copy of the photos.
   const [dumpedPath, resumedPath] = [host.getPath("/run/dumped"), host.getPath("/run/resumed")];
@@ -140,26 +158,33 @@ it("restores a whole backup that was taken during deletions and uploads", async 
   );
   const backup = runAsOperator(readDocumentedBlock("mysqldump"));
   await expect.poll(() => fs.stat(dumpedPath)).toBeDefined();
-  for (const { api, phone } of workers.slice(1)) {
-    await api
-      .delete("/account")
-      .send({ code: await deployment.receiveCode(phone) })
-      .expect(204);
-  }
-  await createWorkerWithPhoto(deployment, getPhone(3));
+  await deleteAccount(deployment, deletedWorker);
+  await createWorkerWithPhoto(deployment, getPhone(2));
   await fs.writeFile(resumedPath, "");
   await backup;
 
   await deployment.stopServer();
   await fs.rm(host.getPath(PHOTO_DIRECTORY), { recursive: true });
-  await runAsOperator(`
-    mysql -e 'DROP DATABASE yaqin_usta; CREATE DATABASE yaqin_usta CHARACTER SET utf8mb4'
-    BACKUP=$(echo /var/backups/yaqin-usta/*)
-    ${readDocumentedBlock("reconcile:photos")}`);
-  await deployment.startServer();
+  // reconcile:photos would fail for a photo of the dump that the copy lacks.
+  await restoreBackup(deployment);
 
-  expect(await listFilePaths(host.getPath(PHOTO_DIRECTORY))).toEqual(expectedPaths);
-  for (const { photoUrl } of workers) await deployment.api.get(photoUrl).expect(200);
+  await expect.poll(() => listPhotoPaths(deployment)).toEqual(expectedPaths);
+  await deployment.api.get(remainingWorker.photoUrl).expect(200);
+});
+
+it("does not restore an account that was deleted after the backup", async () => {
+  const deployment = await startDeployment(release.directory);
+  const client = await deployment.signIn(getPhone(0));
+  const worker = await createWorkerWithPhoto(deployment, getPhone(1));
+  await deployment.runAsOperator(readDocumentedBlock("mysqldump"));
+  await deleteAccount(deployment, worker);
+
+  await deployment.stopServer();
+  await restoreBackup(deployment);
+
+  await worker.api.get("/account").expect(401);
+  await client.api.get(`/workers/${worker.id}`).expect(404);
+  await expect.poll(() => listPhotoPaths(deployment)).toEqual([]);
 });
 
 it("runs the import commands of docs/data.md", async () => {
