@@ -1,6 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { defineServerState, type Context } from "../../context.ts";
 import { languageSchema, type Language } from "../../domain/language.ts";
+import { isObjectionable } from "../../domain/textFilter.ts";
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from "../../domain/time.ts";
 import { transliterateToLatin } from "../../domain/transliteration.ts";
 import {
@@ -26,7 +27,25 @@ export interface LocalizedDescription {
   translation_unavailable: boolean;
 }
 
-/** A translation that outlasts the reader's timeout continues, and is stored for the next reader. */
+/**
+ * Null when the translation is missing or objectionable. One that outlasts the reader's timeout
+ * continues, and is stored for the next reader.
+ */
+async function findTranslation(
+  context: Context,
+  source: DescriptionSource,
+  language: Language,
+): Promise<string | null> {
+  const text =
+    (await selectTranslation(context.pool, source, language)) ??
+    (await Promise.race([
+      requestTranslation(context, source, language),
+      delay(READER_TIMEOUT_MS, null, { ref: false }),
+    ]));
+  // Filtering on read also covers what was stored before a word was added to the filter.
+  return text === null || isObjectionable(text) ? null : text;
+}
+
 export async function localizeDescription(
   context: Context,
   worker: DescriptionSource,
@@ -35,11 +54,7 @@ export async function localizeDescription(
   const text =
     language === worker.description_lang
       ? getStandardScriptText(worker)
-      : ((await selectTranslation(context.pool, worker, language)) ??
-        (await Promise.race([
-          requestTranslation(context, worker, language),
-          delay(READER_TIMEOUT_MS, null, { ref: false }),
-        ])));
+      : await findTranslation(context, worker, language);
   return {
     description: text ?? worker.description,
     original_description: worker.description,

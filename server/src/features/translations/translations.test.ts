@@ -116,6 +116,30 @@ describe("reading a profile", () => {
   });
 });
 
+describe("an objectionable translation", () => {
+  beforeEach(() => {
+    translateText.mockResolvedValue("I fix your fucking pipes");
+  });
+
+  it("leaves the reader with the original", async () => {
+    expect(await readProfile()).toMatchObject({
+      description: RUSSIAN_TEXT,
+      translation_unavailable: true,
+    });
+  });
+
+  it("is not served from storage", async () => {
+    await translatePendingDescriptions(server.context);
+    expect((await readProfile()).translation_unavailable).toBe(true);
+  });
+
+  it("is not requested again", async () => {
+    await readProfile();
+    await readProfile();
+    expect(translateText).toHaveBeenCalledOnce();
+  });
+});
+
 it("deletes translations with the account", async () => {
   await readProfile();
   await deleteAccount(server, worker);
