@@ -10,6 +10,7 @@ import {
   type Parties,
 } from "../orderFactories.ts";
 import { getFailure } from "../responses.ts";
+import { NEW_SHOP } from "../shopSuggestionFactories.ts";
 import { setUpTestServer } from "../testServer.ts";
 
 const OBSCENE_TEXT = "Fucking awful plumbing work";
@@ -35,6 +36,10 @@ const REQUESTS = {
     const { id } = await createReview(server, parties);
     return parties.worker.api.post(`/reviews/${id}/reply`).send({ text: OBSCENE_TEXT });
   },
+  "shop name": ({ client }: Parties) =>
+    client.api.post("/shop-suggestions").send({ ...NEW_SHOP, name: OBSCENE_TEXT }),
+  "shop address": ({ client }: Parties) =>
+    client.api.post("/shop-suggestions").send({ ...NEW_SHOP, address: OBSCENE_TEXT }),
 };
 
 it.each(Object.entries(REQUESTS))("refuses an obscene %s", async (_name, sendRequest) => {

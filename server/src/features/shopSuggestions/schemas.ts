@@ -34,7 +34,7 @@ export type ShopChanges = z.infer<typeof shopChangesSchema>;
 const changesInputSchema = fieldsSchema
   .extend({
     name: createPublicTextSchema(2, 200),
-    address: createTextSchema(1, 300).nullable(),
+    address: createPublicTextSchema(1, 300).nullable(),
     phone: createTextSchema(1, 40).nullable(),
   })
   .partial();
