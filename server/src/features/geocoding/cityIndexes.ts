@@ -38,7 +38,6 @@ async function buildCityIndex(database: Database, city: CityRow): Promise<Locati
       );
     }
   }
-  await index.finishIndex();
   return index;
 }
 

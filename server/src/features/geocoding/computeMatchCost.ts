@@ -1,6 +1,6 @@
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { COSTS } from "./costs.ts";
-import type { IndexedName } from "./locationIndex.ts";
+import type { IndexedName, NamePattern } from "./nameTable.ts";
 import type { Interpretation } from "./parseQuery.ts";
 import { SIDE_STREET_TYPES, type LocationType } from "./typeWords.ts";
 import type { Word } from "./words.ts";
@@ -64,31 +64,31 @@ function computeWordsCost(queryWords: QueryWord[], initials: Word[], name: Index
 }
 
 /** Numbers match in order. Query numbers after those of the name are house and flat numbers. */
-function computeNumbersCost({ numbers, words }: Interpretation, name: IndexedName): number {
-  const mismatchIndex = name.numbers.findIndex((number, index) => number !== numbers[index]);
+function computeNumbersCost({ numbers, words }: Interpretation, pattern: NamePattern): number {
+  const mismatchIndex = pattern.numbers.findIndex((number, index) => number !== numbers[index]);
   if (mismatchIndex >= 0) {
     if (mismatchIndex < numbers.length) return Infinity;
-    return (name.numbers.length - mismatchIndex) * COSTS.extraNameNumber;
+    return (pattern.numbers.length - mismatchIndex) * COSTS.extraNameNumber;
   }
-  if (numbers.length === name.numbers.length) return 0;
-  if (name.numbers.length > 0) return COSTS.houseNumber;
+  if (numbers.length === pattern.numbers.length) return 0;
+  if (pattern.numbers.length > 0) return COSTS.houseNumber;
   if (words.length === 0) return Infinity;
-  return name.location.kind === "street" ? COSTS.houseNumber : COSTS.unknownQueryNumber;
+  return pattern.kind === "street" ? COSTS.houseNumber : COSTS.unknownQueryNumber;
 }
 
-function computeTypesCost({ types, words }: Interpretation, name: IndexedName): number {
+function computeTypesCost({ types, words }: Interpretation, pattern: NamePattern): number {
   let cost = 0;
   for (const type of types) {
-    if (name.types.includes(type)) continue;
-    const isAboutArea = AREA_TYPES.includes(type) && words.length > name.words.length;
+    if (pattern.types.includes(type)) continue;
+    const isAboutArea = AREA_TYPES.includes(type) && words.length > pattern.wordCount;
     if (type === "avenue") cost += COSTS.otherStreetType;
     else cost += isAboutArea ? COSTS.areaWord : COSTS.missingType;
   }
   // "Airport" asks for the airport, not for Airport Street.
-  if (types.length > 0 && !types.some((type) => type === name.location.kind)) {
+  if (types.length > 0 && !types.some((type) => type === pattern.kind)) {
     cost += words.length === 0 ? COSTS.missingType : COSTS.otherKind;
   }
-  for (const type of name.types) {
+  for (const type of pattern.types) {
     if (types.includes(type)) continue;
     if (SIDE_STREET_TYPES.includes(type)) cost += COSTS.unrequestedSideStreet;
     else if (words.length === 0) cost += COSTS.extraNameWord;
@@ -103,20 +103,30 @@ function computeAreaCost({ area }: Interpretation, { location }: IndexedName): n
   return isNear ? COSTS.otherDistrict : COSTS.farFromArea;
 }
 
+function computePatternCost(query: Interpretation, pattern: NamePattern): number {
+  return (
+    query.baseCost +
+    pattern.baseCost +
+    computeNumbersCost(query, pattern) +
+    computeTypesCost(query, pattern)
+  );
+}
+
+/** A lower bound of `computeMatchCost` for every name with `pattern`. */
+export function computeMinCost(query: Interpretation, pattern: NamePattern): number {
+  const extraWordCount = pattern.wordCount - query.words.length - query.initials.length;
+  return computePatternCost(query, pattern) + Math.max(0, extraWordCount) * COSTS.extraNameWord;
+}
+
 /** Infinity when `name` is not a match. */
 export function computeMatchCost(
   query: Interpretation,
   queryWords: QueryWord[],
   name: IndexedName,
 ): number {
-  const numbersCost = computeNumbersCost(query, name);
-  if (numbersCost === Infinity) return Infinity;
   return (
-    query.baseCost +
-    name.baseCost +
-    numbersCost +
+    computePatternCost(query, name.pattern) +
     computeWordsCost(queryWords, query.initials, name) +
-    computeTypesCost(query, name) +
     computeAreaCost(query, name)
   );
 }

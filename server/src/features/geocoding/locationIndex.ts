@@ -1,44 +1,27 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { appendValue } from "../../domain/collections.ts";
-import type { Coordinates } from "../../domain/distance.ts";
 import type { Place } from "../places/schemas.ts";
 import { COSTS, getKindCost } from "./costs.ts";
 import { KeyDictionary } from "./keyDictionary.ts";
 import { listNames, listSpellingVariants } from "./names.ts";
-import { addCompoundForm, parseName, type ParsedName } from "./parseName.ts";
+import {
+  NameTable,
+  type AreaNames,
+  type IndexedName,
+  type Location,
+  type NamePattern,
+} from "./nameTable.ts";
+import { addCompoundForm, parseName } from "./parseName.ts";
 import { COUNTRY, listAreas, type Area } from "./queryContext.ts";
-import type { LocationKind, LocationNames } from "./schemas.ts";
 import { isLocationType, type LocationType } from "./typeWords.ts";
 
-const NAMES_PER_TURN = 2000;
-
-export type AreaNames = Pick<Place, "name_uz" | "name_ru" | "name_en">;
-
-export interface Location extends Omit<LocationNames, "alt_names">, Coordinates {
-  kind: LocationKind;
-  /** The district or city that the label names. */
-  area: AreaNames | null;
-  /** The bundled list holds the best-known locations, so they win a tie. */
-  isBundled: boolean;
-}
-
-/** One spelling of a location. */
-export interface IndexedName extends ParsedName {
-  location: Location;
-  /** The phonetic keys of the names of the location's district, city and country. */
-  areaKeys: ReadonlySet<string>;
-  /** The part of the cost that does not depend on the query. */
-  baseCost: number;
-}
-
-/** An inverted index of the locations of one city. */
+/** An inverted index of the locations of one city. Its lists hold ids of `names`. */
 export class LocationIndex {
   readonly areas: Area[];
   readonly dictionary = new KeyDictionary();
-  /** By phonetic key or type, alone and with the name's first number. */
-  private readonly namesByTerm = new Map<string, IndexedName[]>();
-  /** Until `finishIndex`: the names by their cost for a query of one of their words. */
-  private readonly pendingNames = new Map<number, IndexedName[]>();
+  readonly names = new NameTable();
+  private readonly idsByLastKey = new Map<string, number[]>();
+  private readonly idsByType = new Map<LocationType, number[]>();
+  private readonly patterns = new Map<string, NamePattern>();
   private readonly keysByArea = new Map<AreaNames, Set<string>>();
 
   constructor(
@@ -67,51 +50,45 @@ export class LocationIndex {
         if (signatures.has(signature)) continue;
         signatures.add(signature);
 
-        // An array that grew by push has spare capacity, which a copy drops.
-        const name = {
-          words: [...words],
-          numbers: [...numbers],
-          types: [...types],
-          location,
-          areaKeys,
+        const pattern = this.internPattern({
+          kind,
+          wordCount: words.length,
+          numbers,
+          types,
           baseCost,
-        };
-        const cost =
-          baseCost + words.length * COSTS.extraNameWord + numbers.length * COSTS.extraNameNumber;
-        appendValue(this.pendingNames, cost, name);
+        });
+        // An array that grew by push has spare capacity, which a copy drops.
+        this.addName({ words: [...words], pattern, location, areaKeys });
       }
     }
   }
 
-  /** Fills the lists cheapest name first, so that a search can stop early in a long one. */
-  async finishIndex(): Promise<void> {
-    let nameCount = 0;
-    for (const [, names] of [...this.pendingNames].sort(([first], [second]) => first - second)) {
-      for (const name of names) {
-        for (const { phoneticKey } of name.words) {
-          if (!this.namesByTerm.has(phoneticKey)) this.dictionary.addKey(phoneticKey);
-          this.addTerm(phoneticKey, name);
-        }
-        for (const type of name.types) this.addTerm(`:${type}`, name);
-        nameCount += 1;
-        if (nameCount % NAMES_PER_TURN === 0) await yieldToEventLoop();
-      }
-    }
-    this.pendingNames.clear();
+  getIdsByLastKey(phoneticKey: string): number[] {
+    return this.idsByLastKey.get(phoneticKey) ?? [];
   }
 
-  /** With a `number`, only the names whose first number it is. */
-  getNamesByKey(phoneticKey: string, number?: string): IndexedName[] {
-    return this.namesByTerm.get(number ? `${phoneticKey} ${number}` : phoneticKey) ?? [];
+  getIdsByType(type: LocationType): number[] {
+    return this.idsByType.get(type) ?? [];
   }
 
-  getNamesByType(type: LocationType, number?: string): IndexedName[] {
-    return this.getNamesByKey(`:${type}`, number);
+  /** Whether the key is in the `areaKeys` of any name. */
+  isAreaKey(phoneticKey: string): boolean {
+    return [...this.keysByArea.values()].some((keys) => keys.has(phoneticKey));
   }
 
-  private addTerm(term: string, name: IndexedName): void {
-    appendValue(this.namesByTerm, term, name);
-    if (name.numbers[0]) appendValue(this.namesByTerm, `${term} ${name.numbers[0]}`, name);
+  private addName(name: IndexedName): void {
+    const id = this.names.addName(name);
+    for (const { phoneticKey } of name.words) this.dictionary.addId(phoneticKey, id);
+    const lastWord = name.words.at(-1);
+    if (lastWord) appendValue(this.idsByLastKey, lastWord.phoneticKey, id);
+    for (const type of name.pattern.types) appendValue(this.idsByType, type, id);
+  }
+
+  private internPattern(pattern: NamePattern): NamePattern {
+    const key = Object.values(pattern).join("|");
+    const interned = this.patterns.get(key) ?? pattern;
+    this.patterns.set(key, interned);
+    return interned;
   }
 
   private getAreaKeys(area: AreaNames): Set<string> {

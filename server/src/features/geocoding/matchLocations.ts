@@ -1,21 +1,25 @@
-import { computeMatchCost, type QueryWord } from "./computeMatchCost.ts";
-import { COSTS, MAX_COST_GAP } from "./costs.ts";
-import type { IndexedName, Location, LocationIndex } from "./locationIndex.ts";
+import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
+import type { Coordinates } from "../../domain/distance.ts";
+import type { Language } from "../../domain/language.ts";
+import type { BestMatches } from "./bestMatches.ts";
+import { listCandidates } from "./candidates.ts";
+import { computeMatchCost, computeMinCost, type QueryWord } from "./computeMatchCost.ts";
+import { COSTS } from "./costs.ts";
+import type { LocationIndex } from "./locationIndex.ts";
+import type { NamePattern } from "./nameTable.ts";
 import { addCompoundForm } from "./parseName.ts";
 import { parseQuery, type Interpretation } from "./parseQuery.ts";
-import { isTypeWordPrefix, type LocationType } from "./typeWords.ts";
+import { isTypeWordPrefix } from "./typeWords.ts";
 import type { Word } from "./words.ts";
 
-// These limits bound the work of one query, whatever the size of the index.
-const MAX_CANDIDATE_COUNT = 1000;
-const MAX_NAMES_PER_EXACT_KEY = 400;
-const MAX_NAMES_PER_SIMILAR_KEY = 25;
-const MAX_COMPLETION_COUNT = 50;
-
-/** A city has so few of these that the type word alone names them. */
-const SELF_NAMING_TYPES: readonly LocationType[] = ["airport", "railway_station"];
-/** The types whose members are known by a number: "школа 110", "9 квартал". */
-const NUMBERED_TYPES: readonly LocationType[] = ["school", "clinic", "hospital", "neighborhood"];
+interface CitySearch {
+  index: LocationIndex;
+  centre: Coordinates;
+  language: Language;
+  /** What every match in this city costs more. */
+  cityCost: number;
+  bestMatches: BestMatches;
+}
 
 function findCorrectionCosts(index: LocationIndex, { phoneticKey }: Word): Map<string, number> {
   const costs = new Map<string, number>();
@@ -26,53 +30,42 @@ function findCorrectionCosts(index: LocationIndex, { phoneticKey }: Word): Map<s
   return costs;
 }
 
-function listNamesByType(index: LocationIndex, { types, numbers }: Interpretation): IndexedName[] {
-  return types.flatMap((type) => {
-    const [number] = numbers;
-    const isNamed = SELF_NAMING_TYPES.includes(type) || (number && NUMBERED_TYPES.includes(type));
-    return isNamed ? index.getNamesByType(type, number).slice(0, MAX_NAMES_PER_EXACT_KEY) : [];
-  });
-}
-
-/** Exact keys come first and the rarest of them first, because they narrow the search most. */
-function listNamesByWord(
-  index: LocationIndex,
+/** Computes the cost only of the candidates whose lower bound and distance could rank them. */
+function matchInterpretation(
+  { index, centre, language, cityCost, bestMatches }: CitySearch,
+  query: Interpretation,
   queryWords: QueryWord[],
-  number: string | undefined,
-): Set<IndexedName> {
-  const candidates = new Set<IndexedName>();
-  function addCandidates(keys: string[], limit: number): void {
-    const lists = keys.flatMap((key) => [
-      number ? index.getNamesByKey(key, number) : [],
-      index.getNamesByKey(key),
-    ]);
-    for (const names of lists) {
-      const count = Math.min(limit, MAX_CANDIDATE_COUNT - candidates.size);
-      for (const name of names.slice(0, count)) candidates.add(name);
+): void {
+  const minCosts = new Map<NamePattern, number>();
+  for (const { ids, wordCost } of listCandidates(index, query, queryWords)) {
+    if (query.baseCost + wordCost > bestMatches.maxCost) break;
+    for (const id of ids) {
+      const pattern = index.names.getPattern(id);
+      let patternCost = minCosts.get(pattern);
+      if (patternCost === undefined) {
+        patternCost = computeMinCost(query, pattern);
+        minCosts.set(pattern, patternCost);
+      }
+      const minCost = cityCost + wordCost + patternCost;
+      if (minCost > bestMatches.maxCost) continue;
+      const distanceMetres = estimateDistanceMetres(centre, index.names.getPosition(id));
+      if (!bestMatches.canRank({ cost: minCost, distanceMetres })) continue;
+
+      const name = index.names.getName(id);
+      const translationCost = name.location[`name_${language}`] ? 0 : COSTS.missingTranslation;
+      const cost = cityCost + translationCost + computeMatchCost(query, queryWords, name);
+      bestMatches.addMatch({ location: name.location, cost, distanceMetres });
     }
   }
-
-  const countNames = (key: string): number => index.getNamesByKey(key).length;
-  const exactKeys = queryWords.map((word) => word.phoneticKey);
-  exactKeys.sort((first, second) => countNames(first) - countNames(second));
-  addCandidates(exactKeys, MAX_NAMES_PER_EXACT_KEY);
-
-  for (const { phoneticKey, correctionCosts } of queryWords.toReversed()) {
-    const corrections = [...correctionCosts].sort(([, first], [, second]) => first - second);
-    const completions = index.dictionary.listCompletions(phoneticKey, MAX_COMPLETION_COUNT);
-    addCandidates([...completions, ...corrections.map(([key]) => key)], MAX_NAMES_PER_SIMILAR_KEY);
-  }
-  return candidates;
 }
 
-/** The cost of each location that matches `text`, by its best-matching name. */
-export function matchLocations(index: LocationIndex, text: string): Map<Location, number> {
-  const costs = new Map<Location, number>();
+/** Adds the city's matches of `text` to `search.bestMatches`. */
+export function matchLocations(search: CitySearch, text: string): void {
+  const { index, bestMatches } = search;
   const correctionsByKey = new Map<string, Map<string, number>>();
-  let bestCost = Infinity;
 
   for (const query of parseQuery(text, index.areas).flatMap(addCompoundForm)) {
-    if (query.baseCost > bestCost + MAX_COST_GAP) break;
+    if (query.baseCost > bestMatches.maxCost) break;
     const queryWords = query.words.map((word, wordIndex): QueryWord => {
       const correctionCosts =
         correctionsByKey.get(word.phoneticKey) ?? findCorrectionCosts(index, word);
@@ -80,16 +73,6 @@ export function matchLocations(index: LocationIndex, text: string): Map<Location
       const isLast = wordIndex > 0 && wordIndex === query.words.length - 1;
       return { ...word, correctionCosts, isUnfinishedTypeWord: isLast && isTypeWordPrefix(word) };
     });
-    const candidates =
-      queryWords.length > 0
-        ? listNamesByWord(index, queryWords, query.numbers[0])
-        : listNamesByType(index, query);
-
-    for (const name of candidates) {
-      const cost = computeMatchCost(query, queryWords, name);
-      if (cost < (costs.get(name.location) ?? Infinity)) costs.set(name.location, cost);
-      bestCost = Math.min(bestCost, cost);
-    }
+    matchInterpretation(search, query, queryWords);
   }
-  return costs;
 }

@@ -1,5 +1,5 @@
 import type { Language } from "../../domain/language.ts";
-import { parseName, type ParsedName } from "./parseName.ts";
+import { parseName } from "./parseName.ts";
 import type { LocationKind, LocationNames } from "./schemas.ts";
 import { SIDE_STREET_TYPES } from "./typeWords.ts";
 
@@ -47,8 +47,13 @@ export function listSpellingVariants(name: string): string[] {
   return (plainName === name ? [name] : [name, plainName]).flatMap(expandParentheses);
 }
 
-/** Equal for names that differ only in script, spelling or words such as "street". */
-export function computeNameKey({ words, numbers, types }: ParsedName): string {
+/**
+ * Equal for names that differ only in script, spelling or words such as "street". A name without
+ * letters or digits is its own key.
+ */
+export function computeNameKey(name: string): string {
+  const { words, numbers, types } = parseName(name);
   const keptTypes = types.filter((type) => words.length === 0 || SIDE_STREET_TYPES.includes(type));
-  return [words.map((word) => word.phoneticKey).join(""), ...numbers, ...keptTypes].join(" ");
+  const phoneticKey = words.map((word) => word.phoneticKey).join("");
+  return [phoneticKey, ...numbers, ...keptTypes].join(" ") || name;
 }

@@ -20,11 +20,11 @@ export interface Interpretation extends ParsedName {
 const MAX_WORD_COUNT = 8;
 const MAX_PART_COUNT = 3;
 const BASE_COSTS = {
-  joinedParts: 0.7,
-  addressPart: 0.9,
-  otherPart: 1.3,
-  laterPart: 0.05,
-  areaOnly: 2.4,
+  joinedParts: 70,
+  addressPart: 90,
+  otherPart: 130,
+  laterPart: 5,
+  areaOnly: 240,
 };
 
 function hasWord(tokens: Token[]): boolean {

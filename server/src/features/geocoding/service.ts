@@ -4,26 +4,16 @@ import type { Language } from "../../domain/language.ts";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { sortCitiesByDistance } from "../places/service.ts";
+import { BestMatches } from "./bestMatches.ts";
 import { getCityIndex } from "./cityIndexes.ts";
-import { MAX_COST_GAP } from "./costs.ts";
-import type { Location } from "./locationIndex.ts";
+import { COSTS } from "./costs.ts";
+import type { Location } from "./nameTable.ts";
 import { matchLocations } from "./matchLocations.ts";
 import { computeNameKey, formatName } from "./names.ts";
-import { parseName } from "./parseName.ts";
 import type { GeocodeResult } from "./schemas.ts";
 
 const MAX_RESULT_COUNT = 10;
-/** How many of the best matches are examined for distinct results. */
-const MAX_RANKED_COUNT = 200;
-const OTHER_CITY_COST = 0.5;
-const MISSING_TRANSLATION_COST = 0.01;
 const DUPLICATE_RADIUS_METRES = 500;
-
-interface Match {
-  location: Location;
-  cost: number;
-  distanceMetres: number;
-}
 
 function toResult(location: Location, language: Language): GeocodeResult {
   const name = formatName(location, language);
@@ -43,11 +33,11 @@ function toResult(location: Location, language: Language): GeocodeResult {
 }
 
 /** Sources list one location under several spellings, and a street once per section. */
-function pickDistinctResults(matches: Match[], language: Language): GeocodeResult[] {
+function pickDistinctResults(locations: Location[], language: Language): GeocodeResult[] {
   const selected: { result: GeocodeResult; nameKey: string }[] = [];
-  for (const { location } of matches) {
+  for (const location of locations) {
     const result = toResult(location, language);
-    const nameKey = `${location.kind} ${computeNameKey(parseName(location.name))}`;
+    const nameKey = `${location.kind} ${computeNameKey(location.name)}`;
     const isDuplicate = selected.some(
       (other) =>
         other.result.label === result.label ||
@@ -71,26 +61,12 @@ export async function geocodeAddress(
   const enabledCities = await selectEnabledCities(context.pool);
   const cities = centre ? sortCitiesByDistance(enabledCities, centre) : enabledCities;
 
-  const matches: Match[] = [];
-  let bestCost = Infinity;
+  const bestMatches = new BestMatches();
   for (const city of cities) {
-    const cityCost = centre && city !== cities[0] ? OTHER_CITY_COST : 0;
-    for (const [location, matchCost] of matchLocations(await getCityIndex(context, city), text)) {
-      const translationCost = location[`name_${language}`] ? 0 : MISSING_TRANSLATION_COST;
-      const cost = matchCost + cityCost + translationCost;
-      bestCost = Math.min(bestCost, cost);
-      matches.push({
-        location,
-        cost,
-        distanceMetres: estimateDistanceMetres(centre ?? city, location),
-      });
-    }
+    const cityCost = centre && city !== cities[0] ? COSTS.otherCity : 0;
+    const index = await getCityIndex(context, city);
+    matchLocations({ index, centre: centre ?? city, language, cityCost, bestMatches }, text);
   }
-
-  const rankedMatches = matches
-    .filter((match) => match.cost <= bestCost + MAX_COST_GAP)
-    .sort(
-      (first, second) => first.cost - second.cost || first.distanceMetres - second.distanceMetres,
-    );
-  return pickDistinctResults(rankedMatches.slice(0, MAX_RANKED_COUNT), language);
+  const locations = bestMatches.listMatches().map((match) => match.location);
+  return pickDistinctResults(locations, language);
 }

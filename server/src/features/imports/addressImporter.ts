@@ -1,6 +1,5 @@
 import { computeHash } from "../../domain/hashing.ts";
 import { computeNameKey, expandParentheses, listNames } from "../geocoding/names.ts";
-import { parseName } from "../geocoding/parseName.ts";
 import {
   addressKindSchema,
   addressRecordSchema,
@@ -58,14 +57,15 @@ function mergeAddress(stored: AddressRecord, incoming: AddressRecord): AddressRe
 /** Alternative names are left out for streets: many former streets are now several streets. */
 function listNameKeys(address: AddressRecord): string[] {
   const names = listNames(address.kind === "street" ? { ...address, alt_names: [] } : address);
-  const keys = names.map((name) => computeNameKey(parseName(expandParentheses(name)[0] ?? name)));
-  return [...new Set(keys)].map((key) => `${address.kind} ${key || address.name}`);
+  const keys = names.map((name) => computeNameKey(expandParentheses(name)[0] ?? name));
+  return [...new Set(keys)].map((key) => `${address.kind} ${key}`);
 }
 
 export function createAddressImporter(geography: Geography): Importer<AddressRecord> {
   return {
     matchRadiusMetres: 400,
     listNameKeys,
+    listVersions: (address) => [address],
     parseRow: (cells, addWarning) => parseAddressRow(cells, geography, addWarning),
     mergeRecord: (stored, incoming) => mergeAddress(stored ?? incoming, incoming),
   };

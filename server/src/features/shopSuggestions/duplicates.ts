@@ -1,17 +1,12 @@
 import { distance as computeEditDistance } from "fastest-levenshtein";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { computeNameKey } from "../geocoding/names.ts";
-import { parseName } from "../geocoding/parseName.ts";
 import type { NearbyShop } from "../shops/recordRepository.ts";
 import type { Duplicate, ShopFields } from "./schemas.ts";
 
 export const DUPLICATE_RADIUS_METRES = 300;
 const MIN_CONTAINED_KEY_LENGTH = 4;
 const MAX_EDITS_PER_CHARACTER = 0.2;
-
-function toNameKey(name: string): string {
-  return computeNameKey(parseName(name)) || name;
-}
 
 function areKeysSimilar(first: string, second: string): boolean {
   const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
@@ -21,7 +16,7 @@ function areKeysSimilar(first: string, second: string): boolean {
 
 /** The nearest of `shops` that has the phone of `fields`, or a similar name in any script. */
 export function findDuplicate(fields: ShopFields, shops: NearbyShop[]): Duplicate | null {
-  const nameKey = toNameKey(fields.name);
+  const nameKey = computeNameKey(fields.name);
   const match = shops
     .filter((shop) => estimateDistanceMetres(fields, shop) <= DUPLICATE_RADIUS_METRES)
     .map((shop) => ({ ...shop, distance_m: Math.round(estimateDistanceMetres(fields, shop)) }))
@@ -29,7 +24,9 @@ export function findDuplicate(fields: ShopFields, shops: NearbyShop[]): Duplicat
     .find(
       (shop) =>
         (shop.phone !== null && shop.phone === fields.phone) ||
-        [shop.name, ...shop.alt_names].some((name) => areKeysSimilar(toNameKey(name), nameKey)),
+        [shop.name, ...shop.alt_names].some((name) =>
+          areKeysSimilar(computeNameKey(name), nameKey),
+        ),
     );
   return match ?? null;
 }
