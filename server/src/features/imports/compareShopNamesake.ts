@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { computeNameKey } from "../geocoding/names.ts";
-import { parseName } from "../geocoding/parseName.ts";
 import type { ShopRecord } from "../shops/schemas.ts";
 import { isBundled, type NamesakeVerdict } from "./planImport.ts";
 
@@ -18,7 +17,7 @@ function getSource({ place_ref }: ShopRecord): string | undefined {
 function listDifferences(stored: ShopRecord, incoming: ShopRecord): string[] {
   const getDetails = ({ phone, address, type, hours }: ShopRecord): Record<string, unknown> => ({
     phone,
-    address: address && computeNameKey(parseName(address)),
+    address: address && computeNameKey(address),
     // A bundled shop keeps its type and its id, so its source can update its hours only by name.
     ...(isBundled(stored) ? {} : { type, hours }),
   });
@@ -29,10 +28,21 @@ function listDifferences(stored: ShopRecord, incoming: ShopRecord): string[] {
     .map(([key]) => key);
 }
 
-/** Names such as "Хозтовары" repeat within one bazaar, so a nearby namesake can be another shop. */
-export function compareShopNamesake(stored: ShopRecord, incoming: ShopRecord): NamesakeVerdict {
-  const differences = listDifferences(stored, incoming);
-  const isApart = estimateDistanceMetres(stored, incoming) > SAME_POSITION_METRES;
+/**
+ * Names such as "Хозтовары" repeat within one bazaar, so a nearby namesake can be another shop.
+ * A detail or a position differs only if it differs in all `versions` of `stored`.
+ */
+export function compareShopNamesake(
+  stored: ShopRecord,
+  versions: ShopRecord[],
+  incoming: ShopRecord,
+): NamesakeVerdict {
+  const differences = listDifferences(stored, incoming).filter((detail) =>
+    versions.every((version) => listDifferences(version, incoming).includes(detail)),
+  );
+  const isApart = versions.every(
+    (version) => estimateDistanceMetres(version, incoming) > SAME_POSITION_METRES,
+  );
   const hasOwnId = getSource(incoming) !== undefined && getSource(incoming) === getSource(stored);
   const [name, id] = [stored.name, stored.place_ref].map((text) => JSON.stringify(text));
 

@@ -23,8 +23,10 @@ export interface Importer<Value extends ImportRecord> {
   matchRadiusMetres: number;
   listNameKeys(record: Value): string[];
   parseRow(cells: Cells, addWarning: (reason: string) => void): Value;
+  /** `stored`, then each form that it had before an edit. A row may describe any of them. */
+  listVersions(stored: Stored<Value>): Value[];
   /** For a row that matches `stored` by name and position, but not by id. */
-  compareNamesake?(stored: Value, incoming: Value): NamesakeVerdict;
+  compareNamesake?(stored: Stored<Value>, incoming: Value): NamesakeVerdict;
   /** The record to store. `stored` is undefined for a new one. */
   mergeRecord(stored: Value | undefined, incoming: Value, cells: Cells): Value;
 }
@@ -76,38 +78,42 @@ function parseRows<Value extends ImportRecord>(
  * of the file names by place_ref, or has matched already, is taken, unless it is a bundled one.
  */
 function createNameMatcher<Value extends ImportRecord>(
-  storedRecords: Stored<Value>[],
+  storedByRef: ReadonlyMap<string, Stored<Value>>,
   fileRefs: ReadonlyMap<string, unknown>,
   importer: Importer<Value>,
 ): (record: Value) => Stored<Value> | undefined {
-  const grid = new PointGrid<Stored<Value>>();
-  const candidates = storedRecords.filter((stored) => !fileRefs.has(stored.place_ref));
-  for (const stored of candidates) {
-    for (const key of importer.listNameKeys(stored)) grid.addPoint(key, stored);
+  const grid = new PointGrid<Value>();
+  const versions = [...storedByRef.values()]
+    .filter((stored) => !fileRefs.has(stored.place_ref))
+    .flatMap((stored) => importer.listVersions(stored));
+  for (const version of versions) {
+    for (const key of importer.listNameKeys(version)) grid.addPoint(key, version);
   }
 
-  const takenIds = new Set<string>();
+  const takenRefs = new Set<string>();
   return (record) => {
     const match = grid.findNearest(
       importer.listNameKeys(record),
       record,
       importer.matchRadiusMetres,
-      (stored) => !takenIds.has(stored.id),
+      (version) => !takenRefs.has(version.place_ref),
     );
-    if (match && !isBundled(match)) takenIds.add(match.id);
-    return match;
+    if (match && !isBundled(match)) takenRefs.add(match.place_ref);
+    return match && storedByRef.get(match.place_ref);
   };
 }
 
 /** Two files can use one id for different records. Overwriting would lose the first of them. */
 function isRefConflict<Value extends ImportRecord>(
-  stored: Value,
+  stored: Stored<Value>,
   record: Value,
   importer: Importer<Value>,
 ): boolean {
-  if (estimateDistanceMetres(stored, record) <= importer.matchRadiusMetres) return false;
-  const storedKeys = importer.listNameKeys(stored);
-  return !importer.listNameKeys(record).some((key) => storedKeys.includes(key));
+  return importer.listVersions(stored).every((version) => {
+    if (estimateDistanceMetres(version, record) <= importer.matchRadiusMetres) return false;
+    const storedKeys = importer.listNameKeys(version);
+    return !importer.listNameKeys(record).some((key) => storedKeys.includes(key));
+  });
 }
 
 /** Decides what `rows` add to and change in `storedRecords`, without touching the database. */
@@ -119,7 +125,7 @@ export function planImport<Value extends ImportRecord>(
   const report = createReport();
   const rowsByRef = parseRows(rows, importer, report);
   const storedByRef = new Map(storedRecords.map((stored) => [stored.place_ref, stored]));
-  const findByName = createNameMatcher(storedRecords, rowsByRef, importer);
+  const findByName = createNameMatcher(storedByRef, rowsByRef, importer);
   const additions: Stored<Value>[] = [];
   const merges = new Map<Stored<Value>, { merged: Stored<Value>; labels: string[] }>();
 

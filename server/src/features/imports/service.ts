@@ -5,6 +5,7 @@ import { upsertAddresses } from "../geocoding/repository.ts";
 import type { AddressRecord } from "../geocoding/schemas.ts";
 import { lockAllShops, upsertShops } from "../shops/recordRepository.ts";
 import type { ShopRecord } from "../shops/schemas.ts";
+import { selectPreviousShops } from "../shopSuggestions/repository.ts";
 import { createAddressImporter } from "./addressImporter.ts";
 import { lockGeography, type Geography } from "./geography.ts";
 import { checkStoredCount } from "./limits.ts";
@@ -31,7 +32,9 @@ export async function planShopImport(
   const rows = isJson(text)
     ? readOsmRows(text, convertShopTags, geography.places)
     : readCsvRows(text, ["name", "type", "lat", "lng"], SHOP_COLUMNS);
-  return planImport(rows, await lockAllShops(transaction), createShopImporter(geography));
+  const shops = await lockAllShops(transaction);
+  const importer = createShopImporter(geography, await selectPreviousShops(transaction));
+  return planImport(rows, shops, importer);
 }
 
 export function planAddressImport(geography: Geography, text: string): ImportPlan<AddressRecord> {

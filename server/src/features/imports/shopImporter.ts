@@ -1,10 +1,11 @@
+import { groupBy } from "../../domain/collections.ts";
 import { computeHash } from "../../domain/hashing.ts";
 import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { shopTypeSchema } from "../../domain/shopType.ts";
 import { computeNameKey, getLocalName } from "../geocoding/names.ts";
-import { parseName } from "../geocoding/parseName.ts";
 import type { LocationNames } from "../geocoding/schemas.ts";
-import { keepEditedFields } from "../shops/editedFields.ts";
+import { copyFields, keepEditedFields } from "../shops/editedFields.ts";
+import type { StoredShop } from "../shops/recordRepository.ts";
 import { shopRecordSchema, type ShopRecord } from "../shops/schemas.ts";
 import { compareShopNamesake } from "./compareShopNamesake.ts";
 import { findNearStreet, parsePosition, type Geography } from "./geography.ts";
@@ -95,12 +96,23 @@ function mergeShop(
   return street ? { ...shop, near_street: toStreetNames(street) } : shop;
 }
 
-export function createShopImporter(geography: Geography): Importer<ShopRecord> {
+/** `previousShops` are the shops as they were before each applied correction. */
+export function createShopImporter(
+  geography: Geography,
+  previousShops: StoredShop[],
+): Importer<ShopRecord> {
+  const previousShopsById = groupBy(previousShops, (shop) => shop.id);
+  function listVersions(shop: StoredShop): ShopRecord[] {
+    const previous = previousShopsById.get(shop.id) ?? [];
+    return [shop, ...previous.map((version) => copyFields(version, shop, shop.edited_fields))];
+  }
+
   return {
     matchRadiusMetres: MATCH_RADIUS_METRES,
-    compareNamesake: compareShopNamesake,
-    listNameKeys: (shop) =>
-      [shop.name, ...shop.alt_names].map((name) => computeNameKey(parseName(name)) || name),
+    listVersions,
+    compareNamesake: (stored, incoming) =>
+      compareShopNamesake(stored, listVersions(stored), incoming),
+    listNameKeys: (shop) => [shop.name, ...shop.alt_names].map(computeNameKey),
     parseRow: (cells, addWarning) => parseShopRow(cells, geography, addWarning),
     mergeRecord: (stored, incoming, cells) =>
       keepEditedFields(

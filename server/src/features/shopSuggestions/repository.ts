@@ -8,7 +8,7 @@ import {
   selectRows,
   type Database,
 } from "../../database/queries.ts";
-import { storedShopSchema } from "../shops/recordRepository.ts";
+import { storedShopSchema, type StoredShop } from "../shops/recordRepository.ts";
 import { shopChangesSchema, suggestionSchema } from "./schemas.ts";
 
 const suggestionRowSchema = suggestionSchema.extend({
@@ -112,6 +112,16 @@ export function selectDecidedSuggestions(
      ORDER BY decided_at DESC, created_at DESC, id DESC LIMIT :limit OFFSET :offset`,
     { ...bounds },
   );
+}
+
+/** Each corrected shop as it was before each of its applied corrections. */
+export async function selectPreviousShops(database: Database): Promise<StoredShop[]> {
+  const rows = await selectRows(
+    database,
+    z.object({ previous_shop: createJsonColumn(storedShopSchema) }),
+    "SELECT previous_shop FROM shop_suggestions WHERE previous_shop IS NOT NULL",
+  );
+  return rows.map((row) => row.previous_shop);
 }
 
 export async function updateDecision(transaction: Database, row: SuggestionRow): Promise<void> {

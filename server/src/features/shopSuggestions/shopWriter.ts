@@ -61,7 +61,7 @@ export async function changeShop(
     ...changes,
     edited_fields: [...new Set([...shop.edited_fields, ...listEditedFields(changes)])],
   };
-  // An import recognises the shop by its former name.
+  // A later suggestion to add the shop under its former name gets the duplicate warning.
   if (changes.name) changed.alt_names = [...new Set([...shop.alt_names, shop.name])];
   if (changes.lat !== undefined) {
     changed.city_id = await requireCityId(transaction, changed);
