@@ -6,12 +6,14 @@ type FailureCode = ServerErrorCode | "network" | "timeout";
 
 export interface ApiFailure {
   code: FailureCode;
+  /** The request field that the text filter refused. */
+  field?: string;
   attemptsLeft?: number;
   retryAfterSeconds?: number;
 }
 
 interface ErrorBody {
-  error?: { code?: string; attempts_left?: number; retry_after_seconds?: number };
+  error?: { code?: string; field?: string; attempts_left?: number; retry_after_seconds?: number };
 }
 
 /** An unknown code, or a proxy's own error page, counts as `internal_error`. */
@@ -19,6 +21,7 @@ export function parseErrorBody(body: unknown): ApiFailure {
   const error = (body as ErrorBody | null)?.error;
   return {
     code: ENUMS.ErrorCode.find((code) => code === error?.code) ?? "internal_error",
+    field: error?.field,
     attemptsLeft: error?.attempts_left,
     retryAfterSeconds: error?.retry_after_seconds,
   };

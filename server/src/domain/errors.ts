@@ -52,6 +52,7 @@ export const ERROR_STATUSES = {
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 interface ApiErrorOptions extends ErrorOptions {
+  field?: string;
   attemptsLeft?: number;
   retryAfterSeconds?: number;
 }

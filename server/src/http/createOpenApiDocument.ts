@@ -20,6 +20,10 @@ const errorSchema = z
     error: z.object({
       code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: "ErrorCode" }),
       message: z.string(),
+      field: z
+        .string()
+        .optional()
+        .meta({ description: "For `objectionable_text`: the refused field" }),
       attempts_left: z.int().optional(),
       retry_after_seconds: z.int().optional(),
     }),

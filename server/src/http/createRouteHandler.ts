@@ -77,13 +77,10 @@ function parseParams<Params>(schema: z.ZodType<Params>, params: unknown): Params
 function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const isObjectionable = result.error.issues.some(
-    ({ message }) => message === OBJECTIONABLE_TEXT_MESSAGE,
-  );
-  throw new ApiError(
-    isObjectionable ? "objectionable_text" : "invalid_value",
-    formatIssues(result.error, "request"),
-  );
+  const message = formatIssues(result.error, "request");
+  const refusal = result.error.issues.find((issue) => issue.message === OBJECTIONABLE_TEXT_MESSAGE);
+  if (!refusal) throw new ApiError("invalid_value", message);
+  throw new ApiError("objectionable_text", message, { field: refusal.path.join(".") });
 }
 
 function getLanguage(request: Request, session: Session | null): Language {

@@ -33,6 +33,7 @@ export function handleError(
     error: {
       code,
       message,
+      field: options.field,
       attempts_left: options.attemptsLeft,
       retry_after_seconds: options.retryAfterSeconds,
     },

@@ -1137,6 +1137,8 @@ export type ErrorResponse = {
   error: {
     code: ErrorCode;
     message: string;
+    /** For `objectionable_text`: the refused field */
+    field?: string;
     attempts_left?: number;
     retry_after_seconds?: number;
   };

@@ -87,7 +87,6 @@ function OrderFormSheet({ prompt }: { prompt: OrderPrompt }): ReactElement {
         label={t("orders.prompt.note")}
         isLabelHidden
         placeholder={t("orders.prompt.notePlaceholder")}
-        submitError={form.error}
         multiline
         style={{ minHeight: isNarrow ? FIELD_HEIGHT : 76 }}
       />

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { hasFailureCode, toFailure } from "@/api/failures";
 import { CONSTRAINTS } from "@/api/generated/constraints";
 import { useCreateOrderMutation, type Trade } from "@/api/generated/endpoints";
 import { usePointPicker } from "@/features/location/usePointPicker";
@@ -49,7 +50,7 @@ export function useOrderForm({ id, worker, reason }: OrderPrompt): OrderForm {
   const [hasOpenedMap, setHasOpenedMap] = useState(false);
   const [hasPickedPoint, setHasPickedPoint] = useState(false);
   const [createOrder, { isLoading, error }] = useCreateOrderMutation();
-  const { control, handleSubmit, getValues, setValue, formState } = useForm<OrderValues>({
+  const { control, handleSubmit, getValues, setValue, setError, formState } = useForm<OrderValues>({
     resolver: zodResolver(
       orderAddressSchema.extend({
         trade: z.enum(TRADES),
@@ -70,7 +71,7 @@ export function useOrderForm({ id, worker, reason }: OrderPrompt): OrderForm {
   }
 
   const submitForm = handleSubmit(async ({ point, ...values }) => {
-    const { data: order } = await createOrder({
+    const { data: order, error: failure } = await createOrder({
       orderInput: {
         worker_id: worker.id,
         ...values,
@@ -78,6 +79,10 @@ export function useOrderForm({ id, worker, reason }: OrderPrompt): OrderForm {
         address_lng: point?.lng,
       },
     });
+    if (hasFailureCode(failure, "objectionable_text")) {
+      const field = toFailure(failure).field === "address" ? "address" : "note";
+      setError(field, { message: t("errors.objectionable_text") }, { shouldFocus: true });
+    }
     if (!order) return;
     dispatch(addressUsed({ address: values.address, point }));
     setStatus("closed");

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { deleteAccount } from "../../../test/accountFactories.ts";
-import { createOrder, createParties, fetchOrder } from "../../../test/orderFactories.ts";
+import { createOrder, createParties, postOrder, fetchOrder } from "../../../test/orderFactories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { connectSocket } from "../../../test/testSocket.ts";
 import { HOUR_MS } from "../../domain/time.ts";
@@ -70,4 +70,9 @@ it("keeps it out of logs, events and SMS", async () => {
   await expect.poll(() => events).toHaveLength(2);
   const output = JSON.stringify([server.logLines, events, server.smsGateway.listMessages()]);
   expect(output).not.toMatch(/Qatortol|41\.2751|69\.2043/);
+});
+
+it("refuses an obscene address, and names that field", async () => {
+  const response = await postOrder(await createParties(server), { address: "Fucking street 5" });
+  expect(response.body.error).toMatchObject({ code: "objectionable_text", field: "address" });
 });

@@ -2,7 +2,6 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../domain/paging.ts";
 import {
   createPublicTextSchema,
-  createTextSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -90,7 +89,7 @@ export const orderInputSchema = z
     worker_id: idSchema,
     trade: tradeSchema,
     note: createPublicTextSchema(0, 500).default(""),
-    address: createTextSchema(0, 200).nullish(),
+    address: createPublicTextSchema(0, 200).nullish(),
     address_lat: latitudeSchema.nullish(),
     address_lng: longitudeSchema.nullish(),
   })
