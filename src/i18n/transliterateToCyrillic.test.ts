@@ -22,6 +22,8 @@ it.each(["bog'", "bog‘", "bog`", "bogʻ"])("reads the apostrophe of %s", (lati
 it.each([
   ["sentabr", "сентябрь"],
   ["Konditsionerlar", "Кондиционерлар"],
+  ["Sirkda", "Циркда"],
+  ["sirka", "сирка"],
   ["profilni", "профилни"],
   ["profilingiz", "профилингиз"],
 ])("converts %s by exception", (latin, expected) => {

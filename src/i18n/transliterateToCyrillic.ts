@@ -6,7 +6,10 @@ const CYRILLIC_BY_LATIN: Record<string, string> = {
   "ʼ": "ъ",
 };
 
-/** Starts of words, mostly loans from Russian, whose Cyrillic spelling the rules do not give. */
+/**
+ * Starts of words, mostly loans from Russian, whose Cyrillic spelling the rules do not give. The
+ * first match applies, so a longer start precedes a shorter one.
+ */
 // prettier-ignore
 const EXCEPTIONS: Record<string, string> = {
   yanvar: "январь", fevral: "февраль", aprel: "апрель", iyun: "июнь", iyul: "июль",
@@ -14,9 +17,9 @@ const EXCEPTIONS: Record<string, string> = {
   mebel: "мебель", kabel: "кабель", kafel: "кафель", parol: "пароль", profil: "профиль",
   model: "модель", panel: "панель", dvigatel: "двигатель", smesitel: "смеситель",
   konditsioner: "кондиционер", kompyuter: "компьютер", filtr: "фильтр", asfalt: "асфальт",
-  sement: "цемент", sirk: "цирк", obyekt: "объект", podyezd: "подъезд", albom: "альбом",
+  sement: "цемент", obyekt: "объект", podyezd: "подъезд", albom: "альбом",
   moʻjiza: "мўъжиза", moʻtabar: "мўътабар", mayor: "майор", rayon: "район", bulvar: "бульвар",
-  riviera: "ривьера",
+  riviera: "ривьера", sirka: "сирка", sirk: "цирк",
 };
 
 const BRAND_NAMES = [
