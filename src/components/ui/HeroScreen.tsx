@@ -57,7 +57,11 @@ export function HeroScreen({ hero, footer, children }: HeroScreenProps): ReactEl
       {isScrolled && (
         <BrandSurface position="absolute" top={0} left={0} right={0} height={topInset} />
       )}
-      {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
+      {footer && (
+        <ScreenFooter onHeightChange={setFooterHeight} onButtonPress={errorScroll.revealErrors}>
+          {footer}
+        </ScreenFooter>
+      )}
     </YStack>
   );
 }

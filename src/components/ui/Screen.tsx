@@ -53,8 +53,8 @@ export function Screen({
         <YStack flex={1}>{children}</YStack>
       )}
       {footer && (
-        <ScreenFooter onHeightChange={setFooterHeight}>
-          <PressListenerContext value={errorScroll.revealErrors}>{footer}</PressListenerContext>
+        <ScreenFooter onHeightChange={setFooterHeight} onButtonPress={errorScroll.revealErrors}>
+          {footer}
         </ScreenFooter>
       )}
     </YStack>
@@ -63,10 +63,15 @@ export function Screen({
 
 interface ScreenFooterProps {
   onHeightChange?(height: number): void;
+  onButtonPress?(): void;
   children: ReactNode;
 }
 
-export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): ReactElement {
+export function ScreenFooter({
+  onHeightChange,
+  onButtonPress,
+  children,
+}: ScreenFooterProps): ReactElement {
   const safeBottom = useSafeBottom();
   return (
     <KeyboardStickyView
@@ -82,7 +87,7 @@ export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): R
         borderColor="$border"
         backgroundColor="$card"
       >
-        {children}
+        <PressListenerContext value={onButtonPress ?? null}>{children}</PressListenerContext>
       </YStack>
     </KeyboardStickyView>
   );

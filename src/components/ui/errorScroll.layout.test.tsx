@@ -14,7 +14,10 @@ async function openForm(fieldTop: number) {
   await pressControl("tab", "Shops");
   fireEvent.press((await screen.findAllByRole("button", { name: "Add a shop" }))[0]);
   await advanceTime(0);
+  return stubMeasurements(fieldTop);
+}
 
+function stubMeasurements(fieldTop: number) {
   const scrollView = screen.UNSAFE_getAllByType("RCTScrollView").at(-1);
   const scrollHost = scrollView.parent.instance;
   scrollHost.measureInWindow = (report) => report(0, VIEWPORT.top, 320, VIEWPORT.height);
@@ -25,8 +28,8 @@ async function openForm(fieldTop: number) {
   return { scrollView, scrollTo: scrollHost.scrollTo };
 }
 
-async function submitForm() {
-  await pressButton("Send for review");
+async function submitForm(label = "Send for review") {
+  await pressButton(label);
   await advanceTime(500);
 }
 
@@ -62,5 +65,17 @@ it("scrolls again when the form is submitted with the same errors", async () => 
   await submitForm();
   scrollTo.mockClear();
   await submitForm();
+  expect(scrollTo).toHaveBeenCalled();
+});
+
+it("scrolls again under a hero when the form is submitted with the same errors", async () => {
+  await renderApp({ account: null });
+  await screen.findByLabelText("Phone number");
+  const { scrollTo } = stubMeasurements(700);
+  await submitForm("Get the code");
+  scrollTo.mockClear();
+
+  await submitForm("Get the code");
+
   expect(scrollTo).toHaveBeenCalled();
 });
