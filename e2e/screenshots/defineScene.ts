@@ -7,10 +7,10 @@ import { createUser, type TestUser } from "../support/api";
 import { expect, getButton, launchApp, test, type LaunchOptions } from "../support/app";
 
 const LOCALES = (process.env.SCREENSHOT_LANGUAGES ?? "uz,uz-Cyrl,ru,en").split(",") as Locale[];
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORTS = [{ width: 320, height: 568 }, REGULAR_VIEWPORT];
+/** A browser's `fontScale` is always 1, so the width selects the layout that large text gets. */
+const LARGE_TEXT_VIEWPORT = { width: 354, height: 780 };
 const ANIMATION_MS = 450;
 const RAW_KEY =
   /\b(common|errors|auth|workers|orders|reviews|shops|settings|moderation)\.[a-zA-Z]+|{{/;
@@ -67,10 +67,13 @@ async function captureVariants(page: Page, name: string, anchor?: Locator) {
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
     }
   }
+  await page.setViewportSize(LARGE_TEXT_VIEWPORT);
+  await page.waitForTimeout(ANIMATION_MS / 2);
   const largeTextStyle = await page.addStyleTag({ content: await buildLargeTextCss(page) });
   await waitForLayout(page, anchor);
-  await page.screenshot({ path: `screenshots/390-large-text/${name}.png` });
+  await page.screenshot({ path: `screenshots/large-text/${name}.png` });
   await largeTextStyle.evaluate((style: Element) => style.remove());
+  await page.setViewportSize(REGULAR_VIEWPORT);
 
   expect(await page.locator("body").innerText()).not.toMatch(RAW_KEY);
 }

@@ -8,7 +8,7 @@ import {
   type TestUser,
 } from "../support/api";
 import { getButton, getText } from "../support/app";
-import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 const NOTE = "Pipe leaks under the kitchen sink";
 const ORDER_URL = /\/orders\/[\w-]{36}$/;
@@ -46,8 +46,7 @@ defineScene("a client's order", async ({ page, language, t, launch, press, captu
   await worker.callApi("POST", `/orders/${order.id}/accept`);
   await launch({ user });
   await getText(page, t("orders.knownWorkers.title")).waitFor();
-  await scrollBy(page, 900);
-  await capture("home-known-workers");
+  await capture("home-known-workers", getText(page, t("orders.knownWorkers.title")));
   await press(t("workers.callName", { name: worker.name }));
   await press("Return to the app");
   await capture("order-sheet-open-order");
@@ -65,6 +64,13 @@ defineScene("a client's order", async ({ page, language, t, launch, press, captu
   await capture("orders-changed");
   await getText(page, NOTE).click();
   await capture("order-accepted");
+  await capture("order-options", getButton(page, t("orders.termination.open")));
+  await press(t("orders.transitions.requestCompletion.title"));
+  await capture("order-completion-sheet");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: t("common.back") })
+    .click();
   await press(t("orders.termination.open"));
   await page
     .getByRole("radio")
@@ -89,6 +95,24 @@ defineScene("a reviewed order", async ({ page, language, t, launch, capture }) =
   await getText(page, NOTE).click();
   await getText(page, "Thank you!").waitFor();
   await capture("order-reviewed");
+  await press(t("reviews.photoBy", { name: user.name }));
+  await capture("order-photo-viewer");
+});
+
+defineScene("closed orders", async ({ page, language, t, launch, press, capture }) => {
+  const user = await silenceUser(await createUser(), language);
+  const worker = await createWorker();
+  const declined = await createOrder(user, worker);
+  await worker.callApi("POST", `/orders/${declined.id}/decline`);
+  await createOrder(user, worker, ["accept", "complete"]);
+  await launch({ user });
+  await page.getByRole("tab", { name: t("tabs.orders") }).click();
+  await getText(page, NOTE).click();
+  await capture("order-completed");
+  await press(t("common.back"));
+  await page.getByRole("radio", { name: t("orders.groups.history") }).click();
+  await getText(page, NOTE).click();
+  await capture("order-declined");
 });
 
 defineScene("an order from a notification", async ({ page, t, launch, press, capture }) => {
@@ -114,8 +138,7 @@ defineScene("a worker's orders", async ({ page, language, t, launch, press, capt
   await launch({ user: worker });
   await page.getByRole("tab", { name: t("tabs.work") }).click();
   await getText(page, "Timur").waitFor();
-  await scrollBy(page, 300);
-  await capture("work-orders");
+  await capture("work-order-cards", getText(page, "Timur"));
   await getText(page, "Madina").click();
   await capture("order-worker-requested");
   await press(t("common.back"));

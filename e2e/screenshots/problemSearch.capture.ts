@@ -1,12 +1,14 @@
 import { getButton } from "../support/app";
-import { defineScene } from "./defineScene";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
+const LOOKUP_URL = /\/workers\/lookup/;
 const QUERIES_BY_SCREENSHOT = {
   "problem-suggestions": "стиральная машина течёт, намокла розетка и труба под раковиной",
   "problem-no-match": "pizza",
   "problem-gas": "запах газа от плиты",
   "problem-flood": "прорвало трубу",
   "problem-fire": "yong'in",
+  "home-phone-incomplete": "+998 90 12",
 };
 
 defineScene("problem search", async ({ page, t, launch, capture }) => {
@@ -16,4 +18,15 @@ defineScene("problem search", async ({ page, t, launch, capture }) => {
     await page.getByRole("searchbox").fill(query);
     await capture(name);
   }
+});
+
+defineScene("phone lookup states", async ({ page, t, launch, press, capture }) => {
+  await failRequests(page, LOOKUP_URL);
+  await launch();
+  await page.getByRole("searchbox").fill("90 000 00 02");
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("home-phone-error");
+  await stallRequests(page, LOOKUP_URL);
+  await press(t("common.retry"));
+  await capture("home-phone-loading");
 });

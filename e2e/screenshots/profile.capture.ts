@@ -3,11 +3,17 @@ import { API_URL } from "../support/addresses";
 import { createReview, createUser, createWorker, PLACES } from "../support/api";
 import { getButton, getText } from "../support/app";
 import { fetchIllustration, openLink, uploadPhoto } from "../support/sharing";
-import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+import {
+  defineScene,
+  EMPTY_PAGE,
+  failRequests,
+  scrollBy,
+  stallRequests,
+  stubResponse,
+} from "./defineScene";
 
 const DEMO_WORKER = { name: "Bahodir Karimov", phone: "+998900000002" };
 const PROFILE_URL = /\/workers\/[\w-]{36}\?/;
-const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 defineScene("profile", async ({ page, t, launch, press, capture }) => {
   await launch();
@@ -49,8 +55,7 @@ defineScene("profile states", async ({ page, t, launch, press, capture }) => {
   await press(t("common.back"));
   await openLink(page, `yaqinusta://w/${pausedWorker.id}`);
   await capture("profile-paused-hidden");
-  await scrollBy(page, 900);
-  await capture("profile-hidden-reviews");
+  await capture("profile-hidden-reviews", getText(page, t("profile.reviews.allHidden")));
   await press(t("common.back"));
   await openLink(page, `yaqinusta://w/${author.id}`);
   await capture("profile-gone");
@@ -64,9 +69,24 @@ defineScene("profile states", async ({ page, t, launch, press, capture }) => {
   await capture("profile-loading");
 });
 
+defineScene("profile from a card", async ({ page, t, launch, press, capture }) => {
+  await failRequests(page, PROFILE_URL);
+  await launch();
+  await press(t("trades.name.plumber"));
+  await press(DEMO_WORKER.name);
+  await capture("profile-details-error", getText(page, t("workers.detailsFailed")));
+  await stallRequests(page, PROFILE_URL);
+  await press(t("common.retry"));
+  await capture("profile-details-loading");
+});
+
 defineScene("own profile", async ({ page, t, language, launch, press, capture }) => {
   const worker = await createWorker({ trades: ["plumber", "welder"] });
-  await worker.callApi("PATCH", "/account", { display_name: "Sardor Aliyev", ui_lang: language });
+  await worker.callApi("PATCH", "/account", {
+    display_name: "Sardor Aliyev",
+    ui_lang: language,
+    notifications_enabled: false,
+  });
   await createReview(await createUser("Feruza"), worker);
   await launch({ user: worker, device: { position: PLACES.gazalkent } });
   await page.getByRole("tab", { name: t("tabs.work") }).click();
@@ -86,13 +106,11 @@ defineScene("own profile", async ({ page, t, language, launch, press, capture })
 });
 
 defineScene("launch day", async ({ page, t, launch, press, capture }) => {
-  const replies: [RegExp, object][] = [
-    [/\/workers\?/, { items: [], next_page: null }],
-    [/\/workers\/wider-radius/, { radius: null, count: 0 }],
-    [/\/workers\/counts/, { items: ENUMS.Trade.map((trade) => ({ trade, count: 0 })) }],
-  ];
-  for (const [url, json] of replies)
-    await page.route(url, (route) => route.fulfill({ headers: CORS_HEADERS, json }));
+  await stubResponse(page, /\/workers\?/, EMPTY_PAGE);
+  await stubResponse(page, /\/workers\/wider-radius/, { radius: null, count: 0 });
+  await stubResponse(page, /\/workers\/counts/, {
+    items: ENUMS.Trade.map((trade) => ({ trade, count: 0 })),
+  });
   await launch();
   await getButton(page, t("sharing.invite.action")).waitFor();
   await capture("home-launch-day");

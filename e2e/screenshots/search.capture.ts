@@ -1,6 +1,6 @@
 import { createWorker, PLACES } from "../support/api";
 import { getButton, getText } from "../support/app";
-import { defineScene, failRequests, stallRequests } from "./defineScene";
+import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 const SEARCH_URL = /\/workers\?/;
 const SAVED_WORKERS_URL = /\/saved-workers(\?|$)/;
@@ -37,17 +37,25 @@ defineScene("search states", async ({ page, t, launch, press, capture }) => {
   await capture("results-error");
   await page.unroute(SEARCH_URL);
   await press(t("common.back"));
-  await page.route(SEARCH_URL, (route) =>
-    route.fulfill({
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { items: [], next_page: null },
-    }),
-  );
+  await stubResponse(page, SEARCH_URL, EMPTY_PAGE);
   await press(t("trades.name.plumber"));
   await capture("results-empty");
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("workers.saved.title"));
   await capture("saved-workers-empty");
+});
+
+defineScene("search filters", async ({ page, t, launch, press, capture }) => {
+  await stallRequests(page, /\/workers\/counts/);
+  await launch();
+  await capture("home-loading");
+  await press(t("trades.name.plumber"));
+  await getText(page, "Bahodir Karimov").waitFor();
+  await stubResponse(page, SEARCH_URL, EMPTY_PAGE);
+  await page.getByRole("checkbox", { name: t("workers.availableNow") }).click();
+  await capture("results-none-available");
+  await page.getByRole("checkbox", { name: t("profile.topRated.filter") }).click();
+  await capture("results-none-top-rated");
 });
 
 defineScene("saved worker states", async ({ page, t, launch, press, capture }) => {
@@ -114,4 +122,8 @@ defineScene("long content", async ({ page, t, launch, press, capture }) => {
   await press(name);
   await getText(page, t("workers.priceNote")).waitFor();
   await capture("worker-profile-long");
+  await press(t("orders.prompt.title.callBack"));
+  await capture("call-back-sheet");
+  await press(t("orders.prompt.trade"));
+  await capture("call-back-trades");
 });

@@ -1,7 +1,9 @@
 import { createWorker } from "../support/api";
-import { getButton } from "../support/app";
+import { getButton, getText } from "../support/app";
 import { getModerator } from "../support/moderation";
-import { defineScene, scrollBy } from "./defineScene";
+import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+
+const SHOP_URL = /\/shops\/[^/?]+/;
 
 defineScene("shop form", async ({ page, t, language, launch, press, capture }) => {
   const worker = await createWorker();
@@ -13,15 +15,14 @@ defineScene("shop form", async ({ page, t, language, launch, press, capture }) =
     .waitFor();
   await capture("shops-five-tabs");
   await press("Taxta bozori");
-  await scrollBy(page, 900);
-  await capture("shop-without-details");
+  await capture("shop-without-details", getText(page, t("shops.form.add.phoneAndHours")));
   await press(t("shops.form.add.phoneAndHours"));
   await capture("shop-correction");
-  await scrollBy(page, 900);
-  await capture("shop-correction-end");
+  await capture("shop-correction-end", getText(page, t("shops.form.closedHint")));
   await press(t("common.back"));
   await press(t("common.back"));
   await press(t("shops.form.addTitle"));
+  await capture("shop-new");
   await press(t("shops.form.send"));
   await capture("shop-new-errors");
 });
@@ -34,6 +35,14 @@ defineScene("shop suggestions", async ({ page, t, language, launch, press, captu
   await press(t("moderation.console.title"));
   await page.getByRole("radio", { name: t("shops.suggestions.tab") }).click();
   await capture("shop-suggestions");
+  await failRequests(page, SHOP_URL);
+  await press("Lochin");
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("shop-error");
+  await stallRequests(page, SHOP_URL);
+  await press(t("common.retry"));
+  await capture("shop-loading");
+  await press(t("common.back"));
   await press(t("shops.suggestions.apply"));
   await scrollBy(page, 900);
   await capture("shop-suggestions-decided");

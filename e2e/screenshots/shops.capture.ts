@@ -1,16 +1,9 @@
-import type { Page } from "@playwright/test";
 import { buildShop } from "@/test-utils/shopFactories";
 import { getButton, getText } from "../support/app";
-import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 const LIST_URL = /\/shops\?/;
 const DETAILS_URL = /\/shops\/[^/]+\?/;
-
-function stubResponse(page: Page, url: RegExp, json: object) {
-  return page.route(url, (route) =>
-    route.fulfill({ headers: { "Access-Control-Allow-Origin": "*" }, json }),
-  );
-}
 
 defineScene("shops", async ({ page, t, launch, press, capture }) => {
   const firstCard = getButton(page, /\d[.,]\d (km|км)/).first();
@@ -21,8 +14,7 @@ defineScene("shops", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("radio", { name: t("shops.types.paint") }).click();
   await firstCard.click();
   await capture("shop");
-  await scrollBy(page, 900);
-  await capture("shop-hours");
+  await capture("shop-hours", getText(page, t("shops.weekdays.sunday")));
   await press(t("common.back"));
   await page.getByRole("radio", { name: t("shops.views.map") }).click();
   await page.getByLabel(t("shops.mapLabel")).getByRole("button").last().dispatchEvent("click");
@@ -47,10 +39,15 @@ defineScene("shop states", async ({ page, t, launch, press, capture }) => {
   await stallRequests(page, LIST_URL);
   await page.getByRole("tab", { name: t("tabs.shops") }).click();
   await capture("shops-loading");
+  await page.getByRole("radio", { name: t("shops.views.map") }).click();
+  await capture("shops-map-loading");
+  await page.getByRole("radio", { name: t("shops.views.list") }).click();
   await failRequests(page, LIST_URL);
   await page.getByRole("radio", { name: t("shops.types.metal") }).click();
   await capture("shops-error");
-  await stubResponse(page, LIST_URL, { items: [], next_page: null });
+  await stubResponse(page, LIST_URL, EMPTY_PAGE);
+  await press(t("common.retry"));
+  await capture("shops-empty-type");
   await page.getByRole("checkbox", { name: t("shops.openNow") }).click();
   await capture("shops-empty");
   await stubResponse(page, LIST_URL, { items: [shop], next_page: null });
@@ -73,6 +70,9 @@ defineScene("address search", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("searchbox").fill("Chilonzor");
   await getText(page, t("location.credit")).waitFor();
   await capture("address-search");
+  await stallRequests(page, /\/geocode\?/);
+  await page.getByRole("searchbox").fill("Sergeli");
+  await capture("address-search-loading");
   await failRequests(page, /\/geocode\?/);
   await page.getByRole("searchbox").fill("Yunus");
   await getText(page, t("location.addressSearchUnavailable")).waitFor();

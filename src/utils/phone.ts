@@ -20,3 +20,8 @@ export function parsePhoneInput(input: string): string | null {
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+/** With no-break spaces, so that a sentence keeps the number on one line. */
+export function formatInlinePhone(phone: string): string {
+  return formatPhone(phone).replaceAll(" ", "\u00a0");
+}

@@ -10,6 +10,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useLocationRequest } from "@/features/location/useLocationRequest";
 import { useIsPositionOutdated, useSearchCentre } from "@/features/location/useSearchCentre";
 import { GAP } from "@/theme/metrics";
@@ -24,6 +25,7 @@ export function LocationBanner({
   const navigation = useNavigation();
   const centre = useSearchCentre();
   const { isLocating, explanation, actionLabel, requestLocation } = useLocationRequest();
+  const isNarrow = useIsNarrowScreen();
   const isOutdated = useIsPositionOutdated();
 
   if (centre && !isOutsideServiceArea) {
@@ -40,7 +42,9 @@ export function LocationBanner({
   return (
     <Card>
       <XStack gap={GAP}>
-        <IconTile icon={centre ? MapPinOff : LocateFixed} tone={centre ? "warning" : "accent"} />
+        {!isNarrow && (
+          <IconTile icon={centre ? MapPinOff : LocateFixed} tone={centre ? "warning" : "accent"} />
+        )}
         <YStack flex={1} gap={2}>
           <Heading>{t(centre ? "location.unsupported.title" : "location.prompt")}</Heading>
           <Text variant="caption">{centre ? t("location.unsupported.message") : explanation}</Text>

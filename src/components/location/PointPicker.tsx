@@ -1,3 +1,4 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
@@ -6,6 +7,7 @@ import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { Screen } from "@/components/ui/Screen";
@@ -16,7 +18,7 @@ import { useBottomInset } from "@/components/ui/useBottomInset";
 import type { MapViewProps } from "@/device/types";
 import { usePointSelection, type PickedPoint } from "@/features/location/usePointSelection";
 import { useScriptConverter } from "@/i18n/languages";
-import { BRAND_GRADIENT } from "@/theme/colors";
+import { BRAND_GRADIENT, TILE_GRADIENTS } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import type { Coordinates } from "@/utils/geography";
 import { AddressResults } from "./AddressResults";
@@ -121,12 +123,26 @@ export function PointPicker({
               paddingBottom: bottomInset,
             }}
           >
-            <AddressResults search={addressSearch} onSelect={selection.selectAddress} />
+            {addressSearch.status === "unavailable" ? (
+              <EmptyState
+                icon={CloudOff}
+                gradient={TILE_GRADIENTS.slate}
+                title={t("common.errorTitle")}
+                message={t("location.addressSearchUnavailable")}
+                isCompact
+              >
+                <Button
+                  label={t("location.map.choose")}
+                  icon={MapIcon}
+                  size="small"
+                  onPress={closeSearch}
+                />
+              </EmptyState>
+            ) : (
+              <AddressResults search={addressSearch} onSelect={selection.selectAddress} />
+            )}
             {addressSearch.status === "loaded" && addressSearch.addresses.length === 0 && (
               <NoAddressState onChooseOnMap={closeSearch} />
-            )}
-            {addressSearch.status === "unavailable" && (
-              <Button label={t("location.map.choose")} icon={MapIcon} onPress={closeSearch} />
             )}
           </KeyboardAwareScrollView>
         </YStack>

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import type { CodeEntry } from "@/features/auth/useCodeEntry";
 import { TOUCH_TARGET } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
-import { formatPhone } from "@/utils/phone";
+import { formatInlinePhone } from "@/utils/phone";
 
 interface CodeEntryFormProps {
   phone: string;
@@ -37,8 +37,7 @@ export function CodeEntryForm({
   return (
     <>
       <PageIntro title={t("auth.code.title")}>
-        {t("auth.code.sentTo")}{" "}
-        <Text variant="bodyStrong">{formatPhone(phone).replaceAll(" ", "\u00a0")}</Text>
+        {t("auth.code.sentTo")} <Text variant="bodyStrong">{formatInlinePhone(phone)}</Text>
       </PageIntro>
       <OtpField
         value={entry.code}

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useOpenOrder } from "@/features/orders/useOpenOrder";
 import { TRADE_STYLES } from "@/features/trades/trades";
 import { GAP } from "@/theme/metrics";
@@ -36,10 +37,11 @@ export function OpenOrderLink({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable onPress={onPress}>
       <Card flexDirection="row" alignItems="center" gap={GAP}>
-        <IconTile {...TRADE_STYLES[order.trade]} />
+        {!isNarrow && <IconTile {...TRADE_STYLES[order.trade]} />}
         <YStack flex={1} gap={4}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {`${t("orders.openOrder")}: ${order.note || t(`trades.name.${order.trade}`)}`}

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useOrderAddress } from "@/features/orders/useOrderAddress";
@@ -47,7 +47,7 @@ export function OrderJob({
         </XStack>
       )}
       {role === "worker" && address.isExact && (
-        <ButtonRow>
+        <XStack alignItems="center" gap={8}>
           <Button
             label={t("orders.address.openInMaps")}
             icon={Navigation}
@@ -56,15 +56,8 @@ export function OrderJob({
             isFlexible
             onPress={address.openInMaps}
           />
-          <Button
-            label={t("common.copy")}
-            icon={Copy}
-            variant="outline"
-            size="small"
-            isFlexible
-            onPress={address.copyAddress}
-          />
-        </ButtonRow>
+          <IconButton icon={Copy} label={t("common.copy")} onPress={address.copyAddress} />
+        </XStack>
       )}
     </Section>
   );

@@ -3,11 +3,11 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import Flag from "lucide-react-native/icons/flag";
 import Repeat from "lucide-react-native/icons/repeat";
 import Store from "lucide-react-native/icons/store";
+import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
 import { ReportSheet } from "@/components/moderation/ReportSheet";
-import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { useShowSheet } from "@/components/ui/SheetHost";
 import type { MenuTarget } from "@/features/moderation/targets";
@@ -17,6 +17,8 @@ import { useOrderTransitions } from "@/features/orders/useOrderTransitions";
 import { SHOP_TYPE_BY_TRADE } from "@/features/shops/shopTypes";
 import { TerminationSheet } from "./TerminationSheet";
 import { TransitionSheet } from "./TransitionSheet";
+
+const ENDING_ROW_PROPS = { icon: X, tone: "danger", trailingIcon: null } as const;
 
 interface OrderOptionsProps {
   order: OrderDetails;
@@ -38,7 +40,7 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
 
   return (
     <>
-      <ListGroup>
+      <ListGroup isPlain hasTopDivider>
         {isClient && isAccepted && !order.completion_requested_at && (
           <ListRow
             icon={CheckCheck}
@@ -71,23 +73,21 @@ export function OrderOptions({ order, role, reportTarget }: OrderOptionsProps): 
         {orderAgain && order.review_deadline && (
           <ListRow icon={Repeat} label={t("orders.orderAgain")} onPress={orderAgain} />
         )}
+        {isClient && order.state === "requested" && (
+          <ListRow
+            {...ENDING_ROW_PROPS}
+            label={t("orders.transitions.cancel.label")}
+            onPress={() => transitions.requestTransition("cancel")}
+          />
+        )}
+        {isAccepted && (
+          <ListRow
+            {...ENDING_ROW_PROPS}
+            label={t("orders.termination.open")}
+            onPress={() => setIsTerminating(true)}
+          />
+        )}
       </ListGroup>
-      {isClient && order.state === "requested" && (
-        <Button
-          label={t("orders.transitions.cancel.label")}
-          variant="plain"
-          size="small"
-          onPress={() => transitions.requestTransition("cancel")}
-        />
-      )}
-      {isAccepted && (
-        <Button
-          label={t("orders.termination.open")}
-          variant="plain"
-          size="small"
-          onPress={() => setIsTerminating(true)}
-        />
-      )}
       <TransitionSheet transitions={transitions} />
       <TerminationSheet
         orderId={order.id}

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
 import { FormSheet } from "@/components/form/FormSheet";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useOpenOrder } from "@/features/orders/useOpenOrder";
@@ -91,7 +94,12 @@ function OrderFormSheet({ prompt }: { prompt: OrderPrompt }): ReactElement {
         style={{ minHeight: isNarrow ? FIELD_HEIGHT : 76 }}
       />
       <AddressField form={form} />
-      <Text variant="caption">{t("orders.prompt.sharing")}</Text>
+      <XStack gap={8}>
+        <Icon icon={ShieldCheck} size={18} color="accent" />
+        <Text variant="caption" flex={1}>
+          {t("orders.prompt.sharing")}
+        </Text>
+      </XStack>
     </FormSheet>
   );
 }

@@ -42,7 +42,7 @@ export function OrderTimeline({
             <Icon {...STEP_ICONS[status]} size={22} />
             {steps[index + 1] && <StepConnector isDone={steps[index + 1]?.status === "done"} />}
           </YStack>
-          <YStack flex={1}>
+          <YStack flex={1} paddingBottom={steps[index + 1] ? GAP : 0}>
             {status === "pending" ? (
               <Text color="$textSecondary">{label}</Text>
             ) : (

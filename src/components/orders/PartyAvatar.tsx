@@ -6,7 +6,7 @@ import { GradientFill } from "@/components/ui/GradientFill";
 import { Icon } from "@/components/ui/Icon";
 import { TRADE_STYLES } from "@/features/trades/trades";
 
-const BADGE_SIZE = 24;
+const BADGE_SIZE = 23;
 
 interface PartyAvatarProps {
   /** Null for a deleted account. */
@@ -22,8 +22,8 @@ export function PartyAvatar({ party, trade }: PartyAvatarProps): ReactElement {
       <Avatar name={party?.display_name ?? null} photoUrl={party?.photo_url} size={50} />
       <YStack
         position="absolute"
-        right={-4}
-        bottom={-4}
+        right={-6}
+        bottom={-6}
         width={BADGE_SIZE}
         height={BADGE_SIZE}
         alignItems="center"

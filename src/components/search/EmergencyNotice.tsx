@@ -20,7 +20,7 @@ export function EmergencyNotice({ emergency }: { emergency: Emergency }): ReactE
   return (
     <>
       <Button
-        variant="danger"
+        variant="emergency"
         icon={Phone}
         label={t(`problems.emergency.${emergency}.call`, { phone })}
         onPress={() => void dialNumber(phone)}

@@ -5,6 +5,7 @@ import type { Trade } from "@/api/generated/endpoints";
 import { LocationBanner } from "@/components/location/LocationBanner";
 import { UpdateNotice } from "@/components/onboarding/UpdateNotice";
 import { KnownWorkers } from "@/components/orders/KnownWorkers";
+import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { useTradeCounts } from "@/features/search/useTradeCounts";
 import type { SearchStackParams } from "@/routes";
 import { NoWorkersNotice } from "./NoWorkersNotice";
@@ -16,6 +17,7 @@ export function HomeScreen({
   navigation,
 }: NativeStackScreenProps<SearchStackParams, "Home">): ReactElement {
   const { getCount, hasNoWorkers, isOutsideServiceArea } = useTradeCounts();
+  const hasCentre = useSearchCentre() !== null;
 
   function openResults(trade: Trade): void {
     Keyboard.dismiss();
@@ -28,7 +30,11 @@ export function HomeScreen({
       <LocationBanner isOutsideServiceArea={isOutsideServiceArea} />
       <RadiusSelector />
       {hasNoWorkers && <NoWorkersNotice />}
-      <TradeGrid getCount={getCount} onSelect={openResults} />
+      <TradeGrid
+        hasCounts={hasCentre && !isOutsideServiceArea}
+        getCount={getCount}
+        onSelect={openResults}
+      />
       <KnownWorkers />
     </ProblemSearchLayout>
   );

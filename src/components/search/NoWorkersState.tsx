@@ -64,8 +64,8 @@ export function NoWorkersState({ trade, search }: NoWorkersStateProps): ReactEle
   }
 
   return (
-    <YStack gap={isShort ? 8 : 12} paddingTop={isShort ? 0 : 32}>
-      <YStack alignItems="center" gap={isShort ? 4 : 10} marginBottom={isShort ? 0 : 12}>
+    <YStack gap={isShort ? 8 : 12} paddingTop={isShort ? 4 : 32}>
+      <YStack alignItems="center" gap={isShort ? 4 : 10} marginBottom={isShort ? 6 : 12}>
         <WorkerFaces size={isShort ? 44 : 76} />
         <Heading variant={isShort ? "subtitle" : "title"} textAlign="center">
           {t("search.empty.title", { radius })}

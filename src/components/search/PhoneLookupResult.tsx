@@ -7,7 +7,7 @@ import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { WorkerListItem } from "@/components/workers/WorkerListItem";
 import { usePhoneLookup } from "@/features/search/usePhoneLookup";
 import { useWorkerInvitation } from "@/features/sharing/useSharing";
-import { formatPhone } from "@/utils/phone";
+import { formatInlinePhone } from "@/utils/phone";
 
 /** The worker who shows the phone number in `query`. */
 export function PhoneLookupResult({ query }: { query: string }): ReactElement {
@@ -27,7 +27,7 @@ export function PhoneLookupResult({ query }: { query: string }): ReactElement {
         <Banner
           tone="accent"
           icon={SearchX}
-          message={t("sharing.lookup.notFound", { phone: formatPhone(lookup.phone) })}
+          message={t("sharing.lookup.notFound", { phone: formatInlinePhone(lookup.phone) })}
           action={{ label: t("sharing.invite.action"), onPress: inviteWorker }}
         />
       );

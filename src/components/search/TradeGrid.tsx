@@ -8,7 +8,6 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
-import { useSearchCentre } from "@/features/location/useSearchCentre";
 import { formatWorkerCount } from "@/features/search/useTradeCounts";
 import { TRADE_STYLES, TRADES } from "@/features/trades/trades";
 
@@ -16,53 +15,95 @@ import { TRADE_STYLES, TRADES } from "@/features/trades/trades";
 const COMPACT_TEXT_WIDTH = 385;
 
 interface TradeGridProps {
+  /** Reserves the line of each count while it loads, so that the tiles do not jump. */
+  hasCounts: boolean;
   getCount(trade: Trade): number | undefined;
   onSelect(trade: Trade): void;
 }
 
-export function TradeGrid({ getCount, onSelect }: TradeGridProps): ReactElement {
+export function TradeGrid({ hasCounts, getCount, onSelect }: TradeGridProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const textWidth = width / fontScale;
-  const hasThreeColumns = !useIsNarrowScreen();
-  // The line for the count is reserved while it loads, so that the tiles do not jump.
-  const hasCentre = useSearchCentre() !== null;
-  const flexBasis = hasThreeColumns ? "30%" : "45%";
+  const isNarrow = useIsNarrowScreen();
+  const Tile = isNarrow ? WideTile : SquareTile;
+
+  function formatCount(trade: Trade): string {
+    const count = getCount(trade);
+    return count === undefined ? "" : t("search.nearbyCount", { value: formatWorkerCount(count) });
+  }
 
   return (
     <XStack flexWrap="wrap" gap={10}>
-      {TRADES.map((trade) => {
-        const count = getCount(trade);
-        return (
-          <Touchable key={trade} onPress={() => onSelect(trade)} style={{ flexGrow: 1, flexBasis }}>
-            <Card
-              flexGrow={1}
-              alignItems="center"
-              gap={2}
-              paddingHorizontal={2}
-              paddingTop={12}
-              paddingBottom={10}
-            >
-              <IconTile {...TRADE_STYLES[trade]} size={hasThreeColumns ? 56 : 40} />
-              <Text
-                variant="label"
-                fontSize={textWidth < COMPACT_TEXT_WIDTH && hasThreeColumns ? 12 : 13}
-                letterSpacing={-0.2}
-                textAlign="center"
-                marginTop={6}
-              >
-                {t(`trades.name.${trade}`)}
-              </Text>
-              {hasCentre && (
-                <Text variant="caption" fontSize={12} textAlign="center" minHeight={18}>
-                  {count !== undefined &&
-                    t("search.nearbyCount", { value: formatWorkerCount(count) })}
-                </Text>
-              )}
-            </Card>
-          </Touchable>
-        );
-      })}
+      {TRADES.map((trade) => (
+        <Touchable
+          key={trade}
+          onPress={() => onSelect(trade)}
+          style={{ flexGrow: 1, flexBasis: isNarrow ? "45%" : "30%" }}
+        >
+          <Tile trade={trade} countLabel={hasCounts ? formatCount(trade) : undefined} />
+        </Touchable>
+      ))}
     </XStack>
+  );
+}
+
+interface TileProps {
+  trade: Trade;
+  countLabel: string | undefined;
+}
+
+/** One of three in a row. */
+function SquareTile({ trade, countLabel }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Card
+      flexGrow={1}
+      alignItems="center"
+      gap={2}
+      paddingHorizontal={2}
+      paddingTop={12}
+      paddingBottom={10}
+    >
+      <IconTile {...TRADE_STYLES[trade]} size={56} />
+      <Text
+        variant="label"
+        fontSize={width / fontScale < COMPACT_TEXT_WIDTH ? 12 : 13}
+        letterSpacing={-0.2}
+        textAlign="center"
+        marginTop={6}
+      >
+        {t(`trades.name.${trade}`)}
+      </Text>
+      {countLabel !== undefined && (
+        <Text variant="caption" fontSize={12} textAlign="center" minHeight={18}>
+          {countLabel}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** One of two in a row. It is laid out in reverse, so that a screen reader starts at the name. */
+function WideTile({ trade, countLabel }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card
+      flexGrow={1}
+      flexDirection="column-reverse"
+      justifyContent="flex-end"
+      gap={6}
+      paddingHorizontal={10}
+      paddingVertical={10}
+    >
+      <Text variant="label" letterSpacing={-0.2} maxFontSizeMultiplier={1.3}>
+        {t(`trades.name.${trade}`)}
+      </Text>
+      <XStack alignItems="center" gap={8}>
+        <IconTile {...TRADE_STYLES[trade]} size={38} />
+        <Text variant="caption" fontSize={12} lineHeight={15} flex={1}>
+          {countLabel}
+        </Text>
+      </XStack>
+    </Card>
   );
 }

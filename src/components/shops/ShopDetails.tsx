@@ -16,6 +16,7 @@ import { MapFrame } from "@/components/ui/MapFrame";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useDialer } from "@/features/calls/useDialer";
 import { formatShopAddress } from "@/features/shops/formatShop";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
@@ -85,11 +86,12 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
 
 function ShopIdentity({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <XStack gap={14} paddingBottom={4}>
-      <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={60} />
+      <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={isNarrow ? 48 : 60} />
       <YStack flex={1} justifyContent="center" gap={4}>
-        <Heading level={1} variant="title">
+        <Heading level={1} variant={isNarrow ? "subtitle" : "title"}>
           {shop.name}
         </Heading>
         <Text color="$textSecondary">

@@ -33,7 +33,7 @@ export function ShopListItem({ shop }: { shop: Shop }): ReactElement {
       onPress={() => navigation.navigate("ShopDetail", { shopId: shop.id, shop })}
     >
       <Card flexDirection="row" gap={GAP}>
-        <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={48} />
+        <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={isNarrow ? 36 : 48} />
         <YStack flex={1} gap={4}>
           <XStack alignItems="baseline" gap={8}>
             <Text variant="subtitle" flex={1} numberOfLines={2}>

@@ -9,7 +9,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-type Variant = "primary" | "soft" | "outline" | "danger" | "plain" | "link";
+type Variant = "primary" | "soft" | "outline" | "danger" | "emergency" | "plain" | "link";
 
 const VARIANTS: Record<
   Variant | "disabled",
@@ -19,6 +19,7 @@ const VARIANTS: Record<
   soft: { foreground: "accent", background: "accentSoft" },
   outline: { foreground: "textPrimary", background: "card", border: "border" },
   danger: { foreground: "danger", background: "dangerSoft" },
+  emergency: { foreground: "card", background: "danger" },
   plain: { foreground: "textPrimary" },
   link: { foreground: "accent" },
   disabled: { foreground: "textSecondary", background: "input" },

@@ -18,17 +18,23 @@ export const Divider = styled(YStack, { height: 1, backgroundColor: "$border" })
 interface ListGroupProps {
   /** Drops the card and aligns the rows with the gutter, for a sheet or a screen of `Section`s. */
   isPlain?: boolean;
+  /** Sets a plain group off from the `Section` above it. */
+  hasTopDivider?: boolean;
   children: ReactNode;
 }
 
 /** A card of rows with dividers between them. It renders nothing without rows. */
-export function ListGroup({ isPlain, children }: ListGroupProps): ReactElement | null {
+export function ListGroup({
+  isPlain,
+  hasTopDivider,
+  children,
+}: ListGroupProps): ReactElement | null {
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
 
   const dividedRows = rows.map((row, index) => (
     <Fragment key={row.key}>
-      {index > 0 && <Divider marginHorizontal={isPlain ? ROW_PADDING : 0} />}
+      {(index > 0 || hasTopDivider) && <Divider marginHorizontal={isPlain ? ROW_PADDING : 0} />}
       {row}
     </Fragment>
   ));

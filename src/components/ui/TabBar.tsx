@@ -15,7 +15,7 @@ import { useSafeBottom } from "./useBottomInset";
 const BAR_PADDING = 4;
 const SPRING = { damping: 26, stiffness: 300, mass: 0.8 };
 /** The bar's margins shrink until each tab has this width, which the longest label needs. */
-const MIN_TAB_WIDTH = 64;
+const MIN_TAB_WIDTH = 72;
 const MIN_MARGIN = 4;
 const NARROW_TAB_WIDTH = 72;
 
@@ -87,7 +87,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 <Text
                   variant="micro"
                   fontSize={isNarrow ? 10 : 11}
-                  letterSpacing={-0.2}
+                  letterSpacing={isNarrow ? -0.45 : -0.2}
                   color={isFocused ? "$onBrand" : "$textSecondary"}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1}

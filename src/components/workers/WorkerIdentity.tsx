@@ -26,7 +26,7 @@ export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps):
   );
 
   return (
-    <YStack gap={4} marginTop={-8}>
+    <YStack gap={4} marginTop={2}>
       <XStack alignItems="center" columnGap={8} flexWrap="wrap">
         <Heading
           level={1}

@@ -60,7 +60,7 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
                 <Text variant="subtitle" numberOfLines={2}>
                   {worker.display_name}
                 </Text>
-                <Text variant="caption" numberOfLines={1}>
+                <Text variant="caption" numberOfLines={2}>
                   {formatTradeNames(t, worker.trades)}
                 </Text>
               </YStack>

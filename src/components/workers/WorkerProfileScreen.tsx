@@ -40,7 +40,16 @@ export function WorkerProfileScreen({
       ) : (
         <LoadPlaceholder state={profile.loadState}>
           <Skeleton>
-            <SkeletonBlock width={88} height={88} borderRadius={44} marginTop={64} />
+            <SkeletonBlock height={110} />
+            <SkeletonBlock
+              width={88}
+              height={88}
+              borderRadius={44}
+              marginTop={-56}
+              marginLeft={8}
+              borderWidth={4}
+              borderColor="$background"
+            />
             <SkeletonBlock width="65%" height={26} />
             <SkeletonBlock width="45%" />
             <SkeletonBlock height={52} marginVertical={8} />

@@ -62,7 +62,7 @@ function Stat({ value, label, icon }: StatProps): ReactElement {
     <YStack accessible alignItems="center">
       <XStack alignItems="center" gap={4}>
         {icon}
-        <Text variant="title" fontSize={isNarrow ? 19 : 22}>
+        <Text variant="title" fontSize={isNarrow ? 19 : 22} letterSpacing={0.2}>
           {value}
         </Text>
       </XStack>

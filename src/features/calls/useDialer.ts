@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDevice } from "@/device/DeviceContext";
 import { useShowToast } from "@/hooks/ToastProvider";
 import { useCopyText } from "@/hooks/useCopyText";
-import { formatPhone } from "@/utils/phone";
+import { formatInlinePhone } from "@/utils/phone";
 
 /** Opens the dialer, and resolves to true once the user is back. If it does not open, offers the number to copy. */
 export function useDialer(): (phone: string) => Promise<boolean> {
@@ -19,7 +19,7 @@ export function useDialer(): (phone: string) => Promise<boolean> {
         return true;
       } catch {
         showToast({
-          message: t("workers.dialerFailed", { phone: formatPhone(phone) }),
+          message: t("workers.dialerFailed", { phone: formatInlinePhone(phone) }),
           action: { label: t("common.copy"), onPress: () => copyText(phone) },
         });
         return false;

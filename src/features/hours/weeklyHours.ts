@@ -38,7 +38,7 @@ export function formatWeeklyHours(t: TFunction, hours: WeeklyHours): string {
     .filter((run) => hours[run.first].length > 0)
     .map(
       ({ first, last, text }) =>
-        `${[...new Set([first, last])].map((weekday) => t(`hours.shortDays.${weekday}`)).join("–")} ${text}`,
+        `${[...new Set([first, last])].map((weekday) => t(`hours.shortDays.${weekday}`)).join("–")}\u00a0${text}`,
     )
     .join(", ");
 }
