@@ -65,11 +65,11 @@ export function ShopFormScreen({ route: { params } }: RootScreenProps<"ShopForm"
   );
 }
 
-function IdentityFields({ form: { control, error } }: { form: ShopForm }): ReactElement {
+function IdentityFields({ form: { control } }: { form: ShopForm }): ReactElement {
   const { t } = useTranslation();
   return (
     <Section gap={14}>
-      <TextField control={control} name="name" label={t("shops.form.name")} submitError={error} />
+      <TextField control={control} name="name" label={t("shops.form.name")} />
       <SelectField
         control={control}
         name="type"

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
+import { FieldFrame } from "@/components/form/FieldFrame";
 import { DEFAULT_HOURS } from "@/features/hours/hoursEditing";
 import { buildAccount, buildPage } from "@/test-utils/factories";
 import { buildOrder } from "@/test-utils/orderFactories";
@@ -11,7 +12,12 @@ import {
   typeText,
 } from "@/test-utils/renderApp";
 import { buildShop, buildShopSuggestion } from "@/test-utils/shopFactories";
-import { deferReply, failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
+import {
+  deferReply,
+  failWithNetworkError,
+  replyWithError,
+  type StubRoutes,
+} from "@/test-utils/stubApi";
 
 const SUGGEST_ROUTE = "POST /shop-suggestions";
 const SEND_LABEL = "Send for review";
@@ -101,6 +107,20 @@ describe("a correction", () => {
     await typeText("Address", "Muqimiy 44");
     await pressButton(SEND_LABEL);
     expect(screen.getByLabelText("Address")).toHaveDisplayValue("Muqimiy 44");
+  });
+
+  it.each([
+    ["name", "Name"],
+    ["address", "Address"],
+    ["changes.address", "Address"],
+  ])("shows the text filter's refusal of %s at its field", async (field, label) => {
+    await openCorrection({ [SUGGEST_ROUTE]: replyWithError(422, "objectionable_text", { field }) });
+    await typeText("Address", "A rude address");
+
+    await pressButton(SEND_LABEL);
+
+    const frame = screen.UNSAFE_getAllByType(FieldFrame).find(({ props }) => props.label === label);
+    expect(within(frame).getByText(/^Remove the rude words/)).toBeOnTheScreen();
   });
 
   it("asks before discarding typed text", async () => {

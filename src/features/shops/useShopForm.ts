@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ApiFailure } from "@/api/failures";
+import { hasFailureCode, toFailure, type ApiFailure } from "@/api/failures";
 import { api, type ShopChanges } from "@/api/generated/endpoints";
 import { useAccount } from "@/features/account/useAccount";
 import type { FormFlow } from "@/hooks/formFlow";
@@ -29,7 +29,12 @@ export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): 
   const isModerator = useAccount()?.role === "moderator";
   const [error, setError] = useState<unknown>();
   const [isSent, setIsSent] = useState(false);
-  const { control, handleSubmit, formState } = useForm<ShopFormValues, unknown, ShopChanges>({
+  const {
+    control,
+    handleSubmit,
+    formState,
+    setError: setFieldError,
+  } = useForm<ShopFormValues, unknown, ShopChanges>({
     resolver: createShopResolver(t),
     defaultValues: toFormValues({ ...shop?.fields, ...suggestion?.changes }),
   });
@@ -48,6 +53,13 @@ export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): 
       : dispatch(createShopSuggestion.initiate(args, { track: false }));
   }
 
+  function showError(failure: unknown): void {
+    if (!hasFailureCode(failure, "objectionable_text")) return setError(failure);
+    // A moderator's edit of a suggestion is refused as "changes.address".
+    const field = toFailure(failure).field?.endsWith("address") ? "address" : "name";
+    setFieldError(field, { message: t("errors.objectionable_text") }, { shouldFocus: true });
+  }
+
   const submitForm = useExclusiveAction(
     handleSubmit(async (values) => {
       if (isSent) return;
@@ -56,7 +68,7 @@ export function useShopForm({ shop, suggestion }: RootStackParams["ShopForm"]): 
 
       setError(undefined);
       const result = await sendChanges(changes);
-      if (!result.data) return setError(result.error);
+      if (!result.data) return showError(result.error);
       if (isModerator) confirmDecision(result.data);
       else showSuccess(t("shops.form.sent"));
       setIsSent(true);
