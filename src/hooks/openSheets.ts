@@ -17,36 +17,50 @@ export function useOpenSheets(): OpenSheets {
   return openSheets;
 }
 
-/** The value of `OpenSheetsContext`, which keeps its identity. */
-export function useSheetRegistry(): { openSheets: OpenSheets; hasOpenSheet: boolean } {
+interface SheetRegistry {
+  /** The value of `OpenSheetsContext`, which keeps its identity. */
+  openSheets: OpenSheets;
+  hasOpenSheet: boolean;
+  /** How many times a sheet has opened or closed. */
+  changeCount: number;
+}
+
+export function useSheetRegistry(): SheetRegistry {
   const [closeRequests] = useState(() => new Set<() => void>());
   const [hasOpenSheet, setHasOpenSheet] = useState(false);
-  const [pending, setPending] = useState<{ action(): void } | null>(null);
-  const [due, setDue] = useState(pending);
+  const [changeCount, setChangeCount] = useState(0);
+  const [pendingAction, setPendingAction] = useState<(() => void) | null>(null);
+  const [actionToRun, setActionToRun] = useState<{ action(): void } | null>(null);
 
-  if (pending && !hasOpenSheet) {
-    setPending(null);
-    setDue(pending);
+  // An action must run once, and not during a render.
+  if (pendingAction && !hasOpenSheet) {
+    setPendingAction(null);
+    setActionToRun({ action: pendingAction });
   }
-  useEffect(() => due?.action(), [due]);
+  useEffect(() => void actionToRun?.action(), [actionToRun]);
 
-  const openSheets = useMemo<OpenSheets>(
-    () => ({
+  const openSheets = useMemo<OpenSheets>(() => {
+    function recordChange(): void {
+      setHasOpenSheet(closeRequests.size > 0);
+      setChangeCount((count) => count + 1);
+    }
+
+    return {
       registerSheet(requestClose) {
         closeRequests.add(requestClose);
-        setHasOpenSheet(true);
+        recordChange();
         return () => {
           closeRequests.delete(requestClose);
-          setHasOpenSheet(closeRequests.size > 0);
+          recordChange();
         };
       },
       runAfterSheetsClose(action) {
-        setPending({ action: () => void action() });
+        setPendingAction(() => action);
         for (const requestClose of closeRequests) requestClose();
       },
-      cancelPendingAction: () => setPending(null),
-    }),
-    [closeRequests],
-  );
-  return { openSheets, hasOpenSheet };
+      cancelPendingAction: () => setPendingAction(null),
+    };
+  }, [closeRequests]);
+
+  return { openSheets, hasOpenSheet, changeCount };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { OpenSheetsContext, useSheetRegistry } from "@/hooks/openSheets";
+import { TouchBlocker } from "./TouchBlocker";
 
 interface SheetBoundaryProps {
   /** Renders what stays usable above a sheet. */
@@ -10,7 +11,7 @@ interface SheetBoundaryProps {
 
 /** Tracks the open sheets, and hides its children from screen readers while one covers them. */
 export function SheetBoundary({ renderOverlay, children }: SheetBoundaryProps): ReactElement {
-  const { openSheets, hasOpenSheet } = useSheetRegistry();
+  const { openSheets, hasOpenSheet, changeCount } = useSheetRegistry();
 
   return (
     <OpenSheetsContext value={openSheets}>
@@ -19,6 +20,8 @@ export function SheetBoundary({ renderOverlay, children }: SheetBoundaryProps): 
         {children}
       </View>
       {renderOverlay(hasOpenSheet)}
+      {/* A sheet that opens or closes moves another control under a double tap's second touch. */}
+      {changeCount > 0 && <TouchBlocker key={changeCount} />}
     </OpenSheetsContext>
   );
 }

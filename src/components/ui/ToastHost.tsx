@@ -13,7 +13,7 @@ import { useAnnouncement } from "./useAnnouncement";
 import { useSafeBottom } from "./useBottomInset";
 
 /** Tamagui stacks sheets from 100,000 upwards. */
-const TOAST_Z_INDEX = 500_000;
+export const TOAST_Z_INDEX = 500_000;
 
 interface ToastHostProps {
   /** Keeps the toast clear of an open sheet's buttons. */
