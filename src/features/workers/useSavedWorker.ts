@@ -1,35 +1,52 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  api,
   useSaveWorkerMutation,
   useUnsaveWorkerMutation,
   type WorkerDetails,
 } from "@/api/generated/endpoints";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useAppDispatch } from "@/store/hooks";
+import type { AppThunk } from "@/store/rootReducer";
 
-/** Shows the user's choice optimistically, and reverts it if the request fails. */
+/** A profile is cached once for each search centre. */
+function cacheSavedState(workerId: string, isSaved: boolean): AppThunk<void> {
+  return (dispatch, getState) => {
+    for (const query of api.util.selectCachedArgsForQuery(getState(), "getWorker")) {
+      if (query.id !== workerId) continue;
+      dispatch(
+        api.util.updateQueryData("getWorker", query, (worker) => ({
+          ...worker,
+          is_saved: isSaved,
+        })),
+      );
+    }
+  };
+}
+
+/** Shows the user's choice while its request is pending, and otherwise what the server has. */
 export function useSavedWorker(worker: WorkerDetails): {
   isSaved: boolean;
   toggleSaved(): Promise<void>;
 } {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { showSuccess, showFailure } = useFeedback();
   const [saveWorker] = useSaveWorkerMutation();
   const [unsaveWorker] = useUnsaveWorkerMutation();
-  const [choice, setChoice] = useState<boolean | null>(null);
-  const isSaved = choice ?? worker.is_saved;
+  const [pendingChoice, setPendingChoice] = useState<boolean | null>(null);
 
   const toggleSaved = useExclusiveAction(async () => {
-    setChoice(!isSaved);
-    const { error } = await (isSaved ? unsaveWorker : saveWorker)({ id: worker.id });
-    if (error) {
-      setChoice(isSaved);
-      showFailure(error);
-    } else {
-      showSuccess(t(isSaved ? "workers.saved.removed" : "workers.saved.added"));
-    }
+    const shouldSave = !worker.is_saved;
+    setPendingChoice(shouldSave);
+    const { error } = await (shouldSave ? saveWorker : unsaveWorker)({ id: worker.id });
+    setPendingChoice(null);
+    if (error) return showFailure(error);
+    dispatch(cacheSavedState(worker.id, shouldSave));
+    showSuccess(t(shouldSave ? "workers.saved.added" : "workers.saved.removed"));
   });
 
-  return { isSaved, toggleSaved };
+  return { isSaved: pendingChoice ?? worker.is_saved, toggleSaved };
 }
