@@ -9,7 +9,7 @@ import {
 } from "./support/api";
 import { expect, getButton, getText, launchApp, openTab, test } from "./support/app";
 import { createDecision } from "./support/moderation";
-import { openLink } from "./support/sharing";
+import { fetchIllustration, openLink, uploadPhoto } from "./support/sharing";
 
 const NOTE = "The boiler leaks";
 
@@ -112,4 +112,19 @@ test("an ending whose response was lost shows as done", async ({ page }) => {
   await getButton(page, "End order").click();
 
   await expect(getText(page, "You ended the order")).toBeVisible();
+});
+
+test("deleting a work photo ends a moderator's request for an edit", async ({ page }) => {
+  const worker = await createWorker();
+  await uploadPhoto(worker, "/account/work-photos", await fetchIllustration());
+  await createDecision("require_edit", "worker", worker.id, "spam");
+  await openTab(page, worker, "My work");
+  await getButton(page, "Edit profile").last().click();
+  await getButton(page, /^My work photos/).click();
+  await getButton(page, "Delete photo 1").click();
+  await getButton(page, "Delete the photo").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Back").click();
+
+  await expect(page.getByRole("switch", { name: /Taking orders/ })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useState,
@@ -21,15 +22,11 @@ const CurrentToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<Toast | null>(null);
-
-  // A toast can name an order or a person, so it ends with its session.
+  // A toast can name an order or a person, so it shows only in the session whose action caused it.
   const token = useAppSelector((state) => state.session.token);
-  const [toastToken, setToastToken] = useState(token);
-  if (token !== toastToken) {
-    setToastToken(token);
-    setToast(null);
-  }
+  const [latest, setLatest] = useState({ toast: null as Toast | null, token });
+  const setToast = useCallback((toast: Toast | null) => setLatest({ toast, token }), [token]);
+  const toast = latest.token === token ? latest.toast : null;
 
   useEffect(() => {
     if (!toast) return;
@@ -38,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [setToast, toast]);
 
   return (
     <SetToastContext value={setToast}>

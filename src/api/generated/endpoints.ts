@@ -176,7 +176,7 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.livePhotoUpload,
           }),
-          invalidatesTags: ["WorkPhotos", "Workers"],
+          invalidatesTags: ["WorkPhotos", "Workers", "OwnWorkerProfile"],
         },
       ),
       deleteWorkPhoto: build.mutation<
@@ -187,7 +187,7 @@ const injectedRtkApi = api
           url: `/account/work-photos/${encodeURIComponent(String(queryArg.id))}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["WorkPhotos", "Workers"],
+        invalidatesTags: ["WorkPhotos", "Workers", "OwnWorkerProfile"],
       }),
       getOwnWorkerProfile: build.query<
         GetOwnWorkerProfileApiResponse,

@@ -27,6 +27,7 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
   const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
   const count = photos?.length ?? 0;
   const isFull = count === maxCount;
+  const failureCode = uploadStatus.failure?.code;
 
   async function confirmDeletion(): Promise<void> {
     if (photoIdToDelete) await deletePhoto(photoIdToDelete);
@@ -54,8 +55,8 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
       {upload.isCameraDenied && (
         <CameraDeniedBanner message={t("profile.workPhotos.cameraDenied")} />
       )}
-      {uploadStatus.failure?.code === "photo_stale" ? (
-        <Banner message={t("profile.workPhotos.stale")} />
+      {failureCode === "photo_stale" || failureCode === "forbidden" ? (
+        <Banner message={t(`profile.workPhotos.refusals.${failureCode}`)} />
       ) : (
         <UploadFeedback status={uploadStatus} onRetry={upload.retryUpload} onRetake={takePhoto} />
       )}

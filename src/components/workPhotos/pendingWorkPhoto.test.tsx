@@ -1,17 +1,21 @@
 import { act, screen } from "@testing-library/react-native";
 import { createFakeDevice, type FakeDevice } from "@/test-utils/createFakeDevice";
 import { advanceTime, pressButton, renderApp } from "@/test-utils/renderApp";
-import { deferReply } from "@/test-utils/stubApi";
+import { deferReply, replyWithError } from "@/test-utils/stubApi";
 
 const ROUTES = { "GET /account/work-photos": { items: [], max_count: 6 } };
 const NETWORK_ERROR = new Error("Network request failed");
-const STALE_RESPONSE = { status: 422, body: JSON.stringify({ error: { code: "photo_stale" } }) };
+
+function buildRefusal(status: number, code: string) {
+  return { status, body: JSON.stringify({ error: { code } }) };
+}
 
 async function takePhoto(device: FakeDevice) {
   device.storedValues.set("state:capture", JSON.stringify({ route: { name: "WorkPhotos" } }));
-  await renderApp({ device, routes: ROUTES });
+  const app = await renderApp({ device, routes: ROUTES });
   await screen.findByText("0 of 6");
   await pressButton("Take a photo");
+  return app;
 }
 
 async function failUpload() {
@@ -51,14 +55,14 @@ describe("a work photo whose upload failed", () => {
 
   it("is reported as not added when the restart comes too late", async () => {
     const device = await failUpload();
-    device.uploadPhoto.mockResolvedValue(STALE_RESPONSE);
+    device.uploadPhoto.mockResolvedValue(buildRefusal(422, "photo_stale"));
     await restartWithDevice(device);
     expect(await screen.findByText(/^The photo was not added/)).toBeOnTheScreen();
   });
 
   it("is not sent again after the server has refused it", async () => {
     const device = await failUpload();
-    device.uploadPhoto.mockResolvedValue(STALE_RESPONSE);
+    device.uploadPhoto.mockResolvedValue(buildRefusal(422, "photo_stale"));
     await pressButton("Upload again");
     await restartWithDevice(device);
     expect(device.uploadPhoto).toHaveBeenCalledTimes(2);
@@ -89,4 +93,25 @@ it("does not send an uploaded photo again after a restart", async () => {
   await screen.findByText("Photo added");
   await restartWithDevice(device);
   expect(device.uploadPhoto).toHaveBeenCalledTimes(1);
+});
+
+it("tells a suspended worker why the photo was not added", async () => {
+  const device = createFakeDevice();
+  device.uploadPhoto.mockResolvedValue(buildRefusal(403, "forbidden"));
+  await takePhoto(device);
+  expect(await screen.findByText(/your profile is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByText(/within 10 minutes/)).toBeNull();
+});
+
+it("shows no toast for an upload that fails after its session has ended", async () => {
+  const device = createFakeDevice();
+  const { reply, resolveReply } = deferReply();
+  device.uploadPhoto.mockImplementation(reply);
+  const { api } = await takePhoto(device);
+  api.routes["GET /account"] = replyWithError(401, "unauthenticated");
+  await device.leaveAndReturn();
+  await screen.findByText("Your phone number");
+  await act(async () => resolveReply(buildRefusal(401, "unauthenticated")));
+  await advanceTime(100);
+  expect(screen.queryByText("Your work photo was not uploaded.")).toBeNull();
 });

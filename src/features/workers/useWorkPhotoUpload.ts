@@ -62,7 +62,8 @@ export function useWorkPhotoUpload(wasInterrupted: boolean): WorkPhotoUpload {
     });
     if (!result) return;
     if (result.failure) {
-      if (isPhotoRefused(result.failure)) clearPhoto(photo);
+      const isSuspended = result.failure.code === "forbidden";
+      if (isSuspended || isPhotoRefused(result.failure)) clearPhoto(photo);
       if (!navigation.isFocused()) showFailureToast();
       return;
     }
