@@ -18,7 +18,7 @@ export async function deleteAccount(server: TestServer, user: TestUser) {
 }
 
 /** The new account of a deleted user's phone number. */
-export async function signUpAgain(server: TestServer, { phone }: TestUser) {
+export async function signUpAgain(server: TestServer, { phone }: { phone: string }) {
   const code = await receiveCode(server, phone);
   const { token, user } = (await server.api.post("/auth/otp/verify").send({ phone, code })).body;
   const api = supertest.agent(server.url).auth(token, { type: "bearer" });

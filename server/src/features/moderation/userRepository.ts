@@ -7,7 +7,7 @@ import {
   type Database,
 } from "../../database/queries.ts";
 import { getPhotoUrl, getThumbnailUrl } from "../photos/photoFiles.ts";
-import { REVIEWER_COUNT_SQL } from "../reviews/reviewRow.ts";
+import { REVIEWER_COUNT_SQL, type ContentStatus } from "../reviews/reviewRow.ts";
 import { MAX_LISTED_REVIEWS } from "./schemas.ts";
 import { reviewCountsSchema, userReviewSchema, type UserReview } from "./userSchemas.ts";
 
@@ -32,7 +32,11 @@ export function selectUserReviews(
   userId: string,
   role: "author" | "worker",
 ): Promise<UserReview[]> {
-  const sortKeys = "reviews.status, reviews.created_at DESC, reviews.id";
+  // An index serves each status in this order, but not both in one query.
+  const sortKeys = "reviews.created_at DESC, reviews.id DESC";
+  const formatLatestSql = (status: ContentStatus): string => `(
+    SELECT id FROM reviews WHERE ${role}_id = :userId AND status = '${status}'
+    ORDER BY ${sortKeys} LIMIT ${MAX_LISTED_REVIEWS})`;
   return selectRows(
     database,
     reviewRowSchema,
@@ -40,14 +44,11 @@ export function selectUserReviews(
        reviews.status = 'removed' AS is_removed,
        IF(reviews.status = 'removed', NULL, reviews.photo_id) AS photo_id,
        other.id AS other_id, other.display_name AS other_name
-     FROM (
-       SELECT id FROM reviews WHERE ${role}_id = :userId
-       ORDER BY ${sortKeys} LIMIT ${MAX_LISTED_REVIEWS}
-     ) AS page
+     FROM (${formatLatestSql("visible")} UNION ALL ${formatLatestSql("removed")}) AS page
      STRAIGHT_JOIN reviews ON reviews.id = page.id
      STRAIGHT_JOIN orders ON orders.id = reviews.order_id
      LEFT JOIN users AS other ON other.id = reviews.${role === "author" ? "worker" : "author"}_id
-     ORDER BY ${sortKeys}`,
+     ORDER BY reviews.status, ${sortKeys} LIMIT ${MAX_LISTED_REVIEWS}`,
     { userId },
   );
 }

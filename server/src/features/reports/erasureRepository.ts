@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { executeStatement, selectRows, type Database } from "../../database/queries.ts";
-import { USER_TARGETS_SQL } from "./readRepository.ts";
 import { entryRowSchema } from "./storedReport.ts";
 
 const undecidedEntrySchema = entryRowSchema
@@ -26,13 +25,13 @@ export function selectUndecidedEntries(
   return selectRows(
     database,
     undecidedEntrySchema,
-    `SELECT entries.*, reporter_id, automatic_rule, targets.role
-     FROM (${USER_TARGETS_SQL}) AS targets
-     STRAIGHT_JOIN reports ON reports.target_id = targets.id
-     STRAIGHT_JOIN report_entries AS entries ON entries.report_id = reports.id
+    `SELECT entries.*, reporter_id, automatic_rule, role FROM (
+       SELECT reports.*, 'client' AS role FROM reports WHERE client_id = :userId
+       UNION ALL SELECT reports.*, 'worker' FROM reports WHERE worker_id = :userId
+     ) AS found STRAIGHT_JOIN report_entries AS entries ON entries.report_id = found.id
      WHERE open_flag = TRUE AND NOT reporter_id <=> :userId
        AND NOT automatic_rule <=> 'returning_account'
-       AND (target_type <> 'review' OR (subject <=> 'reply') = (targets.role = 'worker'))
+       AND (target_type <> 'review' OR (subject <=> 'reply') = (role = 'worker'))
      ORDER BY entries.sequence_number`,
     { userId },
   );
@@ -46,12 +45,9 @@ export async function deleteUserReports(transaction: Database, userId: string): 
   for (const sql of [
     "DELETE FROM reports WHERE reporter_id = :userId",
     "DELETE FROM reports WHERE target_id = :userId",
-    `DELETE reports FROM reviews JOIN reports ON reports.target_id = reviews.id
-     WHERE reviews.worker_id = :userId`,
-    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
-     WHERE orders.client_id = :userId`,
-    `DELETE reports FROM orders JOIN reports ON reports.target_id = orders.id
-     WHERE orders.worker_id = :userId`,
+    "DELETE FROM reports WHERE worker_id = :userId",
+    "DELETE FROM reports WHERE client_id = :userId AND target_type = 'order'",
+    "UPDATE reports SET client_id = NULL WHERE client_id = :userId",
     // Most entries have no photo. Without IS NOT NULL, MySQL scans and locks them all.
     `UPDATE report_entries FORCE INDEX (report_entries_by_photo)
      JOIN photos ON photos.id = snapshot_photo_id

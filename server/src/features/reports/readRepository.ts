@@ -9,21 +9,17 @@ import { entryRowSchema, groupEntries, type StoredReport } from "./storedReport.
 
 const MAX_LISTED_REPORTS = 20;
 
-/** The ids of the user's profile, reviews and orders, each with the user's role in it. */
-export const USER_TARGETS_SQL = `
-  SELECT user_id AS id, 'worker' AS role FROM worker_profiles WHERE user_id = :userId
-  UNION ALL SELECT id, 'client' FROM reviews WHERE author_id = :userId
-  UNION ALL SELECT id, 'worker' FROM reviews WHERE worker_id = :userId
-  UNION ALL SELECT id, 'client' FROM orders WHERE client_id = :userId
-  UNION ALL SELECT id, 'worker' FROM orders WHERE worker_id = :userId`;
-
-/** Other people's reports on those targets, and on deleted accounts with the user's number. */
-const USER_REPORTS_SQL = `
-  SELECT reports.* FROM (
-    ${USER_TARGETS_SQL}
-    UNION ALL SELECT user_id, NULL FROM retained_phones WHERE holder_id = :userId
-  ) AS targets STRAIGHT_JOIN reports ON reports.target_id = targets.id
-  WHERE NOT reports.reporter_id <=> :userId`;
+/**
+ * The keys of other people's reports on the user's profile, reviews and orders, and on deleted
+ * accounts with the user's phone number.
+ */
+const USER_REPORTS_SQL = [
+  "reports WHERE client_id = :userId",
+  "reports WHERE worker_id = :userId",
+  "retained_phones STRAIGHT_JOIN reports ON target_id = user_id WHERE holder_id = :userId",
+]
+  .map((rows) => `SELECT id, open_flag, created_at FROM ${rows} AND NOT reporter_id <=> :userId`)
+  .join(" UNION ALL ");
 
 /** The reports that `reportsSql` selects, open ones first, then newest first. */
 async function selectReports(
@@ -84,7 +80,9 @@ export function selectResolvedReports(
 }
 
 export function selectOpenUserReports(database: Database, userId: string): Promise<StoredReport[]> {
-  return selectReports(database, `${USER_REPORTS_SQL} AND open_flag = TRUE`, { userId });
+  const sql = `SELECT reports.* FROM (${USER_REPORTS_SQL}) AS found
+    STRAIGHT_JOIN reports ON reports.id = found.id WHERE found.open_flag = TRUE`;
+  return selectReports(database, sql, { userId });
 }
 
 /** The first 20 reports about the user, and the number of all their open ones. */

@@ -13,6 +13,17 @@ interface ReportSource {
   automatic_rule: AutomaticRule | null;
 }
 
+const NO_PARTIES_SQL = "SELECT NULL AS client_id, NULL AS worker_id";
+
+/** A report stores its target's parties, so that an index finds the reports about a user. */
+const PARTIES_SQL: Record<Report["target_type"], string> = {
+  worker: "SELECT NULL AS client_id, :target_id AS worker_id",
+  review: "SELECT author_id AS client_id, worker_id FROM reviews WHERE id = :target_id",
+  order: "SELECT client_id, worker_id FROM orders WHERE id = :target_id",
+  shop: NO_PARTIES_SQL,
+  deleted_account: NO_PARTIES_SQL,
+};
+
 /** Returns the id of the new report, which needs an entry. */
 export async function insertReport(
   transaction: Database,
@@ -23,8 +34,10 @@ export async function insertReport(
   const id = randomUUID();
   await executeStatement(
     transaction,
-    `INSERT INTO reports (id, reporter_id, automatic_rule, target_type, target_id, created_at)
-     VALUES (:id, :reporter_id, :automatic_rule, :target_type, :target_id, :now)`,
+    `INSERT INTO reports (id, reporter_id, automatic_rule, target_type, target_id, client_id,
+       worker_id, created_at)
+     SELECT :id, :reporter_id, :automatic_rule, :target_type, :target_id, client_id, worker_id, :now
+     FROM (${PARTIES_SQL[target_type]}) AS parties`,
     { id, reporter_id, automatic_rule, target_type, target_id, now },
   );
   return id;
