@@ -15,7 +15,7 @@ const ERROR_MESSAGE = `<% if (it.error) { %><p id="error" class="error" role="al
 
 const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
   <p class="muted"><%= it.warning %></p>
-  <form class="card" method="post" action="/delete-account?lang=<%= it.language %>">
+  <form method="post" action="/delete-account?lang=<%= it.language %>">
     <label for="phone"><%= it.phoneLabel %></label>
     <input id="phone" name="phone" type="tel" autocomplete="tel" placeholder="+998" maxlength="40" required value="<%= it.phone %>" ${ERROR_ATTRIBUTES}>
     ${ERROR_MESSAGE}
@@ -24,7 +24,7 @@ const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
 
 const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
   <p class="muted"><%= it.codeSentTo %> <strong class="phone"><%= it.phone %></strong></p>
-  <form class="card" method="post" action="/delete-account/confirm?lang=<%= it.language %>">
+  <form method="post" action="/delete-account/confirm?lang=<%= it.language %>">
     <label for="code"><%= it.codeLabel %></label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus ${ERROR_ATTRIBUTES}>
     <input name="phone" type="hidden" value="<%= it.phone %>">
@@ -33,6 +33,13 @@ const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
     <button class="button secondary" formaction="/delete-account?lang=<%= it.language %>" formnovalidate><%= it.resendCode %></button>
     <nav><a href="/delete-account?lang=<%= it.language %>"><%= it.changeNumber %></a></nav>
   </form>`);
+
+const renderOutcome = defineTemplate<DeletionTexts>(`
+  <div class="outcome">
+    <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M20 6 9 17l-5-5"/></svg>
+    <h2><%= it.doneTitle %></h2>
+    <p class="muted"><%= it.doneBody %></p>
+  </div>`);
 
 function renderStep(renderForm: typeof renderPhoneForm, form: DeletionForm): string {
   const texts = DELETION_TEXTS[form.language];
@@ -53,7 +60,5 @@ export function renderCodeStep(form: DeletionForm): string {
 }
 
 export function renderDoneStep(language: Language): string {
-  const { doneTitle, doneBody } = DELETION_TEXTS[language];
-  const content = renderSections({ sections: [{ title: doneTitle, body: doneBody }] });
-  return renderStorePage("/delete-account", language, content);
+  return renderStorePage("/delete-account", language, renderOutcome(DELETION_TEXTS[language]));
 }

@@ -26,14 +26,14 @@ export const HELP_TEXTS: Record<Language, HelpTexts> = {
       },
       {
         title: "Qanday qilib usta boʻlaman?",
-        body: "Sozlamalarda «Men xizmat koʻrsataman»ni tanlang, kasblaringiz va ish hududingizni kiriting. Bu bepul.",
+        body: "Sozlamalarda «Xizmat koʻrsataman»ni tanlang, kasblaringiz va ish hududingizni kiriting. Bu bepul.",
       },
       {
         title: "Kimdir qoidalarni buzmoqda",
         body: "Profil, doʻkon yoki sharh menyusidan shikoyat yuboring. Uni moderator koʻrib chiqadi.",
       },
       {
-        title: "Profilim toʻxtatildi",
+        title: "Profilim bloklangan",
         body: "Sababi ilovada koʻrsatiladi. Rozi boʻlmasangiz, biz bilan bogʻlaning va telefon raqamingizni ayting.",
       },
     ],
@@ -63,7 +63,7 @@ export const HELP_TEXTS: Record<Language, HelpTexts> = {
         body: "Отправьте жалобу из меню профиля, магазина или отзыва. Её рассмотрит модератор.",
       },
       {
-        title: "Мой профиль приостановлен",
+        title: "Мой профиль заблокирован",
         body: "Причина указана в приложении. Если вы не согласны, свяжитесь с нами и назовите свой номер телефона.",
       },
     ],

@@ -14,24 +14,24 @@ function getContactUrl(contact: string): string | null {
   return phone && phone.getURI();
 }
 
-const renderContactCard = defineTemplate<{
+const renderContactSection = defineTemplate<{
   contactTitle: string;
   contactHint: string;
   contact: string;
   url: string | null;
 }>(`
-  <section class="card">
+  <section>
     <h2><%= it.contactTitle %></h2>
     <p class="muted"><%= it.contactHint %></p>
     <% if (it.url) { %>
-      <a class="button" href="<%= it.url %>"><%= it.contact %></a>
+      <a class="contact" href="<%= it.url %>"><%= it.contact %></a>
     <% } else { %>
       <p><strong><%= it.contact %></strong></p>
     <% } %>
   </section>`);
 
 function renderContact(language: Language, contact: string): string {
-  return renderContactCard({ ...HELP_TEXTS[language], contact, url: getContactUrl(contact) });
+  return renderContactSection({ ...HELP_TEXTS[language], contact, url: getContactUrl(contact) });
 }
 
 export const informationPageRoutes = [

@@ -33,21 +33,21 @@ main { padding-top: 16px; }
 nav { display: flex; flex-wrap: wrap; gap: 0 4px; }
 nav a { display: flex; align-items: center; min-height: 44px; font-size: 15px; font-weight: 600;
   text-decoration: none; }
-.languages { gap: 0; margin-bottom: 16px; padding: 3px; border: 1px solid var(--border);
+.languages { gap: 0; margin-bottom: 20px; padding: 3px; border: 1px solid var(--border);
   border-radius: 26px; background: var(--card); }
 .languages a { flex: auto; justify-content: center; border-radius: 22px; color: var(--secondary);
   font-size: 14px; }
 .languages [aria-current] { background: var(--accent-soft); color: var(--accent); }
-footer nav { gap: 0 24px; margin-top: 20px; }
-.card { display: block; margin-top: 12px; padding: 16px; border: 1px solid var(--border);
-  border-radius: 20px; background: var(--card); }
-.card > :first-child { margin-top: 0; }
-.card > :last-child { margin-bottom: 0; }
-.card h2 { font-size: 17px; }
+section, footer { margin-top: 20px; padding-top: 20px; border-top: 1px solid var(--border); }
+h1 + section { margin-top: 0; padding-top: 4px; border: 0; }
+section h2 { margin-top: 0; font-size: 17px; }
+footer { padding-top: 8px; }
+footer nav { gap: 0 24px; }
+.contact { display: inline-block; padding: 11px 0; font-weight: 600; }
 .error { margin: 8px 0 0; }
 input:focus { outline: 2px solid var(--accent); outline-offset: -1px; }
 input[aria-invalid] { outline: 2px solid var(--danger); outline-offset: -1px; }
-.card nav { justify-content: center; }
+form nav { justify-content: center; }
 .phone { color: var(--text); white-space: nowrap; }`;
 
 const renderFrame = defineTemplate<{
@@ -90,7 +90,7 @@ export interface Section {
 
 export const renderSections = defineTemplate<{ sections: Section[] }>(`
   <% for (const { title, body } of it.sections) { %>
-    <section class="card">
+    <section>
       <h2><%= title %></h2>
       <% for (const paragraph of body.split("\\n")) { %><p><%= paragraph %></p><% } %>
     </section>

@@ -32,8 +32,11 @@ const TEXTS: Record<Language, Record<"notFound" | "failed", ErrorText>> = {
 };
 
 const renderContent = defineTemplate<ErrorText>(`
-  <h1><%= it.title %></h1>
-  <p class="muted"><%= it.message %></p>`);
+  <div class="outcome">
+    <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M12 4v10M12 20h.01"/></svg>
+    <h1><%= it.title %></h1>
+    <p class="muted"><%= it.message %></p>
+  </div>`);
 
 export function renderErrorPage(status: number, language: Language): string {
   const text = TEXTS[language][status === 404 ? "notFound" : "failed"];

@@ -1,4 +1,5 @@
 import type { Language } from "../../domain/language.ts";
+import { LOGO_SVG, STAR_PATTERN } from "./brandMarkup.ts";
 import { defineTemplate } from "./defineTemplate.ts";
 
 export interface Page {
@@ -27,10 +28,11 @@ const BASE_STYLES = `
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--background); color: var(--text); overflow-wrap: anywhere;
   font: 16px/1.45 Inter, system-ui, -apple-system, Roboto, sans-serif; }
-body > header { padding: 14px 20px; background: var(--brand); color: #FFFFFF; font-size: 18px;
-  font-weight: 700; text-align: center; }
+body > header { display: flex; align-items: center; justify-content: center; gap: 10px; padding: 14px 20px;
+  border-radius: 0 0 24px 24px; background: ${STAR_PATTERN}, var(--brand); color: #FFFFFF;
+  font-size: 19px; font-weight: 700; }
 main { max-width: 560px; margin: 0 auto; padding: 24px 20px 40px; }
-h1 { margin: 0 0 12px; font-size: 28px; line-height: 1.2; letter-spacing: -0.02em; }
+h1 { margin: 0 0 12px; font-size: clamp(22px, 7vw, 28px); line-height: 1.2; letter-spacing: -0.02em; }
 h2 { margin: 28px 0 8px; font-size: 19px; line-height: 1.3; }
 p { margin: 0 0 12px; }
 a { color: var(--accent); }
@@ -43,6 +45,11 @@ input { width: 100%; min-height: 52px; padding: 0 14px; border: 1px solid var(--
   cursor: pointer; }
 .button.secondary { background: var(--accent-soft); color: var(--accent); }
 .button.danger { background: #BE2430; }
+.outcome { padding: 32px 0 24px; text-align: center; }
+.outcome svg { box-sizing: content-box; width: 36px; height: 36px; margin-bottom: 12px; padding: 20px;
+  border: 16px solid var(--accent-soft); border-radius: 50%; background: var(--brand); fill: none;
+  stroke: #FFFFFF; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.outcome h2 { margin-top: 0; }
 .muted { color: var(--secondary); }
 .error { color: var(--danger); }`;
 
@@ -67,7 +74,7 @@ const renderLayout = defineTemplate<Page & { baseStyles: string }>(`<!doctype ht
   <style><%~ it.baseStyles %><%~ it.styles ?? "" %></style>
 </head>
 <body>
-  <header>Yaqin Usta</header>
+  <header>${LOGO_SVG}Yaqin Usta</header>
   <main><%~ it.content %></main>
 </body>
 </html>`);
