@@ -8,12 +8,11 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { formatUserName } from "@/features/account/formatUserName";
 import { useBlockActions } from "@/features/moderation/useBlockActions";
 import { usePagedList } from "@/hooks/usePagedList";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
-import { RestorableItem } from "./RestorableItem";
+import { RestorableItem, RestorableListSkeleton } from "./RestorableItem";
 
 function BlockedListItem({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +59,7 @@ export function BlockedScreen(): ReactElement {
       <PagedList
         list={list}
         renderItem={renderBlock}
-        skeleton={<CardListSkeleton leadingShape="circle" />}
+        skeleton={<RestorableListSkeleton />}
         emptyState={
           <EmptyState
             icon={Ban}

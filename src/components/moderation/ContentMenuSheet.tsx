@@ -83,7 +83,7 @@ export function ContentMenuSheet(props: ContentMenuSheetProps): ReactElement {
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={formatTitle(t, target)}>
-      <ListGroup>
+      <ListGroup isPlain>
         <ListRow
           icon={Flag}
           tone="danger"

@@ -10,12 +10,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { getTargetKey } from "@/features/moderation/targets";
 import { useHideActions } from "@/features/moderation/useHideActions";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { usePagedList } from "@/hooks/usePagedList";
-import { RestorableItem } from "./RestorableItem";
+import { RestorableItem, RestorableListSkeleton } from "./RestorableItem";
 
 function HiddenListItem({ hide }: { hide: Hide }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +58,7 @@ export function HiddenScreen(): ReactElement {
       <PagedList
         list={list}
         renderItem={renderHide}
-        skeleton={<CardListSkeleton leadingShape="circle" />}
+        skeleton={<RestorableListSkeleton />}
         emptyState={
           <EmptyState
             icon={EyeOff}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { GAP } from "@/theme/metrics";
 
@@ -22,15 +22,32 @@ export function RestorableItem({
   onRestore,
 }: RestorableItemProps): ReactElement {
   return (
-    <Card flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="flex-end">
-      <XStack flexGrow={1} flexShrink={1} flexBasis={170} alignItems="center" gap={GAP}>
-        {leading}
-        <YStack flex={1}>
+    <XStack gap={GAP} paddingBottom={GAP} borderBottomWidth={1} borderColor="$border">
+      {leading}
+      {/* An action that does not fit beside the name wraps under it. */}
+      <XStack flex={1} alignItems="center" columnGap={GAP} flexWrap="wrap">
+        <YStack flexGrow={1} flexShrink={1} flexBasis={120}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption">{caption}</Text>
         </YStack>
+        <Button label={actionLabel} variant="link" size="small" onPress={onRestore} />
       </XStack>
-      <Button label={actionLabel} variant="soft" size="small" onPress={onRestore} />
-    </Card>
+    </XStack>
+  );
+}
+
+export function RestorableListSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: 4 }, (_, index) => (
+        <XStack key={index} alignItems="center" gap={GAP} paddingBottom={GAP}>
+          <SkeletonBlock width={44} height={44} borderRadius={22} />
+          <YStack flex={1} gap={8}>
+            <SkeletonBlock width="55%" height={14} />
+            <SkeletonBlock width="30%" />
+          </YStack>
+        </XStack>
+      ))}
+    </Skeleton>
   );
 }

@@ -3,16 +3,13 @@ import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
 import type { ModerationDecision } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
-import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import { SnapshotPanel } from "./SnapshotPanel";
-import { TargetLinks } from "./TargetLinks";
 import { TargetPreviewPanel } from "./TargetPreviewPanel";
 
 interface TargetCardProps {
   target: Pick<ModerationDecision, "target_type" | "preview" | "snapshots">;
-  /** Precedes the pill of the target's type. */
   statusPill: ReactNode;
   time: string;
   onRemovePhoto?(photoUrl: string): void;
@@ -33,14 +30,12 @@ export function TargetCard({
 
   return (
     <Card role="group" aria-label={type}>
-      <XStack alignItems="flex-start" gap={8}>
-        <XStack flex={1} gap={6} flexWrap="wrap">
-          {statusPill}
-          <Pill label={type} />
+      <XStack alignItems="center" justifyContent="space-between" gap={6} flexWrap="wrap">
+        <XStack alignItems="baseline" columnGap={8} flexShrink={1} flexWrap="wrap">
+          <Text variant="subtitle">{type}</Text>
+          <Text variant="caption">{relativeTime}</Text>
         </XStack>
-        <Text variant="caption" maxWidth="35%" marginTop={3} textAlign="right">
-          {relativeTime}
-        </Text>
+        {statusPill}
       </XStack>
       {snapshots.map((snapshot, index) => (
         <SnapshotPanel key={index} snapshot={snapshot} onRemovePhoto={onRemovePhoto} />
@@ -49,7 +44,6 @@ export function TargetCard({
         preview={preview}
         title={snapshots.length > 0 ? t("moderation.preview.current") : undefined}
       />
-      {preview && <TargetLinks preview={preview} />}
       {children}
     </Card>
   );

@@ -22,7 +22,13 @@ export function TargetLinks({ preview }: { preview: TargetPreview }): ReactEleme
   }
 
   return (
-    <XStack columnGap={20} flexWrap="wrap" marginVertical={-8} paddingHorizontal={10}>
+    <XStack
+      columnGap={20}
+      flexWrap="wrap"
+      marginBottom={-10}
+      borderTopWidth={1}
+      borderColor="$border"
+    >
       {links.map((link) => (
         <Button
           key={link.name}

@@ -22,6 +22,7 @@ import { FIELD_RADIUS, GAP } from "@/theme/metrics";
 import { formatPhone } from "@/utils/phone";
 import { OrderEvidence } from "./OrderEvidence";
 import { PreviewPhoto } from "./PreviewPhoto";
+import { TargetLinks } from "./TargetLinks";
 
 function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
   const { t } = useTranslation();
@@ -166,6 +167,7 @@ export function TargetPreviewPanel({
             : t("moderation.preview.notVisible")}
         </Text>
       )}
+      {preview && <TargetLinks preview={preview} />}
     </YStack>
   );
 }

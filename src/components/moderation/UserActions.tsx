@@ -71,7 +71,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
         onClose={() => setIsMenuOpen(false)}
         title={user.display_name ?? t("moderation.user.noName")}
       >
-        <ListGroup>
+        <ListGroup isPlain>
           {MENU_ACTIONS.filter((action) => actions.includes(action)).map((action) => (
             <ListRow
               key={action}

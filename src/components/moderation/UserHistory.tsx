@@ -46,8 +46,10 @@ export function UserHistory({
     <>
       {reports.length > 0 && (
         <>
-          <Heading marginTop={8}>{t("moderation.console.title")}</Heading>
-          <ListGroup>
+          <Heading marginTop={8} marginBottom={-8}>
+            {t("moderation.console.title")}
+          </Heading>
+          <ListGroup isPlain>
             {reports.map((report) => (
               <ReportRow key={report.id} report={report} />
             ))}

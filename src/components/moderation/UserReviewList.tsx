@@ -93,8 +93,10 @@ export function UserReviewList({
 
   return (
     <>
-      <Heading>{title}</Heading>
-      <ListGroup>
+      <Heading marginTop={4} marginBottom={-8}>
+        {title}
+      </Heading>
+      <ListGroup isPlain>
         {shownReviews.map((review) => (
           <ReviewRow key={review.id} review={review} selection={selection} />
         ))}

@@ -70,6 +70,7 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
                 label={t(`moderation.user.statuses.${status}`)}
               />
             ))}
+            <Text variant="caption">{t("moderation.user.joined", { time })}</Text>
           </XStack>
         </YStack>
         {user.profile_status === "active" && (
@@ -81,7 +82,6 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
           />
         )}
       </XStack>
-      <Text variant="caption">{t("moderation.user.joined", { time })}</Text>
       {earlierReason && (
         <Banner
           tone="warning"
@@ -94,7 +94,7 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
       <AutomaticReasons reports={paddingReports} />
       <Section flexDirection="row" gap={4} paddingVertical={12} borderBottomWidth={1}>
         {listFigures(user).map(([name, count]) => (
-          <YStack key={name} accessible flex={1} alignItems="center">
+          <YStack key={name} accessible flexGrow={1} flexShrink={1} alignItems="center">
             <Text variant="title">{count}</Text>
             <Text variant="caption" textAlign="center">
               {t(`moderation.user.figures.${name}`, { count })}

@@ -1,20 +1,37 @@
 import type { ReactElement } from "react";
+import { XStack } from "tamagui";
 import { useGetAccountQuery } from "@/api/generated/endpoints";
+import { HeroScreen } from "@/components/ui/HeroScreen";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
-import { Screen } from "@/components/ui/Screen";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { TRADES } from "@/features/trades/trades";
 import { getLoadState } from "@/hooks/getLoadState";
+import { CARD_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
+import { BrandBar } from "./BrandBar";
 import { UpdateNotice } from "./UpdateNotice";
 
-/** Shown when there is a session but no cached account. */
+/** Shown when there is a session but no cached account. The skeleton has the shape of Home. */
 export function AccountLoadingScreen(): ReactElement {
   const query = useGetAccountQuery();
   return (
-    <Screen>
+    <HeroScreen hero={<BrandBar />}>
       <UpdateNotice />
       <LoadPlaceholder state={getLoadState(query)}>
-        <CardListSkeleton />
+        <Skeleton>
+          <SkeletonBlock height={TOUCH_TARGET} borderRadius={TOUCH_TARGET / 2} />
+          <XStack flexWrap="wrap" gap={10}>
+            {TRADES.map((trade) => (
+              <SkeletonBlock
+                key={trade}
+                flexGrow={1}
+                flexBasis="30%"
+                height={112}
+                borderRadius={CARD_RADIUS}
+              />
+            ))}
+          </XStack>
+        </Skeleton>
       </LoadPlaceholder>
-    </Screen>
+    </HeroScreen>
   );
 }

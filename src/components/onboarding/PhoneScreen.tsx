@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import Camera from "lucide-react-native/icons/camera";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import HandCoins from "lucide-react-native/icons/hand-coins";
@@ -14,15 +13,20 @@ import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconTile } from "@/components/ui/IconTile";
-import { Heading, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { usePhoneForm } from "@/features/auth/usePhoneForm";
+import { TRADE_STYLES, TRADES } from "@/features/trades/trades";
 import { useLanguage, useLanguageNames } from "@/i18n/languages";
 import type { RootScreenProps } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
 import { FONT_FAMILIES } from "@/theme/fonts";
 import { GAP } from "@/theme/metrics";
+import { BrandBar } from "./BrandBar";
+import { HeroIntro } from "./HeroIntro";
 import { UpdateNotice } from "./UpdateNotice";
 
+const TRADE_TILE_COUNT = 6;
 const BENEFITS = [
   { name: "nearby", icon: MapPin },
   { name: "reviews", icon: Camera },
@@ -35,32 +39,24 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
   const languageNames = useLanguageNames();
   const endReason = useAppSelector((state) => state.session.endReason);
   const { control, submitForm, isSubmitting, error, skipRequest } = usePhoneForm();
+  const isShortScreen = useIsShortScreen();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
   return (
     <HeroScreen
       hero={
         <>
-          <XStack alignItems="center" justifyContent="space-between" gap={GAP}>
-            <Image
-              source={require("../../../assets/logo.png")}
-              accessibilityLabel="Yaqin Usta"
-              style={{ width: 44, height: 44 }}
-            />
+          <BrandBar>
             <Button
               label={languageNames[language]}
               icon={Languages}
-              variant="outline"
+              variant="onBrand"
               size="small"
               onPress={() => setIsLanguageSheetOpen(true)}
             />
-          </XStack>
-          <YStack gap={4}>
-            <Heading level={1} variant="largeTitle" color="$onBrand">
-              {t("auth.phone.title")}
-            </Heading>
-            <Text color="$onBrand">{t("auth.phone.description")}</Text>
-          </YStack>
+          </BrandBar>
+          {!isShortScreen && <TradeTiles />}
+          <HeroIntro title={t("auth.phone.title")} description={t("auth.phone.description")} />
         </>
       }
       footer={
@@ -106,6 +102,24 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
       <BenefitList />
       <LanguageSheet isOpen={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
     </HeroScreen>
+  );
+}
+
+function TradeTiles(): ReactElement {
+  return (
+    <XStack aria-hidden justifyContent="space-between" marginVertical={4}>
+      {TRADES.slice(0, TRADE_TILE_COUNT).map((trade) => (
+        <YStack
+          key={trade}
+          borderRadius={16}
+          borderWidth={2}
+          borderColor="$onBrand"
+          backgroundColor="$onBrand"
+        >
+          <IconTile {...TRADE_STYLES[trade]} />
+        </YStack>
+      ))}
+    </XStack>
   );
 }
 

@@ -1,37 +1,57 @@
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
+import { YStack } from "tamagui";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
+import { Avatar } from "@/components/ui/Avatar";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { PageIntro } from "@/components/ui/PageIntro";
-import { Screen } from "@/components/ui/Screen";
+import { HeroScreen } from "@/components/ui/HeroScreen";
+import { Section } from "@/components/ui/Section";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useProfileSetupForm } from "@/features/account/useProfileSetupForm";
 import { useSignOut } from "@/features/session/useSignOut";
+import { PILL_RADIUS } from "@/theme/metrics";
+import { BrandBar } from "./BrandBar";
+import { HeroIntro } from "./HeroIntro";
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { control, submitForm, isSubmitting, error } = useProfileSetupForm();
   const { signOut, isSigningOut } = useSignOut();
+  const displayName = useWatch({ control, name: "displayName" });
+  const isShortScreen = useIsShortScreen();
 
   return (
-    <Screen
-      header={
-        <XStack justifyContent="flex-end">
-          <Button
-            label={t("settings.signOut.label")}
-            variant="link"
-            size="small"
-            isLoading={isSigningOut}
-            onPress={signOut}
-          />
-        </XStack>
+    <HeroScreen
+      hero={
+        <>
+          <BrandBar>
+            <Button
+              label={t("settings.signOut.label")}
+              variant="onBrand"
+              size="small"
+              isLoading={isSigningOut}
+              onPress={signOut}
+            />
+          </BrandBar>
+          {!isShortScreen && (
+            <YStack
+              alignSelf="flex-start"
+              marginTop={4}
+              borderRadius={PILL_RADIUS}
+              borderWidth={2}
+              borderColor="$onBrand"
+            >
+              <Avatar name={displayName.trim()} size={64} />
+            </YStack>
+          )}
+          <HeroIntro title={t("auth.profile.title")} description={t("auth.profile.description")} />
+        </>
       }
       footer={<Button label={t("common.continue")} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <PageIntro title={t("auth.profile.title")}>{t("auth.profile.description")}</PageIntro>
       <TextField
         control={control}
         name="displayName"
@@ -42,15 +62,15 @@ export function ProfileSetupScreen(): ReactElement {
         autoFocus
         enterKeyHint="done"
       />
-      <Card>
+      <Section marginTop={8}>
         <SwitchField
           control={control}
           name="offersServices"
           label={t("settings.offerServices")}
           description={t("settings.offerServicesHint")}
         />
-      </Card>
+      </Section>
       <FailureBanner error={error} />
-    </Screen>
+    </HeroScreen>
   );
 }

@@ -4,14 +4,16 @@ import Globe from "lucide-react-native/icons/globe";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack, YStack } from "tamagui";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useDevice } from "@/device/DeviceContext";
 import { useOpenLink } from "@/hooks/useOpenLink";
-import { CARD_RADIUS } from "@/theme/metrics";
+import { CARD_RADIUS, GAP } from "@/theme/metrics";
 
 const DATA_SOURCES = [
   { name: "openStreetMap", icon: MapIcon, url: "https://www.openstreetmap.org/copyright" },
@@ -22,25 +24,34 @@ export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const { appVersion } = useDevice();
   const openLink = useOpenLink();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Screen header={<ScreenHeader title={t("settings.about.title")} />}>
-      <BrandSurface gap={6} padding={20} borderRadius={CARD_RADIUS}>
-        <Image
-          source={require("../../../assets/logo.png")}
-          accessibilityLabel=""
-          style={{ width: 52, height: 52, marginBottom: 4 }}
-        />
-        <Text variant="largeTitle" color="$onBrand">
-          Yaqin Usta
-        </Text>
-        <Text color="$onBrand">{t("auth.tagline")}</Text>
-        <Text variant="captionStrong" color="$onBrand" marginTop={8}>
-          {t("settings.about.version", { version: appVersion })}
+      <BrandSurface gap={GAP} padding={16} borderRadius={CARD_RADIUS}>
+        <XStack alignItems="center" gap={GAP}>
+          <Image
+            source={require("../../../assets/logo.png")}
+            accessibilityLabel=""
+            style={{ width: 52, height: 52 }}
+          />
+          <YStack flex={1}>
+            <Text variant="title" color="$onBrand">
+              Yaqin Usta
+            </Text>
+            <Text variant="caption" color="$onBrand">
+              {t("settings.about.version", { version: appVersion })}
+            </Text>
+          </YStack>
+        </XStack>
+        <Text variant={isNarrow ? "caption" : "body"} color="$onBrand">
+          {t("auth.tagline")}
         </Text>
       </BrandSurface>
-      <Heading marginTop={8}>{t("settings.about.data")}</Heading>
-      <ListGroup>
+      <Heading marginTop={8} marginBottom={-8}>
+        {t("settings.about.data")}
+      </Heading>
+      <ListGroup isPlain>
         {DATA_SOURCES.map(({ name, icon, url }) => (
           <ListRow
             key={name}

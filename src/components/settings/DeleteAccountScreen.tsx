@@ -1,41 +1,62 @@
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import ClipboardX from "lucide-react-native/icons/clipboard-x";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
-import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { CONSTRAINTS } from "@/api/generated/constraints";
 import type { Account } from "@/api/generated/endpoints";
 import { TextField } from "@/components/form/TextField";
 import { CodeEntryForm } from "@/components/onboarding/CodeEntryForm";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/IconTile";
+import { IconNote } from "@/components/ui/IconNote";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
+import { Heading, Text } from "@/components/ui/Text";
 import { useAccount } from "@/features/account/useAccount";
 import { useDeletionCode, useDeletionWordForm } from "@/features/settings/useAccountDeletion";
 import { GAP } from "@/theme/metrics";
 
-const CONSEQUENCES = [
-  { name: "account", icon: UserRoundX },
-  { name: "workerProfile", icon: BriefcaseBusiness },
-  { name: "orders", icon: ClipboardX },
-  { name: "reviews", icon: MessageSquareText },
-] as const;
+function Consequences({ hasWorkerProfile }: { hasWorkerProfile: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Section>
+        <Heading>{t("settings.deletion.erased")}</Heading>
+        <IconNote
+          icon={UserRoundX}
+          tone="danger"
+          text={t("settings.deletion.consequences.account")}
+        />
+        {hasWorkerProfile && (
+          <IconNote
+            icon={BriefcaseBusiness}
+            tone="danger"
+            text={t("settings.deletion.consequences.workerProfile")}
+          />
+        )}
+        <IconNote
+          icon={ClipboardX}
+          tone="danger"
+          text={t("settings.deletion.consequences.orders")}
+        />
+      </Section>
+      <Section paddingBottom={GAP}>
+        <Heading>{t("settings.deletion.retained")}</Heading>
+        <IconNote icon={MessageSquareText} text={t("settings.deletion.consequences.reviews")} />
+        <Text variant="caption">{t("standing.retention")}</Text>
+      </Section>
+    </>
+  );
+}
 
 function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): void }): ReactElement {
   const { t } = useTranslation();
   const { control, submitForm, isSubmitting, error } = useDeletionWordForm(
     account.phone,
     onCodeSent,
-  );
-  const consequences = CONSEQUENCES.filter(
-    ({ name }) => name !== "workerProfile" || account.has_worker_profile,
   );
 
   return (
@@ -54,18 +75,7 @@ function WordStep({ account, onCodeSent }: { account: Account; onCodeSent(): voi
       }
     >
       <Text color="$textSecondary">{t("settings.deletion.warning")}</Text>
-      <Section gap={14} paddingBottom={12}>
-        {consequences.map(({ name, icon }) => (
-          <XStack key={name} gap={GAP}>
-            <IconTile icon={icon} size={34} tone="danger" />
-            <Text flex={1}>{t(`settings.deletion.consequences.${name}`)}</Text>
-          </XStack>
-        ))}
-        <XStack gap={GAP}>
-          <IconTile icon={ShieldAlert} size={34} tone="neutral" />
-          <Text flex={1}>{t("standing.retention")}</Text>
-        </XStack>
-      </Section>
+      <Consequences hasWorkerProfile={account.has_worker_profile} />
       <TextField
         control={control}
         name="word"

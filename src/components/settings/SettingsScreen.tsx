@@ -68,26 +68,25 @@ export function SettingsScreen(): ReactElement | null {
         onPress={() => showSheet((props) => <NameSheet {...props} />)}
       />
       <StandingNotice />
-      {account.has_worker_profile ? (
-        <ListGroup>
+      {!account.has_worker_profile && (
+        <OfferServicesCard onPress={() => navigation.navigate("WorkerSetup")} />
+      )}
+      <ListGroup>
+        {account.has_worker_profile && (
           <ListRow
             icon={BriefcaseBusiness}
             label={t("workerSetup.editTitle")}
             onPress={() => navigation.navigate("WorkerSetup")}
           />
-        </ListGroup>
-      ) : (
-        <OfferServicesCard onPress={() => navigation.navigate("WorkerSetup")} />
-      )}
-      {account.role === "moderator" && (
-        <ListGroup>
+        )}
+        {account.role === "moderator" && (
           <ListRow
             icon={Flag}
             label={t("moderation.console.title")}
             onPress={() => navigation.navigate("Moderation")}
           />
-        </ListGroup>
-      )}
+        )}
+      </ListGroup>
       <ListGroup>
         <ListRow
           icon={Languages}

@@ -1,18 +1,19 @@
-import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
 import { useGetSupportQuery } from "@/api/generated/endpoints";
 import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { IconTile } from "@/components/ui/IconTile";
+import { IconButton } from "@/components/ui/IconButton";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { getContactUrl } from "@/features/settings/getContactUrl";
 import { getLoadState } from "@/hooks/getLoadState";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useOpenLink } from "@/hooks/useOpenLink";
+import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 
 function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
       <FailureBanner error={error} onRetry={reloadData} />
     ) : (
       <Skeleton>
-        <SkeletonBlock height={64} />
+        <SkeletonBlock height={TOUCH_TARGET} />
         <SkeletonBlock height={56} borderRadius={28} />
       </Skeleton>
     );
@@ -39,12 +40,20 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   const url = getContactUrl(contact);
   return (
     <>
-      <Card flexDirection="row" alignItems="center">
-        <IconTile icon={LifeBuoy} size={34} />
-        <Text variant="bodyStrong" flex={1}>
+      <XStack alignItems="center" gap={GAP}>
+        <Text variant="subtitle" flex={1}>
           {contact}
         </Text>
-      </Card>
+        <IconButton
+          icon={Copy}
+          label={t("common.copy")}
+          variant="soft"
+          onPress={() => {
+            onClose();
+            void copyText(contact);
+          }}
+        />
+      </XStack>
       {url && (
         <Button
           label={t("settings.support.contact")}
@@ -54,15 +63,6 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
           }}
         />
       )}
-      <Button
-        label={t("common.copy")}
-        variant="soft"
-        size="small"
-        onPress={() => {
-          onClose();
-          void copyText(contact);
-        }}
-      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { BRAND_GRADIENT, type ColorName } from "@/theme/colors";
+import { BRAND_GRADIENT, BRAND_OVERLAY, type ColorName } from "@/theme/colors";
 import { PILL_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
 import { GradientFill } from "./GradientFill";
@@ -9,7 +9,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-type Variant = "primary" | "soft" | "outline" | "danger" | "emergency" | "plain" | "link";
+type Variant =
+  "primary" | "soft" | "outline" | "danger" | "emergency" | "plain" | "link" | "onBrand";
 
 const VARIANTS: Record<
   Variant | "disabled",
@@ -22,6 +23,7 @@ const VARIANTS: Record<
   emergency: { foreground: "card", background: "danger" },
   plain: { foreground: "textPrimary" },
   link: { foreground: "accent" },
+  onBrand: { foreground: "onBrand" },
   disabled: { foreground: "textSecondary", background: "input" },
 };
 
@@ -61,6 +63,7 @@ export function Button({
         styles.button,
         isLarge && styles.large,
         variant === "link" && styles.link,
+        variant === "onBrand" && { backgroundColor: BRAND_OVERLAY },
         isFlexible && styles.flexible,
         hasGradient && { backgroundColor: BRAND_GRADIENT[1] },
         background && { backgroundColor: colors[background] },

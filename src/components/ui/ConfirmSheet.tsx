@@ -1,11 +1,13 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { BottomSheet, type SheetControlProps } from "./BottomSheet";
 import { SheetActions } from "./SheetActions";
 
 interface ConfirmSheetProps extends SheetControlProps {
   title: string;
-  description: string;
+  description?: string;
+  /** Details between the description and the buttons. */
+  children?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   variant?: "danger" | "primary";
@@ -22,11 +24,13 @@ export function ConfirmSheet({
   variant = "danger",
   isLoading,
   onConfirm,
+  children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
   const confirmOnce = useExclusiveAction(onConfirm);
   return (
     <BottomSheet {...sheet}>
+      {children}
       <SheetActions
         confirmButton={{ label: confirmLabel, variant, isLoading, onPress: confirmOnce }}
         cancelLabel={cancelLabel}

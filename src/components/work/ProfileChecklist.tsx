@@ -11,6 +11,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { ChecklistItem } from "@/features/work/checklist";
 import { CARD_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
 
+/** The second column has the longer labels. */
+const COLUMN_WIDTHS = ["40%", "60%"] as const;
+
 /** Renders nothing once every item is done. */
 export function ProfileChecklist({ items }: { items: ChecklistItem[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -40,14 +43,14 @@ export function ProfileChecklist({ items }: { items: ChecklistItem[] }): ReactEl
         </Text>
       </XStack>
       <XStack flexWrap="wrap">
-        {items.map((item) => {
+        {items.map((item, index) => {
           const label = t(`work.checklist.items.${item.name}`);
           return (
             <Touchable
               key={item.name}
               aria-label={item.isDone ? t("work.checklist.done", { item: label }) : label}
               onPress={() => openItem(item)}
-              style={styles.item}
+              style={[styles.item, { width: COLUMN_WIDTHS[index % 2] }]}
             >
               <Icon
                 icon={item.isDone ? CircleCheck : CirclePlus}
@@ -71,7 +74,6 @@ export function ProfileChecklist({ items }: { items: ChecklistItem[] }): ReactEl
 
 const styles = StyleSheet.create({
   item: {
-    width: "50%",
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",

@@ -55,9 +55,6 @@ export function WorkScreen(): ReactElement {
           action={{ label: t("common.retry"), onPress: dashboard.reloadProfile }}
         />
       )}
-      {overdueCount > 0 && (
-        <Banner tone="warning" icon={Clock} message={t("work.overdue", { count: overdueCount })} />
-      )}
       {isActive && <ProfileChecklist items={buildChecklist(profile, rating?.count ?? 0)} />}
       {/* One reminder at a time, so that the first order stays in view. */}
       {isActive && overdueCount === 0 && <NotificationPrompt />}
@@ -70,8 +67,19 @@ export function WorkScreen(): ReactElement {
         value={section}
         onChange={setSection}
       />
+      {section === "active" && overdueCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          message={t("work.overdue", { count: overdueCount })}
+          detail={t("work.overdueHint")}
+        />
+      )}
       {section === "reviews" && fullRating && fullRating.count > 0 && (
-        <RatingSummary rating={fullRating} />
+        <>
+          <RatingSummary rating={fullRating} />
+          <Divider marginTop={4} />
+        </>
       )}
     </>
   );

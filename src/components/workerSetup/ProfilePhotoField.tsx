@@ -2,7 +2,7 @@ import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
+import { YStack } from "tamagui";
 import { FieldFrame } from "@/components/form/FieldFrame";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
@@ -10,6 +10,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
 import { Text } from "@/components/ui/Text";
 import { UploadFeedback } from "@/components/ui/UploadFeedback";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useAccount } from "@/features/account/useAccount";
 import { useProfilePhoto } from "@/features/workerSetup/useProfilePhoto";
 import type { WorkerFormControl } from "@/features/workerSetup/useWorkerForm";
@@ -29,17 +30,17 @@ export function ProfilePhotoField({
   const uploadedUrl = useWatch({ control, name: "photoUrl" });
   const { field, fieldState } = useController({ control, name: "photoFileUri" });
   const photoUrl = field.value ?? uploadedUrl;
+  const avatarSize = useIsShortScreen() ? 104 : 144;
 
   return (
     <FieldFrame label={t("workerSetup.photo.label")} error={fieldState.error?.message}>
       <YStack gap={14} paddingTop={4}>
-        <XStack alignItems="center" gap={14}>
-          <Avatar name={name} photoUrl={photoUrl} size={72} />
-          <YStack flex={1} gap={2}>
-            <Text variant="subtitle">{name}</Text>
-            <Text variant="caption">{t("workerSetup.photo.hint")}</Text>
-          </YStack>
-        </XStack>
+        <YStack alignItems="center" gap={10}>
+          <Avatar name={name} photoUrl={photoUrl} size={avatarSize} />
+          <Text variant="caption" textAlign="center">
+            {t("workerSetup.photo.hint")}
+          </Text>
+        </YStack>
         <UploadFeedback
           status={photo.uploadStatus}
           onRetry={photo.retryUpload}

@@ -37,8 +37,13 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
     field: { value: radiusKm, onChange: setRadiusKm },
   } = useController({ control, name: "radiusKm" });
   const isOutsideServiceArea = useIsOutsideServiceArea(area, radiusKm);
-  const mapHeight = MAP_HEIGHT[useIsNarrowScreen() ? "narrow" : "regular"];
+  const isNarrow = useIsNarrowScreen();
+  const mapHeight = MAP_HEIGHT[isNarrow ? "narrow" : "regular"];
   const label = t("workerSetup.sections.area");
+
+  function openPicker(): void {
+    navigation.navigate("WorkAreaPicker", { area, radiusKm });
+  }
 
   return (
     <YStack gap={GAP}>
@@ -47,37 +52,44 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
         <Banner tone="warning" icon={Hourglass} message={t("workerSetup.area.outside")} />
       )}
       {area ? (
-        <MapFrame
-          height={mapHeight}
-          label={label}
-          centre={area}
-          spanKm={radiusKm * 2.3}
-          circle={{ ...area, radiusKm }}
-          markers={[{ ...area, id: "area", label, color: BRAND_GRADIENT[1] }]}
-        />
+        <>
+          <MapFrame
+            height={mapHeight}
+            label={label}
+            centre={area}
+            spanKm={radiusKm * 2.3}
+            circle={{ ...area, radiusKm }}
+            markers={[{ ...area, id: "area", label, color: BRAND_GRADIENT[1] }]}
+          />
+          <Button
+            label={t("workerSetup.area.change")}
+            icon={MapPin}
+            variant="soft"
+            size="small"
+            onPress={openPicker}
+          />
+        </>
       ) : (
         <YStack
           minHeight={mapHeight}
           alignItems="center"
           justifyContent="center"
-          gap={10}
-          padding={16}
+          gap={GAP}
+          padding={GAP}
           borderRadius={FIELD_RADIUS}
-          backgroundColor="$input"
+          backgroundColor="$accentSoft"
         >
-          <IconTile icon={MapPin} gradient={BRAND_GRADIENT} size={56} />
-          <Text color="$textSecondary" textAlign="center">
-            {t("workerSetup.area.instruction")}
-          </Text>
+          {!isNarrow && <IconTile icon={MapPin} gradient={BRAND_GRADIENT} size={64} />}
+          <Text textAlign="center">{t("workerSetup.area.instruction")}</Text>
+          <Button
+            label={t("workerSetup.area.choose")}
+            icon={isNarrow ? undefined : Search}
+            variant="outline"
+            size="small"
+            onPress={openPicker}
+          />
         </YStack>
       )}
-      <Button
-        label={t(area ? "workerSetup.area.change" : "workerSetup.area.choose")}
-        icon={area ? MapPin : Search}
-        variant="soft"
-        size="small"
-        onPress={() => navigation.navigate("WorkAreaPicker", { area, radiusKm })}
-      />
       <Section marginTop={4}>
         <XStack alignItems="center" gap={8}>
           <YStack flex={1} aria-live="polite">

@@ -6,10 +6,14 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { UnsavedChangesGuard } from "@/components/ui/UnsavedChangesGuard";
+import type { WorkerSection } from "@/features/workerSetup/sections";
 import { useSectionEditor } from "@/features/workerSetup/useSectionEditor";
 import type { RootScreenProps, RootStackParams } from "@/routes";
 import { OwnProfileLoader } from "./OwnProfileLoader";
+import { ProfilePreview } from "./ProfilePreview";
 import { SectionFields } from "./SectionFields";
+
+const PREVIEWED_SECTIONS: WorkerSection[] = ["hours", "price", "phone"];
 
 export function WorkerSectionScreen({ route }: RootScreenProps<"WorkerSection">): ReactElement {
   const { t } = useTranslation();
@@ -50,6 +54,7 @@ function SectionForm({
         submitError={form.error}
         wasInterrupted={wasInterrupted}
       />
+      {PREVIEWED_SECTIONS.includes(section) && <ProfilePreview control={form.control} />}
       <UnsavedChangesGuard hasChanges={form.hasUnsavedChanges} />
     </Screen>
   );

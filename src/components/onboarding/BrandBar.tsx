@@ -1,0 +1,26 @@
+import { Image } from "expo-image";
+import type { ReactElement, ReactNode } from "react";
+import { XStack } from "tamagui";
+import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
+import { TOUCH_TARGET } from "@/theme/metrics";
+
+/** The first row of a sign-in screen's hero: the logo, the name and an optional action. */
+export function BrandBar({ children }: { children?: ReactNode }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
+  const logoSize = isNarrow ? 32 : 40;
+
+  return (
+    <XStack minHeight={TOUCH_TARGET} alignItems="center" gap={8}>
+      <Image
+        source={require("../../../assets/logo.png")}
+        accessibilityLabel=""
+        style={{ width: logoSize, height: logoSize }}
+      />
+      <Text variant="subtitle" color="$onBrand" flex={1} maxFontSizeMultiplier={1}>
+        Yaqin Usta
+      </Text>
+      {children}
+    </XStack>
+  );
+}
