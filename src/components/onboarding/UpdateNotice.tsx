@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { useAppSelector } from "@/store/hooks";
 import { GAP } from "@/theme/metrics";
@@ -16,6 +17,7 @@ import { GAP } from "@/theme/metrics";
 export function UpdateNotice(): ReactElement | null {
   const { t } = useTranslation();
   const openLink = useOpenLink();
+  const isNarrow = useIsNarrowScreen();
   const { isUpdateRequired, token } = useAppSelector((state) => state.session);
   const { data: support } = useGetSupportQuery(undefined, { skip: !isUpdateRequired });
   if (!isUpdateRequired) return null;
@@ -24,7 +26,7 @@ export function UpdateNotice(): ReactElement | null {
   return (
     <Card>
       <XStack gap={GAP}>
-        <IconTile icon={Download} tone="warning" />
+        {!isNarrow && <IconTile icon={Download} tone="warning" />}
         <YStack flex={1} gap={2}>
           <Heading>{t("offline.update.title")}</Heading>
           <Text variant="caption">

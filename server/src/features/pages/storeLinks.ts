@@ -4,7 +4,7 @@ import type { SharingTexts } from "./sharingTexts.ts";
 
 export const STORE_LINK_STYLES = `
 .stores { display: flex; gap: 8px; }
-.stores .button { margin: 0; }
+.stores .button { margin: 0; padding: 8px; white-space: nowrap; }
 .stores-title { margin: 20px 0 8px; font-weight: 600; text-align: center; }`;
 
 const renderLinks = defineTemplate<{ title: string; stores: { name: string; url: string }[] }>(`

@@ -31,14 +31,18 @@ const TEXTS: Record<Language, Record<"notFound" | "failed", ErrorText>> = {
   },
 };
 
-const renderContent = defineTemplate<ErrorText>(`
+const HELP_LABELS: Record<Language, string> = { uz: "Yordam", ru: "Помощь", en: "Help" };
+
+const renderContent = defineTemplate<ErrorText & { helpLabel: string; language: Language }>(`
   <div class="outcome">
     <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M12 4v10M12 20h.01"/></svg>
     <h1><%= it.title %></h1>
     <p class="muted"><%= it.message %></p>
-  </div>`);
+  </div>
+  <a class="button secondary" href="/help?lang=<%= it.language %>"><%= it.helpLabel %></a>`);
 
 export function renderErrorPage(status: number, language: Language): string {
   const text = TEXTS[language][status === 404 ? "notFound" : "failed"];
-  return renderPage({ language, title: text.title, content: renderContent(text) });
+  const content = renderContent({ ...text, helpLabel: HELP_LABELS[language], language });
+  return renderPage({ language, title: text.title, content });
 }
