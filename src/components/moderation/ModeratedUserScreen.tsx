@@ -1,8 +1,6 @@
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { hasFailureCode } from "@/api/failures";
-import { useGetModeratedUserQuery } from "@/api/generated/endpoints";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
@@ -10,8 +8,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { CardListSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { Text } from "@/components/ui/Text";
-import { useReviewSelection } from "@/features/moderation/useReviewSelection";
-import { getLoadState } from "@/hooks/getLoadState";
+import { useModeratedUser } from "@/features/moderation/useModeratedUser";
 import type { RootScreenProps } from "@/routes";
 import { TILE_GRADIENTS } from "@/theme/colors";
 import { UserActions } from "./UserActions";
@@ -22,16 +19,10 @@ import { UserSummary } from "./UserSummary";
 export function ModeratedUserScreen({ route }: RootScreenProps<"ModeratedUser">): ReactElement {
   const { t } = useTranslation();
   const { userId, isFromLookup = false } = route.params;
-  // A lookup has just put the account in the cache.
-  const query = useGetModeratedUserQuery(
-    { id: userId },
-    { refetchOnMountOrArgChange: !isFromLookup },
+  const { user, isDeleted, selection, loadState, updatedAt } = useModeratedUser(
+    userId,
+    isFromLookup,
   );
-  const { currentData: user } = query;
-  const selection = useReviewSelection(
-    user ? [...user.received_reviews, ...user.given_reviews] : [],
-  );
-  const loadState = getLoadState(query);
   const header = (
     <ScreenHeader
       title={t("moderation.user.title")}
@@ -39,7 +30,7 @@ export function ModeratedUserScreen({ route }: RootScreenProps<"ModeratedUser">)
     />
   );
 
-  if (hasFailureCode(query.error, "not_found")) {
+  if (isDeleted) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -51,7 +42,7 @@ export function ModeratedUserScreen({ route }: RootScreenProps<"ModeratedUser">)
       </Screen>
     );
   }
-  if (!user || hasFailureCode(query.error, "forbidden")) {
+  if (!user) {
     return (
       <Screen header={header}>
         <LoadPlaceholder state={loadState}>
@@ -61,27 +52,26 @@ export function ModeratedUserScreen({ route }: RootScreenProps<"ModeratedUser">)
     );
   }
 
-  const allowedSelection = user.account_actions.includes("remove_reviews") ? selection : null;
   return (
     <Screen
       header={header}
-      footer={<UserActions user={user} selectedReviewIds={selection.selectedIds} />}
+      footer={<UserActions user={user} selectedReviewIds={selection?.selectedIds ?? []} />}
     >
       <StaleDataBanner
         error={loadState.error}
-        updatedAt={query.fulfilledTimeStamp}
+        updatedAt={updatedAt}
         onRetry={loadState.reloadData}
       />
       <UserSummary user={user} />
       <UserReviewList
         title={t("moderation.user.receivedReviews")}
         reviews={user.received_reviews}
-        selection={allowedSelection}
+        selection={selection}
       />
       <UserReviewList
         title={t("moderation.user.givenReviews")}
         reviews={user.given_reviews}
-        selection={allowedSelection}
+        selection={selection}
       />
       <UserHistory user={user} />
       <Text variant="caption" textAlign="center">

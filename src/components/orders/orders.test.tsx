@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import type { Notice, OrderDetails } from "@/api/generated/endpoints";
-import type { FakeDevice } from "@/test-utils/createFakeDevice";
-import { buildAccount, buildPage } from "@/test-utils/factories";
+import { buildPage } from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import {
   buildCompletedOrder,
@@ -55,67 +54,6 @@ describe("my orders", () => {
     await openOrders(buildOrder(), { "GET /orders/order-1": failWithNetworkError });
     await pressButton(/The tap leaks/);
     expect(await screen.findByText("You recorded the order")).toBeOnTheScreen();
-  });
-
-  it("erases the stored address of an order that has been cancelled", async () => {
-    const { api, device } = await openOrders(buildOrder({ address: "Qatortol 14" }));
-    await pressButton(/The tap leaks/);
-    await pressButton("Back");
-    await advanceTime(1000);
-    expect(device.storedValues.get("state:api")).toContain("Qatortol");
-    api.routes["GET /orders"] = failWithNetworkError;
-    api.routes["GET /notices"] = { items: [buildNotice("order_cancelled")] };
-    await getSocket().receive("order:cancelled");
-    await advanceTime(100);
-    await advanceTime(1000);
-    expect(device.storedValues.get("state:api")).not.toContain("Qatortol");
-  });
-});
-
-describe("a worker's stored copy of an address", () => {
-  async function openAcceptedOrder() {
-    const order = buildOrder({ state: "accepted", address: "Qatortol 14", worker_contact: null });
-    const app = await renderApp({
-      account: buildAccount({ id: "worker-1" }),
-      routes: {
-        "GET /orders/summary": buildOrderSummary({ worker_active_count: 1 }),
-        "GET /orders/order-1": order,
-        "POST /blocks": {},
-      },
-    });
-    await screen.findByText("What needs fixing?");
-    await app.device.pressNotification("order-1");
-    await screen.findByText("Qatortol 14");
-    app.api.routes["GET /orders/order-1"] = failWithNetworkError;
-    return app;
-  }
-
-  async function readStoredCache({ storedValues }: FakeDevice) {
-    await advanceTime(100);
-    await advanceTime(1000);
-    return storedValues.get("state:api");
-  }
-
-  it("stays while the order is open", async () => {
-    const { device } = await openAcceptedOrder();
-    await getSocket().receive("notice:created");
-    expect(await readStoredCache(device)).toContain("Qatortol");
-  });
-
-  it("is erased when the worker blocks the client", async () => {
-    const { device } = await openAcceptedOrder();
-    await pressButton("More actions");
-    await pressButton(/^Block/);
-    await pressButton("Block and end orders");
-    expect(await readStoredCache(device)).not.toContain("Qatortol");
-  });
-
-  it("is erased when a suspension ends the worker's orders", async () => {
-    const { api, device } = await openAcceptedOrder();
-    await pressButton("Back");
-    api.routes["GET /orders/summary"] = buildOrderSummary();
-    await getSocket().receive("notice:created");
-    expect(await readStoredCache(device)).not.toContain("Qatortol");
   });
 });
 

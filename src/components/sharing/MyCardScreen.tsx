@@ -1,4 +1,3 @@
-import { skipToken } from "@reduxjs/toolkit/query";
 import Copy from "lucide-react-native/icons/copy";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -6,8 +5,7 @@ import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
-import { hasFailureCode } from "@/api/failures";
-import { useGetWorkerQuery, type WorkerDetails } from "@/api/generated/endpoints";
+import { type WorkerDetails } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -19,19 +17,15 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
-import { useAccount } from "@/features/account/useAccount";
+import { useOwnCard } from "@/features/sharing/useOwnCard";
 import { useWorkerSharing } from "@/features/sharing/useSharing";
-import { getLoadState } from "@/hooks/getLoadState";
 import { useCopyText } from "@/hooks/useCopyText";
 import { GAP } from "@/theme/metrics";
 import { QR_CARD_RADIUS, QrCard } from "./QrCard";
 
 export function MyCardScreen(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const query = useGetWorkerQuery(account ? { id: account.id } : skipToken);
-  const isUnlisted = hasFailureCode(query.error, "not_found");
-  const worker = isUnlisted ? undefined : query.data;
+  const { worker, isUnlisted, loadState } = useOwnCard();
 
   return (
     <Screen
@@ -48,7 +42,7 @@ export function MyCardScreen(): ReactElement {
         />
       )}
       {!worker && !isUnlisted && (
-        <LoadPlaceholder state={getLoadState(query)}>
+        <LoadPlaceholder state={loadState}>
           <Skeleton>
             <SkeletonBlock height={440} borderRadius={QR_CARD_RADIUS} />
           </Skeleton>
