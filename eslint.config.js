@@ -79,7 +79,11 @@ module.exports = defineConfig([
           zones: [
             ...featureZones,
             { target: ["./src", "./index.ts"], from: ["./dev", "./src/test-utils"] },
-            { target: ["./src", "./index.ts"], from: "./server", except: ["./src/legal"] },
+            {
+              target: ["./src", "./index.ts"],
+              from: "./server",
+              except: ["./src/legal", "./src/shared"],
+            },
             ...LAYERS.slice(1).map((layer, index) => ({
               target: toPath(layer),
               from: LAYERS.slice(0, index + 1).map(toPath),
@@ -107,7 +111,7 @@ module.exports = defineConfig([
           })),
           patterns: [
             {
-              regex: "^\\.\\./(?!.*server/src/legal/)",
+              regex: "^\\.\\./(?!.*server/src/(legal|shared)/)",
               message: "Import from another directory through @/.",
             },
           ],

@@ -76,6 +76,7 @@ export default defineConfig(
         {
           zones: [
             ...featureZones,
+            { target: "./src/shared", from: "./src", except: ["./shared"] },
             { target: "./src", from: ["./dev", "./test", "./benchmarks"] },
             {
               target: ["./src/database", "./src/domain", "./src/adapters"],

@@ -2,11 +2,9 @@ import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import { COSTS } from "./costs.ts";
 import type { IndexedName, NamePattern } from "./nameTable.ts";
 import type { Interpretation } from "./parseQuery.ts";
-import { SIDE_STREET_TYPES, type LocationType } from "./typeWords.ts";
+import { isAreaType, SIDE_STREET_TYPES } from "./typeWords.ts";
 import type { Word } from "./words.ts";
 
-/** "Chilonzor tumani" in a longer query says where the location is, not what it is. */
-const AREA_TYPES: readonly LocationType[] = ["district", "city", "region"];
 const AREA_RADIUS_METRES = { city: Infinity, district: 10_000, town: 5000 };
 
 export interface QueryWord extends Word {
@@ -80,7 +78,8 @@ function computeTypesCost({ types, words }: Interpretation, pattern: NamePattern
   let cost = 0;
   for (const type of types) {
     if (pattern.types.includes(type)) continue;
-    const isAboutArea = AREA_TYPES.includes(type) && words.length > pattern.wordCount;
+    // "Chilonzor tumani" in a longer query says where the location is, not what it is.
+    const isAboutArea = isAreaType(type) && words.length > pattern.wordCount;
     if (type === "avenue") cost += COSTS.otherStreetType;
     else cost += isAboutArea ? COSTS.areaWord : COSTS.missingType;
   }

@@ -1,5 +1,5 @@
 import { appendValue } from "../../domain/collections.ts";
-import { countTypos, getMaxTypoCount } from "./words.ts";
+import { countTypos, getMaxTypoCount } from "../../shared/phoneticKeys.ts";
 
 export const MIN_PREFIX_LENGTH = 2;
 /** A shorter prefix can start thousands of keys, so their ids are stored together. */

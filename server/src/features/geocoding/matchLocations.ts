@@ -1,6 +1,6 @@
-import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import type { Coordinates } from "../../domain/distance.ts";
 import type { Language } from "../../domain/language.ts";
+import { estimateDistanceMetres } from "../../domain/pointGrid.ts";
 import type { BestMatches } from "./bestMatches.ts";
 import { listCandidates } from "./candidates.ts";
 import { computeMatchCost, computeMinCost, type QueryWord } from "./computeMatchCost.ts";

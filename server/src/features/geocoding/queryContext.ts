@@ -1,7 +1,9 @@
+import { countTypos, getMaxTypoCount } from "../../shared/phoneticKeys.ts";
 import type { Place } from "../places/schemas.ts";
 import { parseName } from "./parseName.ts";
 import type { Token } from "./tokenize.ts";
-import { countTypos, getMaxTypoCount, getWord, type Word } from "./words.ts";
+import { isAreaType } from "./typeWords.ts";
+import { getWord, type Word } from "./words.ts";
 
 /** A district, a town, the city or the country: where an address is, rather than what it is. */
 export interface Area {
@@ -21,7 +23,6 @@ const MAX_NAME_TOKEN_COUNT = 3;
 const COUNTRY_NAMES = ["Oʻzbekiston", "Узбекистан", "РУз", "UZ"];
 /** Not type words, because names contain them: Eski shahar, Respublika shifoxonasi. */
 const AREA_WORDS = /^(g|shahar|respubli[kc]\w*|republic)$/;
-const AREA_TYPES: readonly Token["role"][] = ["district", "city", "region"];
 
 function joinKey(spellings: string[]): string {
   return getWord(spellings.join("")).phoneticKey;
@@ -44,7 +45,7 @@ export function listAreas(places: Place[]): Area[] {
 }
 
 function isAreaMarker({ role, text }: Token): boolean {
-  return AREA_TYPES.includes(role) || AREA_WORDS.test(text);
+  return isAreaType(role) || AREA_WORDS.test(text);
 }
 
 function findArea(areas: Area[], tokens: Token[], allowsTypos: boolean): Area | undefined {

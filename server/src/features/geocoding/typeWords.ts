@@ -66,6 +66,10 @@ export function isLocationType(kind: string): kind is LocationType {
   return kind in TYPE_WORDS;
 }
 
+export function isAreaType(type: string): boolean {
+  return ["district", "city", "region"].includes(type);
+}
+
 export function isTypeWordPrefix({ spelling }: Word): boolean {
   return typeWords.some(({ word }) => word.spelling.startsWith(spelling));
 }
