@@ -67,9 +67,19 @@ it("takes the district from the boundary around a shop, but not from a hole in i
   });
 });
 
-it("skips a feature without a geometry", async () => {
-  const report = await importFeatures({ type: "Feature", properties: SHOP_TAGS, geometry: null });
-  expect(report.skipped).toEqual([{ label: "feature 1", reason: "lat is empty" }]);
+it.each([
+  ["no geometry", null],
+  ["coordinates as text", { type: "Point", coordinates: ["69.2", "41.3"] }],
+])("skips a feature with %s and names the cause", async (_, geometry) => {
+  const report = await importFeatures({ type: "Feature", properties: SHOP_TAGS, geometry });
+  expect(report.skipped).toEqual([
+    { label: "feature 1", reason: "the geometry is missing, or its coordinates are not numbers" },
+  ]);
+});
+
+it.each(["Paint", "paint.", "ｐａｉｎｔ"])("reads the tag value %s", async (shop) => {
+  await importFeatures(buildFeature({ ...SHOP_TAGS, shop }));
+  expect(await lockAllShops(server.pool)).toMatchObject([{ type: "paint" }]);
 });
 
 it("refuses JSON of another format", async () => {

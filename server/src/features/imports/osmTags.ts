@@ -1,7 +1,7 @@
-import type { AddressKind } from "../geocoding/schemas.ts";
 import type { ShopType } from "../../domain/shopType.ts";
+import type { AddressKind } from "../geocoding/schemas.ts";
 import { RowError } from "./errors.ts";
-import type { Cells } from "./sourceRows.ts";
+import { toSnakeCase, type Cells } from "./sourceRows.ts";
 
 /** The first rule whose tag has one of the listed values wins. */
 type TagRule<Result> = [result: Result, key: string, values: string];
@@ -52,7 +52,7 @@ const ADDRESS_KIND_RULES: TagRule<AddressKind>[] = [
 
 function findRuleResult<Result>(rules: TagRule<Result>[], tags: Cells): Result | undefined {
   return rules.find(([, key, values]) =>
-    tags[key]?.split(";").some((value) => values.split(" ").includes(value.trim())),
+    tags[key]?.split(";").some((value) => values.split(" ").includes(toSnakeCase(value))),
   )?.[0];
 }
 

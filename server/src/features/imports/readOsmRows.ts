@@ -1,4 +1,5 @@
 import type { PlaceRow } from "../places/repository.ts";
+import { RowError } from "./errors.ts";
 import { createContainmentTest } from "./geometry.ts";
 import { parseOsmElements, type OsmElement } from "./osmElements.ts";
 import { cleanCells, type Cells, type SourceRow } from "./sourceRows.ts";
@@ -35,14 +36,17 @@ export function readOsmRows(
       readCells() {
         const { osmId, point } = element;
         const tags = readTags(element);
+        const tagCells = convertTags(tags);
+        if (!point)
+          throw new RowError("the geometry is missing, or its coordinates are not numbers");
         const cells = {
-          ...convertTags(tags),
+          ...tagCells,
           id: osmId && `osm:${osmId}`,
           osm_id: osmId,
           name: tags.name ?? tags["name:uz"] ?? tags["name:ru"] ?? tags["name:en"] ?? tags.brand,
-          lat: point?.lat.toString(),
-          lng: point?.lng.toString(),
-          district_id: point && districts.find(({ containsPoint }) => containsPoint(point))?.id,
+          lat: point.lat.toString(),
+          lng: point.lng.toString(),
+          district_id: districts.find(({ containsPoint }) => containsPoint(point))?.id,
         };
         return cleanCells(Object.entries(cells));
       },
