@@ -50,7 +50,7 @@ function getNames(selected: typeof operations) {
 }
 
 /** The operations among `selected` that do not answer `api` with `expectedStatus`. */
-async function findOtherAnswers(
+async function listStatusMismatches(
   selected: typeof operations,
   api: TestServer["api"],
   expectedStatus: number,
@@ -83,15 +83,20 @@ it("declares only the listed operations as public", () => {
 it("refuses a missing session on every other operation", async () => {
   const selected = operations.filter(({ name }) => !PUBLIC_OPERATIONS.includes(name));
   expect(selected.length).toBeGreaterThan(PUBLIC_OPERATIONS.length);
-  expect(await findOtherAnswers(selected, server.api, 401)).toEqual([]);
+  expect(await listStatusMismatches(selected, server.api, 401)).toEqual([]);
+});
+
+const moderationOperations = operations.filter(({ name }) => name.includes(" /moderation/"));
+
+it("declares exactly the /moderation operations for moderators", () => {
+  expect(getNames(operations.filter(({ access }) => access === "moderator"))).toEqual(
+    getNames(moderationOperations),
+  );
 });
 
 it("refuses an ordinary user on every moderation operation", async () => {
-  const selected = operations.filter(({ name }) => name.includes(" /moderation/"));
-  expect(getNames(operations.filter(({ access }) => access === "moderator"))).toEqual(
-    getNames(selected),
-  );
-  expect(await findOtherAnswers(selected, (await createUser(server)).api, 403)).toEqual([]);
+  const { api } = await createUser(server);
+  expect(await listStatusMismatches(moderationOperations, api, 403)).toEqual([]);
 });
 
 it("has coordinates only in the listed response schemas", () => {

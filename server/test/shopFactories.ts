@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { parseRanges } from "../dev/demo/schedules.ts";
 import { buildWeeklyHours } from "../src/features/hours/weekIntervals.ts";
 import { upsertShops } from "../src/features/shops/recordRepository.ts";
 import type { ShopInput } from "../src/features/shops/schemas.ts";
@@ -19,7 +20,5 @@ export async function createShop(server: TestServer, overrides: Partial<ShopInpu
 
 /** The same ranges, such as "09:00-18:00", on every weekday. */
 export function buildDailyHours(...ranges: string[]) {
-  return buildWeeklyHours(() =>
-    ranges.map((range) => ({ opens_at: range.slice(0, 5), closes_at: range.slice(6) })),
-  );
+  return buildWeeklyHours(() => parseRanges(ranges.join(" ")));
 }

@@ -1,5 +1,6 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import { getStoredFilePath } from "../../src/adapters/diskPhotoStorage.ts";
 import { getPhotoFileName, getThumbnailFileName } from "../../src/features/photos/photoFiles.ts";
 import type { Illustration } from "../illustrations/loadIllustrations.ts";
 import type { DemoOrder } from "./createOrders.ts";
@@ -57,13 +58,16 @@ export function createPhotos(
 }
 
 /**
- * Replaces the contents of `photoDirectory`, in the layout of `createDiskPhotoStorage`. Thousands of
- * photos share about a hundred illustrations, so each repeat is a hard link to the first file.
+ * Replaces the contents of `photoDirectory`. Thousands of photos share about a hundred
+ * illustrations, so each repeat is a hard link to the first file.
  */
 export async function writePhotoFiles(photoDirectory: string, photos: DemoPhotos): Promise<void> {
   const files = [...photos.illustrationsByPhotoId].flatMap(([photoId, { photo, thumbnail }]) => [
-    { filePath: getFilePath(photoDirectory, getPhotoFileName(photoId)), content: photo },
-    { filePath: getFilePath(photoDirectory, getThumbnailFileName(photoId)), content: thumbnail },
+    { filePath: getStoredFilePath(photoDirectory, getPhotoFileName(photoId)), content: photo },
+    {
+      filePath: getStoredFilePath(photoDirectory, getThumbnailFileName(photoId)),
+      content: thumbnail,
+    },
   ]);
   const originalPaths = new Map(files.map(({ content, filePath }) => [content, filePath]));
   const directories = new Set(files.map(({ filePath }) => path.dirname(filePath)));
@@ -77,8 +81,4 @@ export async function writePhotoFiles(photoDirectory: string, photos: DemoPhotos
       if (originalPath !== filePath) await fs.link(originalPath, filePath);
     }),
   );
-}
-
-function getFilePath(photoDirectory: string, fileName: string): string {
-  return path.join(photoDirectory, fileName.slice(0, 2), fileName);
 }

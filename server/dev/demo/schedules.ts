@@ -1,7 +1,7 @@
 import type { TimeRange, WeeklyHours } from "../../src/features/hours/schemas.ts";
 
 /** `ranges` is like "09:00-13:00 14:00-18:00", or empty for a day off. */
-function parseRanges(ranges: string): TimeRange[] {
+export function parseRanges(ranges: string): TimeRange[] {
   return ranges
     .split(" ")
     .filter(Boolean)

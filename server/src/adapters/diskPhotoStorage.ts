@@ -2,10 +2,13 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import type { PhotoStorage } from "./photoStorage.ts";
 
-/** Stores files in subdirectories named after their first two characters, to keep each small. */
+/** Files are in subdirectories named after their first two characters, to keep each small. */
+export function getStoredFilePath(rootDirectory: string, fileName: string): string {
+  return path.join(rootDirectory, fileName.slice(0, 2), fileName);
+}
+
 export function createDiskPhotoStorage(rootDirectory: string): PhotoStorage {
-  const getPath = (fileName: string): string =>
-    path.join(rootDirectory, fileName.slice(0, 2), fileName);
+  const getPath = (fileName: string): string => getStoredFilePath(rootDirectory, fileName);
 
   return {
     async writeFile(fileName, content) {

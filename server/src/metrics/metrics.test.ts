@@ -54,11 +54,15 @@ it("reports the SMS budget that is left", async () => {
   expect(await readMetric("yaqin_order_sms_budget_remaining")).toBe(1000);
 });
 
-it("counts codes and sign-ins", async () => {
+it("counts the codes that were sent", async () => {
   await receiveCode(server, PHONE);
+  await receiveCode(server, PHONE);
+  expect(await readMetric("yaqin_codes_sent_total")).toBe(2);
+});
+
+it("counts sign-ins", async () => {
   const code = await receiveCode(server, PHONE);
   await server.api.post("/auth/otp/verify").send({ phone: PHONE, code }).expect(200);
-  expect(await readMetric("yaqin_codes_sent_total")).toBe(2);
   expect(await readMetric("yaqin_sign_ins_total")).toBe(1);
 });
 

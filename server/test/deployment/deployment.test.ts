@@ -66,7 +66,10 @@ async function restoreBackup({ runAsOperator, startServer }: Deployment) {
   await startServer();
 }
 
-async function deleteAccount(deployment: Deployment, user: Awaited<ReturnType<Deployment["signIn"]>>) {
+async function deleteAccount(
+  deployment: Deployment,
+  user: Awaited<ReturnType<Deployment["signIn"]>>,
+) {
   const code = await deployment.receiveCode(user.phone);
   await user.api.delete("/account").send({ code }).expect(204);
 }
@@ -195,10 +198,13 @@ it("runs the import commands of docs/data.md", async () => {
   expect(await runAsOperator(script)).toContain("Shops imported");
 });
 
-it("serves the store pages, and every metric of docs/monitoring.md", async () => {
-  const { api, host } = await startDeployment(release.directory);
+it("serves the store pages", async () => {
+  const { api } = await startDeployment(release.directory);
   for (const page of ["/privacy", "/help", "/delete-account"]) await api.get(page).expect(200);
+});
 
+it("serves every metric of docs/monitoring.md", async () => {
+  const { host } = await startDeployment(release.directory);
   const { text } = await supertest(`http://127.0.0.1:${host.getPort(9464)}`).get("/metrics");
   const servedNames = text.match(/(?<=# TYPE )yaqin_\w+/g)!;
   const page = await fs.readFile(new URL("../../../docs/monitoring.md", import.meta.url), "utf8");

@@ -1,17 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
+import { parseRanges } from "../../../dev/demo/schedules.ts";
 import { addMilliseconds, MINUTE_MS } from "../../domain/time.ts";
 import { getOpenStatus } from "./openStatus.ts";
 import { weeklyHoursSchema, type Weekday } from "./schemas.ts";
 import { buildWeeklyHours, getMinuteOfWeek, toWeekIntervals } from "./weekIntervals.ts";
 
 function createHours(rangesByDay: Partial<Record<Weekday, string[]>>) {
-  return buildWeeklyHours((weekday) =>
-    (rangesByDay[weekday] ?? []).map((range) => ({
-      opens_at: range.slice(0, 5),
-      closes_at: range.slice(6),
-    })),
-  );
+  return buildWeeklyHours((weekday) => parseRanges(rangesByDay[weekday]?.join(" ") ?? ""));
 }
 
 // 8 February 2027 is a Monday.

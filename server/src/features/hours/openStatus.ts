@@ -4,7 +4,7 @@ import {
   getMinuteOfWeek,
   MINUTES_PER_WEEK,
   toWeekIntervals,
-  type WeekInterval,
+  type Interval,
 } from "./weekIntervals.ts";
 
 const CLOSES_SOON_MINUTES = 60;
@@ -15,7 +15,7 @@ interface StateChange {
   endMinute: number | null;
 }
 
-function findStateChange(intervals: WeekInterval[], minute: number): StateChange {
+function findStateChange(intervals: Interval[], minute: number): StateChange {
   const [first] = intervals;
   if (!first) return { state: "closed", endMinute: null };
   if (first[1] - first[0] === MINUTES_PER_WEEK) return { state: "open", endMinute: null };

@@ -3,8 +3,8 @@ import { WEEKDAYS, type TimeRange, type Weekday, type WeeklyHours } from "./sche
 export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
-/** Minutes since Monday 00:00. `start` is inclusive and `end` is exclusive. */
-export type WeekInterval = [start: number, end: number];
+/** In minutes. `start` is inclusive and `end` is exclusive. */
+export type Interval = [start: number, end: number];
 
 export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -19,7 +19,7 @@ export function buildWeeklyHours(
 }
 
 /** A range that runs from Sunday into Monday becomes two intervals. */
-function convertRange(range: TimeRange, dayIndex: number): WeekInterval[] {
+function convertRange(range: TimeRange, dayIndex: number): Interval[] {
   const opensAt = parseMinuteOfDay(range.opens_at);
   const closesAt = parseMinuteOfDay(range.closes_at);
   const start = dayIndex * MINUTES_PER_DAY + opensAt;
@@ -31,19 +31,24 @@ function convertRange(range: TimeRange, dayIndex: number): WeekInterval[] {
   ];
 }
 
-/** Sorted intervals within 0..MINUTES_PER_WEEK that neither overlap nor touch. */
-export function toWeekIntervals(hours: WeeklyHours): WeekInterval[] {
-  const intervals = WEEKDAYS.flatMap((weekday, dayIndex) =>
-    hours[weekday].flatMap((range) => convertRange(range, dayIndex)),
-  ).sort(([firstStart], [secondStart]) => firstStart - secondStart);
-
-  const merged: WeekInterval[] = [];
-  for (const [start, end] of intervals) {
+/** Sorted intervals that neither overlap nor touch. */
+export function mergeIntervals(intervals: Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const [start, end] of intervals.toSorted(([first], [second]) => first - second)) {
     const previous = merged.at(-1);
     if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
     else merged.push([start, end]);
   }
   return merged;
+}
+
+/** Merged intervals of minutes since Monday 00:00, within 0..MINUTES_PER_WEEK. */
+export function toWeekIntervals(hours: WeeklyHours): Interval[] {
+  return mergeIntervals(
+    WEEKDAYS.flatMap((weekday, dayIndex) =>
+      hours[weekday].flatMap((range) => convertRange(range, dayIndex)),
+    ),
+  );
 }
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

@@ -40,8 +40,8 @@ function parseAddressRow(
 
 /** Every earlier name stays searchable as an alternative name. */
 function mergeAddress(stored: AddressRecord, incoming: AddressRecord): AddressRecord {
-  const isCorrected = isBundled(stored) && stored.place_ref !== incoming.place_ref;
-  const [preferred, other] = isCorrected ? [stored, incoming] : [incoming, stored];
+  const keepsBundledValues = isBundled(stored) && stored.place_ref !== incoming.place_ref;
+  const [preferred, other] = keepsBundledValues ? [stored, incoming] : [incoming, stored];
   const address = {
     ...preferred,
     district_id: preferred.district_id ?? other.district_id,

@@ -1,17 +1,21 @@
 import { LRUCache } from "lru-cache";
 import { weeklyHoursSchema, type TimeRange, type WeeklyHours } from "../hours/schemas.ts";
-import { buildWeeklyHours, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
+import {
+  buildWeeklyHours,
+  mergeIntervals,
+  MINUTES_PER_DAY,
+  parseMinuteOfDay,
+  type Interval,
+} from "../hours/weekIntervals.ts";
 import { normalizeHoursText } from "./normalizeHoursText.ts";
 
 const MAX_TEXT_LENGTH = 255;
 const DAY_KEYWORDS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 
-/** Minutes since the day's midnight. An overnight interval ends after MINUTES_PER_DAY. */
-type Interval = [start: number, end: number];
-
 interface Rule {
   action: "open" | "close" | "break";
   dayIndexes: number[];
+  /** Minutes since the day's midnight. An overnight interval ends after MINUTES_PER_DAY. */
   intervals: Interval[];
   /** After a comma, OpenStreetMap adds hours to a day. After a semicolon it replaces them. */
   isAdditional: boolean;
@@ -30,7 +34,7 @@ const RULE_PATTERNS: [action: Rule["action"], pattern: RegExp][] = (
     ["break", `(?:${DAYS} )?${ONE_TIME} (?:off|break)(?=$|[;,])`],
     ["open", `${DAYS}[ ,]${TIMES}`],
     ["close", `${DAYS} off`],
-    ["close", `off (?<days>${DAY}(?:[-, ]${DAY})*)(?=$|[;,])`],
+    ["close", `off ${DAYS}(?=$|[;,])`],
     ["open", `${TIMES}[ ,]${DAYS}(?=$|;|,\\d)`],
     ["open", `${TIMES} (?<days>${DAY}-${DAY})(?=,)`],
     ["open", TIMES],
@@ -52,9 +56,7 @@ function parseDayIndexes(text: string): number[] {
 
 function parseIntervals(text: string): Interval[] {
   return text.split(/[, ]/).map((range) => {
-    const [start = 0, end = 0] = range
-      .split("~")
-      .map((time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
+    const [start = 0, end = 0] = range.split("~").map(parseMinuteOfDay);
     return [start, end > start ? end : end + MINUTES_PER_DAY];
   });
 }
@@ -92,7 +94,7 @@ function applyRule(current: Interval[], { action, intervals, isAdditional }: Rul
   if (action === "close") return [];
   if (action === "break") {
     return intervals.reduce(
-      (parts, pause) => parts.flatMap((part) => subtractInterval(part, pause)),
+      (parts, breakInterval) => parts.flatMap((part) => subtractInterval(part, breakInterval)),
       current,
     );
   }
@@ -101,16 +103,6 @@ function applyRule(current: Interval[], { action, intervals, isAdditional }: Rul
     current.some(([otherStart, otherEnd]) => start < otherEnd && otherStart < end),
   );
   return isAdditional && !hasOverlap ? [...current, ...intervals] : intervals;
-}
-
-function mergeIntervals(intervals: Interval[]): Interval[] {
-  const merged: Interval[] = [];
-  for (const [start, end] of intervals.toSorted(([first], [second]) => first - second)) {
-    const previous = merged.at(-1);
-    if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
-    else merged.push([start, end]);
-  }
-  return merged;
 }
 
 function formatTime(minutes: number): string {

@@ -75,7 +75,7 @@ function parseRows<Value extends ImportRecord>(
 
 /**
  * Returns a function that finds the stored record with the same name nearby. A record that a row
- * of the file names by place_ref, or has matched already, is taken, unless it is a bundled one.
+ * of the file names by place_ref, or has matched already, is excluded, unless it is a bundled one.
  */
 function createNameMatcher<Value extends ImportRecord>(
   storedByRef: ReadonlyMap<string, Stored<Value>>,
@@ -90,15 +90,15 @@ function createNameMatcher<Value extends ImportRecord>(
     for (const key of importer.listNameKeys(version)) grid.addPoint(key, version);
   }
 
-  const takenRefs = new Set<string>();
+  const matchedRefs = new Set<string>();
   return (record) => {
     const match = grid.findNearest(
       importer.listNameKeys(record),
       record,
       importer.matchRadiusMetres,
-      (version) => !takenRefs.has(version.place_ref),
+      (version) => !matchedRefs.has(version.place_ref),
     );
-    if (match && !isBundled(match)) takenRefs.add(match.place_ref);
+    if (match && !isBundled(match)) matchedRefs.add(match.place_ref);
     return match && storedByRef.get(match.place_ref);
   };
 }

@@ -76,8 +76,8 @@ function mergeShop(
   cells: Cells,
   geography: Geography,
 ): ShopRecord {
-  const isCorrected = isBundled(stored) && stored.place_ref !== incoming.place_ref;
-  const [preferred, other] = isCorrected ? [stored, incoming] : [incoming, stored];
+  const keepsBundledValues = isBundled(stored) && stored.place_ref !== incoming.place_ref;
+  const [preferred, other] = keepsBundledValues ? [stored, incoming] : [incoming, stored];
   // The district and the street of the old position say nothing about a new one.
   const hasMoved = estimateDistanceMetres(stored, preferred) > MATCH_RADIUS_METRES;
   const fallback = hasMoved ? preferred : other;

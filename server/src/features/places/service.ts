@@ -1,4 +1,4 @@
-import type { Context } from "../../context.ts";
+import type { Database } from "../../database/queries.ts";
 import { computeDistanceKm, type Coordinates } from "../../domain/distance.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { selectEnabledCities } from "./repository.ts";
@@ -22,8 +22,8 @@ export function findServingCity(cities: City[], point: Coordinates): City | unde
 }
 
 /** Reads the cities on each call, so that `import:city` takes effect at once. */
-export async function requireServingCity({ pool }: Context, point: Coordinates): Promise<City> {
-  const city = findServingCity(await selectEnabledCities(pool), point);
+export async function requireServingCity(database: Database, point: Coordinates): Promise<City> {
+  const city = findServingCity(await selectEnabledCities(database), point);
   if (!city) {
     throw new ApiError("outside_service_area", "lat and lng are outside every service area");
   }

@@ -18,5 +18,5 @@ const getCityCache = defineServerState(
 /** `requireServingCity` with one query per second, not per search. A refusal is never cached. */
 export async function requireCachedCity(context: Context, point: Coordinates): Promise<City> {
   const cities = await getCityCache(context).forceFetch("cities");
-  return findServingCity(cities, point) ?? requireServingCity(context, point);
+  return findServingCity(cities, point) ?? requireServingCity(context.pool, point);
 }

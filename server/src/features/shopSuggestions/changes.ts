@@ -45,6 +45,13 @@ export function isEmpty(changes: ShopChanges): boolean {
   return Object.keys(changes).length === 0;
 }
 
+/** The part of `changes` that differs from `shop`. Throws when there is none. */
+export function requireDifferences(changes: ShopChanges, shop: ShopWithStatus): ShopChanges {
+  const differences = omitUnchanged(changes, toShopFields(shop));
+  if (isEmpty(differences)) throw new ApiError("shop_unchanged", "no field differs from the shop");
+  return differences;
+}
+
 export function listEditedFields(changes: ShopChanges): EditedField[] {
   return editedFieldSchema.options.filter(
     (field) => changes[field === "position" ? "lat" : field] !== undefined,

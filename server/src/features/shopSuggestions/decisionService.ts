@@ -4,14 +4,7 @@ import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { lockAccount } from "../account/repository.ts";
 import { deleteShop } from "../shops/recordRepository.ts";
-import {
-  getShopId,
-  isEmpty,
-  isInEffect,
-  normalizeChanges,
-  omitUnchanged,
-  toShopFields,
-} from "./changes.ts";
+import { getShopId, isInEffect, normalizeChanges, requireDifferences } from "./changes.ts";
 import { lockSuggestion, recordUndo, updateDecision, type SuggestionRow } from "./repository.ts";
 import type { ShopChanges, Suggestion } from "./schemas.ts";
 import { addShop, changeShop, lockShopWithStatus, revertShop } from "./shopWriter.ts";
@@ -69,9 +62,7 @@ export async function applyChanges(
 
   const shop = await lockShopWithStatus(transaction, row.shop_id);
   if (shop?.status !== "visible") throw createConflict(row);
-  const applied_changes = omitUnchanged(changes, toShopFields(shop));
-  if (isEmpty(applied_changes))
-    throw new ApiError("shop_unchanged", "no field differs from the shop");
+  const applied_changes = requireDifferences(changes, shop);
   await changeShop(transaction, shop, applied_changes, decider.decided_at);
   return saveDecision(transaction, { ...applied, applied_changes, previous_shop: shop });
 }

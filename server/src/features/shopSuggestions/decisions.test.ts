@@ -1,5 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { createModerator } from "../../../test/moderationFactories.ts";
+import {
+  createDecision,
+  createModerator,
+  createReport,
+  fetchQueue,
+  toTarget,
+} from "../../../test/moderationFactories.ts";
 import { buildDailyHours } from "../../../test/shopFactories.ts";
 import {
   decideSuggestion,
@@ -96,6 +102,15 @@ describe("undo", () => {
     await decideSuggestion(fixture.moderator, id, "apply");
     await decideSuggestion(fixture.moderator, id, "undo").expect(200);
     await fixture.client.api.get(`/shops/${id}`).expect(404);
+  });
+
+  it("leaves a report on the removed shop for the moderator to dismiss", async () => {
+    const id = await suggestShop(fixture.client);
+    await decideSuggestion(fixture.moderator, id, "apply");
+    await createReport(server, toTarget("shop", { id }));
+    await decideSuggestion(fixture.moderator, id, "undo");
+    await createDecision(fixture.moderator, toTarget("shop", { id }), "dismiss");
+    expect((await fetchQueue(fixture.moderator)).items).toEqual([]);
   });
 
   it.each(["apply", "reject"] as const)("reopens the suggestion after %s", async (action) => {

@@ -5,21 +5,19 @@ import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { computeHash } from "../../domain/hashing.ts";
 import { lockAccount } from "../account/repository.ts";
+import { requireServingCity } from "../places/service.ts";
 import { selectShopsByIds } from "../shops/recordRepository.ts";
 import { requireActiveAccount } from "../suspensions/service.ts";
 import {
   getShopId,
-  isEmpty,
   isInEffect,
   normalizeChanges,
-  omitUnchanged,
+  requireDifferences,
   toNewShopFields,
-  toShopFields,
 } from "./changes.ts";
 import { applyChanges } from "./decisionService.ts";
 import { insertSuggestion, selectSuggestionByRequest, type SuggestionRow } from "./repository.ts";
 import type { ShopChanges, Suggestion, SuggestionInput } from "./schemas.ts";
-import { requireCityId } from "./shopWriter.ts";
 
 /** The stored result of an identical request, while it is open or in effect. */
 async function findRepeatedSuggestion(
@@ -40,15 +38,15 @@ async function validateChanges(
   changes: ShopChanges,
 ): Promise<ShopChanges> {
   if (!shopId) {
-    await requireCityId(database, toNewShopFields(changes));
+    await requireServingCity(database, toNewShopFields(changes));
     return changes;
   }
 
   const [shop] = await selectShopsByIds(database, [shopId]);
   if (shop?.status !== "visible") throw new ApiError("not_found", "shop not found");
-  const differences = omitUnchanged(changes, toShopFields(shop));
-  if (isEmpty(differences)) throw new ApiError("shop_unchanged", "no field differs from the shop");
-  if (differences.lat !== undefined) await requireCityId(database, { ...shop, ...differences });
+  const differences = requireDifferences(changes, shop);
+  if (differences.lat !== undefined)
+    await requireServingCity(database, { ...shop, ...differences });
   return differences;
 }
 

@@ -1,8 +1,5 @@
 import type { Database } from "../../database/queries.ts";
-import type { Coordinates } from "../../domain/distance.ts";
-import { ApiError } from "../../domain/errors.ts";
-import { selectEnabledCities } from "../places/repository.ts";
-import { findServingCity } from "../places/service.ts";
+import { requireServingCity } from "../places/service.ts";
 import { copyFields } from "../shops/editedFields.ts";
 import {
   lockShop,
@@ -23,13 +20,6 @@ export async function lockShopWithStatus(
   return (await selectShopsByIds(transaction, [id]))[0];
 }
 
-export async function requireCityId(database: Database, point: Coordinates): Promise<string> {
-  const city = findServingCity(await selectEnabledCities(database), point);
-  if (!city)
-    throw new ApiError("outside_service_area", "lat and lng are outside every service area");
-  return city.id;
-}
-
 export async function addShop(
   transaction: Database,
   id: string,
@@ -41,7 +31,7 @@ export async function addShop(
     ...fields,
     id,
     place_ref: `suggestion:${id}`,
-    city_id: await requireCityId(transaction, fields),
+    city_id: (await requireServingCity(transaction, fields)).id,
     // An import may still fill what was left empty.
     edited_fields: listEditedFields(changes).filter(
       (field) => field === "position" || fields[field] !== null,
@@ -64,7 +54,7 @@ export async function changeShop(
   // A later suggestion to add the shop under its former name gets the duplicate warning.
   if (changes.name) changed.alt_names = [...new Set([...shop.alt_names, shop.name])];
   if (changes.lat !== undefined) {
-    changed.city_id = await requireCityId(transaction, changed);
+    changed.city_id = (await requireServingCity(transaction, changed)).id;
     changed.district_id = null;
     changed.near_street = null;
   }

@@ -87,7 +87,7 @@ describe("GET /moderation/shop-suggestions", () => {
   it("pages through open suggestions, then decided ones", async () => {
     const ids = [];
     for (let index = 0; index < 23; index += 1) {
-      server.clock.setTime(new Date(server.clock.now().getTime() + 1000));
+      server.clock.advanceBy(1000);
       ids.push(await suggestChanges({ address: `Muqimiy ${index}` }));
     }
     for (const id of ids.slice(0, 5)) await decideSuggestion(fixture.moderator, id, "reject");

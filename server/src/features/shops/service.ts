@@ -34,7 +34,7 @@ export async function listShops(
   viewerId: string,
   language: Language,
 ): Promise<Page<Shop>> {
-  const city = await requireServingCity(context, query);
+  const city = await requireServingCity(context.pool, query);
   const now = context.clock.now();
   const minuteOfWeek = getMinuteOfWeek(now, city.time_zone);
   const search = { ...query, cityId: city.id, viewerId, minuteOfWeek, language };
