@@ -17,7 +17,7 @@ import {
   renderApp,
   typeText,
 } from "@/test-utils/renderApp";
-import { failWithNetworkError, type StubRoutes } from "@/test-utils/stubApi";
+import { failWithNetworkError, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
 
 const ACCEPT_ROUTE = "POST /orders/order-1/accept";
 const STATISTICS_ROUTE = "GET /account/worker-statistics";
@@ -104,6 +104,26 @@ it("shares the profile's link", async () => {
   const { device } = await openDashboard();
   await pressButton("Share");
   expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining("/w/worker-1"));
+});
+
+describe("My card", () => {
+  it("copies the profile's link", async () => {
+    const { device } = await openDashboard();
+    await pressButton("My card");
+
+    await pressButton("Copy link");
+
+    expect(device.copyText).toHaveBeenCalledWith("https://usta.test/w/worker-1");
+  });
+
+  it("replaces a stored card once clients cannot open the profile", async () => {
+    const { api } = await openDashboard();
+    api.routes["GET /workers/worker-1"] = replyWithError(404, "not_found");
+
+    await pressButton("My card");
+
+    expect(await screen.findByText("Your link doesn’t open now")).toBeOnTheScreen();
+  });
 });
 
 it("opens the section of a missing checklist item", async () => {
