@@ -28,7 +28,7 @@ describe("a suspended account", () => {
   it("is told what deletion keeps", async () => {
     await openSettings({ routes });
     await pressButton("Delete account");
-    expect(await screen.findByText(/the reason for 12 months/)).toBeOnTheScreen();
+    expect(await screen.findByText(/your number for 12 months/)).toBeOnTheScreen();
   });
 });
 
