@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { z } from "zod";
 import {
   booleanColumn,
   executeStatement,
@@ -42,6 +43,19 @@ export function selectAccount(database: Database, userId: string): Promise<Accou
 /** Orders a transaction against the deletion of the account, which locks the same row. */
 export function lockAccount(transaction: Database, userId: string): Promise<Account> {
   return selectCallerAccount(transaction, userId, "FOR UPDATE");
+}
+
+export async function selectUserIdByPhone(
+  database: Database,
+  phone: string,
+): Promise<string | null> {
+  const row = await selectOptionalRow(
+    database,
+    z.object({ id: z.string() }),
+    "SELECT id FROM users WHERE phone = :phone",
+    { phone },
+  );
+  return row?.id ?? null;
 }
 
 export async function upsertAccount(

@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS } from "../../domain/time.ts";
 import { getMetrics } from "../../metrics/metrics.ts";
 import { selectAccount, upsertAccount } from "../account/repository.ts";
 import type { Role } from "../account/schemas.ts";
-import { claimRetainedPhone } from "../suspensions/phoneService.ts";
+import { claimRetainedPhone } from "../suspensions/retentionService.ts";
 import { updateSessionSeed } from "./codeRepository.ts";
 import { createCodeExpiredError, runWithVerifiedCode } from "./codeService.ts";
 import type { SignInResult } from "./schemas.ts";

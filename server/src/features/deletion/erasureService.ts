@@ -20,8 +20,8 @@ import { selectReviewedWorkerIds } from "../reviews/repository.ts";
 import { deleteUserSavedWorkers } from "../savedWorkers/repository.ts";
 import { eraseUserShopSuggestions } from "../shopSuggestions/repository.ts";
 import { deleteUserInteractions } from "../statistics/repository.ts";
-import { deleteRetainedPhone } from "../suspensions/phoneRepository.ts";
-import { retainPhone } from "../suspensions/phoneService.ts";
+import { deleteRetainedPhone } from "../suspensions/retentionRepository.ts";
+import { retainPhone } from "../suspensions/retentionService.ts";
 import { deleteWorkerProfile, lockWorkerProfiles } from "../workers/repository.ts";
 import { insertUnloggedDeletion } from "./logRepository.ts";
 

@@ -1,7 +1,7 @@
 import { runInTransaction } from "../../database/transaction.ts";
 import { HOUR_MS, MINUTE_MS } from "../../domain/time.ts";
 import type { Job } from "../../jobs.ts";
-import { selectExpiredPhones } from "../suspensions/phoneRepository.ts";
+import { selectExpiredPhones } from "../suspensions/retentionRepository.ts";
 import { deleteExpiredSuspensions } from "../suspensions/repository.ts";
 import { eraseRetainedData } from "./erasureService.ts";
 import { selectUnloggedUserIds } from "./logRepository.ts";

@@ -1,8 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 import type { Context } from "../../context.ts";
 import { SECOND_MS } from "../../domain/time.ts";
-import { selectAccount } from "../account/repository.ts";
-import { redeemCode } from "../auth/codeService.ts";
+import { selectAccount, selectUserIdByPhone } from "../account/repository.ts";
+import { redeemCode, runWithVerifiedCode } from "../auth/codeService.ts";
 import { purgePhotos } from "../photos/service.ts";
 import { eraseAccount } from "./erasureService.ts";
 import { logDeletion } from "./logService.ts";
@@ -26,4 +26,17 @@ export async function deleteAccount(context: Context, userId: string, code: stri
     Promise.all(storageSteps),
     setTimeout(STORAGE_TIMEOUT_MS, undefined, { ref: false }),
   ]);
+}
+
+/** Deletes the account of `phone` (E.164), if it has one. The outcome is the same if it has none. */
+export async function deleteAccountByPhone(
+  context: Context,
+  credentials: { phone: string; code: string },
+): Promise<void> {
+  // The lookup follows the check, so that the time to refuse a wrong code reveals nothing either.
+  const userId = await runWithVerifiedCode(context, credentials, (transaction) =>
+    selectUserIdByPhone(transaction, credentials.phone),
+  );
+  if (userId) await deleteAccount(context, userId, credentials.code);
+  else await redeemCode(context, credentials, async () => undefined);
 }

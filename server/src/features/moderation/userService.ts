@@ -1,7 +1,7 @@
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { requireValidPhone } from "../../domain/phone.ts";
-import { selectUserIdByPhone } from "../account/phoneRepository.ts";
+import { selectUserIdByPhone } from "../account/repository.ts";
 import { selectLatestUserReports } from "../reports/readRepository.ts";
 import { selectSuspensions } from "../suspensions/repository.ts";
 import { selectUserDecisions } from "./decisionRepository.ts";

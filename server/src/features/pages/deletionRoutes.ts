@@ -4,7 +4,7 @@ import { requireValidPhone } from "../../domain/phone.ts";
 import { defineRoute, type PageResponse } from "../../http/defineRoute.ts";
 import { requestCode } from "../auth/codeService.ts";
 import { codeSchema } from "../auth/schemas.ts";
-import { deleteAccountByPhone } from "../deletion/phoneService.ts";
+import { deleteAccountByPhone } from "../deletion/service.ts";
 import {
   renderCodeStep,
   renderDoneStep,

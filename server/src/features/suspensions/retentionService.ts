@@ -6,7 +6,7 @@ import {
   insertRetainedPhone,
   selectUnclaimedPhones,
   updatePhoneHolder,
-} from "./phoneRepository.ts";
+} from "./retentionRepository.ts";
 import { setSuspensionExpiry, transferSuspensions } from "./repository.ts";
 
 const RETENTION_MS = 365 * DAY_MS;
