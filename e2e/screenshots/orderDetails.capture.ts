@@ -82,7 +82,7 @@ defineScene("a client's order", async ({ page, language, t, launch, press, captu
   await capture("order-ended");
 });
 
-defineScene("a reviewed order", async ({ page, language, t, launch, capture }) => {
+defineScene("a reviewed order", async ({ page, language, t, launch, press, capture }) => {
   const user = await silenceUser(await createUser(), language);
   const worker = await createWorker();
   const review = await createReview(user, worker);

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { countReviewDaysLeft, hasNextStep } from "@/features/orders/orderRules";
 import { useOrderTransitions, type OrderTransition } from "@/features/orders/useOrderTransitions";
 import { useServerClock } from "@/hooks/useServerClock";
@@ -31,6 +32,7 @@ export function OrderActions({
 function ReviewButton({ order, size }: ActionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const serverClock = useServerClock();
   if (!order.review_deadline) return null;
 
@@ -38,7 +40,7 @@ function ReviewButton({ order, size }: ActionProps): ReactElement | null {
   return (
     <Button
       label={t("orders.leaveReview", { count })}
-      icon={Camera}
+      icon={isNarrow ? undefined : Camera}
       size={size}
       onPress={() => navigation.navigate("ReviewComposer", { orderId: order.id })}
     />

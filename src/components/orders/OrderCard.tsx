@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
+import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +9,7 @@ import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { CallButton } from "@/components/workers/CallButton";
@@ -45,6 +47,7 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
   const name = formatUserName(t, party);
   const phone = party?.phone;
   const isWorker = role === "worker";
+  const warning = isWorker ? getWorkerWarning(t, order) : undefined;
   const tradeName = t(`trades.name.${order.trade}`);
 
   return (
@@ -66,13 +69,15 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
             {isWorker && order.state === "requested" ? (
               <Text variant="caption">{`${address.label ?? tradeName} · ${relativeTime}`}</Text>
             ) : (
-              <OrderStatusPill
-                order={order}
-                warning={isWorker ? getWorkerWarning(t, order) : undefined}
-              />
+              <OrderStatusPill order={order} />
             )}
           </YStack>
         </XStack>
+        {warning && (
+          <XStack>
+            <Pill label={warning} tone="warning" icon={Clock} />
+          </XStack>
+        )}
         <Text numberOfLines={3}>{order.note || tradeName}</Text>
       </Touchable>
       {phone && (
@@ -114,6 +119,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
+    paddingVertical: 8,
     marginVertical: -10,
   },
 });

@@ -24,11 +24,9 @@ const STATE_STYLES: Record<OrderState, { tone: Tone; icon: LucideIcon }> = {
 
 interface OrderStatusPillProps {
   order: Pick<Order, "state" | "updated_at">;
-  /** Replaces the state. */
-  warning?: string;
 }
 
-export function OrderStatusPill({ order, warning }: OrderStatusPillProps): ReactElement {
+export function OrderStatusPill({ order }: OrderStatusPillProps): ReactElement {
   const { t } = useTranslation();
   const time = useRelativeTime(order.updated_at);
   const isNarrow = useIsNarrowScreen();
@@ -39,11 +37,7 @@ export function OrderStatusPill({ order, warning }: OrderStatusPillProps): React
 
   return (
     <XStack>
-      {warning ? (
-        <Pill label={warning} tone="warning" icon={Clock} />
-      ) : (
-        <Pill label={label} tone={tone} icon={isNarrow ? undefined : icon} />
-      )}
+      <Pill label={label} tone={tone} icon={isNarrow ? undefined : icon} />
     </XStack>
   );
 }

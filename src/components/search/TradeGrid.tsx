@@ -95,7 +95,13 @@ function WideTile({ trade, countLabel }: TileProps): ReactElement {
       paddingHorizontal={10}
       paddingVertical={10}
     >
-      <Text variant="label" letterSpacing={-0.2} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        fontSize={13}
+        letterSpacing={-0.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {t(`trades.name.${trade}`)}
       </Text>
       <XStack alignItems="center" gap={8}>

@@ -6,6 +6,7 @@ import { BRAND_GRADIENT, type Gradient } from "@/theme/colors";
 import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";
 import { useHasTabBar } from "./useBottomInset";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 import { useIsShortScreen } from "./useIsShortScreen";
 
 /** On a shorter screen the rings would push the action under the tab bar. */
@@ -32,7 +33,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
-  const isSmall = useIsShortScreen() || isCompact;
+  const isNarrow = useIsNarrowScreen();
+  const isSmall = useIsShortScreen() || isNarrow || isCompact;
   const hasWholeScreen = !useHasTabBar() && !isCompact;
   const hasRings = hasWholeScreen || height >= MIN_HEIGHT_FOR_RINGS;
   const smallPadding = hasWholeScreen ? 28 : 8;
