@@ -2,6 +2,8 @@ import fs from "node:fs";
 import { uz } from "@/i18n/locales/uz";
 import { transliterateToCyrillic } from "@/i18n/transliterateToCyrillic";
 import uzbekSmsTexts from "../server/src/features/sms/texts/uz.json";
+import uzbekPageTexts from "../server/src/http/pages/texts/uz.json";
+import uzbekLegalTexts from "../server/src/legal/uz.json";
 
 function writeCyrillicTexts(filePath: string, latinTexts: object): void {
   const json = JSON.stringify(
@@ -14,3 +16,5 @@ function writeCyrillicTexts(filePath: string, latinTexts: object): void {
 
 writeCyrillicTexts("src/i18n/generated/uz-Cyrl.json", uz);
 writeCyrillicTexts("server/src/features/sms/texts/uz-Cyrl.generated.json", uzbekSmsTexts);
+writeCyrillicTexts("server/src/http/pages/texts/uz-Cyrl.generated.json", uzbekPageTexts);
+writeCyrillicTexts("server/src/legal/uz-Cyrl.generated.json", uzbekLegalTexts);

@@ -12,6 +12,7 @@ import {
   type PageResponse,
   type Route,
 } from "./defineRoute.ts";
+import { getPageLocale } from "./pages/locales.ts";
 import { readFormBody, readJsonBody, readPhotoBody } from "./readBody.ts";
 
 /** Authorizes before reading the body, so anonymous callers cannot make the server buffer one. */
@@ -20,7 +21,9 @@ export function createRouteHandler(definition: Route, context: Context): Request
   const readBody = getBodyReader(route);
 
   return async (request, response) => {
-    if (route.response === "page") response.locals.pageLanguage = getLanguage(request, null);
+    if (route.response === "page") {
+      response.locals.pageLocale = getPageLocale(request, getLanguage(request, null));
+    }
     const session = await authorizeRequest(route, context, request);
     const result = await route.handle(
       {
@@ -29,6 +32,7 @@ export function createRouteHandler(definition: Route, context: Context): Request
         body: route.body && parseInput(route.body, await readBody(request, response)),
         session,
         language: getLanguage(request, session),
+        pageLocale: response.locals.pageLocale,
         clientAddress: request.ip ?? "",
       },
       context,

@@ -3,6 +3,7 @@ import type { Context } from "../context.ts";
 import type { Language } from "../domain/language.ts";
 import type { Session } from "../features/auth/sessionService.ts";
 import type { RateLimitName } from "../rateLimits.ts";
+import type { PageLocale } from "./pages/locales.ts";
 
 type Access = "public" | "user" | "moderator";
 
@@ -74,7 +75,7 @@ export interface Route<
       z.output<Query>,
       z.output<Body>,
       RouteAccess extends "public" ? null : Session
-    >,
+    > & { pageLocale: Response extends "page" ? PageLocale : undefined },
     context: Context,
   ): Promise<RouteResult<Response>>;
 }

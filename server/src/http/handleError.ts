@@ -25,8 +25,8 @@ export function handleError(
   const status = ERROR_STATUSES[code];
   if (status >= 500) request.log.error({ err: error }, "request failed");
   if (options.retryAfterSeconds) response.set("Retry-After", String(options.retryAfterSeconds));
-  if (response.locals.pageLanguage) {
-    response.status(status).send(renderErrorPage(status, response.locals.pageLanguage));
+  if (response.locals.pageLocale) {
+    response.status(status).send(renderErrorPage(status, response.locals.pageLocale));
     return;
   }
   response.status(status).json({

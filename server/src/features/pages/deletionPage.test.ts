@@ -36,6 +36,11 @@ it("says in the SMS that the code deletes the account", async () => {
   expect(getLastSms(UNKNOWN_PHONE)).toContain("DELETES");
 });
 
+it("sends the SMS in the script of the page", async () => {
+  await server.api.post("/delete-account?lang=uz-Cyrl").type("form").send({ phone: UNKNOWN_PHONE });
+  expect(getLastSms(UNKNOWN_PHONE)).toMatch(/[ЎўҚқҲҳ]/);
+});
+
 it("keeps the account after a wrong code", async () => {
   const user = await createUser(server);
   await submitPhone(user.phone);

@@ -1,11 +1,19 @@
-import type { Language } from "../../domain/language.ts";
+import type { ApiError, ErrorCode } from "../../domain/errors.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import {
+  fillPlaceholders,
+  PAGE_TEXTS,
+  type PageLocale,
+  type PageTexts,
+} from "../../http/pages/locales.ts";
 import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
-import { DELETION_TEXTS, type DeletionTexts } from "./deletionTexts.ts";
 import { renderSections, renderStorePage } from "./storePageLayout.ts";
 
+/** No text depends on whether the number has an account. */
+type DeletionTexts = PageTexts["deletion"];
+
 export interface DeletionForm {
-  language: Language;
+  locale: PageLocale;
   phone: string;
   error?: string;
 }
@@ -15,7 +23,7 @@ const ERROR_MESSAGE = `<% if (it.error) { %><p id="error" class="error" role="al
 
 const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
   <p class="muted"><%= it.warning %></p>
-  <form method="post" action="/delete-account?lang=<%= it.language %>">
+  <form method="post" action="/delete-account?lang=<%= it.locale %>">
     <label for="phone"><%= it.phoneLabel %></label>
     <input id="phone" name="phone" type="tel" autocomplete="tel" placeholder="+998" maxlength="40" required value="<%= it.phone %>" ${ERROR_ATTRIBUTES}>
     ${ERROR_MESSAGE}
@@ -24,14 +32,14 @@ const renderPhoneForm = defineTemplate<DeletionForm & DeletionTexts>(`
 
 const renderCodeForm = defineTemplate<DeletionForm & DeletionTexts>(`
   <p class="muted"><%= it.codeSentTo %> <strong class="phone"><%= it.phone %></strong></p>
-  <form method="post" action="/delete-account/confirm?lang=<%= it.language %>">
+  <form method="post" action="/delete-account/confirm?lang=<%= it.locale %>">
     <label for="code"><%= it.codeLabel %></label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required autofocus ${ERROR_ATTRIBUTES}>
     <input name="phone" type="hidden" value="<%= it.phone %>">
     ${ERROR_MESSAGE}
     <button class="button danger"><%= it.confirm %></button>
-    <button class="button secondary" formaction="/delete-account?lang=<%= it.language %>" formnovalidate><%= it.resendCode %></button>
-    <nav><a href="/delete-account?lang=<%= it.language %>"><%= it.changeNumber %></a></nav>
+    <button class="button secondary" formaction="/delete-account?lang=<%= it.locale %>" formnovalidate><%= it.resendCode %></button>
+    <nav><a href="/delete-account?lang=<%= it.locale %>"><%= it.changeNumber %></a></nav>
   </form>`);
 
 const renderOutcome = defineTemplate<DeletionTexts>(`
@@ -42,13 +50,13 @@ const renderOutcome = defineTemplate<DeletionTexts>(`
   </div>`);
 
 function renderStep(renderForm: typeof renderPhoneForm, form: DeletionForm): string {
-  const texts = DELETION_TEXTS[form.language];
+  const texts = PAGE_TEXTS[form.locale].deletion;
   const consequences = {
     title: texts.consequencesTitle,
-    body: LEGAL_TEXTS[form.language].deletion.body,
+    body: LEGAL_TEXTS[form.locale].deletion.body,
   };
   const content = renderForm({ ...form, ...texts }) + renderSections({ sections: [consequences] });
-  return renderStorePage("/delete-account", form.language, content);
+  return renderStorePage("/delete-account", form.locale, content);
 }
 
 export function renderPhoneStep(form: DeletionForm): string {
@@ -59,6 +67,17 @@ export function renderCodeStep(form: DeletionForm): string {
   return renderStep(renderCodeForm, form);
 }
 
-export function renderDoneStep(language: Language): string {
-  return renderStorePage("/delete-account", language, renderOutcome(DELETION_TEXTS[language]));
+export function renderDoneStep(locale: PageLocale): string {
+  return renderStorePage("/delete-account", locale, renderOutcome(PAGE_TEXTS[locale].deletion));
+}
+
+/** Undefined for a failure that the form cannot explain. */
+export function describeFailure(
+  { code, options }: ApiError,
+  locale: PageLocale,
+): string | undefined {
+  const messages: Partial<Record<ErrorCode, string>> = PAGE_TEXTS[locale].deletion.errors;
+  const { attemptsLeft = 0, retryAfterSeconds = 0 } = options;
+  const retryMinutes = Math.ceil(retryAfterSeconds / 60);
+  return messages[code] && fillPlaceholders(messages[code], { attemptsLeft, retryMinutes });
 }

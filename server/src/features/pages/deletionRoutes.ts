@@ -2,17 +2,17 @@ import { z } from "zod";
 import { ApiError, ERROR_STATUSES } from "../../domain/errors.ts";
 import { requireValidPhone } from "../../domain/phone.ts";
 import { defineRoute, type PageResponse } from "../../http/defineRoute.ts";
+import { toLanguage } from "../../http/pages/locales.ts";
 import { requestCode } from "../auth/codeService.ts";
 import { codeSchema } from "../auth/schemas.ts";
 import { deleteAccountByPhone } from "../deletion/service.ts";
 import {
+  describeFailure,
   renderCodeStep,
   renderDoneStep,
   renderPhoneStep,
   type DeletionForm,
 } from "./deletionPage.ts";
-import { describeFailure } from "./deletionTexts.ts";
-import { languageQuerySchema } from "./storePageLayout.ts";
 
 const fieldSchema = z.string().max(200);
 
@@ -30,7 +30,7 @@ function renderFailure(
   form: DeletionForm,
 ): PageResponse {
   if (!(failure instanceof ApiError)) throw failure;
-  const error = describeFailure(failure, form.language);
+  const error = describeFailure(failure, form.locale);
   if (!error) throw failure;
   return { status: ERROR_STATUSES[failure.code], html: renderStep({ ...form, error }) };
 }
@@ -43,10 +43,9 @@ export const deletionPageRoutes = [
     summary: "The form that deletes an account without the app",
     tags: [],
     access: "public",
-    query: languageQuerySchema,
     response: "page",
-    handle: async ({ query, language }) => ({
-      html: renderPhoneStep({ language: query.lang ?? language, phone: "" }),
+    handle: async ({ pageLocale: locale }) => ({
+      html: renderPhoneStep({ locale, phone: "" }),
     }),
   }),
   defineRoute({
@@ -56,13 +55,18 @@ export const deletionPageRoutes = [
     summary: "Sends a code, whether or not the number has an account",
     tags: [],
     access: "public",
-    query: languageQuerySchema,
     body: z.object({ phone: fieldSchema }),
     response: "page",
-    async handle({ query, body, language, clientAddress }, context) {
-      const form = { language: query.lang ?? language, phone: body.phone };
+    async handle({ body, pageLocale: locale, clientAddress }, context) {
+      const form = { locale, phone: body.phone };
       try {
-        await requestCode(context, { ...form, clientAddress, purpose: "account_deletion" });
+        await requestCode(context, {
+          phone: body.phone,
+          language: toLanguage(locale),
+          script: locale === "uz-Cyrl" ? "cyrillic" : undefined,
+          clientAddress,
+          purpose: "account_deletion",
+        });
         const phone = requireValidPhone(body.phone).formatInternational();
         return { html: renderCodeStep({ ...form, phone }) };
       } catch (failure) {
@@ -77,18 +81,17 @@ export const deletionPageRoutes = [
     summary: "Deletes the number's account, if it has one",
     tags: [],
     access: "public",
-    query: languageQuerySchema,
     body: z.object({ phone: fieldSchema, code: fieldSchema }),
     response: "page",
-    async handle({ query, body, language }, context) {
+    async handle({ body, pageLocale: locale }, context) {
       const phone = requireValidPhone(body.phone);
-      const form = { language: query.lang ?? language, phone: phone.formatInternational() };
+      const form = { locale, phone: phone.formatInternational() };
       try {
         await deleteAccountByPhone(context, {
           phone: phone.number,
           code: requireValidCode(body.code),
         });
-        return { html: renderDoneStep(form.language) };
+        return { html: renderDoneStep(locale) };
       } catch (failure) {
         return renderFailure(failure, renderCodeStep, form);
       }

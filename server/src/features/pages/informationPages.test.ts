@@ -4,12 +4,15 @@ import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
 
 const server = setUpTestServer();
 
-it.each(["uz", "ru", "en"] as const)("shows the app's whole privacy text in %s", async (lang) => {
-  const { text } = await server.api.get("/privacy").query({ lang }).expect(200);
-  for (const { title, body } of Object.values(LEGAL_TEXTS[lang])) {
-    for (const line of [title, ...body.split("\n")]) expect(text).toContain(`>${line}<`);
-  }
-});
+it.each(["uz", "uz-Cyrl", "ru", "en"] as const)(
+  "shows the app's whole privacy text in %s",
+  async (lang) => {
+    const { text } = await server.api.get("/privacy").query({ lang }).expect(200);
+    for (const { title, body } of Object.values(LEGAL_TEXTS[lang])) {
+      for (const line of [title, ...body.split("\n")]) expect(text).toContain(`>${line}<`);
+    }
+  },
+);
 
 it.each(["/privacy", "/help", "/delete-account"])("serves %s without a script", async (path) => {
   const { text } = await server.api.get(path).expect(200).expect("Content-Type", /html/);
@@ -19,10 +22,25 @@ it.each(["/privacy", "/help", "/delete-account"])("serves %s without a script", 
 it.each([
   ["", "ru"],
   ["?lang=en", "en"],
+  ["?lang=uz-Cyrl", "uz-Cyrl"],
   ["?lang=de", "ru"],
 ])("answers a Russian browser's /help%s in %s", async (query, expectedLanguage) => {
   const { text } = await server.api.get(`/help${query}`).set("Accept-Language", "ru-RU");
   expect(text).toContain(`<html lang="${expectedLanguage}">`);
+});
+
+it.each([
+  ["uz-Cyrl-UZ,uz;q=0.9", "uz-Cyrl"],
+  ["uz-UZ,uz-Cyrl;q=0.9", "uz"],
+  ["ru,uz-Cyrl;q=0.9", "ru"],
+])("answers Accept-Language: %s in %s", async (header, expectedLocale) => {
+  const { text } = await server.api.get("/help").set("Accept-Language", header);
+  expect(text).toContain(`<html lang="${expectedLocale}">`);
+});
+
+it("shows a failure in the locale of the link", async () => {
+  const { text } = await server.api.get("/w/unknown?lang=ru").expect(404);
+  expect(text).toContain("Такой страницы нет");
 });
 
 it.each([

@@ -1,10 +1,9 @@
-import type { Language } from "../../domain/language.ts";
 import { parsePhone } from "../../domain/phone.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import { PAGE_TEXTS, type PageLocale } from "../../http/pages/locales.ts";
 import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
-import { HELP_TEXTS } from "./helpTexts.ts";
-import { languageQuerySchema, renderSections, renderStorePage } from "./storePageLayout.ts";
+import { renderSections, renderStorePage } from "./storePageLayout.ts";
 
 /** Null for a contact that can only be read. */
 function getContactUrl(contact: string): string | null {
@@ -30,8 +29,8 @@ const renderContactSection = defineTemplate<{
     <% } %>
   </section>`);
 
-function renderContact(language: Language, contact: string): string {
-  return renderContactSection({ ...HELP_TEXTS[language], contact, url: getContactUrl(contact) });
+function renderContact(locale: PageLocale, contact: string): string {
+  return renderContactSection({ ...PAGE_TEXTS[locale].help, contact, url: getContactUrl(contact) });
 }
 
 export const informationPageRoutes = [
@@ -42,14 +41,12 @@ export const informationPageRoutes = [
     summary: "The rules and the privacy text",
     tags: [],
     access: "public",
-    query: languageQuerySchema,
     response: "page",
-    async handle(request, { settings }) {
-      const language = request.query.lang ?? request.language;
+    async handle({ pageLocale: locale }, { settings }) {
       const content =
-        renderSections({ sections: Object.values(LEGAL_TEXTS[language]) }) +
-        renderContact(language, settings.supportContact);
-      return { html: renderStorePage("/privacy", language, content) };
+        renderSections({ sections: Object.values(LEGAL_TEXTS[locale]) }) +
+        renderContact(locale, settings.supportContact);
+      return { html: renderStorePage("/privacy", locale, content) };
     },
   }),
   defineRoute({
@@ -59,14 +56,12 @@ export const informationPageRoutes = [
     summary: "The support contact and common questions",
     tags: [],
     access: "public",
-    query: languageQuerySchema,
     response: "page",
-    async handle(request, { settings }) {
-      const language = request.query.lang ?? request.language;
+    async handle({ pageLocale: locale }, { settings }) {
       const content =
-        renderContact(language, settings.supportContact) +
-        renderSections({ sections: HELP_TEXTS[language].questions });
-      return { html: renderStorePage("/help", language, content) };
+        renderContact(locale, settings.supportContact) +
+        renderSections({ sections: PAGE_TEXTS[locale].help.questions });
+      return { html: renderStorePage("/help", locale, content) };
     },
   }),
 ];

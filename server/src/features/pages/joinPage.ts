@@ -1,9 +1,8 @@
 import type { Settings } from "../../context.ts";
-import type { Language } from "../../domain/language.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import { PAGE_TEXTS, type PageLocale, type PageTexts } from "../../http/pages/locales.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
 import { toPublicUrl } from "../profiles/shareUrl.ts";
-import { SHARING_TEXTS, type SharingTexts } from "./sharingTexts.ts";
 import { renderStoreLinks, STORE_LINK_STYLES } from "./storeLinks.ts";
 
 const STYLES = `
@@ -13,17 +12,17 @@ li::before { content: counter(step); counter-increment: step; flex: 0 0 36px; bo
   background: var(--accent-soft); color: var(--accent); font-weight: 700; line-height: 36px;
   text-align: center; }`;
 
-const renderContent = defineTemplate<{ texts: SharingTexts; storeLinks: string }>(`
+const renderContent = defineTemplate<{ texts: PageTexts["sharing"]; storeLinks: string }>(`
   <h1><%= it.texts.joinTitle %></h1>
   <p class="muted"><%= it.texts.joinMessage %></p>
   <ol><% for (const step of it.texts.joinSteps) { %><li><%= step %></li><% } %></ol>
   <%~ it.storeLinks %>`);
 
 /** Where an invitation to a worker leads. */
-export function renderJoinPage(settings: Settings, language: Language): string {
-  const texts = SHARING_TEXTS[language];
+export function renderJoinPage(settings: Settings, locale: PageLocale): string {
+  const texts = PAGE_TEXTS[locale].sharing;
   return renderPage({
-    language,
+    locale,
     title: texts.joinTitle,
     content: renderContent({ texts, storeLinks: renderStoreLinks(settings, texts) }),
     styles: STYLES + STORE_LINK_STYLES,

@@ -17,9 +17,9 @@ export const sharingRoutes = [
     access: "public",
     params: z.object({ id: idSchema }),
     response: "page",
-    async handle({ params, language, clientAddress }, context) {
+    async handle({ params, pageLocale, clientAddress }, context) {
       await context.rateLimiter.consumePoint("pagesPerAddress", getClientNetwork(clientAddress));
-      return { html: await renderWorkerPage(context, params.id, language) };
+      return { html: await renderWorkerPage(context, params.id, pageLocale) };
     },
   }),
   defineRoute({
@@ -30,7 +30,9 @@ export const sharingRoutes = [
     tags: [],
     access: "public",
     response: "page",
-    handle: async ({ language }, { settings }) => ({ html: renderJoinPage(settings, language) }),
+    handle: async ({ pageLocale }, { settings }) => ({
+      html: renderJoinPage(settings, pageLocale),
+    }),
   }),
   ...appLinkRoutes,
 ];

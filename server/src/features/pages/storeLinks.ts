@@ -1,6 +1,6 @@
 import type { Settings } from "../../context.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
-import type { SharingTexts } from "./sharingTexts.ts";
+import type { PageTexts } from "../../http/pages/locales.ts";
 
 export const STORE_LINK_STYLES = `
 .stores { display: flex; gap: 8px; }
@@ -16,7 +16,7 @@ const renderLinks = defineTemplate<{ title: string; stores: { name: string; url:
   </div>`);
 
 /** Empty until the app is in a store. */
-export function renderStoreLinks({ mobileApp }: Settings, texts: SharingTexts): string {
+export function renderStoreLinks({ mobileApp }: Settings, texts: PageTexts["sharing"]): string {
   const stores = [
     { name: "Google Play", url: mobileApp.playStoreUrl },
     { name: "App Store", url: mobileApp.appStoreUrl },

@@ -1,32 +1,15 @@
-import { z } from "zod";
-import { languageSchema, type Language } from "../../domain/language.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
+import { PAGE_TEXTS, type PageLocale, type PageTexts } from "../../http/pages/locales.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
 
-/** `lang` overrides Accept-Language, so that a store listing can link to each language. */
-export const languageQuerySchema = z.object({ lang: languageSchema.optional().catch(undefined) });
-
-const LANGUAGE_NAMES: Record<Language, string> = { uz: "Oʻzbekcha", ru: "Русский", en: "English" };
-
-type StorePagePath = "/privacy" | "/help" | "/delete-account";
-
-const PAGE_TITLES: Record<Language, Record<StorePagePath, string>> = {
-  uz: {
-    "/privacy": "Maxfiylik va qoidalar",
-    "/help": "Yordam",
-    "/delete-account": "Hisobni oʻchirish",
-  },
-  ru: {
-    "/privacy": "Правила и приватность",
-    "/help": "Помощь",
-    "/delete-account": "Удаление аккаунта",
-  },
-  en: {
-    "/privacy": "Privacy and rules",
-    "/help": "Help",
-    "/delete-account": "Delete your account",
-  },
+const LOCALE_NAMES: Record<PageLocale, string> = {
+  uz: "Oʻzbekcha",
+  "uz-Cyrl": "Ўзбекча",
+  ru: "Русский",
+  en: "English",
 };
+
+type StorePagePath = keyof PageTexts["titles"];
 
 const STYLES = `
 main { padding-top: 16px; }
@@ -52,37 +35,37 @@ form nav { justify-content: center; }
 
 const renderFrame = defineTemplate<{
   path: StorePagePath;
-  language: Language;
+  locale: PageLocale;
   content: string;
   titles: Record<StorePagePath, string>;
-  languageNames: Record<Language, string>;
+  localeNames: Record<PageLocale, string>;
 }>(`
   <nav class="languages">
-    <% for (const [code, name] of Object.entries(it.languageNames)) { %>
-      <a href="<%= it.path %>?lang=<%= code %>" lang="<%= code %>" <%~ code === it.language ? 'aria-current="true"' : "" %>><%= name %></a>
+    <% for (const [code, name] of Object.entries(it.localeNames)) { %>
+      <a href="<%= it.path %>?lang=<%= code %>" lang="<%= code %>" <%~ code === it.locale ? 'aria-current="true"' : "" %>><%= name %></a>
     <% } %>
   </nav>
   <h1><%= it.titles[it.path] %></h1>
   <%~ it.content %>
   <footer><nav>
     <% for (const [path, title] of Object.entries(it.titles)) { if (path !== it.path) { %>
-      <a href="<%= path %>?lang=<%= it.language %>"><%= title %></a>
+      <a href="<%= path %>?lang=<%= it.locale %>"><%= title %></a>
     <% } } %>
   </nav></footer>`);
 
 /** One of the pages that the app stores link to, with links to its languages and to the others. */
-export function renderStorePage(path: StorePagePath, language: Language, content: string): string {
-  const titles = PAGE_TITLES[language];
+export function renderStorePage(path: StorePagePath, locale: PageLocale, content: string): string {
+  const { titles } = PAGE_TEXTS[locale];
   return renderPage({
-    language,
+    locale,
     title: `${titles[path]} · Yaqin Usta`,
-    content: renderFrame({ path, language, content, titles, languageNames: LANGUAGE_NAMES }),
+    content: renderFrame({ path, locale, content, titles, localeNames: LOCALE_NAMES }),
     styles: STYLES,
     isIndexed: true,
   });
 }
 
-export interface Section {
+interface Section {
   title: string;
   /** Paragraphs, one on each line. */
   body: string;

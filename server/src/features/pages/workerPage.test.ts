@@ -55,6 +55,22 @@ describe("a worker's page", () => {
     expect(text).toContain("Сантехник");
   });
 
+  it.each([
+    ["uz", "★ 4,0 · 1 ta sharh"],
+    ["uz-Cyrl", "★ 4,0 · 1 та шарҳ"],
+    ["ru", "★ 4,0 · 1 отзыв<"],
+  ])("formats the rating in %s", async (locale, expected) => {
+    const parties = await createParties(server);
+    await createReview(server, parties, { stars: 4 });
+    expect((await fetchPage(parties.worker.id, locale)).text).toContain(expected);
+  });
+
+  it("keeps a Cyrillic description for a reader of Cyrillic", async () => {
+    const description = "Қувурларни тез алмаштираман";
+    const worker = await createWorker(server, { description, description_lang: "uz" });
+    expect((await fetchPage(worker.id, "uz-Cyrl")).text).toContain(description);
+  });
+
   it("gives messengers a preview", async () => {
     const { text } = await fetchPage((await createWorker(server)).id);
     expect(text).toContain('<meta property="og:title" content="Bahodir Karimov">');

@@ -1,5 +1,10 @@
 import type { Context } from "../../context.ts";
-import type { Language } from "../../domain/language.ts";
+import {
+  fillPlaceholders,
+  PAGE_TEXTS,
+  toLanguage,
+  type PageLocale,
+} from "../../http/pages/locales.ts";
 import { omitPhoneNumbers } from "../../domain/omitPhoneNumbers.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
 import type { PhotoSize } from "../photos/schemas.ts";
@@ -7,7 +12,6 @@ import { getWorkerDetails } from "../profiles/service.ts";
 import { toPublicUrl } from "../profiles/shareUrl.ts";
 import { selectWorkerReviews } from "../reviews/repository.ts";
 import { toReview } from "../reviews/reviewRow.ts";
-import { SHARING_TEXTS } from "./sharingTexts.ts";
 import { renderStoreLinks, STORE_LINK_STYLES } from "./storeLinks.ts";
 import { renderWorkerContent, WORKER_PAGE_STYLES } from "./workerPageTemplate.ts";
 
@@ -19,6 +23,14 @@ function toSizedUrl(photoUrl: string | null | undefined, size: PhotoSize): strin
   return photoUrl ? `${photoUrl}?size=${size}` : null;
 }
 
+function formatRating(average: number, count: number, locale: PageLocale): string {
+  const { reviewCount } = PAGE_TEXTS[locale].sharing;
+  const forms: Partial<Record<Intl.LDMLPluralRule, string>> = reviewCount;
+  const form = forms[new Intl.PluralRules(locale).select(count)] ?? reviewCount.other;
+  const averageText = average.toLocaleString(locale, { minimumFractionDigits: 1 });
+  return `★ ${averageText} · ${fillPlaceholders(form, { count })}`;
+}
+
 /**
  * Throws `not_found` unless the profile is active. The page needs no account, so it also omits the
  * phone numbers that users typed into their texts.
@@ -26,10 +38,11 @@ function toSizedUrl(photoUrl: string | null | undefined, size: PhotoSize): strin
 export async function renderWorkerPage(
   context: Context,
   workerId: string,
-  language: Language,
+  locale: PageLocale,
 ): Promise<string> {
   const { pool, settings } = context;
-  const texts = SHARING_TEXTS[language];
+  const language = toLanguage(locale);
+  const texts = PAGE_TEXTS[locale].sharing;
   const [worker, reviewRows] = await Promise.all([
     getWorkerDetails(context, { workerId, viewerId: null, centre: null, language }),
     selectWorkerReviews(pool, { workerId, viewerId: null, page: 1 }),
@@ -40,13 +53,15 @@ export async function renderWorkerPage(
   const rating =
     worker.rating_avg === null
       ? texts.noReviews
-      : `★ ${texts.formatRating(worker.rating_avg)} · ${texts.formatReviewCount(worker.rating_count)}`;
+      : formatRating(worker.rating_avg, worker.rating_count, locale);
   const isTranslated = worker.description_lang !== language && !worker.translation_unavailable;
+  // `worker.description` is converted to Latin script, which a reader of Cyrillic did not ask for.
+  const isAsTyped = locale === "uz-Cyrl" && !isTranslated;
   const reviews = reviewRows.slice(0, REVIEW_COUNT).map((row) => toReview(row, null));
   const previewImagePath = worker.photo_url ?? worker.work_photos[0]?.photo_url;
 
   return renderPage({
-    language,
+    locale,
     title: name,
     styles: WORKER_PAGE_STYLES + STORE_LINK_STYLES,
     preview: {
@@ -61,7 +76,7 @@ export async function renderWorkerPage(
       rating,
       photoUrl: toSizedUrl(worker.photo_url, "tile"),
       coverUrl: toSizedUrl(worker.work_photos[0]?.photo_url, "cover"),
-      description: omitPhoneNumbers(worker.description),
+      description: omitPhoneNumbers(isAsTyped ? worker.original_description : worker.description),
       originalDescription: isTranslated ? omitPhoneNumbers(worker.original_description) : null,
       reviews: reviews.map(({ stars, author, comment, photo_url }) => ({
         stars,

@@ -1,8 +1,8 @@
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
-import type { SharingTexts } from "./sharingTexts.ts";
+import type { PageTexts } from "../../http/pages/locales.ts";
 
 interface WorkerPageData {
-  texts: SharingTexts;
+  texts: PageTexts["sharing"];
   name: string;
   photoUrl: string | null;
   coverUrl: string | null;

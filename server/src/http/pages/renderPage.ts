@@ -1,9 +1,9 @@
-import type { Language } from "../../domain/language.ts";
 import { LOGO_SVG, STAR_PATTERN } from "./brandMarkup.ts";
 import { defineTemplate } from "./defineTemplate.ts";
+import type { PageLocale } from "./locales.ts";
 
 export interface Page {
-  language: Language;
+  locale: PageLocale;
   title: string;
   /** The markup of `<main>`, from `defineTemplate`. */
   content: string;
@@ -54,7 +54,7 @@ input { width: 100%; min-height: 52px; padding: 0 14px; border: 1px solid var(--
 .error { color: var(--danger); }`;
 
 const renderLayout = defineTemplate<Page & { baseStyles: string }>(`<!doctype html>
-<html lang="<%= it.language %>">
+<html lang="<%= it.locale %>">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
