@@ -133,10 +133,16 @@ it("gives the demo client an order in every state", async () => {
   expect(new Set(orders.map(({ state }) => state))).toEqual(new Set(orderStateSchema.options));
 });
 
-it("queues a priority review, a worker, a shop and an order for the moderator", async () => {
+it("queues each type of target for the moderator, the review as a priority", async () => {
   const queue = await listItems("/moderation/reports", {}, await signIn(DEMO_LOGINS.moderator));
   const priorities = Object.fromEntries(queue.map((item) => [item.target_type, item.is_priority]));
-  expect(priorities).toEqual({ review: true, worker: false, shop: false, order: false });
+  expect(priorities).toEqual({
+    review: true,
+    worker: false,
+    shop: false,
+    order: false,
+    deleted_account: false,
+  });
 });
 
 it("causes no reminder SMS", async () => {

@@ -12,10 +12,12 @@ import { createPeople } from "./createPeople.ts";
 import { createPhotos, writePhotoFiles } from "./createPhotos.ts";
 import { createShops } from "./createShops.ts";
 import { insertDailyTotals } from "./insertDailyTotals.ts";
+import { insertDeletedAccount } from "./insertDeletedAccount.ts";
 import { insertOrders } from "./insertOrders.ts";
 import { insertPeople } from "./insertPeople.ts";
 import { insertReports } from "./insertReports.ts";
 import { insertShopSuggestions } from "./insertShopSuggestions.ts";
+import { getCyclicItem } from "./random.ts";
 
 const SAVED_TRADES = ["electrician", "appliance", "carpenter"] as const;
 
@@ -24,7 +26,7 @@ const SAVED_TRADES = ["electrician", "appliance", "carpenter"] as const;
  * transaction, so an interrupted run leaves no user and the next run starts again.
  */
 export async function seedDemoData(
-  { pool, clock }: Pick<Context, "pool" | "clock">,
+  { pool, clock, settings }: Context,
   illustrations: Illustration[],
   photoDirectory: string,
 ): Promise<void> {
@@ -45,6 +47,8 @@ export async function seedDemoData(
     await insertDailyTotals(transaction, people.worker.id, now);
     await upsertShops(transaction, shops, now);
     await insertReports(transaction, { people, orders, shops }, now);
+    const reporterId = getCyclicItem(people.otherClients, 0).id;
+    await insertDeletedAccount(transaction, { reporterId, secret: settings.secret, now });
     await insertShopSuggestions(transaction, people.client.id, shops, now);
     for (const trade of SAVED_TRADES) {
       const workerId = findNeighbour(people, trade).id;
