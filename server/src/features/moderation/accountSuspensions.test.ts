@@ -92,11 +92,17 @@ describe("a suspended client", () => {
     expect((await fetchOrder(worker, orderId)).cancellation_reason).toBe("suspension");
   });
 
-  it("stays suspended in a new account, until a moderator lifts it", async () => {
-    const { client: deleted, worker, moderator } = await suspendClient();
+  it("stays suspended in a new account", async () => {
+    const { client: deleted, worker } = await suspendClient();
     await deleteAccount(server, deleted);
     const client = await signUpAgain(server, deleted);
     expect(getFailure(await postOrder({ client, worker }))).toEqual(REFUSAL);
+  });
+
+  it("can order from a new account once a moderator restores it", async () => {
+    const { client: deleted, worker, moderator } = await suspendClient();
+    await deleteAccount(server, deleted);
+    const client = await signUpAgain(server, deleted);
     await createDecision(moderator, toTarget("user", client), "restore_account");
     expect((await postOrder({ client, worker })).status).toBe(201);
   });

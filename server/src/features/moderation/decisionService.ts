@@ -2,61 +2,29 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
-import { selectOpenOrders } from "../orders/repository.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
 import { selectOpenReports, selectOpenUserReports } from "../reports/readRepository.ts";
-import { reopenReports, resolveReports } from "../reports/repository.ts";
+import { resolveReports } from "../reports/repository.ts";
 import type { StoredReport } from "../reports/storedReport.ts";
 import { filterAnsweredReports, findMostFrequentReason } from "./answeredReports.ts";
 import {
   insertDecision,
-  markDecisionUndone,
   selectCurrentDecision,
-  selectDecision,
   selectDecisionSubjects,
   type DecisionRecord,
   type DecisionRow,
 } from "./decisionRepository.ts";
-import { getSuspendedRole, setDecisionEffect, type DecisionEvents } from "./effectService.ts";
+import {
+  NO_EVENTS,
+  publishDecisionEvents,
+  setDecisionEffect,
+  type DecisionEvents,
+} from "./effectService.ts";
 import { getDecision } from "./historyService.ts";
-import { canUndoDecision, getConcernedUserIds, isApplicable } from "./permissions.ts";
-import { selectPreviews } from "./previewRepository.ts";
-import type { Preview, PreviewTarget } from "./previewSchemas.ts";
-import type { Action, Decision, DecisionInput } from "./schemas.ts";
+import { getConcernedUserIds, isApplicable } from "./permissions.ts";
+import type { Decision, DecisionInput } from "./schemas.ts";
 import { listSubjects } from "./subjects.ts";
-import { lockTarget } from "./targetService.ts";
-
-const NO_EVENTS: DecisionEvents = { cancelledOrders: [], notifiedUserIds: [] };
-
-interface LockedTarget {
-  preview: Preview | null;
-  /** The reviews of a `remove_reviews` decision. */
-  reviews: Preview[];
-}
-
-/** Also locks the parties of `reviewIds`, and those of the orders that a suspension would cancel. */
-async function lockDecisionTarget(
-  transaction: Database,
-  moderatorId: string,
-  decision: PreviewTarget & { action: Action },
-  { reviewIds, isApplied }: { reviewIds: string[]; isApplied: boolean },
-): Promise<LockedTarget> {
-  const reviewTargets = reviewIds.map((id) => ({ target_type: "review", target_id: id }) as const);
-  const role = getSuspendedRole(decision.action, isApplied);
-  const preview = await lockTarget(transaction, moderatorId, decision, async (unlocked) => {
-    const userId = role && listSubjects(decision.action, unlocked, [])[0]?.user_id;
-    const orders = role && userId ? await selectOpenOrders(transaction, role, userId) : [];
-    return [
-      ...orders.flatMap((order) => [order.client_id, order.worker_id]),
-      ...(await selectPreviews(transaction, reviewTargets)).flatMap(getConcernedUserIds),
-    ];
-  });
-  const reviews = await selectPreviews(transaction, reviewTargets);
-  if ([preview, ...reviews].flatMap(getConcernedUserIds).includes(moderatorId)) {
-    throw new ApiError("own_content", "moderators cannot decide on what concerns themselves");
-  }
-  return { preview, reviews };
-}
+import { lockDecisionTarget, type LockedTarget } from "./targetService.ts";
 
 /** The open reports on the target that the moderator saw. */
 async function selectSeenReports(
@@ -158,11 +126,6 @@ async function recordDecision(
   return { id, ...(await setDecisionEffect(transaction, record, { isApplied: true, now })) };
 }
 
-function publishEvents({ realtime }: Context, events: DecisionEvents): void {
-  for (const order of events.cancelledOrders) realtime.publishOrderEvent("order:cancelled", order);
-  for (const userId of events.notifiedUserIds) realtime.publishNotice(userId);
-}
-
 /** A decision that is already in effect is returned unchanged, so a retry succeeds. */
 export async function createDecision(
   context: Context,
@@ -172,42 +135,6 @@ export async function createDecision(
   const { id, ...events } = await runInTransaction(context.pool, (transaction) =>
     recordDecision(transaction, context, moderatorId, input),
   );
-  publishEvents(context, events);
-  return getDecision(context.pool, id, moderatorId);
-}
-
-async function requireDecision(
-  database: Database,
-  id: string,
-): Promise<DecisionRow & DecisionRecord> {
-  const row = await selectDecision(database, id);
-  if (!row) throw new ApiError("not_found", "decision not found");
-  return { ...row, subjects: await selectDecisionSubjects(database, id) };
-}
-
-/** Restores the target and reopens its reports. */
-export async function undoDecision(
-  context: Context,
-  moderatorId: string,
-  id: string,
-): Promise<Decision> {
-  const events = await runInTransaction(context.pool, async (transaction) => {
-    const unlocked = await requireDecision(transaction, id);
-    const reviewIds = unlocked.subjects.flatMap(({ review_id }) => review_id ?? []);
-    const { preview } = await lockDecisionTarget(transaction, moderatorId, unlocked, {
-      reviewIds,
-      isApplied: false,
-    });
-    const decision = await requireDecision(transaction, id);
-    if (decision.undone_at) return NO_EVENTS;
-    if (!canUndoDecision(decision, preview, moderatorId)) {
-      throw new ApiError("decision_conflict", "target was deleted or has changed since");
-    }
-    const now = context.clock.now();
-    await markDecisionUndone(transaction, { id, moderatorId, now });
-    await reopenReports(transaction, id);
-    return setDecisionEffect(transaction, decision, { isApplied: false, now });
-  });
-  publishEvents(context, events);
+  publishDecisionEvents(context, events);
   return getDecision(context.pool, id, moderatorId);
 }

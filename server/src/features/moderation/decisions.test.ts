@@ -2,11 +2,13 @@ import { describe, expect, it } from "vitest";
 import { deleteAccount } from "../../../test/accountFactories.ts";
 import { buildWorkerProfile, createUser, searchPlumbers } from "../../../test/factories.ts";
 import {
+  createDecision,
   createModerator,
   createReport,
   fetchQueue,
   postDecision,
   postReport,
+  postUndo,
   toTarget,
 } from "../../../test/moderationFactories.ts";
 import {
@@ -41,10 +43,8 @@ async function createCase(type: "worker" | "review") {
     target,
     moderator,
     postReply,
-    decideCase: async (action: Action) =>
-      (await postDecision(moderator, target, action).expect(201)).body,
-    undoDecision: ({ id }: { id: string }) =>
-      moderator.api.post(`/moderation/decisions/${id}/undo`),
+    decideCase: (action: Action) => createDecision(moderator, target, action),
+    undoDecision: (decision: { id: string }) => postUndo(moderator, decision),
   };
 }
 
@@ -176,11 +176,16 @@ describe("suspending a profile", () => {
     expect((await worker.api.get("/orders/summary")).body.worker_requested_count).toBe(0);
   });
 
-  it("is reverted by undo, except for the cancelled orders", async () => {
+  it("returns the profile to search on undo", async () => {
+    const { client, worker, decideCase, undoDecision } = await createCase("worker");
+    await undoDecision(await decideCase("suspend_profile")).expect(200);
+    expect(getIds(await searchPlumbers(client))).toEqual([worker.id]);
+  });
+
+  it("leaves the orders cancelled on undo", async () => {
     const { client, worker, decideCase, undoDecision } = await createCase("worker");
     const orderId = await createOrder({ client, worker });
     await undoDecision(await decideCase("suspend_profile")).expect(200);
-    expect(getIds(await searchPlumbers(client))).toEqual([worker.id]);
     expect((await fetchOrder(client, orderId)).state).toBe("cancelled");
   });
 });

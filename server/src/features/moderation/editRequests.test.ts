@@ -18,9 +18,15 @@ describe("a request for an edit", () => {
     const parties = await createParties(server);
     const orderId = await createOrder(parties, "accepted");
     const moderator = await createModerator(server);
-    const decide = () =>
+    const createEditRequest = () =>
       createDecision(moderator, toTarget("worker", parties.worker), "require_edit");
-    return { ...parties, orderId, moderator, decide, decision: await decide() };
+    return {
+      ...parties,
+      orderId,
+      moderator,
+      createEditRequest,
+      decision: await createEditRequest(),
+    };
   }
 
   it("keeps the profile out of search while it is saved unchanged", async () => {
@@ -71,9 +77,9 @@ describe("a request for an edit", () => {
   });
 
   it("cannot be undone once a second request has followed it", async () => {
-    const { worker, moderator, decision, decide } = await requireEdit();
+    const { worker, moderator, decision, createEditRequest } = await requireEdit();
     await saveProfile(worker, { description: "Another description of my work." });
-    await decide();
+    await createEditRequest();
     expect(getFailure(await postUndo(moderator, decision))).toEqual([409, "decision_conflict"]);
   });
 });

@@ -1,5 +1,6 @@
+import type { Context } from "../../context.ts";
 import type { Database } from "../../database/queries.ts";
-import { recordNotice } from "../notices/repository.ts";
+import { recordDecisionNotice } from "../notices/repository.ts";
 import type { DecisionNoticeKind } from "../notices/schemas.ts";
 import type { OrderReference, ParticipantRole } from "../orders/schemas.ts";
 import { cancelOpenOrders } from "../orders/service.ts";
@@ -23,6 +24,8 @@ export interface DecisionEvents {
   cancelledOrders: OrderReference[];
   notifiedUserIds: string[];
 }
+
+export const NO_EVENTS: DecisionEvents = { cancelledOrders: [], notifiedUserIds: [] };
 
 const NOTICE_KINDS: Partial<Record<Action, DecisionNoticeKind>> = {
   remove_review: "review_removed",
@@ -135,10 +138,15 @@ export async function setDecisionEffect(
   const cancelledOrders: OrderReference[] = [];
   for (const userId of userIds) {
     await setStandingEffect(transaction, decision, { userId, isApplied, now });
-    if (kind) await recordNotice(transaction, { userId, kind, now });
+    if (kind) await recordDecisionNotice(transaction, { userId, kind, now });
     if (!role) continue;
     const request = { role, userId, reason: "suspension", now } as const;
     cancelledOrders.push(...(await cancelOpenOrders(transaction, request)));
   }
   return { cancelledOrders, notifiedUserIds: userIds };
+}
+
+export function publishDecisionEvents({ realtime }: Context, events: DecisionEvents): void {
+  for (const order of events.cancelledOrders) realtime.publishOrderEvent("order:cancelled", order);
+  for (const userId of events.notifiedUserIds) realtime.publishNotice(userId);
 }

@@ -48,12 +48,21 @@ describe("a repeated report", () => {
     ]);
   });
 
-  it("is refused after ten different entries, but a retry is not", async () => {
+  async function fillReport() {
     const { client, target } = await loadCard();
     const postText = (text: string) => postReport(client, { ...target, text });
     for (const text of "123456789") await postText(text).expect(201);
-    await postText("9").expect(201);
+    return { postText };
+  }
+
+  it("is refused after ten different entries", async () => {
+    const { postText } = await fillReport();
     expect(getFailure(await postText("10"))).toEqual([409, "report_limit_reached"]);
+  });
+
+  it("is accepted as a retry of the tenth", async () => {
+    const { postText } = await fillReport();
+    expect((await postText("9")).status).toBe(201);
   });
 });
 

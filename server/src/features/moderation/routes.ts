@@ -2,7 +2,7 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../domain/paging.ts";
 import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { createDecision, undoDecision } from "./decisionService.ts";
+import { createDecision } from "./decisionService.ts";
 import { listDecisions } from "./historyService.ts";
 import { getModerationQueue } from "./queueService.ts";
 import {
@@ -11,6 +11,7 @@ import {
   decisionSchema,
   queuePageSchema,
 } from "./schemas.ts";
+import { undoDecision } from "./undoService.ts";
 import { moderatedUserSchema, userLookupInputSchema } from "./userSchemas.ts";
 import { getModeratedUser, lookUpUser } from "./userService.ts";
 

@@ -36,7 +36,9 @@ async function readUser(
       selectSuspensions(pool, user.id),
     ]);
   const openReports = reports.filter((report) => report.state === "open");
-  const times = openReports.flatMap(({ entries }) => entries.map((entry) => entry.created_at));
+  const times = openReports.flatMap(({ entries }) =>
+    entries.map((entry) => entry.created_at.getTime()),
+  );
   return {
     ...user,
     ...counts,
@@ -44,7 +46,7 @@ async function readUser(
     received_reviews: receivedReviews,
     given_reviews: givenReviews,
     open_report_count: openCount,
-    last_reported_at: times.sort((first, second) => +second - +first)[0] ?? null,
+    last_reported_at: times.length > 0 ? new Date(Math.max(...times)) : null,
     reports,
     decisions: await expandDecisions(pool, decisionRows, moderatorId),
     profile_actions: PROFILE_ACTIONS.filter(

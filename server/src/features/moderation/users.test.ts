@@ -13,6 +13,7 @@ import {
 import { createParties, createReview } from "../../../test/orderFactories.ts";
 import { getFailure, getIds } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
+import { MINUTE_MS } from "../../domain/time.ts";
 
 const server = setUpTestServer();
 
@@ -94,10 +95,10 @@ describe("an account", () => {
   it("has each lookup recorded, also of an unknown number", async () => {
     const { client, moderator, fetchUser } = await padRating(0);
     await fetchUser(client);
-    const lookUp = (phone: string) =>
+    const postLookup = (phone: string) =>
       moderator.api.post("/moderation/user-lookups").send({ phone });
-    await lookUp(client.phone).expect(200);
-    await lookUp("+998911234567").expect(404);
+    await postLookup(client.phone).expect(200);
+    await postLookup("+998911234567").expect(404);
     expect(await selectLookups()).toEqual([
       { moderator_id: moderator.id, user_id: client.id, method: "id" },
       { moderator_id: moderator.id, user_id: client.id, method: "phone" },
@@ -105,12 +106,31 @@ describe("an account", () => {
     ]);
   });
 
-  it("has its lookups and the comments on it erased on deletion", async () => {
-    const { client, moderator, removal, fetchUser } = await padRating(1);
+  it("lists visible reviews before removed ones, then the newest first", async () => {
+    const { client, worker, moderator, fetchUser } = await padRating(0);
+    const reviews = [];
+    while (reviews.length < 3) {
+      reviews.push(await createReview(server, { client, worker }));
+      server.clock.advanceBy(MINUTE_MS);
+    }
+    const [oldest, middle, newest] = reviews;
+    await createDecision(moderator, toTarget("review", newest), "remove_review");
+    expect(getIds((await fetchUser(worker)).received_reviews)).toEqual(
+      getIds([middle, oldest, newest]),
+    );
+  });
+
+  it("has its lookups erased on deletion", async () => {
+    const { client, fetchUser } = await padRating(0);
     await fetchUser(client);
-    await createDecision(moderator, { ...removal, comment: "Madina lied" }, "remove_reviews");
     await deleteAccount(server, client);
     expect(await selectLookups()).toEqual([]);
+  });
+
+  it("has the moderators' comments to it erased on deletion", async () => {
+    const { client, moderator, removal } = await padRating(1);
+    await createDecision(moderator, { ...removal, comment: "Madina lied" }, "remove_reviews");
+    await deleteAccount(server, client);
     expect((await moderator.api.get("/moderation/decisions")).body.items).toMatchObject([
       { comment: null },
     ]);
@@ -118,10 +138,15 @@ describe("an account", () => {
 });
 
 describe("removing several reviews", () => {
-  it("recomputes the rating and resolves the automatic report", async () => {
+  it("recomputes the rating", async () => {
     const { client, moderator, removal } = await padRating();
     await createDecision(moderator, removal, "remove_reviews");
     expect(await searchPlumbers(client)).toMatchObject([{ rating_count: 0 }]);
+  });
+
+  it("resolves the automatic report", async () => {
+    const { moderator, removal } = await padRating();
+    await createDecision(moderator, removal, "remove_reviews");
     expect((await fetchQueue(moderator)).items).toEqual([]);
   });
 

@@ -10,7 +10,7 @@ import { setUpTestServer } from "../../../test/testServer.ts";
 import { connectSocket } from "../../../test/testSocket.ts";
 import { DAY_MS } from "../../domain/time.ts";
 import { purgeSeenNoticesJob } from "./jobs.ts";
-import { recordNotice } from "./repository.ts";
+import { recordDecisionNotice } from "./repository.ts";
 
 const server = setUpTestServer();
 
@@ -81,7 +81,7 @@ it("keeps an announced order notice unseen", async () => {
 it("drops a moderation notice once it is announced", async () => {
   const { worker } = await createParties(server);
   const now = server.clock.now();
-  await recordNotice(server.pool, { userId: worker.id, kind: "profile_suspended", now });
+  await recordDecisionNotice(server.pool, { userId: worker.id, kind: "profile_suspended", now });
   const [notice] = await fetchNotices(worker);
   expect(notice).toMatchObject({ kind: "profile_suspended", order: null });
   await worker.api.post("/notices/announced").send({ notice_ids: [notice.id] });

@@ -32,7 +32,7 @@ interface NoticeUpdate {
 }
 
 /** Tells a user of a moderation decision. Call `realtime.publishNotice` after the commit. */
-export async function recordNotice(
+export async function recordDecisionNotice(
   transaction: Database,
   { userId, kind, now }: { userId: string; kind: DecisionNoticeKind; now: Date },
 ): Promise<void> {

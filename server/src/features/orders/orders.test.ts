@@ -37,12 +37,19 @@ describe("creating an order", () => {
     },
   );
 
-  it("refuses a sixth open request between two people, but not a retry", async () => {
+  async function createFiveRequests() {
     const parties = await createParties(server);
     for (const note of ["1", "2", "3", "4", "5"]) await createOrder(parties, "requested", { note });
-    const response = await postOrder(parties, { note: "6" });
+    return parties;
+  }
+
+  it("refuses a sixth open request between two people", async () => {
+    const response = await postOrder(await createFiveRequests(), { note: "6" });
     expect(getFailure(response)).toEqual([409, "too_many_requests_open"]);
-    await postOrder(parties, { note: "5" }).expect(201);
+  });
+
+  it("accepts a retry of the fifth", async () => {
+    expect((await postOrder(await createFiveRequests(), { note: "5" })).status).toBe(201);
   });
 
   it("refuses a worker who is not taking orders", async () => {

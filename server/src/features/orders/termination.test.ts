@@ -24,9 +24,9 @@ const REASONS = [
 async function createAcceptedOrder() {
   const parties = await createParties(server);
   const id = await createOrder(parties, "accepted");
-  const terminate = (role: keyof Parties, reason: string) =>
+  const postTermination = (role: keyof Parties, reason: string) =>
     parties[role].api.post(`/orders/${id}/terminate`).send({ reason });
-  return { ...parties, id, terminate };
+  return { ...parties, id, postTermination };
 }
 
 async function fetchAcceptedJobCount({ client, worker }: Parties) {
@@ -35,8 +35,8 @@ async function fetchAcceptedJobCount({ client, worker }: Parties) {
 
 describe("terminating", () => {
   it.each(REASONS)("shows both parties that the %s ended it with %s", async (role, reason) => {
-    const { client, worker, id, terminate } = await createAcceptedOrder();
-    await terminate(role, reason).expect(200);
+    const { client, worker, id, postTermination } = await createAcceptedOrder();
+    await postTermination(role, reason).expect(200);
     const expected = { state: "cancelled", cancelled_by: role, cancellation_reason: reason };
     expect(await fetchOrder(client, id)).toMatchObject(expected);
     expect(await fetchOrder(worker, id)).toMatchObject(expected);
@@ -44,13 +44,13 @@ describe("terminating", () => {
 
   it.each(REASONS)("the %s's %s leaves %i accepted jobs", async (role, reason, expected) => {
     const order = await createAcceptedOrder();
-    await order.terminate(role, reason);
+    await order.postTermination(role, reason);
     expect(await fetchAcceptedJobCount(order)).toBe(expected);
   });
 
   it("refuses a reason of the other role", async () => {
-    const { terminate } = await createAcceptedOrder();
-    expect(getFailure(await terminate("worker", "not_needed"))).toEqual([403, "forbidden"]);
+    const { postTermination } = await createAcceptedOrder();
+    expect(getFailure(await postTermination("worker", "not_needed"))).toEqual([403, "forbidden"]);
   });
 
   it.each(["requested", "declined", "completed"] as const)("refuses a %s order", async (state) => {
@@ -61,15 +61,15 @@ describe("terminating", () => {
   });
 
   it("answers a retry with the stored order", async () => {
-    const { terminate } = await createAcceptedOrder();
-    const { body } = await terminate("client", "no_show");
-    expect((await terminate("client", "no_show")).body).toEqual(body);
+    const { postTermination } = await createAcceptedOrder();
+    const { body } = await postTermination("client", "no_show");
+    expect((await postTermination("client", "no_show")).body).toEqual(body);
   });
 
   it("refuses a second reason", async () => {
-    const { terminate } = await createAcceptedOrder();
-    await terminate("client", "no_show");
-    expect((await terminate("worker", "client_unreachable")).status).toBe(409);
+    const { postTermination } = await createAcceptedOrder();
+    await postTermination("client", "no_show");
+    expect((await postTermination("worker", "client_unreachable")).status).toBe(409);
   });
 
   it("has one winner when it races completion", async () => {

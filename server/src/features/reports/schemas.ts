@@ -3,7 +3,7 @@ import { reportReasonSchema } from "../../domain/reportReason.ts";
 import { createTextSchema, idSchema, timestampSchema } from "../../domain/schemas.ts";
 import { photoUrlSchema } from "../photos/schemas.ts";
 
-export const targetSchema = z.object({
+const targetSchema = z.object({
   target_type: z.enum(["worker", "shop", "review", "order"]).meta({ id: "ReportTargetType" }),
   target_id: idSchema,
 });
