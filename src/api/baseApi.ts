@@ -1,8 +1,11 @@
+import { createAction, prepareAutoBatched } from "@reduxjs/toolkit";
 import {
   createApi,
   fetchBaseQuery,
   type BaseQueryApi,
   type BaseQueryFn,
+  type CombinedState,
+  type EndpointDefinitions,
   type FetchArgs,
   type FetchBaseQueryError,
 } from "@reduxjs/toolkit/query/react";
@@ -54,6 +57,12 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = async (request, q
   return { error: toApiFailure(error, meta?.request) };
 };
 
+/** Adds responses to the cache with their original times and tags. */
+export const cacheEntriesRestored = createAction(
+  "cache/entriesRestored",
+  prepareAutoBatched<object>(),
+);
+
 /** Cached data shows at once and is refreshed behind it. */
 export const baseApi = createApi({
   baseQuery,
@@ -61,5 +70,9 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    cacheEntriesRestored.match(action)
+      ? ({ mutations: {}, ...action.payload } as CombinedState<EndpointDefinitions, string, "api">)
+      : undefined,
   endpoints: () => ({}),
 });

@@ -9,7 +9,7 @@ import { api } from "@/api/generated/endpoints";
 import type { RequestContext } from "@/api/requestContext";
 import type { DeviceServices } from "@/device/types";
 import { selectDefaultLanguage } from "@/i18n/languages";
-import { removeMissingItems, retainStoredCopies } from "./cacheMiddleware";
+import { removeMissingItems, restoreStoredCopies } from "./cacheMiddleware";
 import { eraseEndedAddresses } from "./eraseEndedAddresses";
 import { createPersistenceEnhancer } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
@@ -38,7 +38,7 @@ export function createAppStore(device: DeviceServices): AppStore {
         // Both checks walk the whole API cache on every action in development.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(retainStoredCopies, removeMissingItems, eraseEndedAddresses, api.middleware),
+      }).concat(removeMissingItems, restoreStoredCopies, eraseEndedAddresses, api.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(device.storage)),
   });

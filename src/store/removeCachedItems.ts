@@ -1,8 +1,7 @@
 import { current } from "@reduxjs/toolkit";
 import { pagedApi } from "@/api/generated/pagedEndpoints";
-import { isPagedData, type Page } from "@/api/paging";
+import type { Page } from "@/api/paging";
 import type { AppThunk } from "./rootReducer";
-import type { CacheEntry } from "./storedCache";
 
 type ListName = Extract<keyof typeof pagedApi.endpoints, `${string}Pages`>;
 
@@ -43,18 +42,5 @@ export function removeCachedItems<Name extends ListName>(
         });
     });
     return () => restorers.forEach((restore) => restore());
-  };
-}
-
-/** Cuts a cached list to its first page. Any other response stays as it is. */
-export function removeLaterPages({ endpointName, originalArgs, data }: CacheEntry): AppThunk<void> {
-  return (dispatch) => {
-    if (!isPagedData(data) || data.pages.length <= 1) return;
-    dispatch(
-      pagedApi.util.updateQueryData(endpointName as ListName, originalArgs as never, (list) => {
-        list.pages.splice(1);
-        list.pageParams.splice(1);
-      }),
-    );
   };
 }

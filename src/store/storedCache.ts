@@ -1,5 +1,6 @@
 import { QueryStatus } from "@reduxjs/toolkit/query";
 import { z } from "zod";
+import { cacheEntriesRestored } from "@/api/baseApi";
 import { hasFailureCode } from "@/api/failures";
 import { api } from "@/api/generated/endpoints";
 import { API_VERSION } from "@/api/generated/version";
@@ -15,11 +16,7 @@ export const storedCacheSchema = z
     queries: z.looseObject({}),
     provided: z.looseObject({}),
   })
-  .transform(({ queries, provided }) => ({
-    ...api.reducer(undefined, { type: "" }),
-    queries,
-    provided,
-  }));
+  .transform((cache) => api.reducer(undefined, cacheEntriesRestored(cache)));
 
 /**
  * How many of each endpoint's latest responses stay usable offline, across restarts. Each trade
@@ -90,28 +87,22 @@ function keepFirstPage(data: unknown): unknown {
     : data;
 }
 
-export function selectStoredCache({ queries, provided }: ApiState): object {
-  const entries = listStoredEntries(queries).map(([cacheKey, query]) => [
+/** `entries` as they are stored: each with its tags and its first page, and without a later error. */
+export function buildStoredCache({ provided }: ApiState, entries: [string, CacheEntry][]): object {
+  const queries = entries.map(([cacheKey, entry]) => [
     cacheKey,
-    { ...query, status: QueryStatus.fulfilled, error: undefined, data: keepFirstPage(query.data) },
+    { ...entry, status: QueryStatus.fulfilled, error: undefined, data: keepFirstPage(entry.data) },
   ]);
-  const storedQueries: ApiState["queries"] = Object.fromEntries(entries);
-
-  const storedTags: Record<string, Record<string, string[]>> = {};
-  for (const [tagType, cacheKeysById] of Object.entries<Record<string, string[]>>(provided.tags)) {
-    storedTags[tagType] = Object.fromEntries(
-      Object.entries(cacheKeysById).map(([id, cacheKeys]) => [
-        id,
-        cacheKeys.filter((cacheKey) => cacheKey in storedQueries),
-      ]),
-    );
-  }
-  const storedKeys = Object.fromEntries(
-    Object.entries(provided.keys).filter(([cacheKey]) => cacheKey in storedQueries),
+  const tags = Object.entries(provided.keys).filter(([key]) =>
+    entries.some(([cacheKey]) => cacheKey === key),
   );
   return {
     apiVersion: API_VERSION,
-    queries: storedQueries,
-    provided: { tags: storedTags, keys: storedKeys },
+    queries: Object.fromEntries(queries),
+    provided: { keys: Object.fromEntries(tags) },
   };
+}
+
+export function selectStoredCache(cache: ApiState): object {
+  return buildStoredCache(cache, listStoredEntries(cache.queries));
 }

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { closeApp } from "@/test-utils/appLifecycle";
 import { createFakeDevice, type FakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage, buildWorkerCard, buildWorkerDetails, CHILONZOR } from "@/test-utils/factories";
@@ -159,6 +159,30 @@ it("stores no copy of a profile that has answered 404 at any centre", async () =
   await advanceTime(1000);
   api.routes["GET /workers/worker-1"] = replyWithError(404, "not_found");
   await moveNorth(device, 0.3);
+  await advanceTime(1000);
+  expect(device.storedValues.get("state:api")).not.toContain("Bahodir Karimov");
+});
+
+it("does not store an earlier launch's copy again after the 404 has left the cache", async () => {
+  const routes = {
+    "GET /workers/worker-1": buildWorkerDetails(),
+    "GET /workers/worker-1/reviews": buildPage([]),
+  };
+  const { device } = await renderApp({ routes });
+  await device.openLink("yaqinusta://w/worker-1");
+  await screen.findByRole("heading", { name: "Bahodir Karimov" });
+  await closeApp();
+
+  await renderApp({
+    device,
+    routes: { ...routes, "GET /workers/worker-1": replyWithError(404, "not_found") },
+  });
+  await moveNorth(device, 0.3);
+  await device.openLink("yaqinusta://w/worker-1");
+  await screen.findByText("This profile is unavailable");
+  fireEvent.press(screen.getAllByRole("button", { name: "Back" })[0]!);
+  await advanceTime(1000);
+  await device.leaveAndReturn();
   await advanceTime(1000);
   expect(device.storedValues.get("state:api")).not.toContain("Bahodir Karimov");
 });

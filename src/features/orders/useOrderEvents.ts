@@ -1,7 +1,7 @@
+import { setupListeners } from "@reduxjs/toolkit/query";
 import { useEffect, useRef } from "react";
 import { api } from "@/api/generated/endpoints";
 import { openOrderSocket, type OrderSocket, type SocketEventName } from "@/api/orderSocket";
-import { refetchOpenScreens } from "@/api/refetchOpenScreens";
 import { useDevice } from "@/device/DeviceContext";
 import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -32,17 +32,20 @@ export function useOrderEvents(): void {
 
   useEffect(() => {
     if (!token) return;
-    const socket = openOrderSocket(apiUrl, token, {
-      onEvent: (name) => dispatch(api.util.invalidateTags(["Orders", ...TAGS_BY_EVENT[name]])),
-      onReconnect() {
-        dispatch(api.util.invalidateTags(["Orders"]));
-        dispatch(refetchOpenScreens());
-      },
-      // If the session was revoked, this request gets the 401 that signs the user out.
-      onRefusal: () => dispatch(api.util.invalidateTags(["Account"])),
+    return setupListeners(dispatch, (_dispatch, { onOnline }) => {
+      const socket = openOrderSocket(apiUrl, token, {
+        onEvent: (name) => dispatch(api.util.invalidateTags(["Orders", ...TAGS_BY_EVENT[name]])),
+        onReconnect() {
+          dispatch(api.util.invalidateTags(["Orders"]));
+          // Refetches what the open screens show, as after a lost network.
+          dispatch(onOnline());
+        },
+        // If the session was revoked, this request gets the 401 that signs the user out.
+        onRefusal: () => dispatch(api.util.invalidateTags(["Account"])),
+      });
+      socketRef.current = socket;
+      return socket.close;
     });
-    socketRef.current = socket;
-    return socket.close;
   }, [apiUrl, dispatch, token]);
 
   const isReachable = isOnline && isForeground;
