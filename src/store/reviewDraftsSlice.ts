@@ -17,7 +17,7 @@ type ReviewDraft = z.infer<typeof reviewDraftSchema>;
 
 export const reviewDraftsSchema = z.object({ byOrderId: z.record(z.string(), reviewDraftSchema) });
 
-export const EMPTY_DRAFT: ReviewDraft = { stars: 0, comment: "", photo: null };
+export const EMPTY_REVIEW_DRAFT: ReviewDraft = { stars: 0, comment: "", photo: null };
 
 const initialState: z.infer<typeof reviewDraftsSchema> = { byOrderId: {} };
 
@@ -25,25 +25,26 @@ export const reviewDraftsSlice = createSlice({
   name: "reviewDrafts",
   initialState,
   reducers: {
-    draftChanged(
+    reviewDraftChanged(
       { byOrderId },
       {
         payload: { orderId, ...changes },
       }: PayloadAction<{ orderId: string } & Partial<ReviewDraft>>,
     ) {
-      byOrderId[orderId] = { ...EMPTY_DRAFT, ...byOrderId[orderId], ...changes };
+      byOrderId[orderId] = { ...EMPTY_REVIEW_DRAFT, ...byOrderId[orderId], ...changes };
     },
-    draftPhotoUploaded(
+    reviewPhotoUploaded(
       { byOrderId },
       { payload }: PayloadAction<{ orderId: string; fileUri: string; photoUrl: string }>,
     ) {
       const photo = byOrderId[payload.orderId]?.photo;
       if (photo?.fileUri === payload.fileUri) photo.photoUrl = payload.photoUrl;
     },
-    draftDeleted({ byOrderId }, { payload: orderId }: PayloadAction<string>) {
+    reviewDraftDeleted({ byOrderId }, { payload: orderId }: PayloadAction<string>) {
       delete byOrderId[orderId];
     },
   },
 });
 
-export const { draftChanged, draftPhotoUploaded, draftDeleted } = reviewDraftsSlice.actions;
+export const { reviewDraftChanged, reviewPhotoUploaded, reviewDraftDeleted } =
+  reviewDraftsSlice.actions;

@@ -7,7 +7,7 @@ import { locationSlice } from "./locationSlice";
 import { orderPromptOpened, orderPromptSlice } from "./orderPromptSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { recentCallsSlice } from "./recentCallsSlice";
-import { draftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
+import { reviewDraftChanged, reviewDraftsSlice } from "./reviewDraftsSlice";
 import { searchSlice } from "./searchSlice";
 import { serverClockSlice } from "./serverClockSlice";
 import { sessionEnded, sessionSlice } from "./sessionSlice";
@@ -44,7 +44,7 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
 
 const isUserContentAction = isAnyOf(
   orderPromptOpened,
-  draftChanged,
+  reviewDraftChanged,
   workerDraftChanged,
   workPhotoTaken,
 );

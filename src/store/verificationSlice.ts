@@ -22,7 +22,7 @@ const initialState: z.infer<typeof verificationSchema> = { pendingCode: null, ma
 
 const { requestCode, verifyCode, deleteAccount, getAccount } = api.endpoints;
 
-function isCodeSpent(error: unknown): boolean {
+function isCodeUnusable(error: unknown): boolean {
   return (
     hasFailureCode(error, "code_expired", "code_attempts_exhausted") ||
     toFailure(error).attemptsLeft === 0
@@ -44,7 +44,7 @@ export const verificationSlice = createSlice({
       .addMatcher(
         isAnyOf(verifyCode.matchRejected, deleteAccount.matchRejected),
         (state, { payload: error }) => {
-          if (isCodeSpent(error)) state.pendingCode = null;
+          if (isCodeUnusable(error)) state.pendingCode = null;
         },
       )
       .addMatcher(deleteAccount.matchFulfilled, (state) => {

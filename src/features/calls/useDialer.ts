@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useDevice } from "@/device/DeviceContext";
-import { useShowToast } from "@/hooks/ToastProvider";
+import { useCopyFallback } from "@/hooks/useCopyFallback";
 import { useCopyText } from "@/hooks/useCopyText";
 import { formatInlinePhone } from "@/utils/phone";
 
@@ -9,7 +9,7 @@ import { formatInlinePhone } from "@/utils/phone";
 export function useDialer(): (phone: string) => Promise<boolean> {
   const { t } = useTranslation();
   const device = useDevice();
-  const showToast = useShowToast();
+  const offerCopy = useCopyFallback();
   const copyText = useCopyText();
 
   return useCallback(
@@ -18,13 +18,12 @@ export function useDialer(): (phone: string) => Promise<boolean> {
         await device.openDialer(phone);
         return true;
       } catch {
-        showToast({
-          message: t("workers.dialerFailed", { phone: formatInlinePhone(phone) }),
-          action: { label: t("common.copy"), onPress: () => copyText(phone) },
-        });
+        offerCopy(t("workers.dialerFailed", { phone: formatInlinePhone(phone) }), () =>
+          copyText(phone),
+        );
         return false;
       }
     },
-    [copyText, device, showToast, t],
+    [copyText, device, offerCopy, t],
   );
 }

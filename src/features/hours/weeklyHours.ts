@@ -23,22 +23,33 @@ export function formatDayHours(t: TFunction, ranges: TimeRange[]): string {
   return ranges.map((range) => `${range.opens_at}–${range.closes_at}`).join(", ");
 }
 
+interface WeekdayRun {
+  first: Weekday;
+  last: Weekday;
+}
+
+/** Splits the week into runs of consecutive days that have the same key. */
+export function listWeekdayRuns(getKey: (weekday: Weekday) => string): WeekdayRun[] {
+  const runs: WeekdayRun[] = [];
+  for (const weekday of WEEKDAYS) {
+    const lastRun = runs.at(-1);
+    if (lastRun && getKey(lastRun.first) === getKey(weekday)) lastRun.last = weekday;
+    else runs.push({ first: weekday, last: weekday });
+  }
+  return runs;
+}
+
 /** The working days, with equal neighbours merged: "Mon–Fri 09:00–18:00, Sat 10:00–14:00". */
 export function formatWeeklyHours(t: TFunction, hours: WeeklyHours): string {
   if (isAlwaysOpen(hours)) return t("hours.always");
 
-  const runs: { first: Weekday; last: Weekday; text: string }[] = [];
-  for (const weekday of WEEKDAYS) {
-    const text = formatDayHours(t, hours[weekday]);
-    const lastRun = runs.at(-1);
-    if (lastRun?.text === text) lastRun.last = weekday;
-    else runs.push({ first: weekday, last: weekday, text });
-  }
-  return runs
-    .filter((run) => hours[run.first].length > 0)
-    .map(
-      ({ first, last, text }) =>
-        `${[...new Set([first, last])].map((weekday) => t(`hours.shortDays.${weekday}`)).join("–")}\u00a0${text}`,
-    )
+  const formatHours = (weekday: Weekday) => formatDayHours(t, hours[weekday]);
+  const formatName = (weekday: Weekday) => t(`hours.shortDays.${weekday}`);
+  return listWeekdayRuns(formatHours)
+    .filter(({ first }) => hours[first].length > 0)
+    .map(({ first, last }) => {
+      const days = first === last ? formatName(first) : `${formatName(first)}–${formatName(last)}`;
+      return `${days}\u00a0${formatHours(first)}`;
+    })
     .join(", ");
 }

@@ -7,7 +7,7 @@ import {
 import { getLoadState, type LoadState } from "@/hooks/getLoadState";
 import { estimateDistanceKm, type Coordinates } from "@/utils/geography";
 
-const RARELY_CHANGING = { refetchOnMountOrArgChange: 300, refetchOnFocus: false };
+const STATIC_DATA_OPTIONS = { refetchOnMountOrArgChange: 300, refetchOnFocus: false };
 
 interface Places {
   places: Place[] | undefined;
@@ -15,7 +15,7 @@ interface Places {
 }
 
 export function usePlaces(): Places {
-  const query = useListPlacesQuery(undefined, RARELY_CHANGING);
+  const query = useListPlacesQuery(undefined, STATIC_DATA_OPTIONS);
   return {
     places: query.data?.items,
     loadState: getLoadState(query),
@@ -23,7 +23,7 @@ export function usePlaces(): Places {
 }
 
 export function useCities(): City[] | undefined {
-  return useListCitiesQuery(undefined, RARELY_CHANGING).data?.items;
+  return useListCitiesQuery(undefined, STATIC_DATA_OPTIONS).data?.items;
 }
 
 /** Whether no city's service area comes within `marginKm` of `point`. False until that is known. */

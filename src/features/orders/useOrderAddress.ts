@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Order } from "@/api/generated/endpoints";
 import { useDevice } from "@/device/DeviceContext";
-import { useShowToast } from "@/hooks/ToastProvider";
+import { useCopyFallback } from "@/hooks/useCopyFallback";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useLanguage, useScriptConverter } from "@/i18n/languages";
 
@@ -17,7 +17,7 @@ interface OrderAddress {
 export function useOrderAddress(order: Order): OrderAddress {
   const { t } = useTranslation();
   const device = useDevice();
-  const showToast = useShowToast();
+  const offerCopy = useCopyFallback();
   const copyText = useCopyText();
   const language = useLanguage();
   const convertScript = useScriptConverter();
@@ -33,10 +33,7 @@ export function useOrderAddress(order: Order): OrderAddress {
     try {
       await device.openMaps(point, label ?? "");
     } catch {
-      showToast({
-        message: t("orders.address.mapsFailed"),
-        action: { label: t("common.copy"), onPress: copyAddress },
-      });
+      offerCopy(t("orders.address.mapsFailed"), copyAddress);
     }
   }
 

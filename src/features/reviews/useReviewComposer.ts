@@ -12,7 +12,11 @@ import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { flushPersistedSlices } from "@/store/persistence";
-import { draftChanged, draftDeleted, EMPTY_DRAFT } from "@/store/reviewDraftsSlice";
+import {
+  reviewDraftChanged,
+  reviewDraftDeleted,
+  EMPTY_REVIEW_DRAFT,
+} from "@/store/reviewDraftsSlice";
 
 export const REVIEW_LIMITS = CONSTRAINTS.ReviewInput;
 
@@ -24,7 +28,7 @@ export function useReviewComposer(
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
   const { stars, comment, photo } = useAppSelector(
-    (state) => state.reviewDrafts.byOrderId[orderId] ?? EMPTY_DRAFT,
+    (state) => state.reviewDrafts.byOrderId[orderId] ?? EMPTY_REVIEW_DRAFT,
   );
   const [createReview, { isLoading, error }] = useCreateReviewMutation();
   const [isPublished, setIsPublished] = useState(false);
@@ -43,7 +47,8 @@ export function useReviewComposer(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && dispatch(draftChanged({ orderId, ...values })),
+        callback: ({ values, name }) =>
+          name && dispatch(reviewDraftChanged({ orderId, ...values })),
       }),
     [dispatch, orderId, subscribe],
   );
@@ -54,10 +59,10 @@ export function useReviewComposer(
       reviewInput: { order_id: orderId, photo_url: photo.photoUrl, ...values },
     });
     if (hasFailureCode(result.error, "photo_not_available"))
-      dispatch(draftChanged({ orderId, photo: null }));
+      dispatch(reviewDraftChanged({ orderId, photo: null }));
     if (result.error) return;
     setIsPublished(true);
-    dispatch(draftDeleted(orderId));
+    dispatch(reviewDraftDeleted(orderId));
     void dispatch(flushPersistedSlices("reviewDrafts"));
     showSuccess(t("reviews.composer.published"));
   });

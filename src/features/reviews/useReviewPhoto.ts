@@ -2,7 +2,11 @@ import { useCamera } from "@/features/photos/useCamera";
 import { usePhotoUpload, type UploadStatus } from "@/hooks/usePhotoUpload";
 import { useUploadResumption } from "@/hooks/useUploadResumption";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { draftChanged, draftPhotoUploaded, type DraftPhoto } from "@/store/reviewDraftsSlice";
+import {
+  reviewDraftChanged,
+  reviewPhotoUploaded,
+  type DraftPhoto,
+} from "@/store/reviewDraftsSlice";
 
 export interface ReviewPhoto {
   photo: DraftPhoto | null;
@@ -19,14 +23,14 @@ export function useReviewPhoto(orderId: string, wasInterrupted: boolean): Review
   const photo = useAppSelector((state) => state.reviewDrafts.byOrderId[orderId]?.photo ?? null);
 
   async function uploadDraftPhoto(newPhoto: DraftPhoto): Promise<void> {
-    dispatch(draftChanged({ orderId, photo: newPhoto }));
+    dispatch(reviewDraftChanged({ orderId, photo: newPhoto }));
     const result = await uploadPhoto({
       path: "/reviews/photo",
       fileUri: newPhoto.fileUri,
       fields: { captured_at: newPhoto.capturedAt },
     });
     const photoUrl = result?.photoUrl;
-    if (photoUrl) dispatch(draftPhotoUploaded({ orderId, fileUri: newPhoto.fileUri, photoUrl }));
+    if (photoUrl) dispatch(reviewPhotoUploaded({ orderId, fileUri: newPhoto.fileUri, photoUrl }));
   }
 
   const camera = useCamera({

@@ -4,7 +4,7 @@ import { deferRevocation } from "@/store/revocationThunks";
 import { endSession } from "@/store/sessionThunks";
 import { withTimeout } from "@/utils/withTimeout";
 
-const REVOCATION_TIMEOUT_MS = 3000;
+const SIGN_OUT_TIMEOUT_MS = 3000;
 
 /** Signs out on this phone even when the server cannot be told, and tells it later. */
 export function useSignOut(): { signOut(): Promise<void>; isSigningOut: boolean } {
@@ -12,7 +12,7 @@ export function useSignOut(): { signOut(): Promise<void>; isSigningOut: boolean 
   const [revokeSession, { isLoading }] = useSignOutMutation();
 
   async function signOut(): Promise<void> {
-    const result = await withTimeout(revokeSession(), REVOCATION_TIMEOUT_MS);
+    const result = await withTimeout(revokeSession(), SIGN_OUT_TIMEOUT_MS);
     if (!result || result.error) await dispatch(deferRevocation());
     await dispatch(endSession());
   }

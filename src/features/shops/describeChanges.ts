@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { ShopChanges, ShopFields, Weekday, WeeklyHours } from "@/api/generated/endpoints";
-import { formatDayHours, formatWeeklyHours, WEEKDAYS } from "@/features/hours/weeklyHours";
+import { formatDayHours, formatWeeklyHours, listWeekdayRuns } from "@/features/hours/weeklyHours";
 import { estimateDistanceKm } from "@/utils/geography";
 import { formatPhone } from "@/utils/phone";
 
@@ -17,22 +17,16 @@ function describeDayChanges(
   oldHours: WeeklyHours,
   newHours: WeeklyHours,
 ): ChangeRow[] {
-  const runs: { first: Weekday; last: Weekday; oldValue: string; newValue: string }[] = [];
-  for (const weekday of WEEKDAYS) {
-    const oldValue = formatDayHours(t, oldHours[weekday]);
-    const newValue = formatDayHours(t, newHours[weekday]);
-    const lastRun = runs.at(-1);
-    if (lastRun?.oldValue === oldValue && lastRun.newValue === newValue) lastRun.last = weekday;
-    else runs.push({ first: weekday, last: weekday, oldValue, newValue });
-  }
-  return runs
-    .filter((run) => run.oldValue !== run.newValue)
-    .map(({ first, last, ...values }) => ({
-      label: [...new Set([first, last])]
-        .map((weekday) => t(`shops.weekdays.${weekday}`))
-        .join(" – "),
-      ...values,
-    }));
+  const formatOld = (weekday: Weekday) => formatDayHours(t, oldHours[weekday]);
+  const formatNew = (weekday: Weekday) => formatDayHours(t, newHours[weekday]);
+  const formatName = (weekday: Weekday) => t(`shops.weekdays.${weekday}`);
+  return listWeekdayRuns((weekday) => `${formatOld(weekday)}>${formatNew(weekday)}`)
+    .map(({ first, last }) => ({
+      label: first === last ? formatName(first) : `${formatName(first)} – ${formatName(last)}`,
+      oldValue: formatOld(first),
+      newValue: formatNew(first),
+    }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }
 
 /** The old value beside the new one. `previous` is null for a new shop, whose card has its name and type. */

@@ -13,6 +13,7 @@ import type {
 import { createWeeklyHoursSchema } from "@/features/hours/hoursEditing";
 import { createTextSchema } from "@/hooks/createTextSchema";
 import { coordinatesSchema, type Coordinates } from "@/utils/geography";
+import { isSameValue } from "@/utils/isSameValue";
 import { DEFAULT_PHONE_PREFIX, formatPhone, parsePhoneInput } from "@/utils/phone";
 import { SHOP_TYPES } from "./shopTypes";
 
@@ -83,8 +84,7 @@ export function createShopResolver(t: TFunction): Resolver<ShopFormValues, unkno
 
 /** Leaves out what the user did not change, so that it cannot replace a newer value. */
 export function omitUnchanged(changes: ShopChanges, original: ShopFields): ShopChanges {
-  const isChanged = (key: keyof ShopFields): boolean =>
-    JSON.stringify(changes[key]) !== JSON.stringify(original[key]);
+  const isChanged = (key: keyof ShopFields): boolean => !isSameValue(changes[key], original[key]);
   const keys = (Object.keys(changes) as (keyof ShopFields)[]).filter((key) =>
     key === "lat" || key === "lng" ? isChanged("lat") || isChanged("lng") : isChanged(key),
   );

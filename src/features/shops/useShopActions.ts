@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { Shop } from "@/api/generated/endpoints";
 import { useDevice } from "@/device/DeviceContext";
-import { useShowToast } from "@/hooks/ToastProvider";
+import { useCopyFallback } from "@/hooks/useCopyFallback";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useScriptConverter } from "@/i18n/languages";
 import { formatShopAddress } from "./formatShop";
@@ -15,7 +15,7 @@ export function useShopActions(shop: Shop): ShopActions {
   const { t } = useTranslation();
   const convertScript = useScriptConverter();
   const device = useDevice();
-  const showToast = useShowToast();
+  const offerCopy = useCopyFallback();
   const copyText = useCopyText();
   const { name, lat, lng } = shop;
 
@@ -31,10 +31,7 @@ export function useShopActions(shop: Shop): ShopActions {
     try {
       await device.openMaps({ lat, lng }, name);
     } catch {
-      showToast({
-        message: t("shops.mapsFailed"),
-        action: { label: t("common.copy"), onPress: copyAddress },
-      });
+      offerCopy(t("shops.mapsFailed"), copyAddress);
     }
   }
 

@@ -14,10 +14,11 @@ import { useCloseWhenDone } from "@/hooks/useCloseWhenDone";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch } from "@/store/hooks";
 import { workerDraftFieldsCleared, type WorkerFormValues } from "@/store/workerDraftSlice";
+import { isSameValue } from "@/utils/isSameValue";
 import { SECTION_FIELDS, type WorkerSection } from "./sections";
 import { useWorkerDraft } from "./useWorkerDraft";
 import { useWorkerForm } from "./useWorkerForm";
-import { isSameValue, pickFields, toProfileFields } from "./workerForm";
+import { pickFields, toProfileFields } from "./workerForm";
 
 interface SectionEditor extends FormFlow<WorkerFormValues, unknown> {
   hasUnsavedChanges: boolean;

@@ -3,8 +3,9 @@ import type { OwnWorkerProfile } from "@/api/generated/endpoints";
 import { useLanguage } from "@/i18n/languages";
 import { useAppSelector } from "@/store/hooks";
 import type { WorkerFormValues } from "@/store/workerDraftSlice";
+import { isSameValue } from "@/utils/isSameValue";
 import { SECTION_FIELDS, type WorkerSection } from "./sections";
-import { isSameValue, toFormValues } from "./workerForm";
+import { toFormValues } from "./workerForm";
 
 interface WorkerDraft {
   /** Only the fields that the user has edited. */

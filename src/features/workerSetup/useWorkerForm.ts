@@ -9,8 +9,9 @@ import {
   type WorkerField,
   type WorkerFormValues,
 } from "@/store/workerDraftSlice";
+import { isSameValue } from "@/utils/isSameValue";
 import { detectLanguage } from "./detectLanguage";
-import { createWorkerFormSchema, isSameValue } from "./workerForm";
+import { createWorkerFormSchema } from "./workerForm";
 
 export type WorkerFormControl = Control<WorkerFormValues, unknown, unknown>;
 

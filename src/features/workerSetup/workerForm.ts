@@ -9,11 +9,6 @@ import type { WorkerField, WorkerFormValues } from "@/store/workerDraftSlice";
 
 export const PROFILE_LIMITS = CONSTRAINTS.WorkerProfileInput;
 
-/** For JSON values whose keys have a fixed order, as those of the form do. */
-export function isSameValue(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 /** Without `profile`, the values that a new worker starts with. */
 export function toFormValues(
   profile: OwnWorkerProfile | undefined,
