@@ -2,11 +2,12 @@ import { defineTemplate } from "../../http/pages/defineTemplate.ts";
 import { PAGE_TEXTS, type PageLocale, type PageTexts } from "../../http/pages/locales.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
 
+/** Abbreviated, so that all four fit a 320 px screen. */
 const LOCALE_NAMES: Record<PageLocale, string> = {
-  uz: "Oʻzbekcha",
-  "uz-Cyrl": "Ўзбекча",
-  ru: "Русский",
-  en: "English",
+  uz: "Oʻzb",
+  "uz-Cyrl": "Ўзб",
+  ru: "Рус",
+  en: "Eng",
 };
 
 type StorePagePath = keyof PageTexts["titles"];
