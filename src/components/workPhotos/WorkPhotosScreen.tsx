@@ -44,7 +44,7 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
       }
       footer={
         <Button
-          label={t("photos.take")}
+          label={t(upload.canRetry ? "photos.retake" : "photos.take")}
           icon={Camera}
           isDisabled={!photos || isFull}
           isLoading={uploadStatus.progress !== undefined}

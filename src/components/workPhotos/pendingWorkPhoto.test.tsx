@@ -53,6 +53,11 @@ describe("a work photo whose upload failed", () => {
     expect(screen.getByText(/within 10 minutes of taking it/)).toBeOnTheScreen();
   });
 
+  it("turns the camera button into Retake, because a new photo replaces it", async () => {
+    await failUpload();
+    expect(screen.getByRole("button", { name: "Retake" })).toBeOnTheScreen();
+  });
+
   it("is reported as not added when the restart comes too late", async () => {
     const device = await failUpload();
     device.uploadPhoto.mockResolvedValue(buildRefusal(422, "photo_stale"));
