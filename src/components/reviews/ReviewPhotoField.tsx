@@ -1,7 +1,7 @@
 import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
+import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
 import { GradientFill } from "@/components/ui/GradientFill";
@@ -28,23 +28,23 @@ export function ReviewPhotoField({
       <UploadFeedback status={uploadStatus} onRetry={retryUpload} onRetake={takePhoto} />
       {photo ? (
         <>
-          <Photo
-            url={photo.fileUri}
-            label={t("reviews.composer.preview")}
-            style={{ aspectRatio: 3 / 2, borderRadius: CARD_RADIUS }}
-          />
-          <XStack alignItems="center" gap={GAP}>
-            <Text variant="caption" flex={1}>
-              {t("reviews.composer.publicNote")}
-            </Text>
-            <Button
-              label={t("photos.retake")}
-              icon={Camera}
-              variant="soft"
-              size="small"
-              onPress={takePhoto}
+          <YStack>
+            <Photo
+              url={photo.fileUri}
+              label={t("reviews.composer.preview")}
+              style={{ aspectRatio: 3 / 2, borderRadius: CARD_RADIUS }}
             />
-          </XStack>
+            <YStack position="absolute" right={GAP} bottom={GAP}>
+              <Button
+                label={t("photos.retake")}
+                icon={Camera}
+                variant="outline"
+                size="small"
+                onPress={takePhoto}
+              />
+            </YStack>
+          </YStack>
+          <Text variant="caption">{t("reviews.composer.publicNote")}</Text>
         </>
       ) : (
         <Touchable onPress={takePhoto}>

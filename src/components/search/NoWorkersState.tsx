@@ -7,6 +7,7 @@ import { WorkerFaces } from "@/components/sharing/WorkerFaces";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Heading, Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { formatWorkerCount } from "@/features/search/useTradeCounts";
 import type { WorkerSearch } from "@/features/search/useWorkerSearch";
@@ -22,10 +23,11 @@ interface NoWorkersStateProps {
 export function NoWorkersState({ trade, search }: NoWorkersStateProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isShort = useIsShortScreen();
+  const isNarrow = useIsNarrowScreen();
+  const isSmall = useIsShortScreen() || isNarrow;
   const { radius, widerRadius, widerCount, isAvailableOnly, isTopRatedOnly } = search;
   const mayFindWider = widerRadius !== undefined && widerCount !== 0;
-  const size = isShort ? "small" : "large";
+  const size = isSmall ? "small" : "large";
 
   function getMessage(): string {
     if (widerCount)
@@ -64,10 +66,10 @@ export function NoWorkersState({ trade, search }: NoWorkersStateProps): ReactEle
   }
 
   return (
-    <YStack gap={isShort ? 8 : 12} paddingTop={isShort ? 4 : 32}>
-      <YStack alignItems="center" gap={isShort ? 4 : 10} marginBottom={isShort ? 6 : 12}>
-        <WorkerFaces size={isShort ? 44 : 76} />
-        <Heading variant={isShort ? "subtitle" : "title"} textAlign="center">
+    <YStack gap={isSmall ? 8 : 12} paddingTop={isSmall ? 4 : 32}>
+      <YStack alignItems="center" gap={isSmall ? 4 : 10} marginBottom={isSmall ? 6 : 12}>
+        <WorkerFaces size={isSmall ? 44 : 76} />
+        <Heading variant={isSmall ? "subtitle" : "title"} textAlign="center">
           {t("search.empty.title", { radius })}
         </Heading>
         <Text color="$textSecondary" textAlign="center">

@@ -82,7 +82,7 @@ export function BottomSheet({
         borderTopRightRadius={SHEET_RADIUS}
       >
         <YStack height={HANDLE_AREA_HEIGHT} alignItems="center" justifyContent="center">
-          <YStack width={40} height={5} borderRadius={3} backgroundColor="$border" />
+          <YStack width={40} height={5} borderRadius={3} backgroundColor="$strongBorder" />
         </YStack>
         <Sheet.ScrollView
           {...scrollProps}

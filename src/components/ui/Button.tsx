@@ -18,7 +18,7 @@ const VARIANTS: Record<
 > = {
   primary: { foreground: "onBrand" },
   soft: { foreground: "accent", background: "accentSoft" },
-  outline: { foreground: "textPrimary", background: "card", border: "border" },
+  outline: { foreground: "textPrimary", background: "card", border: "strongBorder" },
   danger: { foreground: "danger", background: "dangerSoft" },
   emergency: { foreground: "card", background: "danger" },
   plain: { foreground: "textPrimary" },

@@ -39,6 +39,7 @@ export function OptionList<Value extends string>({
                 minHeight={60}
                 flexDirection="row"
                 alignItems="center"
+                borderColor="$strongBorder"
                 {...(isSelected && {
                   borderWidth: 2,
                   paddingHorizontal: 15,

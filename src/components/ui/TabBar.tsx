@@ -40,7 +40,9 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
         locations={[0, 0.55]}
         style={styles.fade}
       />
-      <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <View
+        style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.strongBorder }]}
+      >
         <View
           role="tablist"
           style={styles.tabs}

@@ -25,7 +25,7 @@ export function WorkerStats({ worker, details }: WorkerStatsProps): ReactElement
   }
 
   return (
-    <XStack gap={8} flexWrap="wrap" justifyContent="space-around" marginTop={4}>
+    <XStack gap={4} marginTop={4}>
       {worker.rating_avg === null ? (
         <Stat value={t("workers.new")} label={t("workers.noReviews")} />
       ) : (
@@ -59,14 +59,21 @@ interface StatProps {
 function Stat({ value, label, icon }: StatProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
   return (
-    <YStack accessible alignItems="center">
-      <XStack alignItems="center" gap={4}>
+    <YStack accessible flex={1} alignItems="center">
+      <XStack maxWidth="100%" alignItems="center" gap={4}>
         {icon}
-        <Text variant="title" fontSize={isNarrow ? 19 : 22} letterSpacing={0.2}>
+        <Text
+          variant="title"
+          fontSize={isNarrow ? 17 : 22}
+          letterSpacing={0.2}
+          flexShrink={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </Text>
       </XStack>
-      <Text variant="caption" fontSize={isNarrow ? 12 : 13}>
+      <Text variant="caption" fontSize={isNarrow ? 12 : 13} textAlign="center">
         {label}
       </Text>
     </YStack>
