@@ -1,7 +1,14 @@
 import type { Page } from "@playwright/test";
 import { createOrder, createUser, createWorker, type TestUser } from "./support/api";
-import { expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { openConsole, openSettingsRow } from "./support/moderation";
+import {
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  openSettingsRow,
+  test,
+} from "./support/app";
+import { openConsole } from "./support/moderation";
 
 // The worker's and the moderator's screens that the tests of their flows do not check.
 

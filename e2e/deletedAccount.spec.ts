@@ -1,6 +1,6 @@
 import { createOrder, createUser, createWorker, deleteAccount, signIn } from "./support/api";
-import { expect, getButton, getText, launchApp, test } from "./support/app";
-import { findCard, openConsole, openSettingsRow } from "./support/moderation";
+import { expect, getButton, getText, launchApp, openSettingsRow, test } from "./support/app";
+import { findCard, openConsole } from "./support/moderation";
 
 test("a moderator suspends the number of a reported worker who deleted the account", async ({
   page,

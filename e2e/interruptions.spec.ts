@@ -5,11 +5,12 @@ import {
   createUser,
   createWorker,
   deleteAccount,
+  fetchIllustration,
+  uploadPhoto,
   type TestUser,
 } from "./support/api";
-import { expect, getButton, getText, launchApp, openTab, test } from "./support/app";
+import { expect, getButton, getText, launchApp, openLink, openTab, test } from "./support/app";
 import { createDecision } from "./support/moderation";
-import { fetchIllustration, openLink, uploadPhoto } from "./support/sharing";
 
 const NOTE = "The boiler leaks";
 

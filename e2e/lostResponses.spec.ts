@@ -1,8 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import { createOrder, createReview, createUser, createWorker, PLACES } from "./support/api";
-import { expect, getButton, getText, launchApp, openTab, test } from "./support/app";
+import { expect, getButton, getText, launchApp, openLink, openTab, test } from "./support/app";
 import { findCard, getModerator, openConsole } from "./support/moderation";
-import { openLink } from "./support/sharing";
 
 /** The server handles the next write to `url`, and the app gets a network error. */
 async function loseNextResponse(page: Page, url: RegExp) {

@@ -1,7 +1,15 @@
 import type { Page } from "@playwright/test";
 import { createReview, createUser, createWorker, PLACES } from "./support/api";
-import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { findCard, getModerator, openConsole, openSettingsRow } from "./support/moderation";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  openSettingsRow,
+  test,
+} from "./support/app";
+import { findCard, getModerator, openConsole } from "./support/moderation";
 
 // No other test creates carpenters, so the first page of results holds this file's workers.
 const createCarpenter = () => createWorker({ trades: ["carpenter", "plumber"] });

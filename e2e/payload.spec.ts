@@ -2,9 +2,15 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import type { Page } from "@playwright/test";
 import { API_URL } from "./support/addresses";
-import { createOrder, createUser, createWorker, type TestUser } from "./support/api";
+import {
+  createOrder,
+  createUser,
+  createWorker,
+  fetchIllustration,
+  uploadPhoto,
+  type TestUser,
+} from "./support/api";
 import { expect, getButton, getText, launchApp, test } from "./support/app";
-import { fetchIllustration, uploadPhoto } from "./support/sharing";
 
 const MAX_BYTES = 80_000;
 const WORKER_COUNT = 9;

@@ -7,8 +7,15 @@ import {
   PLACES,
   readLastCode,
 } from "./support/api";
-import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { openSettingsRow } from "./support/moderation";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  openSettingsRow,
+  test,
+} from "./support/app";
 
 async function enterCode(page: Page, phone: string) {
   await getButton(page, "Get the code").click();

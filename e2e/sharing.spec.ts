@@ -1,6 +1,14 @@
 import type { Page } from "@playwright/test";
 import { API_URL } from "./support/addresses";
-import { createPhone, createReview, createUser, createWorker, readLastCode } from "./support/api";
+import {
+  createPhone,
+  createReview,
+  createUser,
+  createWorker,
+  fetchIllustration,
+  readLastCode,
+  uploadPhoto,
+} from "./support/api";
 import {
   expect,
   expectAccessible,
@@ -8,9 +16,9 @@ import {
   getText,
   launchApp,
   listDeviceEvents,
+  openLink,
   test,
 } from "./support/app";
-import { fetchIllustration, openLink, uploadPhoto } from "./support/sharing";
 
 async function signUp(page: Page, name: string) {
   const phone = createPhone();

@@ -1,7 +1,15 @@
 import type { Page } from "@playwright/test";
 import { createUser, type TestUser } from "./support/api";
-import { expect, expectAccessible, getButton, getText, launchApp, test } from "./support/app";
-import { getModerator, openSettingsRow } from "./support/moderation";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  launchApp,
+  openSettingsRow,
+  test,
+} from "./support/app";
+import { getModerator } from "./support/moderation";
 
 /** A bundled shop, which has no phone or hours. */
 const REAL_SHOP = { name: "Oʻrikzor qurilish bozori", position: { lat: 41.2879, lng: 69.1512 } };

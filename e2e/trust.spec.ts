@@ -14,16 +14,11 @@ import {
   getButton,
   getText,
   launchApp,
+  openSettingsRow,
   openTab,
   test,
 } from "./support/app";
-import {
-  createDecision,
-  findCard,
-  getModerator,
-  openConsole,
-  openSettingsRow,
-} from "./support/moderation";
+import { createDecision, findCard, getModerator, openConsole } from "./support/moderation";
 
 // No other test creates welders, so the first page of results holds this file's workers.
 const WELDER_PROFILE = {

@@ -1,8 +1,14 @@
 import { ENUMS } from "@/api/generated/constraints";
 import { API_URL } from "../support/addresses";
-import { createReview, createUser, createWorker, PLACES } from "../support/api";
-import { getButton, getText } from "../support/app";
-import { fetchIllustration, openLink, uploadPhoto } from "../support/sharing";
+import {
+  createReview,
+  createUser,
+  createWorker,
+  fetchIllustration,
+  PLACES,
+  uploadPhoto,
+} from "../support/api";
+import { getButton, getText, openLink } from "../support/app";
 import {
   defineScene,
   EMPTY_PAGE,

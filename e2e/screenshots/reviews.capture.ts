@@ -1,6 +1,12 @@
-import { createOrder, createReview, createUser, createWorker } from "../support/api";
-import { getButton, getText } from "../support/app";
-import { fetchIllustration, openLink, uploadPhoto } from "../support/sharing";
+import {
+  createOrder,
+  createReview,
+  createUser,
+  createWorker,
+  fetchIllustration,
+  uploadPhoto,
+} from "../support/api";
+import { getButton, getText, openLink } from "../support/app";
 import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 const ORDER_URL = /\/orders\/[\w-]{36}$/;

@@ -70,6 +70,19 @@ export async function openTab(page: Page, user: { token: string }, name: "Orders
   await page.getByRole("tab", { name }).click();
 }
 
+export async function openSettingsRow(page: Page, name: string | RegExp) {
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await getButton(page, name).click();
+}
+
+/** Hands `url` to the app, as the phone does when a link is tapped or a QR code is scanned. */
+export function openLink(page: Page, url: string) {
+  return page.evaluate(
+    (detail) => void window.dispatchEvent(new CustomEvent("preview:link", { detail })),
+    url,
+  );
+}
+
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }

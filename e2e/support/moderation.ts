@@ -6,7 +6,7 @@ import type {
 } from "@/api/generated/endpoints";
 import { DEMO_LOGINS } from "../../server/dev/demo/logins";
 import { signIn } from "./api";
-import { expect, getButton, launchApp } from "./app";
+import { expect, launchApp, openSettingsRow } from "./app";
 
 let moderator: ReturnType<typeof signIn> | undefined;
 
@@ -24,11 +24,6 @@ export async function createDecision(
 ) {
   const input = { action, target_type, target_id, reason };
   return (await getModerator()).callApi("POST", "/moderation/decisions", input);
-}
-
-export async function openSettingsRow(page: Page, name: string | RegExp) {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await getButton(page, name).click();
 }
 
 export async function openConsole(page: Page) {
