@@ -1,28 +1,22 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { MapFrame } from "@/components/ui/MapFrame";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SearchField } from "@/components/ui/SearchField";
 import { Text } from "@/components/ui/Text";
-import { useBottomInset } from "@/components/ui/useBottomInset";
 import type { MapViewProps } from "@/device/types";
 import { usePointSelection, type PickedPoint } from "@/features/location/usePointSelection";
 import { useScriptConverter } from "@/i18n/languages";
-import { BRAND_GRADIENT, TILE_GRADIENTS } from "@/theme/colors";
+import { BRAND_GRADIENT } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import type { Coordinates } from "@/utils/geography";
-import { AddressResults } from "./AddressResults";
-import { NoAddressState } from "./NoAddressState";
+import { PointSearchOverlay } from "./PointSearchOverlay";
 
 interface PointPickerProps {
   title: string;
@@ -49,7 +43,7 @@ export function PointPicker({
 }: PointPickerProps): ReactElement {
   const { t } = useTranslation();
   const convertScript = useScriptConverter();
-  const bottomInset = useBottomInset();
+
   const selection = usePointSelection(initialPoint);
   const { picked, query, setQuery, addressSearch } = selection;
   const isSearching = addressSearch.status !== "idle";
@@ -114,38 +108,11 @@ export function PointPicker({
         </YStack>
       </View>
       {isSearching && (
-        <YStack position="absolute" inset={0} backgroundColor="$background">
-          <KeyboardAwareScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: GAP,
-              paddingHorizontal: GUTTER,
-              paddingBottom: bottomInset,
-            }}
-          >
-            {addressSearch.status === "unavailable" ? (
-              <EmptyState
-                icon={CloudOff}
-                gradient={TILE_GRADIENTS.slate}
-                title={t("common.errorTitle")}
-                message={t("location.addressSearchUnavailable")}
-                isCompact
-              >
-                <Button
-                  label={t("location.map.choose")}
-                  icon={MapIcon}
-                  size="small"
-                  onPress={closeSearch}
-                />
-              </EmptyState>
-            ) : (
-              <AddressResults search={addressSearch} onSelect={selection.selectAddress} />
-            )}
-            {addressSearch.status === "loaded" && addressSearch.addresses.length === 0 && (
-              <NoAddressState onChooseOnMap={closeSearch} />
-            )}
-          </KeyboardAwareScrollView>
-        </YStack>
+        <PointSearchOverlay
+          search={addressSearch}
+          onSelect={selection.selectAddress}
+          onClose={closeSearch}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
-import { Image } from "expo-image";
 import type { ReactElement, ReactNode } from "react";
 import { XStack } from "tamagui";
+import { Logo } from "@/components/ui/Logo";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { TOUCH_TARGET } from "@/theme/metrics";
@@ -12,11 +12,7 @@ export function BrandBar({ children }: { children?: ReactNode }): ReactElement {
 
   return (
     <XStack minHeight={TOUCH_TARGET} alignItems="center" gap={8}>
-      <Image
-        source={require("../../../assets/logo.png")}
-        accessibilityLabel=""
-        style={{ width: logoSize, height: logoSize }}
-      />
+      <Logo size={logoSize} />
       <Text variant="subtitle" color="$onBrand" flex={1} maxFontSizeMultiplier={1}>
         Yaqin Usta
       </Text>

@@ -1,10 +1,10 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { HeroScreen } from "@/components/ui/HeroScreen";
+import { Logo } from "@/components/ui/Logo";
 import { Heading, Text } from "@/components/ui/Text";
 import { toLocale, useLanguageChoice } from "@/i18n/languages";
 import { useAppDispatch } from "@/store/hooks";
@@ -32,11 +32,7 @@ export function LanguageScreen(): ReactElement {
           gap={8}
           paddingVertical={Math.max(0, (spareHeight - logoSize) / 2.5)}
         >
-          <Image
-            source={require("../../../assets/logo.png")}
-            accessibilityLabel=""
-            style={{ width: logoSize, height: logoSize }}
-          />
+          <Logo size={logoSize} />
           <Heading level={1} variant={spareHeight > 0 ? "display" : "title"} color="$onBrand">
             Yaqin Usta
           </Heading>

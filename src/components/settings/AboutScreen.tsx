@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Globe from "lucide-react-native/icons/globe";
 import MapIcon from "lucide-react-native/icons/map";
@@ -7,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { XStack, YStack } from "tamagui";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { Logo } from "@/components/ui/Logo";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Heading, Text } from "@/components/ui/Text";
@@ -30,11 +30,7 @@ export function AboutScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t("settings.about.title")} />}>
       <BrandSurface gap={GAP} padding={16} borderRadius={CARD_RADIUS}>
         <XStack alignItems="center" gap={GAP}>
-          <Image
-            source={require("../../../assets/logo.png")}
-            accessibilityLabel=""
-            style={{ width: 52, height: 52 }}
-          />
+          <Logo size={52} />
           <YStack flex={1}>
             <Text variant="title" color="$onBrand">
               Yaqin Usta

@@ -6,6 +6,7 @@ import { YStack } from "tamagui";
 import type { PagedListState } from "@/hooks/usePagedList";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";
+import { isSameValue } from "@/utils/isSameValue";
 import { FailureBanner } from "./Banner";
 import { DoubleTapGuard, GuardedRow } from "./DoubleTapGuard";
 import { ErrorState } from "./ErrorState";
@@ -40,8 +41,7 @@ const Row = memo(
     return <GuardedRow style={{ paddingBottom: GAP }}>{renderItem(item)}</GuardedRow>;
   },
   (previous, next) =>
-    previous.renderItem === next.renderItem &&
-    JSON.stringify(previous.item) === JSON.stringify(next.item),
+    previous.renderItem === next.renderItem && isSameValue(previous.item, next.item),
 );
 
 /** A list with its loading, empty, error and offline states, pull to refresh and paging. */
