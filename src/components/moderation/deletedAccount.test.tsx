@@ -61,5 +61,5 @@ it("lists the block of a deleted account as still in force", async () => {
   await renderApp({ routes: { "GET /blocks": buildPage([block]) } });
   await pressControl("tab", "Settings");
   await pressButton(/^Blocked/);
-  expect(await screen.findByText("The block still applies to their number")).toBeOnTheScreen();
+  expect(await screen.findByText("Their number stays blocked")).toBeOnTheScreen();
 });
