@@ -131,3 +131,9 @@ it("refuses to start while Redis is down", async () => {
   expect(await server.exitCode).toBe(1);
   expect(server.getOutput()).toContain("Cannot connect to REDIS_URL");
 });
+
+it("lists an empty S3 object, which is an entry of the deletion log", async () => {
+  const storage = await startS3Storage();
+  await storage.writeFile("erased-1", Buffer.alloc(0));
+  expect(await storage.listFileNames()).toContain("erased-1");
+});
