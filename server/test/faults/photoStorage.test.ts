@@ -1,6 +1,6 @@
 import { expect, it, vi } from "vitest";
 import { DAY_MS } from "../../src/domain/time.ts";
-import { purgePhotos } from "../../src/features/photos/service.ts";
+import { purgePhotos } from "../../src/features/photos/purgeService.ts";
 import { receiveCode } from "../accountFactories.ts";
 import { createUser, type TestUser } from "../factories.ts";
 import { createParties, createReview, uploadReviewPhoto } from "../orderFactories.ts";

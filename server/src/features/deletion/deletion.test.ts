@@ -13,7 +13,7 @@ import { getFailure, getIds } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { connectSocket } from "../../../test/testSocket.ts";
 import { createSession } from "../auth/sessionService.ts";
-import { purgePhotos } from "../photos/service.ts";
+import { purgePhotos } from "../photos/purgeService.ts";
 
 const server = setUpTestServer();
 

@@ -3,7 +3,7 @@ import type { Context } from "../../context.ts";
 import { SECOND_MS } from "../../domain/time.ts";
 import { selectAccount, selectUserIdByPhone } from "../account/repository.ts";
 import { redeemCode, runWithVerifiedCode } from "../auth/codeService.ts";
-import { purgePhotos } from "../photos/service.ts";
+import { purgePhotos } from "../photos/purgeService.ts";
 import { eraseAccount } from "./erasureService.ts";
 import { logDeletion } from "./logService.ts";
 

@@ -19,7 +19,7 @@ import { createOrder, createParties, createReview } from "../../../test/orderFac
 import { getFailure } from "../../../test/responses.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { addMilliseconds } from "../../domain/time.ts";
-import { purgePhotos } from "../photos/service.ts";
+import { purgePhotos } from "../photos/purgeService.ts";
 import { MAX_WORK_PHOTO_COUNT } from "../profiles/schemas.ts";
 
 const server = setUpTestServer();

@@ -2,7 +2,7 @@ import type { Context } from "../../context.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { ApiError } from "../../domain/errors.ts";
 import { getPhotoIdFromFileName, getPhotoIdFromUrl } from "../photos/photoFiles.ts";
-import { readStoredFile } from "../photos/service.ts";
+import { readStoredFile } from "../photos/storageService.ts";
 import { selectSnapshotPhotoId } from "../reports/readRepository.ts";
 import type { NewEntry } from "../reports/repository.ts";
 import type { Report, ReportInput } from "../reports/schemas.ts";

@@ -4,7 +4,7 @@ import { createUser, createWorker, TASHKENT } from "../../../test/factories.ts";
 import { createParties, createReview } from "../../../test/orderFactories.ts";
 import { createTestSettings, setUpTestServer } from "../../../test/testServer.ts";
 import { updateAccount } from "../account/repository.ts";
-import { PHOTO_SIZES } from "../photos/resizeService.ts";
+import { PHOTO_SIZES } from "../photos/downloadService.ts";
 import { updateWorkerProfile } from "../workers/repository.ts";
 
 const PUBLIC_URL = "https://usta.example";

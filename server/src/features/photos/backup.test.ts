@@ -6,7 +6,7 @@ import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS } from "../../domain/time.ts";
 import { acquirePurgeLock, releasePurgeLock, selectAllPhotos } from "./backupRepository.ts";
 import { reconcilePhotos } from "./reconcileService.ts";
-import { purgePhotos } from "./service.ts";
+import { purgePhotos } from "./purgeService.ts";
 
 const ORPHAN_NAME = `${"0".repeat(32)}.jpg`;
 

@@ -3,7 +3,7 @@ import { expect, it, vi } from "vitest";
 import { createImage, createUser } from "../../../test/factories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { DAY_MS } from "../../domain/time.ts";
-import { purgePhotos } from "./service.ts";
+import { purgePhotos } from "./purgeService.ts";
 
 const server = setUpTestServer();
 

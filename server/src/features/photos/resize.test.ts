@@ -5,7 +5,7 @@ import { createImage, createUser } from "../../../test/factories.ts";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { getPhotoIdFromUrl } from "./photoFiles.ts";
 import { updatePhotoState } from "./repository.ts";
-import { PHOTO_SIZES } from "./resizeService.ts";
+import { PHOTO_SIZES } from "./downloadService.ts";
 
 const RELEASED_PHOTOS = new URL("../../../test/upgrade/release-7447781/photos/", import.meta.url);
 const START_OF_SCAN = Buffer.from([0xff, 0xda]);

@@ -2,9 +2,8 @@ import path from "node:path";
 import { z } from "zod";
 import { DAY_MS, SECOND_MS } from "../../domain/time.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
-import { readResizedPhoto } from "./resizeService.ts";
+import { readPhotoFile, readResizedPhoto } from "./downloadService.ts";
 import { photoSizeSchema } from "./schemas.ts";
-import { readPhotoFile } from "./service.ts";
 
 // Shared caches keep nothing and phones keep a copy for a day, so a removed photo expires everywhere.
 const CACHE_CONTROL = `private, max-age=${DAY_MS / SECOND_MS}`;

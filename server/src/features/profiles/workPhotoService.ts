@@ -5,7 +5,7 @@ import { ApiError } from "../../domain/errors.ts";
 import { lockAccount } from "../account/repository.ts";
 import { getPhotoUrl } from "../photos/photoFiles.ts";
 import { discardPhotos, selectWorkPhotoIds, selectWorkPhotos } from "../photos/repository.ts";
-import { attachPhoto, storeLivePhoto } from "../photos/service.ts";
+import { attachPhoto, storeLivePhoto } from "../photos/uploadService.ts";
 import { markProfileEdited } from "../workers/profileStatus.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";
 import { MAX_WORK_PHOTO_COUNT, type WorkPhoto } from "./schemas.ts";

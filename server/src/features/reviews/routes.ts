@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema } from "../../domain/schemas.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { livePhotoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
-import { storeLivePhoto } from "../photos/service.ts";
+import { storeLivePhoto } from "../photos/uploadService.ts";
 import { computeRating } from "./ratingService.ts";
 import {
   ratingSchema,

@@ -8,7 +8,7 @@ import { recordOrderNotices } from "../notices/repository.ts";
 import type { Order } from "../orders/schemas.ts";
 import { changeOrderStates, lockOrder } from "../orders/service.ts";
 import { getPhotoIdFromUrl } from "../photos/photoFiles.ts";
-import { attachPhoto } from "../photos/service.ts";
+import { attachPhoto } from "../photos/uploadService.ts";
 import { reportRatingPadding } from "../reports/service.ts";
 import { requireActiveAccount } from "../suspensions/service.ts";
 import { selectWorkerProfile } from "../workers/repository.ts";

@@ -6,7 +6,7 @@ import { lockAccount } from "../account/repository.ts";
 import { buildWeeklyHours } from "../hours/weekIntervals.ts";
 import { getPhotoIdFromUrl, getPhotoUrl } from "../photos/photoFiles.ts";
 import { updatePhotoState } from "../photos/repository.ts";
-import { attachPhoto } from "../photos/service.ts";
+import { attachPhoto } from "../photos/uploadService.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { syncProfileStatus } from "./profileStatus.ts";
 import {

@@ -1,6 +1,6 @@
 import { defineRoute } from "../../http/defineRoute.ts";
 import { photoUploadSchema, uploadedPhotoSchema } from "../photos/schemas.ts";
-import { storePhoto } from "../photos/service.ts";
+import { storePhoto } from "../photos/uploadService.ts";
 import { getOwnWorkerProfile, saveWorkerProfile, patchWorkerProfile } from "./ownProfileService.ts";
 import {
   ownWorkerProfileSchema,

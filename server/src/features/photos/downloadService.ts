@@ -1,10 +1,12 @@
 import { LRUCache } from "lru-cache";
 import { defineServerState, type Context } from "../../context.ts";
+import { ApiError } from "../../domain/errors.ts";
 import { HOUR_MS } from "../../domain/time.ts";
 import { resizePhoto, type ImageSize } from "./encodePhoto.ts";
-import { getPhotoFileName, getThumbnailFileName } from "./photoFiles.ts";
+import { getPhotoFileName, getPhotoIdFromFileName, getThumbnailFileName } from "./photoFiles.ts";
+import { selectPhotoState } from "./repository.ts";
 import type { PhotoSize } from "./schemas.ts";
-import { readStoredFile, requireServedPhotoId } from "./service.ts";
+import { readStoredFile } from "./storageService.ts";
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
@@ -30,6 +32,21 @@ const getResizedPhotoCache = defineServerState(
       },
     }),
 );
+
+/** The id of the photo that `fileName` belongs to. Throws unless that photo may be served. */
+async function requireServedPhotoId({ pool }: Context, fileName: string): Promise<string> {
+  const id = getPhotoIdFromFileName(fileName);
+  const state = id && (await selectPhotoState(pool, id));
+  if (!id || (state !== "uploaded" && state !== "attached")) {
+    throw new ApiError("not_found", "photo not found");
+  }
+  return id;
+}
+
+export async function readPhotoFile(context: Context, fileName: string): Promise<Buffer> {
+  await requireServedPhotoId(context, fileName);
+  return readStoredFile(context, fileName);
+}
 
 /** `fileName` is that of the photo or of its thumbnail. */
 export async function readResizedPhoto(
