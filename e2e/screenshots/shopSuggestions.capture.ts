@@ -1,9 +1,12 @@
 import { createWorker } from "../support/api";
-import { getButton, getText } from "../support/app";
+import { getButton, getText, test } from "../support/app";
 import { getModerator } from "../support/moderation";
-import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 const SHOP_URL = /\/shops\/[^/?]+/;
+
+// Each locale applies and undoes the same demo suggestion, so they run in sequence.
+test.describe.configure({ mode: "default" });
 
 defineScene("shop form", async ({ page, t, language, launch, press, capture }) => {
   const worker = await createWorker();
@@ -35,6 +38,12 @@ defineScene("shop suggestions", async ({ page, t, language, launch, press, captu
   await press(t("moderation.console.title"));
   await page.getByRole("radio", { name: t("shops.suggestions.tab") }).click();
   await capture("shop-suggestions");
+  await press(t("shops.suggestions.apply"));
+  const appliedPill = getText(page, t("shops.suggestions.states.applied"));
+  await capture("shop-suggestions-decided", appliedPill);
+  await press(t("shops.suggestions.undo"));
+  await appliedPill.waitFor({ state: "hidden" });
+
   await failRequests(page, SHOP_URL);
   await press("Lochin");
   await getButton(page, t("common.retry")).waitFor();
@@ -42,9 +51,4 @@ defineScene("shop suggestions", async ({ page, t, language, launch, press, captu
   await stallRequests(page, SHOP_URL);
   await press(t("common.retry"));
   await capture("shop-loading");
-  await press(t("common.back"));
-  await press(t("shops.suggestions.apply"));
-  await scrollBy(page, 900);
-  await capture("shop-suggestions-decided");
-  await press(t("shops.suggestions.undo"));
 });

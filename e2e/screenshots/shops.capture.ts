@@ -2,6 +2,7 @@ import { buildShop } from "@/test-utils/shopFactories";
 import { getButton, getText } from "../support/app";
 import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
+const GEOCODE_URL = /\/geocode\?/;
 const LIST_URL = /\/shops\?/;
 const DETAILS_URL = /\/shops\/[^/]+\?/;
 
@@ -67,13 +68,14 @@ defineScene("address search", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("tab", { name: t("tabs.shops") }).click();
   await capture("shops-no-location");
   await press(t("location.choose"));
+  await stallRequests(page, GEOCODE_URL);
+  await page.getByRole("searchbox").fill("Sergeli");
+  await capture("address-search-loading");
+  await page.unroute(GEOCODE_URL);
   await page.getByRole("searchbox").fill("Chilonzor");
   await getText(page, t("location.credit")).waitFor();
   await capture("address-search");
-  await stallRequests(page, /\/geocode\?/);
-  await page.getByRole("searchbox").fill("Sergeli");
-  await capture("address-search-loading");
-  await failRequests(page, /\/geocode\?/);
+  await failRequests(page, GEOCODE_URL);
   await page.getByRole("searchbox").fill("Yunus");
   await getText(page, t("location.addressSearchUnavailable")).waitFor();
   await capture("address-search-unavailable");

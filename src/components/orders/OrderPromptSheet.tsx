@@ -68,7 +68,7 @@ function OrderFormSheet({ prompt }: { prompt: OrderPrompt }): ReactElement {
       form={form}
       isOpen={isOpen}
       onClose={closeSheet}
-      submitLabel={t(isCallBack ? "orders.prompt.title.callBack" : "orders.prompt.submit")}
+      submitLabel={t(isCallBack ? "orders.prompt.callBackSubmit" : "orders.prompt.submit")}
       cancelLabel={isAfterCall ? t("orders.prompt.notNow") : undefined}
       title={t(`orders.prompt.title.${reason}`)}
       description={t(

@@ -13,7 +13,7 @@ import type { MapMarker } from "@/device/types";
 import { useSearchCentreLabel } from "@/features/location/useSearchCentre";
 import { computeMapRegion } from "@/features/shops/computeMapRegion";
 import type { ShopSearch } from "@/features/shops/useShopSearch";
-import { GAP, GUTTER } from "@/theme/metrics";
+import { CARD_RADIUS, GAP, GUTTER } from "@/theme/metrics";
 import { PIN_COLORS } from "@/theme/pinColors";
 import type { Coordinates } from "@/utils/geography";
 import { ShopListItem } from "./ShopListItem";
@@ -67,7 +67,11 @@ export function ShopsMap({ search: { list, hasNextPage }, centre }: ShopsMapProp
         style={[styles.overlay, { bottom: bottomInset }]}
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
       >
-        {list.status === "loading" && <CardListSkeleton count={1} />}
+        {list.status === "loading" && (
+          <YStack borderRadius={CARD_RADIUS} backgroundColor="$card">
+            <CardListSkeleton count={1} />
+          </YStack>
+        )}
         {selectedShop && <ShopListItem shop={selectedShop} />}
         {!selectedShop && hasNextPage && !list.isStale && (
           <YStack alignSelf="center">

@@ -29,7 +29,7 @@ export function WorkerTerms({ worker }: { worker: WorkerDetails }): ReactElement
       )}
       {hours && (
         <Term icon={Clock}>
-          <Text>{formatWeeklyHours(t, hours)}</Text>
+          <Text>{formatWeeklyHours(t, hours, ",\n")}</Text>
         </Term>
       )}
       <Term icon={CalendarDays}>

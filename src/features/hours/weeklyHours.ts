@@ -40,7 +40,7 @@ export function listWeekdayRuns(getKey: (weekday: Weekday) => string): WeekdayRu
 }
 
 /** The working days, with equal neighbours merged: "Mon–Fri 09:00–18:00, Sat 10:00–14:00". */
-export function formatWeeklyHours(t: TFunction, hours: WeeklyHours): string {
+export function formatWeeklyHours(t: TFunction, hours: WeeklyHours, separator = ", "): string {
   if (isAlwaysOpen(hours)) return t("hours.always");
 
   const formatHours = (weekday: Weekday) => formatDayHours(t, hours[weekday]);
