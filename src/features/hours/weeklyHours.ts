@@ -49,7 +49,7 @@ export function formatWeeklyHours(t: TFunction, hours: WeeklyHours, separator = 
     .filter(({ first }) => hours[first].length > 0)
     .map(({ first, last }) => {
       const days = first === last ? formatName(first) : `${formatName(first)}–${formatName(last)}`;
-      return `${days}\u00a0${formatHours(first)}`;
+      return `${days} ${formatHours(first)}`;
     })
-    .join(", ");
+    .join(separator);
 }

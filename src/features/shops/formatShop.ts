@@ -18,7 +18,7 @@ export function formatShopAddress(
 export function formatShopHours(t: TFunction, shop: Shop): string {
   const { hours, open_status, today, overnight_closes_at } = shop;
   if (!hours) return t("shops.hoursNotListed");
-  if (!open_status) return formatWeeklyHours(t, hours);
+  if (!open_status) return formatWeeklyHours(t, hours, ",\n");
   return overnight_closes_at
     ? t("shops.openUntil", { time: overnight_closes_at })
     : formatDayHours(t, hours[today]);
