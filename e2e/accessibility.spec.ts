@@ -33,6 +33,14 @@ test("the work photo editor is accessible", async ({ page }) => {
   await expectAccessible(page);
 });
 
+test("a profile section with its preview is accessible", async ({ page }) => {
+  await openMyWork(page, await createWorker({ price_from: 50_000 }));
+  await getButton(page, "Edit profile").click();
+  await getButton(page, /^Price/).click();
+  await getText(page, "What clients will see").waitFor();
+  await expectAccessible(page);
+});
+
 test("the block confirmation is accessible", async ({ page }) => {
   const worker = await createWorker();
   const { note } = await createOrder(await createUser(), worker, ["accept"]);

@@ -2,7 +2,7 @@ import { API_URL } from "./support/addresses";
 import { createUser, readLastCode, sendRequest } from "./support/api";
 import { expect, expectAccessible, getButton, test } from "./support/app";
 
-for (const path of ["/privacy", "/help", "/delete-account"]) {
+for (const path of ["/privacy", "/help", "/delete-account", "/w/unknown"]) {
   test(`${path} is accessible`, async ({ page }) => {
     await page.goto(API_URL + path);
     await expectAccessible(page);

@@ -1,20 +1,11 @@
-import type { Page } from "@playwright/test";
 import { createReview, createUser, createWorker, PLACES } from "../support/api";
 import { getButton, getText } from "../support/app";
 import { findCard, getModerator } from "../support/moderation";
-import { defineScene, failRequests, stallRequests } from "./defineScene";
+import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 const HIDES_URL = /\/hides\?/;
+const DECISIONS_URL = /\/moderation\/decisions/;
 const QUEUE_URL = /\/moderation\/reports/;
-
-function stubEmptyList(page: Page, url: RegExp) {
-  return page.route(url, (route) =>
-    route.fulfill({
-      headers: { "Access-Control-Allow-Origin": "*" },
-      json: { items: [], next_page: null, open_count: 0 },
-    }),
-  );
-}
 
 defineScene("report and hide", async ({ page, t, launch, press, capture }) => {
   const user = await launch();
@@ -62,6 +53,17 @@ defineScene("hidden states", async ({ page, t, launch, press, capture }) => {
   await capture("hidden-empty");
 });
 
+defineScene("lists while they load", async ({ page, t, launch, press, capture }) => {
+  await stallRequests(page, /\/(hides|blocks)\?/);
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("moderation.hidden.title"));
+  await capture("hidden-loading");
+  await press(t("common.back"));
+  await press(t("moderation.blocked.title"));
+  await capture("blocked-loading");
+});
+
 defineScene("moderator console", async ({ page, t, launch, press, capture }) => {
   const [author, worker] = [await createUser("Rustam"), await createWorker()];
   const review = await createReview(author, worker, "Unga qoʻngʻiroq qilmang, men arzon qilaman.");
@@ -75,10 +77,11 @@ defineScene("moderator console", async ({ page, t, launch, press, capture }) => 
   await capture("settings-moderator");
   await press(t("moderation.console.title"));
   const card = await findCard(page, worker.name);
-  await capture("console-open");
+  await capture("console-open", card);
   await card.getByRole("button", { name: t("moderation.actions.remove_review") }).click();
   await press(t("moderation.sanctions.remove_review.confirm"));
   await capture("console-decided");
+  await getButton(page, t("moderation.undo")).waitFor({ state: "hidden" });
   const workerCard = await findCard(page, t("moderation.actions.require_edit"));
   await workerCard.getByRole("button", { name: t("moderation.actions.suspend_profile") }).click();
   await capture("console-suspend");
@@ -87,18 +90,29 @@ defineScene("moderator console", async ({ page, t, launch, press, capture }) => 
   await capture("console-resolved");
 });
 
+defineScene("console while it loads", async ({ page, t, launch, press, capture }) => {
+  await stallRequests(page, QUEUE_URL);
+  await launch({ user: await getModerator() });
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("moderation.console.title"));
+  await capture("console-loading");
+});
+
 defineScene("moderator console states", async ({ page, t, launch, press, capture }) => {
   await launch({ user: await getModerator() });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await stubResponse(page, /shop-suggestions/, { ...EMPTY_PAGE, open_count: 0 });
   await failRequests(page, QUEUE_URL);
   await press(t("moderation.console.title"));
   await capture("console-error");
-  await stubEmptyList(page, QUEUE_URL);
+  await stubResponse(page, QUEUE_URL, { ...EMPTY_PAGE, open_count: 0 });
   await press(t("common.retry"));
   await capture("console-empty");
-  await stallRequests(page, /\/moderation\/decisions/);
+  await page.getByRole("radio", { name: t("shops.suggestions.tab") }).click();
+  await capture("console-shops-empty");
+  await stubResponse(page, DECISIONS_URL, EMPTY_PAGE);
   await page.getByRole("radio", { name: t("moderation.console.resolved.tab") }).click();
-  await capture("console-loading");
+  await capture("console-resolved-empty");
   await press(t("common.back"));
   await failRequests(page, QUEUE_URL, "forbidden", 403);
   await press(t("moderation.console.title"));

@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES } from "@/i18n/languages";
 import { createPhone, readLastCode } from "../support/api";
-import { getText } from "../support/app";
+import { getButton, getText } from "../support/app";
 import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 defineScene("onboarding", async ({ page, language, script, t, launch, press, capture }) => {
@@ -17,15 +17,34 @@ defineScene("onboarding", async ({ page, language, script, t, launch, press, cap
   await page.getByLabel(t("auth.phone.label")).fill(phone);
   await press(t("auth.phone.submit"));
   await getText(page, t("auth.code.title")).waitFor();
+  await capture("code");
   const code = await readLastCode(phone);
   await page.keyboard.insertText(code === "000000" ? "000001" : "000000");
   await page.getByRole("alert").waitFor();
   await page.keyboard.type(code.slice(0, 3), { delay: 50 });
   await capture("code-wrong");
   await page.keyboard.type(code.slice(3), { delay: 50 });
-  await page.getByRole("textbox", { name: t("auth.profile.name") }).fill("Bahodir Karimov");
+  const nameField = page.getByRole("textbox", { name: t("auth.profile.name") });
+  await nameField.waitFor();
+  await press(t("common.continue"));
+  await capture("profile-setup-invalid");
+  await nameField.fill("Bahodir Karimov");
   await page.getByRole("switch").click();
   await capture("profile-setup");
+});
+
+defineScene("code states", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: undefined });
+  await page.getByLabel(t("auth.phone.label")).fill(createPhone());
+  await press(t("auth.phone.submit"));
+  await getText(page, t("auth.code.title")).waitFor();
+  await failRequests(page, /\/auth\/otp\/verify/);
+  await page.keyboard.insertText("123456");
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("code-error");
+  await stallRequests(page, /\/auth\/otp\/verify/);
+  await press(t("common.retry"));
+  await capture("code-checking");
 });
 
 defineScene("outdated app at sign-in", async ({ page, t, launch, press, capture }) => {
@@ -40,7 +59,7 @@ defineScene("outdated app at sign-in", async ({ page, t, launch, press, capture 
 defineScene("first launch states", async ({ page, t, launch, press, capture }) => {
   await failRequests(page, /\/account$/);
   await launch();
-  await getText(page, t("common.retry")).waitFor();
+  await getButton(page, t("common.retry")).waitFor();
   await capture("launch-error");
   await stallRequests(page, /\/account$/);
   await press(t("common.retry"));

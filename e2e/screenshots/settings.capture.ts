@@ -1,6 +1,6 @@
 import { createWorker, readLastCode } from "../support/api";
 import { getButton, getText } from "../support/app";
-import { defineScene, failRequests, scrollBy } from "./defineScene";
+import { defineScene, failRequests, stallRequests } from "./defineScene";
 
 defineScene("settings", async ({ page, t, launch, press, capture }) => {
   await launch({ device: { notifications: "blocked" } });
@@ -23,13 +23,22 @@ defineScene("settings", async ({ page, t, launch, press, capture }) => {
   await capture("settings-support-error");
   await page.unroute(/\/support$/);
   await press(t("common.retry"));
+  await getButton(page, t("common.copy")).waitFor();
   await capture("settings-support");
-  await press(t("common.copy"));
+});
+
+defineScene("information screens", async ({ page, t, launch, press, capture }) => {
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("settings.about.title"));
   await capture("about");
   await press(t("common.back"));
   await press(t("settings.legal"));
   await capture("legal");
+  await capture("legal-end", getButton(page, t("settings.support.title")));
+  await stallRequests(page, /\/support$/);
+  await press(t("settings.support.title"));
+  await capture("settings-support-loading");
 });
 
 defineScene("account deletion", async ({ page, language, t, launch, press, capture }) => {
@@ -41,20 +50,23 @@ defineScene("account deletion", async ({ page, language, t, launch, press, captu
   await launch({ user: worker, device: { notifications: "granted" } });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await capture("settings-worker");
-  await scrollBy(page, 1000);
-  await capture("settings-end");
+  await capture("settings-end", getButton(page, t("settings.signOut.label")));
   await press(t("settings.signOut.label"));
   await capture("settings-sign-out");
   await press(t("common.cancel"));
   await press(t("settings.deletion.title"));
   await capture("deletion");
   await press(t("auth.phone.submit"));
-  await capture("deletion-word-error");
+  await capture("deletion-word-error", page.getByRole("textbox"));
   await page.getByRole("textbox").fill(t("settings.deletion.word"));
   await press(t("auth.phone.submit"));
   await getText(page, t("auth.code.title")).waitFor();
   await page.keyboard.insertText(await readLastCode(worker.phone));
   await capture("deletion-code");
+  await failRequests(page, /\/account$/);
+  await press(t("settings.deletion.submit"));
+  await capture("deletion-error");
+  await page.unroute(/\/account$/);
   await press(t("settings.deletion.submit"));
   await getButton(page, t("auth.phone.submit")).waitFor();
   await capture("deletion-done");

@@ -1,12 +1,15 @@
+import { toLocale } from "@/i18n/languages";
 import { API_URL } from "../support/addresses";
 import { createPhone, readLastCode } from "../support/api";
 import { defineScene } from "./defineScene";
 
-defineScene("store pages", async ({ page, language, capture }) => {
+defineScene("store pages", async ({ page, language, script, capture }) => {
+  const locale = toLocale({ language, script });
   for (const name of ["privacy", "help", "delete-account"]) {
-    await page.goto(`${API_URL}/${name}?lang=${language}`);
+    await page.goto(`${API_URL}/${name}?lang=${locale}`);
     await capture(`page-${name}`);
   }
+  await capture("page-footer", page.locator("footer"));
 
   async function submitField(name: string, value: string) {
     await page.locator(`#${name}`).fill(value);

@@ -1,7 +1,10 @@
 import { createOrder, createReview, createUser, createWorker, type TestUser } from "../support/api";
 import { getButton, getText } from "../support/app";
 import { findCard, getModerator } from "../support/moderation";
-import { defineScene, failRequests, scrollBy } from "./defineScene";
+import { defineScene, failRequests, scrollBy, stallRequests, stubResponse } from "./defineScene";
+
+const ACCOUNT_URL = /\/moderation\/users\//;
+const STANDING_URL = /\/standing$/;
 
 async function createDecision(action: string, type: string, { id }: { id: string }, fields = {}) {
   const decision = { target_type: type, target_id: id, action, ...fields };
@@ -17,14 +20,13 @@ defineScene("console evidence", async ({ page, t, launch, press, capture }) => {
   await launch({ user: await getModerator() });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("moderation.console.title"));
-  await findCard(page, "Mijoz kechasi");
-  await capture("console-order");
-  await findCard(page, t("moderation.automatic.repeat_client", { count: 4 }));
-  await capture("console-automatic");
-  await findCard(page, "Кредиты без залога");
-  await capture("console-snapshot");
-  await findCard(page, "Doʻkon boshqa manzilga");
-  await capture("console-shop");
+  await capture("console-order", await findCard(page, "Mijoz kechasi"));
+  await capture(
+    "console-automatic",
+    await findCard(page, t("moderation.automatic.repeat_client", { count: 4 })),
+  );
+  await capture("console-snapshot", await findCard(page, "Кредиты без залога"));
+  await capture("console-shop", await findCard(page, "Doʻkon boshqa manzilga"));
 });
 
 defineScene("console account", async ({ page, t, launch, press, capture }) => {
@@ -41,7 +43,7 @@ defineScene("console account", async ({ page, t, launch, press, capture }) => {
   await getButton(page, t("moderation.lookup.submit")).click();
   await page.getByRole("checkbox").first().click();
   await page.getByRole("checkbox").nth(1).click();
-  await capture("account");
+  await capture("account", getText(page, worker.name));
   await getButton(page, t("moderation.user.more")).click();
   await capture("account-actions");
   await press(t("common.cancel"));
@@ -49,11 +51,17 @@ defineScene("console account", async ({ page, t, launch, press, capture }) => {
   await capture("account-remove-reviews");
   await press(t("moderation.sanctions.remove_reviews.confirm"));
   await getText(page, t("moderation.user.decisions")).waitFor();
-  await scrollBy(page, 2000);
-  await capture("account-history");
+  await capture("account-history", getText(page, t("moderation.user.decisions")));
   await press(t("common.back"));
-  await failRequests(page, /\/moderation\/users\//, "not_found", 404);
+  await stallRequests(page, ACCOUNT_URL);
   await getButton(page, t("moderation.links.author")).first().click();
+  await capture("account-loading");
+  await press(t("common.back"));
+  await failRequests(page, ACCOUNT_URL);
+  await getButton(page, t("moderation.links.worker")).first().click();
+  await capture("account-error");
+  await failRequests(page, ACCOUNT_URL, "not_found", 404);
+  await press(t("common.retry"));
   await capture("account-deleted");
 });
 
@@ -98,6 +106,25 @@ defineScene("standing", async ({ page, t, launch, press, capture }) => {
   await capture("settings-suspended");
   await press(t("standing.title"));
   await capture("standing-restrictions");
-  await scrollBy(page, 2000);
-  await capture("standing");
+  await capture("standing", getText(page, t("moderation.outcomes.require_edit")));
+  await press(t("common.back"));
+  await failRequests(page, STANDING_URL);
+  await press(t("standing.title"));
+  await capture("standing-refresh-error");
+  await stubResponse(page, STANDING_URL, { restrictions: [], decisions: [] });
+  await press(t("common.retry"));
+  await capture("standing-good");
+});
+
+defineScene("standing from a notice", async ({ page, t, launch, press, capture }) => {
+  const worker = await createWorker();
+  await createDecision("require_edit", "worker", worker, { reason: "wrong_info" });
+  await failRequests(page, STANDING_URL);
+  await launch({ user: worker });
+  await page.getByRole("status").getByRole("button").click();
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("standing-error");
+  await stallRequests(page, STANDING_URL);
+  await press(t("common.retry"));
+  await capture("standing-loading");
 });

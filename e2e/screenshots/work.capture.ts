@@ -1,5 +1,5 @@
 import { createUser, createWorker, PLACES, signIn } from "../support/api";
-import { getText } from "../support/app";
+import { getButton, getText } from "../support/app";
 import { completeSetupStep } from "../support/workerSetup";
 import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
 
@@ -10,6 +10,8 @@ defineScene("worker setup", async ({ page, t, language, launch, press, capture }
   await launch({ user, device: { position: PLACES.samarkand } });
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("settings.offerServices"));
+  await completeSetupStep(page, t("workerSetup.steps.trades.action"));
+  await capture("setup-trades-missing");
   await page.getByRole("checkbox", { name: t("trades.name.plumber") }).click();
   await page.getByRole("checkbox", { name: t("trades.name.welder") }).click();
   await capture("setup-trades");
@@ -38,8 +40,12 @@ defineScene("worker setup", async ({ page, t, language, launch, press, capture }
   await failRequests(page, /worker-profile\/photo/);
   await press(t("photos.take"));
   await completeSetupStep(page, t("workerSetup.steps.about.action"));
-  await capture("setup-photo-failed");
+  await capture("setup-photo-failed", getButton(page, t("workerSetup.photo.remove")));
   await press(t("workerSetup.photo.remove"));
+  await failRequests(page, /worker-profile$/);
+  await completeSetupStep(page, t("workerSetup.steps.about.action"));
+  await capture("setup-publish-error", page.getByRole("switch"));
+  await page.unroute(/worker-profile$/);
   await completeSetupStep(page, t("workerSetup.steps.about.action"));
   await page.getByRole("tab", { name: t("tabs.work") }).click();
   await getText(page, t("work.checklist.title")).waitFor();
@@ -52,7 +58,7 @@ defineScene("my work with figures", async ({ page, t, launch, press, capture }) 
   await getText(page, t("work.viewAsClient")).waitFor();
   await capture("work-figures");
   await scrollBy(page, 400);
-  await capture("work-orders");
+  await capture("work-current");
   await page.getByRole("radio", { name: t("work.sections.history") }).click();
   await capture("work-history");
   await page.getByRole("radio", { name: t("work.sections.reviews") }).click();
@@ -60,14 +66,17 @@ defineScene("my work with figures", async ({ page, t, launch, press, capture }) 
 
   await press(t("work.editProfile"));
   await capture("profile-sections");
-  for (const section of ["photo", "area", "phone"] as const) {
+  for (const section of ["photo", "trades", "description", "area", "price", "phone"] as const) {
     await press(t(`workerSetup.sections.${section}`));
     await capture(`section-${section}`);
     await press(t("common.back"));
   }
   await press(t("workerSetup.sections.hours"));
   await capture("section-hours");
-  await page.getByRole("radio", { name: t("hours.editor.modes.unlisted") }).click();
+  await page.getByRole("radio", { name: t("hours.editor.modes.schedule") }).click();
+  await failRequests(page, /worker-profile$/);
+  await press(t("common.save"));
+  await capture("section-save-error");
   await press(t("common.back"));
   await capture("discard-sheet");
 });
@@ -81,6 +90,9 @@ defineScene("my work without its data", async ({ page, t, launch, press, capture
   await capture("work-loading");
   await press(t("work.editProfile"));
   await capture("profile-sections-error");
+  await stallRequests(page, /worker-profile$/);
+  await press(t("common.retry"));
+  await capture("profile-sections-loading");
 });
 
 defineScene("my work states", async ({ page, t, launch, press, capture }) => {
@@ -90,14 +102,17 @@ defineScene("my work states", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("switch").click();
   await getText(page, t("work.figures.failed")).waitFor();
   await capture("work-paused");
-  await scrollBy(page, 1000);
-  await capture("work-empty");
+  await capture("work-no-orders", getText(page, t("work.empty.active.title")));
+
+  await failRequests(page, /\/orders\?/);
+  await page.getByRole("radio", { name: t("work.sections.history") }).click();
+  await capture("work-orders-error", page.getByRole("heading", { name: t("common.errorTitle") }));
 
   await press(t("sharing.card.title"));
   await capture("my-card-error");
-  await stallRequests(page, /\/workers\/[\w-]{36}/);
+  await failRequests(page, /\/workers\/[\w-]{36}/, "not_found", 404);
   await press(t("common.retry"));
-  await capture("my-card-loading");
+  await capture("my-card-unlisted");
   await press(t("common.back"));
 
   await press(t("work.editProfile"));
@@ -106,4 +121,28 @@ defineScene("my work states", async ({ page, t, launch, press, capture }) => {
   await stallRequests(page, /\/account\/work-photos$/);
   await press(t("common.retry"));
   await capture("work-photos-loading");
+});
+
+defineScene("my card while it loads", async ({ page, t, launch, press, capture }) => {
+  await stallRequests(page, /\/workers\/[\w-]{36}/);
+  await launch({ user: await createWorker() });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await press(t("sharing.card.title"));
+  await capture("my-card-loading");
+});
+
+defineScene("work photo states", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: await createWorker() });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await press(t("work.editProfile"));
+  await press(t("profile.workPhotos.editorTitle"));
+  await getText(page, t("profile.workPhotos.hint")).waitFor();
+  await failRequests(page, /\/account\/work-photos$/);
+  await press(t("photos.take"));
+  await page.getByRole("alert").waitFor();
+  await capture("work-photos-upload-error");
+  await page.unroute(/\/account\/work-photos$/);
+  await page.getByRole("alert").getByRole("button").click();
+  await press(t("profile.workPhotos.deleteLabel", { position: 1 }));
+  await capture("work-photos-delete");
 });
