@@ -8,11 +8,12 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { RowListSkeleton } from "@/components/ui/Skeleton";
 import { formatUserName } from "@/features/account/formatUserName";
 import { useBlockActions } from "@/features/moderation/useBlockActions";
 import { usePagedList } from "@/hooks/usePagedList";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
-import { RestorableItem, RestorableListSkeleton } from "./RestorableItem";
+import { RestorableItem } from "./RestorableItem";
 
 function BlockedListItem({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function BlockedScreen(): ReactElement {
       <PagedList
         list={list}
         renderItem={renderBlock}
-        skeleton={<RestorableListSkeleton />}
+        skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState
             icon={Ban}

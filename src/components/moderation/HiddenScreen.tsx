@@ -10,11 +10,12 @@ import { IconTile } from "@/components/ui/IconTile";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { RowListSkeleton } from "@/components/ui/Skeleton";
 import { getTargetKey } from "@/features/moderation/targets";
 import { useHideActions } from "@/features/moderation/useHideActions";
 import { SHOP_TYPE_STYLES } from "@/features/shops/shopTypes";
 import { usePagedList } from "@/hooks/usePagedList";
-import { RestorableItem, RestorableListSkeleton } from "./RestorableItem";
+import { RestorableItem } from "./RestorableItem";
 
 function HiddenListItem({ hide }: { hide: Hide }): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export function HiddenScreen(): ReactElement {
       <PagedList
         list={list}
         renderItem={renderHide}
-        skeleton={<RestorableListSkeleton />}
+        skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState
             icon={EyeOff}

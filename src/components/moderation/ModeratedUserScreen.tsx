@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { RowListSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataBanner } from "@/components/ui/StaleDataBanner";
 import { Text } from "@/components/ui/Text";
 import { useModeratedUser } from "@/features/moderation/useModeratedUser";
@@ -46,7 +46,7 @@ export function ModeratedUserScreen({ route }: RootScreenProps<"ModeratedUser">)
     return (
       <Screen header={header}>
         <LoadPlaceholder state={loadState}>
-          <CardListSkeleton leadingShape="circle" />
+          <RowListSkeleton />
         </LoadPlaceholder>
       </Screen>
     );

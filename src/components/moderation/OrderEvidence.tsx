@@ -4,6 +4,7 @@ import { XStack, YStack } from "tamagui";
 import type { OrderPreview } from "@/api/generated/endpoints";
 import { Divider } from "@/components/ui/ListGroup";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { formatOrderEnding } from "@/features/moderation/formatEvidence";
 import { formatTradeNames } from "@/features/trades/trades";
 import { formatDateTime } from "@/i18n/formatters";
@@ -11,6 +12,7 @@ import { formatDateTime } from "@/i18n/formatters";
 /** A reported order's parties, note and timeline. */
 export function OrderEvidence({ order }: { order: OrderPreview }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const events: [label: string | null, time: string | null][] = [
     [t("moderation.timeline.requested"), order.created_at],
     [t("moderation.timeline.accepted"), order.accepted_at],
@@ -37,7 +39,12 @@ export function OrderEvidence({ order }: { order: OrderPreview }): ReactElement 
         ([label, time]) =>
           label &&
           time && (
-            <XStack key={label} columnGap={8} flexWrap="wrap" justifyContent="space-between">
+            <XStack
+              key={label}
+              flexDirection={isNarrow ? "column" : "row"}
+              columnGap={8}
+              justifyContent="space-between"
+            >
               <Text variant="captionStrong" flexShrink={1}>
                 {label}
               </Text>

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ModerationAction, ModerationQueueItem } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
-import { Button, type ButtonProps } from "@/components/ui/Button";
+import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Pill } from "@/components/ui/Pill";
 import { buildQueueRequest } from "@/features/moderation/decisionRequests";
@@ -12,12 +12,8 @@ import type { StartDecision } from "@/features/moderation/useDecisionActions";
 import { ReportSummary } from "./ReportSummary";
 import { TargetCard } from "./TargetCard";
 
-/** Any other action removes or suspends something, and gets the danger variant. */
-const ACTION_VARIANTS: Partial<Record<ModerationAction, ButtonProps["variant"]>> = {
-  dismiss: "outline",
-  approve_profile: "soft",
-  require_edit: "soft",
-};
+/** Only these get a tint, so that a destructive action is never the most prominent one. */
+const HARMLESS_ACTIONS: ModerationAction[] = ["dismiss", "approve_profile"];
 
 interface QueueCardProps {
   item: ModerationQueueItem;
@@ -70,7 +66,7 @@ export function QueueCard({ item, onDecide }: QueueCardProps): ReactElement {
               <Button
                 key={action}
                 label={t(`moderation.actions.${action}`)}
-                variant={ACTION_VARIANTS[action] ?? "danger"}
+                variant={HARMLESS_ACTIONS.includes(action) ? "soft" : "outline"}
                 size="small"
                 isFlexible
                 isLoading={pendingAction === action}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { GAP } from "@/theme/metrics";
 
@@ -22,7 +21,7 @@ export function RestorableItem({
   onRestore,
 }: RestorableItemProps): ReactElement {
   return (
-    <XStack gap={GAP} paddingBottom={GAP} borderBottomWidth={1} borderColor="$border">
+    <XStack gap={GAP} paddingTop={GAP} borderTopWidth={1} borderColor="$border">
       {leading}
       {/* An action that does not fit beside the name wraps under it. */}
       <XStack flex={1} alignItems="center" columnGap={GAP} flexWrap="wrap">
@@ -33,21 +32,5 @@ export function RestorableItem({
         <Button label={actionLabel} variant="link" size="small" onPress={onRestore} />
       </XStack>
     </XStack>
-  );
-}
-
-export function RestorableListSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      {Array.from({ length: 4 }, (_, index) => (
-        <XStack key={index} alignItems="center" gap={GAP} paddingBottom={GAP}>
-          <SkeletonBlock width={44} height={44} borderRadius={22} />
-          <YStack flex={1} gap={8}>
-            <SkeletonBlock width="55%" height={14} />
-            <SkeletonBlock width="30%" />
-          </YStack>
-        </XStack>
-      ))}
-    </Skeleton>
   );
 }

@@ -5,6 +5,7 @@ import { FormSheet } from "@/components/form/FormSheet";
 import { TextField } from "@/components/form/TextField";
 import type { SheetControlProps } from "@/components/ui/BottomSheet";
 import { useShowSheet } from "@/components/ui/SheetHost";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import type { DecisionRequest, Sanction } from "@/features/moderation/decisionRequests";
 import { useSanctionForm } from "@/features/moderation/useSanctionForm";
 import { ReasonField } from "./ReasonField";
@@ -15,6 +16,7 @@ function SanctionSheet({
   onClose,
 }: SheetControlProps & { request: DecisionRequest }): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const form = useSanctionForm(input, onClose);
   const prefix = `moderation.sanctions.${input.action as Sanction}` as const;
   const values = { name: name ?? t("common.deletedUser"), total: input.review_ids?.length };
@@ -37,6 +39,7 @@ function SanctionSheet({
         hint={t("moderation.sanctions.commentHint")}
         characterLimit={CONSTRAINTS.ModerationDecisionInput.comment.maxLength}
         multiline
+        style={isShortScreen && { minHeight: 64 }}
       />
     </FormSheet>
   );

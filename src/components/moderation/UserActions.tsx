@@ -1,3 +1,8 @@
+import Ban from "lucide-react-native/icons/ban";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
@@ -6,17 +11,18 @@ import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { buildUserRequest } from "@/features/moderation/decisionRequests";
 import { useStartDecision } from "@/features/moderation/useDecisionActions";
 import { useSanctionSheet } from "./SanctionSheet";
 
-const MENU_ACTIONS = [
-  "approve_profile",
-  "restore_account",
-  "require_edit",
-  "suspend_profile",
-  "suspend_account",
-] as const satisfies ModerationAction[];
+const MENU_ITEMS = [
+  { action: "approve_profile", icon: CircleCheck },
+  { action: "restore_account", icon: UserRoundCheck },
+  { action: "require_edit", icon: PencilLine },
+  { action: "suspend_profile", icon: ShieldAlert },
+  { action: "suspend_account", icon: Ban },
+] as const;
 
 interface UserActionsProps {
   user: ModeratedUser;
@@ -28,6 +34,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
   const { t } = useTranslation();
   const startDecision = useStartDecision(useSanctionSheet());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const buttonSize = useIsNarrowScreen() ? "small" : "large";
   const actions = [...user.profile_actions, ...user.account_actions];
   if (actions.length === 0) return <Banner tone="neutral" message={t("errors.own_content")} />;
 
@@ -47,6 +54,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
         <Button
           label={t(hasReviews ? "moderation.user.more" : "moderation.user.decide")}
           variant="outline"
+          size={buttonSize}
           isFlexible={!hasReviews}
           onPress={() => setIsMenuOpen(true)}
         />
@@ -58,6 +66,7 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
                 : t("moderation.user.selectReviews")
             }
             variant="soft"
+            size={buttonSize}
             isFlexible
             isDisabled={count === 0}
             onPress={() =>
@@ -72,9 +81,11 @@ export function UserActions({ user, selectedReviewIds }: UserActionsProps): Reac
         title={user.display_name ?? t("moderation.user.noName")}
       >
         <ListGroup isPlain>
-          {MENU_ACTIONS.filter((action) => actions.includes(action)).map((action) => (
+          {MENU_ITEMS.filter(({ action }) => actions.includes(action)).map(({ action, icon }) => (
             <ListRow
               key={action}
+              icon={icon}
+              trailingIcon={null}
               label={t(`moderation.actions.${action}`)}
               description={t(`moderation.user.actionHints.${action}`)}
               onPress={() => selectMenuAction(action)}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,7 @@ import { XStack, YStack } from "tamagui";
 import type { ModeratedUser, WorkerProfileStatus } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
 import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
@@ -58,8 +59,8 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
 
   return (
     <>
-      <XStack alignItems="center" gap={GAP}>
-        <Avatar name={user.display_name} photoUrl={user.photo_url} size={60} />
+      <XStack alignItems="center" gap={GAP} marginTop={4}>
+        <Avatar name={user.display_name} photoUrl={user.photo_url} size={56} />
         <YStack flex={1} gap={4}>
           <Heading>{user.display_name ?? t("moderation.user.noName")}</Heading>
           <XStack alignItems="center" gap={6} flexWrap="wrap">
@@ -74,10 +75,10 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
           </XStack>
         </YStack>
         {user.profile_status === "active" && (
-          <Button
+          <IconButton
+            icon={ChevronRight}
             label={t("moderation.links.profile")}
-            variant="link"
-            size="small"
+            variant="soft"
             onPress={() => navigation.navigate("WorkerProfile", { workerId: user.id })}
           />
         )}

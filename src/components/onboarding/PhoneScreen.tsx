@@ -14,6 +14,7 @@ import { Button } from "@/components/ui/Button";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { usePhoneForm } from "@/features/auth/usePhoneForm";
 import { TRADE_STYLES, TRADES } from "@/features/trades/trades";
@@ -26,7 +27,6 @@ import { BrandBar } from "./BrandBar";
 import { HeroIntro } from "./HeroIntro";
 import { UpdateNotice } from "./UpdateNotice";
 
-const TRADE_TILE_COUNT = 6;
 const BENEFITS = [
   { name: "nearby", icon: MapPin },
   { name: "reviews", icon: Camera },
@@ -106,9 +106,10 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
 }
 
 function TradeTiles(): ReactElement {
+  const tileCount = useIsNarrowScreen() ? 5 : 6;
   return (
     <XStack aria-hidden justifyContent="space-between" marginVertical={4}>
-      {TRADES.slice(0, TRADE_TILE_COUNT).map((trade) => (
+      {TRADES.slice(0, tileCount).map((trade) => (
         <YStack
           key={trade}
           borderRadius={16}

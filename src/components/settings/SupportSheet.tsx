@@ -41,7 +41,7 @@ function SupportContact({ onClose }: { onClose(): void }): ReactElement {
   return (
     <>
       <XStack alignItems="center" gap={GAP}>
-        <Text variant="subtitle" flex={1}>
+        <Text variant="bodyStrong" flex={1}>
           {contact}
         </Text>
         <IconButton

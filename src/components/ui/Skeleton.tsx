@@ -83,3 +83,27 @@ export function ActionCardListSkeleton(): ReactElement {
     </CardListSkeleton>
   );
 }
+
+/** For rows of a picture and two lines that have no cards of their own. */
+export function RowListSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: 5 }, (_, index) => (
+        <XStack
+          key={index}
+          alignItems="center"
+          gap={GAP}
+          paddingTop={GAP}
+          borderTopWidth={1}
+          borderColor="$border"
+        >
+          <SkeletonBlock width={44} height={44} borderRadius={22} />
+          <YStack flex={1} gap={8}>
+            <SkeletonBlock width="55%" height={14} />
+            <SkeletonBlock width="30%" />
+          </YStack>
+        </XStack>
+      ))}
+    </Skeleton>
+  );
+}

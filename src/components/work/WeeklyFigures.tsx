@@ -57,14 +57,20 @@ function Figure({
   const unit = t(`work.figures.${name}`, { count: total });
 
   return (
-    <YStack accessible role="img" aria-label={`${total} ${unit}`} flex={1} flexBasis={0}>
+    <YStack
+      accessible
+      role="img"
+      aria-label={`${total} ${unit}`}
+      flexGrow={1}
+      flexBasis={isNarrow ? "auto" : 0}
+      flexShrink={1}
+    >
       <Text variant="title">{formatInteger(t, total)}</Text>
       <Text
         variant="caption"
         fontSize={isNarrow ? 12 : 13}
         flexGrow={1}
         maxFontSizeMultiplier={1.1}
-        marginRight={-10}
       >
         {unit}
       </Text>

@@ -77,9 +77,11 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
       )}
       {photos && (count > 0 || pendingUri) && (
         <>
-          <Text variant="caption">
-            {t(isFull ? "errors.work_photo_limit_reached" : "profile.workPhotos.hint")}
-          </Text>
+          {!upload.canRetry && (
+            <Text variant="caption">
+              {t(isFull ? "errors.work_photo_limit_reached" : "profile.workPhotos.hint")}
+            </Text>
+          )}
           <WorkPhotoGrid photos={photos} pendingUri={pendingUri} onDelete={setPhotoIdToDelete} />
         </>
       )}

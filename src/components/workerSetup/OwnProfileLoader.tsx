@@ -3,7 +3,7 @@ import { useGetOwnWorkerProfileQuery, type OwnWorkerProfile } from "@/api/genera
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { CardListSkeleton } from "@/components/ui/Skeleton";
+import { RowListSkeleton } from "@/components/ui/Skeleton";
 import { getLoadState } from "@/hooks/getLoadState";
 
 interface OwnProfileLoaderProps {
@@ -18,7 +18,7 @@ export function OwnProfileLoader({ title, renderScreen }: OwnProfileLoaderProps)
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <LoadPlaceholder state={getLoadState(query)}>
-        <CardListSkeleton />
+        <RowListSkeleton />
       </LoadPlaceholder>
     </Screen>
   );

@@ -52,6 +52,7 @@ export function SectionFields({
             characterLimit={PROFILE_LIMITS.description.maxLength}
             submitError={submitError}
             multiline
+            style={{ minHeight: 156 }}
           />
           <SegmentedField
             control={control}

@@ -75,7 +75,8 @@ export function WorkAreaField({ control }: { control: WorkerFormControl }): Reac
           alignItems="center"
           justifyContent="center"
           gap={GAP}
-          padding={GAP}
+          paddingHorizontal={8}
+          paddingVertical={GAP}
           borderRadius={FIELD_RADIUS}
           backgroundColor="$accentSoft"
         >

@@ -108,6 +108,30 @@ it("forgets a discarded edit", async () => {
   expect(screen.getByLabelText(PRICE_LABEL)).toHaveDisplayValue("");
 });
 
+describe("the preview for clients", () => {
+  it("follows the typed price", async () => {
+    await openSections();
+    await pressButton(/^Price/);
+    await typeText(PRICE_LABEL, "80 000");
+    expect(screen.getByText(/^Call-out from 80,000/)).toBeOnTheScreen();
+  });
+
+  it("omits a price that is not a number", async () => {
+    await openSections({ price_from: 80_000 });
+    await pressButton(/^Price/);
+    await typeText(PRICE_LABEL, "8o");
+    expect(screen.queryByText(/^Call-out from/)).not.toBeOnTheScreen();
+  });
+
+  it("drops the number when the switch hides it", async () => {
+    await openSections({ show_phone: true });
+    await pressButton(/^Phone number/);
+    expect(screen.getByText(/^\+998/)).toBeOnTheScreen();
+    await pressControl("switch", /Show my phone number/);
+    expect(screen.queryByText(/^\+998/)).not.toBeOnTheScreen();
+  });
+});
+
 describe("hours", () => {
   async function openDay(weekday: string) {
     const sections = await openSections();
