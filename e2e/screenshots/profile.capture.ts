@@ -108,7 +108,19 @@ defineScene("own profile", async ({ page, t, language, launch, press, capture })
   await getText(page, t("profile.workPhotos.added")).waitFor();
   await failRequests(page, /\/account\/work-photos$/);
   await press(t("photos.take"));
+  await getText(page, t("profile.workPhotos.added")).waitFor({ state: "hidden" });
   await capture("work-photos");
+
+  await page.route(/\/account\/work-photos$/, (route) =>
+    route.fulfill({
+      status: 422,
+      json: { error: { code: "photo_stale" } },
+      headers: { "Access-Control-Allow-Origin": "*" },
+    }),
+  );
+  await press(t("photos.retryUpload"));
+  await getText(page, t("profile.workPhotos.refusals.photo_stale")).waitFor();
+  await capture("work-photos-stale");
 });
 
 defineScene("launch day", async ({ page, t, launch, press, capture }) => {
