@@ -70,6 +70,8 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // By default one stalled request delays every invalidation until REQUEST_TIMEOUT_MS.
+  invalidationBehavior: "immediately",
   extractRehydrationInfo: (action) =>
     cacheEntriesRestored.match(action)
       ? ({ mutations: {}, ...action.payload } as CombinedState<EndpointDefinitions, string, "api">)

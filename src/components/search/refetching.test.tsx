@@ -131,3 +131,15 @@ it("advances a relative time while its screen is open", async () => {
   await advanceTime(5.5 * 60_000);
   expect(screen.getByText(/5 min ago/)).toBeOnTheScreen();
 });
+
+it("refetches a changed list while an unrelated request is stalled", async () => {
+  const { api } = await renderApp({
+    routes: { "GET /workers/counts": neverReply, "GET /orders": buildPage([]) },
+  });
+  await pressControl("tab", /^Orders/);
+  await screen.findByText("No active orders");
+  api.routes["GET /orders"] = buildPage([buildOrder({ note: "Kitchen tap" })]);
+  await getSocket().receive("order:requested");
+  await advanceTime(100);
+  expect(await screen.findByText(/Kitchen tap/)).toBeOnTheScreen();
+});
