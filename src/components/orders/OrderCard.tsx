@@ -49,6 +49,8 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
   const isWorker = role === "worker";
   const warning = isWorker ? getWorkerWarning(t, order) : undefined;
   const tradeName = t(`trades.name.${order.trade}`);
+  // Without a note, the card's body names the trade.
+  const requestDetail = address.label ?? (order.note === "" ? undefined : tradeName);
 
   return (
     <Card position="relative" borderColor={isChanged ? "$accent" : "$border"}>
@@ -67,7 +69,9 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
               {isChanged && <ChangeMarker />}
             </XStack>
             {isWorker && order.state === "requested" ? (
-              <Text variant="caption">{`${address.label ?? tradeName} · ${relativeTime}`}</Text>
+              <Text variant="caption">
+                {[requestDetail, relativeTime].filter(Boolean).join(" · ")}
+              </Text>
             ) : (
               <OrderStatusPill order={order} />
             )}
