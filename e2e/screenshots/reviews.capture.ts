@@ -60,6 +60,8 @@ defineScene("review list states", async ({ page, t, launch, press, capture }) =>
   await capture("profile-reviews-loading", getText(page, t("workers.reviewCount", { count: 1 })));
   await press(t("profile.jobPhotos.all", { total: 1 }));
   await capture("profile-gallery-loading");
+  await getButton(page, t("common.retry")).waitFor();
+  await capture("profile-gallery-timeout");
 
   await failRequests(page, REVIEWS_URL);
   await openProfile();

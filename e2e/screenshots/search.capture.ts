@@ -1,3 +1,4 @@
+import { buildWorkerCard } from "@/test-utils/factories";
 import { createWorker, PLACES } from "../support/api";
 import { getButton, getText } from "../support/app";
 import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
@@ -43,6 +44,14 @@ defineScene("search states", async ({ page, t, launch, press, capture }) => {
   await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("workers.saved.title"));
   await capture("saved-workers-empty");
+});
+
+defineScene("next page failure", async ({ page, t, launch, press, capture }) => {
+  await launch();
+  await stubResponse(page, SEARCH_URL, { items: [buildWorkerCard()], next_page: 2 });
+  await failRequests(page, /\/workers\?.*page=2/);
+  await press(t("trades.name.plumber"));
+  await capture("results-next-page-failed", getButton(page, t("common.retry")));
 });
 
 defineScene("search filters", async ({ page, t, launch, press, capture }) => {

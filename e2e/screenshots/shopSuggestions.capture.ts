@@ -1,9 +1,10 @@
 import { createWorker } from "../support/api";
 import { getButton, getText, test } from "../support/app";
 import { getModerator } from "../support/moderation";
-import { defineScene, failRequests, stallRequests } from "./defineScene";
+import { defineScene, EMPTY_PAGE, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 const SHOP_URL = /\/shops\/[^/?]+/;
+const SUGGESTIONS_URL = /\/shop-suggestions(\?|$)/;
 
 // Each locale applies and undoes the same demo suggestion, so they run in sequence.
 test.describe.configure({ mode: "default" });
@@ -51,4 +52,38 @@ defineScene("shop suggestions", async ({ page, t, language, launch, press, captu
   await stallRequests(page, SHOP_URL);
   await press(t("common.retry"));
   await capture("shop-loading");
+});
+
+defineScene("shop form failure", async ({ page, t, launch, press, capture }) => {
+  await launch({ device: { position: { lat: 41.2879, lng: 69.1512 } } });
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await press("Taxta bozori");
+  await press(t("shops.form.add.phoneAndHours"));
+  await page.getByRole("textbox", { name: t("shops.form.name") }).fill("Yangi taxta bozori");
+  await failRequests(page, SUGGESTIONS_URL);
+  await press(t("shops.form.send"));
+  await capture("shop-correction-failed", page.getByRole("alert"));
+});
+
+defineScene("shop suggestion states", async ({ page, t, language, launch, press, capture }) => {
+  const moderator = await getModerator();
+  await moderator.callApi("PATCH", "/account", { ui_lang: language });
+  await launch({ user: moderator });
+
+  async function openSuggestions() {
+    await page.reload();
+    await page.getByRole("tab", { name: t("tabs.settings") }).click();
+    await press(t("moderation.console.title"));
+    await page.getByRole("radio", { name: t("shops.suggestions.tab") }).click();
+  }
+
+  await stallRequests(page, SUGGESTIONS_URL);
+  await openSuggestions();
+  await capture("shop-suggestions-loading");
+  await failRequests(page, SUGGESTIONS_URL);
+  await openSuggestions();
+  await capture("shop-suggestions-error", getButton(page, t("common.retry")));
+  await stubResponse(page, SUGGESTIONS_URL, EMPTY_PAGE);
+  await openSuggestions();
+  await capture("shop-suggestions-empty");
 });
