@@ -1,4 +1,5 @@
 import { ENUMS } from "@/api/generated/constraints";
+import { toLocale } from "@/i18n/languages";
 import { API_URL } from "../support/addresses";
 import {
   createReview,
@@ -136,11 +137,12 @@ defineScene("launch day", async ({ page, t, launch, press, capture }) => {
   await capture("results-launch-day");
 });
 
-defineScene("shared pages", async ({ page, language, capture }) => {
+defineScene("shared pages", async ({ page, language, script, capture }) => {
+  const locale = toLocale({ language, script });
   const client = await createUser();
   const { id } = await client.callApi("POST", "/workers/lookup", { phone: DEMO_WORKER.phone });
   await page.route(`${API_URL}/**`, (route) =>
-    route.continue({ headers: { ...route.request().headers(), "accept-language": language } }),
+    route.continue({ headers: { ...route.request().headers(), "accept-language": locale } }),
   );
   await page.goto(`${API_URL}/w/${id}`);
   await capture("page-worker");

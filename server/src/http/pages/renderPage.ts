@@ -39,6 +39,7 @@ a { color: var(--accent); }
 label { display: block; margin: 16px 0 6px; font-weight: 600; }
 input { width: 100%; min-height: 52px; padding: 0 14px; border: 1px solid var(--control-border);
   border-radius: 14px; background: var(--card); color: inherit; font: inherit; }
+::placeholder { color: var(--secondary); opacity: 1; }
 .button { display: flex; align-items: center; justify-content: center; width: 100%; min-height: 56px;
   margin-top: 12px; padding: 8px 20px; border: 0; border-radius: 28px; background: var(--brand);
   color: #FFFFFF; font: inherit; font-weight: 600; text-align: center; text-decoration: none;
