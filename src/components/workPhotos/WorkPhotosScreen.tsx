@@ -1,6 +1,7 @@
 import Camera from "lucide-react-native/icons/camera";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { XStack } from "tamagui";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
@@ -16,6 +17,7 @@ import { UploadFeedback } from "@/components/ui/UploadFeedback";
 import { useWorkPhotos } from "@/features/workers/useWorkPhotos";
 import { useWorkPhotoUpload } from "@/features/workers/useWorkPhotoUpload";
 import type { RootScreenProps } from "@/routes";
+import { GAP } from "@/theme/metrics";
 import { WorkPhotoGrid } from "./WorkPhotoGrid";
 
 /** Where a worker adds and deletes the photos of their own work. */
@@ -64,7 +66,12 @@ export function WorkPhotosScreen({ route }: RootScreenProps<"WorkPhotos">): Reac
       {!photos && (
         <LoadPlaceholder state={loadState}>
           <Skeleton>
-            <SkeletonBlock height={168} />
+            {[0, 1].map((rowIndex) => (
+              <XStack key={rowIndex} gap={GAP}>
+                <SkeletonBlock flex={1} height={150} />
+                <SkeletonBlock flex={1} height={150} />
+              </XStack>
+            ))}
           </Skeleton>
         </LoadPlaceholder>
       )}
