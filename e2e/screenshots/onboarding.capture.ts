@@ -47,6 +47,16 @@ defineScene("code states", async ({ page, t, launch, press, capture }) => {
   await capture("code-checking");
 });
 
+defineScene("code attempts exhausted", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: undefined });
+  await page.getByLabel(t("auth.phone.label")).fill(createPhone());
+  await press(t("auth.phone.submit"));
+  await getText(page, t("auth.code.title")).waitFor();
+  await failRequests(page, /\/auth\/otp\/verify/, "code_attempts_exhausted", 422);
+  await page.keyboard.insertText("123456");
+  await capture("code-exhausted", page.getByRole("alert"));
+});
+
 defineScene("outdated app at sign-in", async ({ page, t, launch, press, capture }) => {
   await launch({ user: undefined });
   await failRequests(page, /\/auth\/otp/, "update_required", 426);

@@ -1,6 +1,6 @@
 import { createWorker, readLastCode } from "../support/api";
 import { getButton, getText } from "../support/app";
-import { defineScene, failRequests, stallRequests } from "./defineScene";
+import { defineScene, failRequests, stallRequests, stubResponse } from "./defineScene";
 
 defineScene("settings", async ({ page, t, launch, press, capture }) => {
   await launch({ device: { notifications: "blocked" } });
@@ -25,6 +25,14 @@ defineScene("settings", async ({ page, t, launch, press, capture }) => {
   await press(t("common.retry"));
   await getButton(page, t("common.copy")).waitFor();
   await capture("settings-support");
+});
+
+defineScene("support without a contact", async ({ page, t, launch, press, capture }) => {
+  await stubResponse(page, /\/support$/, { contact: null });
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
+  await press(t("settings.support.title"));
+  await capture("settings-support-empty");
 });
 
 defineScene("information screens", async ({ page, t, launch, press, capture }) => {

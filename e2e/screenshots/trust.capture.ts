@@ -116,6 +116,16 @@ defineScene("standing", async ({ page, t, launch, press, capture }) => {
   await capture("standing-good");
 });
 
+defineScene("profile awaiting approval", async ({ page, t, launch, capture }) => {
+  const worker = await createWorker();
+  const restrictions = [{ kind: "pending_approval", reason: "fake", comment: null }];
+  await stubResponse(page, STANDING_URL, { restrictions, decisions: [] });
+  await launch({ user: worker });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await getText(page, t("standing.restrictions.pending_approval.title")).waitFor();
+  await capture("work-pending-approval");
+});
+
 defineScene("standing from a notice", async ({ page, t, launch, press, capture }) => {
   const worker = await createWorker();
   await createDecision("require_edit", "worker", worker, { reason: "wrong_info" });

@@ -146,3 +146,16 @@ defineScene("work photo states", async ({ page, t, launch, press, capture }) => 
   await press(t("profile.workPhotos.deleteLabel", { position: 1 }));
   await capture("work-photos-delete");
 });
+
+defineScene("worker's camera denied", async ({ page, t, launch, press, capture }) => {
+  await launch({ user: await createWorker(), device: { camera: "blocked" } });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await press(t("work.editProfile"));
+  await press(t("profile.workPhotos.editorTitle"));
+  await press(t("photos.take"));
+  await capture("work-photos-camera-denied");
+  await press(t("common.back"));
+  await press(t("workerSetup.sections.photo"));
+  await press(t("photos.take"));
+  await capture("section-photo-camera-denied");
+});
