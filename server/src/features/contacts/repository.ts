@@ -64,7 +64,7 @@ export function selectContacts(
   );
 }
 
-/** The workers whom the viewer has hired or saved, most recent first. */
+/** The latest workers whom the viewer has hired or saved. The limit applies before the joins. */
 export function selectKnownWorkers(database: Database, viewerId: string): Promise<Contact[]> {
   return selectRows(
     database,
@@ -75,10 +75,12 @@ export function selectKnownWorkers(database: Database, viewerId: string): Promis
          SELECT worker_id, accepted_at AS known_at FROM orders
          WHERE client_id = :viewerId AND ${IS_HIRED_SQL}
          UNION ALL SELECT worker_id, created_at FROM saved_workers WHERE user_id = :viewerId
-       ) AS events GROUP BY worker_id
+       ) AS events
+       JOIN worker_profiles AS profile ON profile.user_id = events.worker_id
+       WHERE ${IS_VISIBLE_SQL}
+       GROUP BY worker_id ORDER BY MAX(known_at) DESC, worker_id LIMIT :limit
      ) AS known ON known.worker_id = profile.user_id
-     WHERE ${IS_VISIBLE_SQL}
-     ORDER BY known.known_at DESC, users.id LIMIT :limit`,
+     ORDER BY known.known_at DESC, users.id`,
     { viewerId, limit: MAX_CONTACTS },
   );
 }
