@@ -52,7 +52,7 @@ const featureZones = fs
   }));
 
 export default defineConfig(
-  { ignores: ["dist", "storage"] },
+  { ignores: ["**/dist", "storage"] },
   js.configs.recommended,
   typescript.configs.strict,
   {
