@@ -118,6 +118,7 @@ defineScene("standing", async ({ page, t, launch, press, capture }) => {
 
 defineScene("profile awaiting approval", async ({ page, t, launch, capture }) => {
   const worker = await createWorker();
+  await createDecision("suspend_profile", "worker", worker, { reason: "fake" });
   const restrictions = [{ kind: "pending_approval", reason: "fake", comment: null }];
   await stubResponse(page, STANDING_URL, { restrictions, decisions: [] });
   await launch({ user: worker });
