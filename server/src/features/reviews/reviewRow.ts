@@ -13,7 +13,7 @@ export const REVIEWER_COUNT_SQL = `COUNT(DISTINCT COALESCE(
 export const SELECT_REVIEW_SQL = `
   SELECT reviews.id, reviews.order_id, reviews.worker_id, reviews.author_id, reviews.stars, reviews.comment,
     reviews.photo_id, reviews.status, reviews.created_at, orders.trade,
-    (SELECT COUNT(*) FROM orders AS jobs
+    (SELECT COUNT(*) FROM orders AS jobs FORCE INDEX (orders_by_parties)
      WHERE jobs.client_id = orders.client_id AND jobs.worker_id = orders.worker_id
        AND (jobs.completed_at, jobs.id) <= (orders.completed_at, orders.id)) AS order_number,
     author.display_name AS author_name, worker.display_name AS worker_name,
