@@ -30,12 +30,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return;
+    // The timer can fire after the next toast is set and before the render that clears the timer.
     const timer = setTimeout(
-      () => setToast(null),
+      () =>
+        setLatest((current) => (current.toast === toast ? { ...current, toast: null } : current)),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [setToast, toast]);
+  }, [toast]);
 
   return (
     <SetToastContext value={setToast}>
