@@ -1,8 +1,9 @@
+import { TamaguiProvider } from "@tamagui/core";
+import { PortalProvider } from "@tamagui/portal";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
-import { TamaguiProvider } from "tamagui";
 import { useDevice } from "./device/DeviceContext";
 import { createI18n } from "./i18n/createI18n";
 import { selectDefaultLanguage, toLocale } from "./i18n/languages";
@@ -23,13 +24,13 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     if (locale && locale !== i18n.language) void i18n.changeLanguage(locale);
   }, [i18n, locale]);
 
-  // Sheets render in Tamagui's portal, which sees only the contexts above TamaguiProvider.
+  // Sheets render in Tamagui's portal, which sees only the contexts above PortalProvider.
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeNameContext value={themeName}>
         <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
           <StatusBar style={themeName === "dark" ? "light" : "dark"} />
-          {children}
+          <PortalProvider shouldAddRootHost>{children}</PortalProvider>
         </TamaguiProvider>
       </ThemeNameContext>
     </I18nextProvider>

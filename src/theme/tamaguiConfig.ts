@@ -1,5 +1,5 @@
 import { createAnimations } from "@tamagui/animations-reanimated";
-import { createFont, createTamagui } from "tamagui";
+import { createFont, createTamagui } from "@tamagui/core";
 import { PALETTES } from "./colors";
 import { FONT_FAMILIES } from "./fonts";
 
@@ -28,7 +28,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module "tamagui" {
+declare module "@tamagui/core" {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }

@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
-import { XStack } from "tamagui";
 import { ErrorAnchor } from "@/components/ui/errorScroll";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";

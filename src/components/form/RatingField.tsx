@@ -1,3 +1,4 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import {
   useController,
@@ -8,7 +9,6 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import StarRating from "react-native-star-rating-widget";
-import { YStack } from "tamagui";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useColors } from "@/theme/useColors";

@@ -1,3 +1,4 @@
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -5,7 +6,6 @@ import type { ReactElement } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
-import { XStack } from "tamagui";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES } from "@/theme/fonts";

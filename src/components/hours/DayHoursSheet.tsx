@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { Weekday, WeeklyHours } from "@/api/generated/endpoints";
 import { FieldFrame } from "@/components/form/FieldFrame";
 import { Banner } from "@/components/ui/Banner";

@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { TimeRange } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";

@@ -1,8 +1,8 @@
+import { YStack } from "@tamagui/stacks";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
-import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { MapFrame } from "@/components/ui/MapFrame";

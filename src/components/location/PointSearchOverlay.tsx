@@ -1,9 +1,9 @@
+import { YStack } from "@tamagui/stacks";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { YStack } from "tamagui";
 import type { GeocodeResult } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";

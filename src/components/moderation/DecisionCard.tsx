@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { ModerationDecision } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/ListGroup";

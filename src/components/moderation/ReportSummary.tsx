@@ -1,8 +1,8 @@
 import { useRecyclingState } from "@shopify/flash-list";
+import { YStack } from "@tamagui/stacks";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { ReasonCount, Report } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";

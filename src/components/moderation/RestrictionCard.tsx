@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Restriction } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";

@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { ReportSnapshot } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { useGetStandingQuery, type OwnDecision, type Standing } from "@/api/generated/endpoints";
 import { SupportSheet } from "@/components/settings/SupportSheet";
 import { Banner } from "@/components/ui/Banner";

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { ModerationDecision } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { TargetPreview } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { listTargetLinks, type TargetLink } from "@/features/moderation/targetLinks";

@@ -1,3 +1,4 @@
+import { XStack } from "@tamagui/stacks";
 import Ban from "lucide-react-native/icons/ban";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import PencilLine from "lucide-react-native/icons/pencil-line";
@@ -5,7 +6,6 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { ModeratedUser, ModerationAction } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { BottomSheet } from "@/components/ui/BottomSheet";

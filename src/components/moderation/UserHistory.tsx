@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Gavel from "lucide-react-native/icons/gavel";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { ModeratedUser, Report } from "@/api/generated/endpoints";
 import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
 import { Icon } from "@/components/ui/Icon";

@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 import type { ModeratedReview } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";

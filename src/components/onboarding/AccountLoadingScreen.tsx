@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 import { useGetAccountQuery } from "@/api/generated/endpoints";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";

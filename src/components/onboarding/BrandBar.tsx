@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
-import { XStack } from "tamagui";
 import { Logo } from "@/components/ui/Logo";
 import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";

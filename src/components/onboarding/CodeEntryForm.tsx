@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { XStack } from "tamagui";
 import { OtpField } from "@/components/form/OtpField";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";

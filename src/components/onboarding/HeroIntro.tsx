@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { YStack } from "tamagui";
 import { Heading, Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { Logo } from "@/components/ui/Logo";

@@ -1,8 +1,8 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Download from "lucide-react-native/icons/download";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { XStack, YStack } from "tamagui";
 import { useGetSupportQuery } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";

@@ -1,10 +1,10 @@
+import { XStack } from "@tamagui/stacks";
 import MapIcon from "lucide-react-native/icons/map";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { FieldFrame } from "@/components/form/FieldFrame";
 import { IconButton } from "@/components/ui/IconButton";
 import { Input } from "@/components/ui/Input";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { YStack } from "@tamagui/stacks";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { ContactOrder } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";

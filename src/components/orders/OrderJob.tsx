@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Copy from "lucide-react-native/icons/copy";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";

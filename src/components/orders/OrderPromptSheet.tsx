@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { FormSheet } from "@/components/form/FormSheet";
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";

@@ -1,3 +1,4 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { isSameDay } from "date-fns/isSameDay";
 import { lightFormat } from "date-fns/lightFormat";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -5,7 +6,6 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import CircleX from "lucide-react-native/icons/circle-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";

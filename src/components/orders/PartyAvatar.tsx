@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { GradientFill } from "@/components/ui/GradientFill";

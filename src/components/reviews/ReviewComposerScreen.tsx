@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { useGetOrderQuery, type Order } from "@/api/generated/endpoints";
 import { RatingField } from "@/components/form/RatingField";
 import { TextField } from "@/components/form/TextField";

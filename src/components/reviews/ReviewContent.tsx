@@ -1,7 +1,7 @@
 import { useRecyclingState } from "@shopify/flash-list";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Review } from "@/api/generated/endpoints";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { PhotoTile } from "@/components/ui/PhotoTile";

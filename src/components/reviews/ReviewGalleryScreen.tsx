@@ -1,8 +1,8 @@
+import { XStack } from "@tamagui/stacks";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { XStack } from "tamagui";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { PhotoTile } from "@/components/ui/PhotoTile";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { YStack } from "@tamagui/stacks";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Star from "lucide-react-native/icons/star";
 import { useCallback, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { Review } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";

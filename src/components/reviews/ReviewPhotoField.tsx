@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";
 import { GradientFill } from "@/components/ui/GradientFill";

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { InvitationButtons } from "@/components/sharing/InvitationButtons";
 import { WorkerFaces } from "@/components/sharing/WorkerFaces";
 import { ButtonRow } from "@/components/ui/ButtonRow";

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { InvitationButtons } from "@/components/sharing/InvitationButtons";
 import { WorkerFaces } from "@/components/sharing/WorkerFaces";

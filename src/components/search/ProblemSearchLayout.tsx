@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import Heart from "lucide-react-native/icons/heart";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { XStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { LocationChip } from "@/components/location/LocationChip";
 import { Banner } from "@/components/ui/Banner";

@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { XStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
 import Star from "lucide-react-native/icons/star";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { WorkerCard } from "@/api/generated/endpoints";
 import { LocationButton } from "@/components/location/LocationButton";
 import { LocationGate } from "@/components/location/LocationGate";

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { XStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";

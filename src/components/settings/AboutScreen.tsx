@@ -1,9 +1,9 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Globe from "lucide-react-native/icons/globe";
 import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { ListGroup, ListRow } from "@/components/ui/ListGroup";
 import { Logo } from "@/components/ui/Logo";

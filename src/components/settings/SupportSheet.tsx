@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { useGetSupportQuery } from "@/api/generated/endpoints";
 import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { BottomSheet, type SheetControlProps } from "@/components/ui/BottomSheet";

@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Copy from "lucide-react-native/icons/copy";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Share2 from "lucide-react-native/icons/share-2";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { type WorkerDetails } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";

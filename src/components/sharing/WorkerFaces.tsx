@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import Svg, { Circle, Ellipse, Path, Rect } from "react-native-svg";
-import { XStack, YStack } from "tamagui";
 
 const HAIR_COLOR = "#2B2320";
 

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { OpenStatus, Shop } from "@/api/generated/endpoints";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";

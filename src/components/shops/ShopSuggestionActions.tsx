@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { ShopSuggestionItem } from "@/api/generated/endpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Pill } from "@/components/ui/Pill";

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { XStack } from "tamagui";
 import type { ShopType } from "@/api/generated/endpoints";
 import { Chip } from "@/components/ui/Chip";
 import { SHOP_TYPES } from "@/features/shops/shopTypes";

@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Weekday, WeeklyHours } from "@/api/generated/endpoints";
 import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";

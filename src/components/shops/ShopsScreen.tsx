@@ -1,9 +1,9 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
 import { LocationButton } from "@/components/location/LocationButton";
 import { LocationChip } from "@/components/location/LocationChip";

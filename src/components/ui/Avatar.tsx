@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
-import { YStack } from "tamagui";
 import { getInitials } from "@/utils/text";
 import { Icon } from "./Icon";
 import { Photo } from "./Photo";

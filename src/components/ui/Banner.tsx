@@ -1,8 +1,8 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { describeFailure } from "@/api/describeFailure";
 import { hasFailureCode } from "@/api/failures";
 import { TONES, type Tone } from "@/theme/colors";

@@ -1,7 +1,7 @@
+import { YStack, type YStackProps } from "@tamagui/stacks";
 import { useId, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
-import { YStack, type YStackProps } from "tamagui";
 import { BRAND_GRADIENT, WHITE } from "@/theme/colors";
 import { GradientFill } from "./GradientFill";
 

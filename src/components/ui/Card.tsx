@@ -1,4 +1,5 @@
-import { styled, YStack } from "tamagui";
+import { styled } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { CARD_RADIUS } from "@/theme/metrics";
 
 export const Card = styled(YStack, {

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 import { BRAND_GRADIENT } from "@/theme/colors";
 import { PILL_RADIUS } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { YStack } from "tamagui";
 import { BRAND_GRADIENT, type Gradient } from "@/theme/colors";
 import { IconTile } from "./IconTile";
 import { Heading, Text } from "./Text";

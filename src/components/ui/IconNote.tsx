@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 import type { Tone } from "@/theme/colors";
 import { GAP } from "@/theme/metrics";
 import { IconTile } from "./IconTile";

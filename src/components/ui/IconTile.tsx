@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { YStack } from "tamagui";
 import { TONES, type Gradient, type Tone } from "@/theme/colors";
 import { GradientFill } from "./GradientFill";
 import { Icon } from "./Icon";

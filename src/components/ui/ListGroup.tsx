@@ -1,8 +1,9 @@
+import { styled } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { styled, YStack } from "tamagui";
 import type { Tone } from "@/theme/colors";
 import { GAP } from "@/theme/metrics";
 import { Card } from "./Card";

@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { YStack } from "tamagui";
 import { useDevice } from "@/device/DeviceContext";
 import type { MapViewProps } from "@/device/types";
 import { FIELD_RADIUS } from "@/theme/metrics";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { Fragment, type ReactElement, type ReactNode } from "react";
-import { YStack } from "tamagui";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import type { Option } from "./SegmentedControl";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { YStack } from "tamagui";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { PressListenerContext } from "./Touchable";

@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { BackButton } from "./BackButton";
 import { Heading, Text } from "./Text";

@@ -1,8 +1,8 @@
+import { XStack } from "@tamagui/stacks";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { FIELD_HEIGHT, PILL_RADIUS } from "@/theme/metrics";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";

@@ -1,4 +1,5 @@
-import { styled, YStack } from "tamagui";
+import { styled } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import { GAP } from "@/theme/metrics";
 
 /** A part of a details screen, set off by a hairline instead of a card. */

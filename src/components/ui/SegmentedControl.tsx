@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 import { PILL_RADIUS, RAISED_SHADOW, TOUCH_TARGET } from "@/theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";

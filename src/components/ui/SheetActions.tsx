@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { SubmitArea } from "./errorScroll";

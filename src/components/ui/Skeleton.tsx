@@ -1,3 +1,5 @@
+import { styled } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Animated, {
@@ -6,7 +8,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { styled, XStack, YStack } from "tamagui";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { Card } from "./Card";
 

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { Icon } from "./Icon";
 
 export function Stars({ value, size = 14 }: { value: number; size?: number }): ReactElement {

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { YStack } from "tamagui";
 import { BRAND_GRADIENT, WHITE } from "@/theme/colors";
 import { GAP, TOUCH_TARGET } from "@/theme/metrics";
 import { GradientFill } from "./GradientFill";

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { YStack } from "@tamagui/stacks";
 import { LinearGradient } from "expo-linear-gradient";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
-import { YStack } from "tamagui";
 import { BRAND_GRADIENT } from "@/theme/colors";
 import { FLOATING_SHADOW, GUTTER, PILL_RADIUS, TAB_BAR_HEIGHT } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";

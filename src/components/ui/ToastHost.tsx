@@ -1,10 +1,10 @@
 import { Portal } from "@tamagui/portal";
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack } from "tamagui";
 import { useCurrentToast } from "@/hooks/ToastProvider";
 import { FLOATING_SHADOW, GAP, GUTTER, TAB_BAR_HEIGHT, TOUCH_TARGET } from "@/theme/metrics";
 import { Text } from "./Text";

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { describeFailure } from "@/api/describeFailure";
 import { isPhotoRefused } from "@/api/photoUpload";
 import type { UploadStatus } from "@/hooks/usePhotoUpload";

@@ -1,3 +1,4 @@
+import { YStack } from "@tamagui/stacks";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +11,6 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { YStack } from "tamagui";
 import { WHITE } from "@/theme/colors";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { Button } from "./Button";

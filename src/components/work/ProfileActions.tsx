@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import Eye from "lucide-react-native/icons/eye";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { useGetWorkerQuery, type WorkerDetails } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CirclePlus from "lucide-react-native/icons/circle-plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 import { Icon } from "@/components/ui/Icon";
 import { Heading, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";

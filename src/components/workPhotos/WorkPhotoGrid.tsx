@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { XStack, YStack } from "tamagui";
 import type { WorkPhoto } from "@/api/generated/endpoints";
 import { IconButton } from "@/components/ui/IconButton";
 import { Photo } from "@/components/ui/Photo";

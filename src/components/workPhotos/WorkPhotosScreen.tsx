@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import Camera from "lucide-react-native/icons/camera";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { CameraDeniedBanner } from "@/components/ui/CameraDeniedBanner";

@@ -1,8 +1,8 @@
+import { YStack } from "@tamagui/stacks";
 import Camera from "lucide-react-native/icons/camera";
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { FieldFrame } from "@/components/form/FieldFrame";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";

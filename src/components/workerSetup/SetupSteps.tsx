@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { BackButton } from "@/components/ui/BackButton";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";

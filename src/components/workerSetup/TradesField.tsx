@@ -1,8 +1,8 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";

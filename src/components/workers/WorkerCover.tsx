@@ -1,3 +1,4 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 import { LinearGradient } from "expo-linear-gradient";
@@ -5,7 +6,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack, YStack } from "tamagui";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { Photo } from "@/components/ui/Photo";

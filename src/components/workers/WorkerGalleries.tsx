@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
-import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { PhotoTile } from "@/components/ui/PhotoTile";
 import { Section } from "@/components/ui/Section";

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import { StatusBar } from "expo-status-bar";
 import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
@@ -6,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { Avatar } from "@/components/ui/Avatar";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import { YStack } from "tamagui";
 import type { Trade } from "@/api/generated/endpoints";
 import { ReviewList } from "@/components/reviews/ReviewList";
 import { Banner } from "@/components/ui/Banner";

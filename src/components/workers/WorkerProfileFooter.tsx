@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack } from "@tamagui/stacks";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
 import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useWorkerCall } from "@/features/calls/useWorkerCall";

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { StarCount, WorkerCard } from "@/api/generated/endpoints";
 import { RatingSummary } from "@/components/reviews/RatingSummary";
 import { Chip } from "@/components/ui/Chip";

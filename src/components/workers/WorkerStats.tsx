@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { WorkerCard, WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";

@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import Banknote from "lucide-react-native/icons/banknote";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
