@@ -1,9 +1,9 @@
 import fs from "node:fs";
 import { uz } from "@/i18n/locales/uz";
-import { transliterateToCyrillic } from "@/i18n/transliterateToCyrillic";
 import uzbekSmsTexts from "../server/src/features/sms/texts/uz.json";
 import uzbekPageTexts from "../server/src/http/pages/texts/uz.json";
 import uzbekLegalTexts from "../server/src/legal/uz.json";
+import { transliterateToCyrillic } from "../server/src/shared/transliterateToCyrillic";
 
 function writeCyrillicTexts(filePath: string, latinTexts: object): void {
   const json = JSON.stringify(

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ENUMS } from "@/api/generated/constraints";
 import type { Language, Script } from "@/api/generated/endpoints";
-import { transliterateToCyrillic } from "./transliterateToCyrillic";
+import { transliterateToCyrillic } from "../../server/src/shared/transliterateToCyrillic";
 
 export const UZBEK_CYRILLIC = "uz-Cyrl";
 

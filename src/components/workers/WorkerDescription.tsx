@@ -6,13 +6,14 @@ import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
-import { getReadableDescription } from "@/features/workers/getReadableDescription";
 import { useLanguageChoice } from "@/i18n/languages";
+import { getCyrillicDescription } from "../../../server/src/shared/getCyrillicDescription";
 
 export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactElement {
   const { t } = useTranslation();
   const choice = useLanguageChoice();
-  const description = getReadableDescription(worker, choice);
+  const description =
+    choice.script === "cyrillic" ? getCyrillicDescription(worker) : worker.description;
   const [isOriginalShown, setIsOriginalShown] = useState(false);
   const isConverted = description !== worker.original_description;
   const isTransliterated = worker.description_lang === choice.language;

@@ -71,6 +71,14 @@ describe("a worker's page", () => {
     expect((await fetchPage(worker.id, "uz-Cyrl")).text).toContain(description);
   });
 
+  it("converts a Latin description for a reader of Cyrillic, and offers the original", async () => {
+    const description = "Quvurlarni tez almashtiraman";
+    const worker = await createWorker(server, { description, description_lang: "uz" });
+    expect((await fetchPage(worker.id, "uz-Cyrl")).text).toMatch(
+      /Қувурларни тез алмаштираман.*<details>.*Бошқа алифбодан.*Quvurlarni tez almashtiraman/s,
+    );
+  });
+
   it("gives messengers a preview", async () => {
     const { text } = await fetchPage((await createWorker(server)).id);
     expect(text).toContain('<meta property="og:title" content="Bahodir Karimov">');

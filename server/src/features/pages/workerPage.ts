@@ -7,6 +7,7 @@ import {
 } from "../../http/pages/locales.ts";
 import { omitPhoneNumbers } from "../../domain/omitPhoneNumbers.ts";
 import { renderPage } from "../../http/pages/renderPage.ts";
+import { getCyrillicDescription } from "../../shared/getCyrillicDescription.ts";
 import type { PhotoSize } from "../photos/schemas.ts";
 import { getWorkerDetails } from "../profiles/service.ts";
 import { toPublicUrl } from "../profiles/shareUrl.ts";
@@ -54,9 +55,8 @@ export async function renderWorkerPage(
     worker.rating_avg === null
       ? texts.noReviews
       : formatRating(worker.rating_avg, worker.rating_count, locale);
-  const isTranslated = worker.description_lang !== language && !worker.translation_unavailable;
-  // `worker.description` is converted to Latin script, which a reader of Cyrillic did not ask for.
-  const isAsTyped = locale === "uz-Cyrl" && !isTranslated;
+  const description = locale === "uz-Cyrl" ? getCyrillicDescription(worker) : worker.description;
+  const isConverted = description !== worker.original_description;
   const reviews = reviewRows.slice(0, REVIEW_COUNT).map((row) => toReview(row, null));
   const previewImagePath = worker.photo_url ?? worker.work_photos[0]?.photo_url;
 
@@ -76,8 +76,10 @@ export async function renderWorkerPage(
       rating,
       photoUrl: toSizedUrl(worker.photo_url, "tile"),
       coverUrl: toSizedUrl(worker.work_photos[0]?.photo_url, "cover"),
-      description: omitPhoneNumbers(isAsTyped ? worker.original_description : worker.description),
-      originalDescription: isTranslated ? omitPhoneNumbers(worker.original_description) : null,
+      description: omitPhoneNumbers(description),
+      originalDescription: isConverted ? omitPhoneNumbers(worker.original_description) : null,
+      conversionNote:
+        worker.description_lang === language ? texts.transliterated : texts.translated,
       reviews: reviews.map(({ stars, author, comment, photo_url }) => ({
         stars,
         author: omitPhoneNumbers(author?.display_name ?? texts.deletedUser),

@@ -9,8 +9,9 @@ interface WorkerPageData {
   trades: string;
   rating: string;
   description: string;
-  /** Null unless `description` is a translation. */
+  /** Null unless `description` is translated or transliterated. */
   originalDescription: string | null;
+  conversionNote: string;
   reviews: { stars: number; author: string; comment: string; photoUrl: string | null }[];
   appUrl: string;
   storeLinks: string;
@@ -57,7 +58,7 @@ export const renderWorkerContent = defineTemplate<WorkerPageData>(`
   <p class="description text"><%= it.description %></p>
   <% if (it.originalDescription) { %>
     <details>
-      <summary><%= it.texts.translated %> · <%= it.texts.original %></summary>
+      <summary><%= it.conversionNote %> · <%= it.texts.original %></summary>
       <p class="text"><%= it.originalDescription %></p>
     </details>
   <% } %>

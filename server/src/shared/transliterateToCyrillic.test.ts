@@ -1,4 +1,5 @@
-import { transliterateToCyrillic } from "./transliterateToCyrillic";
+import { expect, it } from "vitest";
+import { transliterateToCyrillic } from "./transliterateToCyrillic.ts";
 
 it.each([
   ["Oʻzbekiston", "Ўзбекистон"],

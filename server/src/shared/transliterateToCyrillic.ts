@@ -1,3 +1,5 @@
+// The app imports this file, so it must also run on Hermes.
+
 // prettier-ignore
 const CYRILLIC_BY_LATIN: Record<string, string> = {
   "oʻ": "ў", "gʻ": "ғ", "sʼh": "сҳ", sh: "ш", ch: "ч", yo: "ё", yu: "ю", ya: "я", ye: "е",
