@@ -44,7 +44,12 @@ defineScene("information screens", async ({ page, t, launch, press, capture }) =
   await press(t("settings.legal"));
   await capture("legal");
   await capture("legal-end", getButton(page, t("settings.support.title")));
+});
+
+defineScene("support while it loads", async ({ page, t, launch, press, capture }) => {
   await stallRequests(page, /\/support$/);
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.settings") }).click();
   await press(t("settings.support.title"));
   await capture("settings-support-loading");
 });

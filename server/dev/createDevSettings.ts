@@ -10,6 +10,7 @@ export function createDevSettings(databaseUrl: string): Settings {
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxyCount: 0,
     supportContact: "support@yaqin-usta.example",
+    operatorName: "Example LLC",
     publicUrl: null,
     mobileApp: {
       minVersion: null,

@@ -30,6 +30,13 @@ it.each(Object.keys(REQUIRED_VARIABLES))("names %s when it is blank", (name) => 
   expect(() => readWithOverrides({ [name]: " " })).toThrow(`${name}: is required`);
 });
 
+it.each([
+  ["Example LLC", "Example LLC"],
+  [undefined, null],
+])("reads the OPERATOR_NAME %s", (value, expectedName) => {
+  expect(readWithOverrides({ OPERATOR_NAME: value }).settings.operatorName).toBe(expectedName);
+});
+
 it("names every missing variable at once", () => {
   expect(() => readConfiguration({})).toThrow(/DATABASE_URL.*SECRET.*KANNEL_URL/s);
 });

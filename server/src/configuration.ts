@@ -65,6 +65,7 @@ const optionalVariablesSchema = z.object({
   PORT: createIntegerSchema(0, 65_535).default(4000),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
   METRICS_PORT: createIntegerSchema(1, 65_535).optional(),
+  OPERATOR_NAME: z.string().optional(),
   PUBLIC_URL: createUrlSchema(/^https?:\/\/[^@?#/]+\/?$/, "https://host")
     .transform((url) => new URL(url).origin)
     .optional(),
@@ -165,6 +166,7 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration
       rateLimits: { ...DEFAULT_RATE_LIMITS, ...createSmsBudgets(optional.SMS_DAILY_BUDGET) },
       trustedProxyCount: required.TRUSTED_PROXY_COUNT,
       supportContact: required.SUPPORT_CONTACT,
+      operatorName: optional.OPERATOR_NAME ?? null,
       publicUrl: optional.PUBLIC_URL ?? null,
       mobileApp: {
         minVersion: optional.MIN_APP_VERSION ?? null,

@@ -18,6 +18,8 @@ export interface Settings {
   trustedProxyCount: number;
   /** The phone number, email address or link that users contact for support. */
   supportContact: string;
+  /** The legal name of whoever runs the service. Null leaves it out of the privacy text. */
+  operatorName: string | null;
   /** The origin of shared links, without a trailing slash. Null makes them relative. */
   publicUrl: string | null;
   /** What the stores and the operating systems know the app by. Null until it is published. */

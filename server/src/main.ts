@@ -82,6 +82,9 @@ async function startServer(configuration: Configuration): Promise<void> {
     process.exit(0);
   }
 
+  if (!settings.operatorName) {
+    logger.warn("OPERATOR_NAME is not set, so the privacy text names no operator");
+  }
   process.on("SIGTERM", stopServer).on("SIGINT", stopServer);
   logger.info({ url, hasTranslator: translator !== null }, "listening");
 }

@@ -1994,6 +1994,8 @@ export type UserLookupInput = {
 export type Support = {
   /** A phone number, email address or link */
   contact: string;
+  /** For the privacy text */
+  operator_name: string | null;
   play_store_url: string | null;
   app_store_url: string | null;
 };

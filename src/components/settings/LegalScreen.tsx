@@ -1,3 +1,4 @@
+import Building2 from "lucide-react-native/icons/building-2";
 import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
@@ -12,6 +13,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { XStack } from "tamagui";
+import { useGetSupportQuery } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { Screen } from "@/components/ui/Screen";
@@ -35,20 +37,23 @@ const SECTIONS = [
   { name: "sharing", icon: Share2 },
   { name: "deletion", icon: Trash2 },
 ] as const;
+const OPERATOR_SECTION = { name: "operator", icon: Building2 } as const;
 
 export function LegalScreen(): ReactElement {
   const { t } = useTranslation();
   const [isSupportOpen, setIsSupportOpen] = useState(false);
+  const operatorName = useGetSupportQuery().data?.operator_name;
+  const sections = operatorName ? [...SECTIONS, OPERATOR_SECTION] : SECTIONS;
 
   return (
     <Screen header={<ScreenHeader title={t("settings.legal")} />}>
-      {SECTIONS.map(({ name, icon }, index) => (
+      {sections.map(({ name, icon }, index) => (
         <Section key={name} {...(index === 0 && { borderTopWidth: 0, paddingTop: 4 })}>
           <XStack alignItems="center" gap={GAP}>
             <IconTile icon={icon} size={34} />
             <Heading flex={1}>{t(`legal.${name}.title`)}</Heading>
           </XStack>
-          {t(`legal.${name}.body`)
+          {t(`legal.${name}.body`, { name: operatorName })
             .split("\n")
             .map((paragraph) => (
               <Text key={paragraph}>{paragraph}</Text>

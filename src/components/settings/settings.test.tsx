@@ -115,6 +115,21 @@ describe("notifications", () => {
   });
 });
 
+describe("the privacy text", () => {
+  it("names the server's operator", async () => {
+    await openSettings({ routes: { "GET /support": { operator_name: "Example LLC" } } });
+    await pressButton("Privacy and rules");
+    expect(await screen.findByText(/is run by Example LLC/)).toBeOnTheScreen();
+  });
+
+  it("is readable without the network", async () => {
+    await openSettings({ routes: { "GET /support": failWithNetworkError } });
+    await pressButton("Privacy and rules");
+    expect(await screen.findByText("Deleting your account")).toBeOnTheScreen();
+    expect(screen.queryByText("Who runs the service")).toBeNull();
+  });
+});
+
 describe("support", () => {
   const routes = { "GET /support": { contact: "help@usta.example" } };
 

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { setUpTestServer } from "../../../test/testServer.ts";
 import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
 
@@ -9,10 +9,17 @@ it.each(["uz", "uz-Cyrl", "ru", "en"] as const)(
   async (lang) => {
     const { text } = await server.api.get("/privacy").query({ lang }).expect(200);
     for (const { title, body } of Object.values(LEGAL_TEXTS[lang])) {
-      for (const line of [title, ...body.split("\n")]) expect(text).toContain(`>${line}<`);
+      const paragraphs = body.replace("{{name}}", "Example LLC").split("\n");
+      for (const line of [title, ...paragraphs]) expect(text).toContain(`>${line}<`);
     }
   },
 );
+
+it("leaves out the operator's section without OPERATOR_NAME", async () => {
+  vi.spyOn(server.context.settings, "operatorName", "get").mockReturnValue(null);
+  const { text } = await server.api.get("/privacy?lang=en").expect(200);
+  expect(text).not.toContain(LEGAL_TEXTS.en.operator.title);
+});
 
 it.each(["/privacy", "/help", "/delete-account"])("serves %s without a script", async (path) => {
   const { text } = await server.api.get(path).expect(200).expect("Content-Type", /html/);
@@ -36,6 +43,15 @@ it.each([
 ])("answers Accept-Language: %s in %s", async (header, expectedLocale) => {
   const { text } = await server.api.get("/help").set("Accept-Language", header);
   expect(text).toContain(`<html lang="${expectedLocale}">`);
+});
+
+it("answers an internal error with a page that does not quote it", async () => {
+  vi.spyOn(server.context.settings, "supportContact", "get").mockImplementation(() => {
+    throw new Error("internal detail");
+  });
+  const { text } = await server.api.get("/help?lang=en").expect(500);
+  expect(text).toContain("The page didn’t open");
+  expect(text).not.toContain("internal detail");
 });
 
 it("shows a failure in the locale of the link", async () => {

@@ -1,9 +1,9 @@
 import { parsePhone } from "../../domain/phone.ts";
 import { defineRoute } from "../../http/defineRoute.ts";
 import { defineTemplate } from "../../http/pages/defineTemplate.ts";
-import { PAGE_TEXTS, type PageLocale } from "../../http/pages/locales.ts";
+import { fillPlaceholders, PAGE_TEXTS, type PageLocale } from "../../http/pages/locales.ts";
 import { LEGAL_TEXTS } from "../../legal/legalTexts.ts";
-import { renderSections, renderStorePage } from "./storePageLayout.ts";
+import { renderSections, renderStorePage, type Section } from "./storePageLayout.ts";
 
 /** Null for a contact that can only be read. */
 function getContactUrl(contact: string): string | null {
@@ -33,6 +33,13 @@ function renderContact(locale: PageLocale, contact: string): string {
   return renderContactSection({ ...PAGE_TEXTS[locale].help, contact, url: getContactUrl(contact) });
 }
 
+function listLegalSections(locale: PageLocale, operatorName: string | null): Section[] {
+  const { operator, ...sections } = LEGAL_TEXTS[locale];
+  if (!operatorName) return Object.values(sections);
+  const body = fillPlaceholders(operator.body, { name: operatorName });
+  return [...Object.values(sections), { ...operator, body }];
+}
+
 export const informationPageRoutes = [
   defineRoute({
     method: "get",
@@ -44,7 +51,7 @@ export const informationPageRoutes = [
     response: "page",
     async handle({ pageLocale: locale }, { settings }) {
       const content =
-        renderSections({ sections: Object.values(LEGAL_TEXTS[locale]) }) +
+        renderSections({ sections: listLegalSections(locale, settings.operatorName) }) +
         renderContact(locale, settings.supportContact);
       return { html: renderStorePage("/privacy", locale, content) };
     },

@@ -66,7 +66,7 @@ export function renderStorePage(path: StorePagePath, locale: PageLocale, content
   });
 }
 
-interface Section {
+export interface Section {
   title: string;
   /** Paragraphs, one on each line. */
   body: string;

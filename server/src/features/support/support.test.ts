@@ -6,11 +6,12 @@ const server = setUpTestServer((databaseUrl) => {
   return { settings: { ...settings, mobileApp: { ...settings.mobileApp, minVersion: "1.10.0" } } };
 });
 
-it("returns the contact and the store addresses without a session", async () => {
-  const { supportContact, mobileApp } = server.context.settings;
+it("returns the contact, the operator and the store addresses without a session", async () => {
+  const { supportContact, operatorName, mobileApp } = server.context.settings;
   const { body } = await server.api.get("/support").expect(200);
   expect(body).toMatchObject({
     contact: supportContact,
+    operator_name: operatorName,
     play_store_url: mobileApp.playStoreUrl,
     app_store_url: mobileApp.appStoreUrl,
   });

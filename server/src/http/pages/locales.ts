@@ -25,6 +25,6 @@ export function toLanguage(locale: PageLocale): Language {
   return locale === "uz-Cyrl" ? "uz" : locale;
 }
 
-export function fillPlaceholders(text: string, values: Record<string, number>): string {
+export function fillPlaceholders(text: string, values: Record<string, string | number>): string {
   return text.replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
 }
