@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { GAP } from "@/theme/metrics";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { ModeratedUser, WorkerProfileStatus } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";

@@ -1,3 +1,4 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Camera from "lucide-react-native/icons/camera";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import HandCoins from "lucide-react-native/icons/hand-coins";
@@ -5,7 +6,6 @@ import Languages from "lucide-react-native/icons/languages";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { hasFailureCode } from "@/api/failures";
 import { TextField } from "@/components/form/TextField";
 import { LanguageSheet } from "@/components/settings/LanguageSheet";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { YStack } from "tamagui";
 import { useListKnownWorkersQuery, type Contact } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Heading, Text } from "@/components/ui/Text";

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import type { TFunction } from "i18next";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";

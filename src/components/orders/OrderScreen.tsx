@@ -1,9 +1,9 @@
+import { XStack } from "@tamagui/stacks";
 import Info from "lucide-react-native/icons/info";
 import Phone from "lucide-react-native/icons/phone";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { type OrderDetails, type ParticipantRole } from "@/api/generated/endpoints";
 import { ContentMenuButton } from "@/components/moderation/ContentMenuButton";
 import { Banner } from "@/components/ui/Banner";

@@ -1,3 +1,4 @@
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
@@ -6,7 +7,6 @@ import Star from "lucide-react-native/icons/star";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import type { Order, OrderState } from "@/api/generated/endpoints";
 import { Pill } from "@/components/ui/Pill";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import PhoneOutgoing from "lucide-react-native/icons/phone-outgoing";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { FindWorkerButton } from "@/components/search/FindWorkerButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";

@@ -1,3 +1,4 @@
+import { XStack } from "@tamagui/stacks";
 import Building2 from "lucide-react-native/icons/building-2";
 import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -12,7 +13,6 @@ import Share2 from "lucide-react-native/icons/share-2";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack } from "tamagui";
 import { useGetSupportQuery } from "@/api/generated/endpoints";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";

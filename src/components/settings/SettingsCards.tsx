@@ -1,8 +1,8 @@
+import { YStack } from "@tamagui/stacks";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import type { Account } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SvgXml } from "react-native-svg";
-import { YStack } from "tamagui";
 import { renderSVG } from "uqr";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";

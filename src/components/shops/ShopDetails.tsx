@@ -1,3 +1,4 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import Clock from "lucide-react-native/icons/clock";
 import Copy from "lucide-react-native/icons/copy";
@@ -6,7 +7,6 @@ import Navigation from "lucide-react-native/icons/navigation";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
 import { OpenStreetMapCredit } from "@/components/location/OpenStreetMapCredit";
 import { Button } from "@/components/ui/Button";

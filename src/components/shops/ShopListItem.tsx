@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Shop } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";

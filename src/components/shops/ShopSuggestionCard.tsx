@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { XStack, YStack } from "tamagui";
 import type { ShopFields, ShopSuggestionItem } from "@/api/generated/endpoints";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";

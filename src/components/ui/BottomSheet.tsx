@@ -1,7 +1,8 @@
+import { Sheet } from "@tamagui/sheet";
+import { YStack } from "@tamagui/stacks";
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Sheet, YStack } from "tamagui";
 import { useOpenSheets } from "@/hooks/openSheets";
 import { GAP, GUTTER, SHEET_RADIUS } from "@/theme/metrics";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";

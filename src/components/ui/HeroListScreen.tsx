@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
+import { YStack } from "@tamagui/stacks";
 import { StatusBar } from "expo-status-bar";
 import { createContext, useRef, useState, type ReactElement, type ReactNode } from "react";
 import type { ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { YStack } from "tamagui";
 import { GAP, GUTTER, HERO_RADIUS } from "@/theme/metrics";
 import { BrandSurface } from "./BrandSurface";
 

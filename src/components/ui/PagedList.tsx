@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { YStack } from "@tamagui/stacks";
 import { memo, useCallback, useContext, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, RefreshControl, View } from "react-native";
-import { YStack } from "tamagui";
 import type { PagedListState } from "@/hooks/usePagedList";
 import { GAP, GUTTER } from "@/theme/metrics";
 import { useColors } from "@/theme/useColors";

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 import { TONES, type Tone } from "@/theme/colors";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

@@ -1,5 +1,5 @@
+import { styled, Text as TamaguiText, type GetProps } from "@tamagui/core";
 import type { ReactElement, ReactNode } from "react";
-import { styled, Text as TamaguiText, type GetProps } from "tamagui";
 
 export const Text = styled(TamaguiText, {
   position: "relative",

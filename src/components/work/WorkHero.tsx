@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import Pencil from "lucide-react-native/icons/pencil";
 import QrCode from "lucide-react-native/icons/qr-code";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { OwnWorkerProfile, Rating } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";

@@ -1,8 +1,8 @@
+import { YStack } from "@tamagui/stacks";
 import Clock from "lucide-react-native/icons/clock";
 import Inbox from "lucide-react-native/icons/inbox";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { YStack } from "tamagui";
 import { StandingNotice } from "@/components/moderation/StandingNotice";
 import { NotificationPrompt } from "@/components/orders/NotificationPrompt";
 import { OrderList } from "@/components/orders/OrderList";

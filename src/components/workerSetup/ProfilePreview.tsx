@@ -1,10 +1,10 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Banknote from "lucide-react-native/icons/banknote";
 import Clock from "lucide-react-native/icons/clock";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { IconNote } from "@/components/ui/IconNote";

@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Languages from "lucide-react-native/icons/languages";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";

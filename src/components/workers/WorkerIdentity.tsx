@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { WorkerCard } from "@/api/generated/endpoints";
 import { Pill } from "@/components/ui/Pill";
 import { Heading, Text } from "@/components/ui/Text";

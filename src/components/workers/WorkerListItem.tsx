@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { XStack, YStack } from "@tamagui/stacks";
 import Navigation from "lucide-react-native/icons/navigation";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { XStack, YStack } from "tamagui";
 import type { Trade, WorkerCard } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
