@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/max";
+import { formatIncompletePhoneNumber, parsePhoneNumberFromString } from "libphonenumber-js/max";
 
 export const DEFAULT_PHONE_PREFIX = "+998 ";
 
@@ -19,6 +19,19 @@ export function parsePhoneInput(input: string): string | null {
 
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/**
+ * Groups the digits of a field's `text` after a digit was typed at its end, or a whole number was
+ * pasted or autofilled. Any other edit stays as typed, because rewriting it would move the caret.
+ */
+export function formatPhoneInput(text: string, previousText: string): string {
+  const isKeystroke = Math.abs(text.length - previousText.length) === 1;
+  const pastedPhone = isKeystroke ? null : parsePhoneInput(text);
+  if (pastedPhone) return formatPhone(pastedPhone);
+
+  const isDigitAppended = text.slice(0, -1) === previousText && /^\+?[\d ]*\d$/.test(text);
+  return isDigitAppended ? formatIncompletePhoneNumber(text, "UZ") : text;
 }
 
 /** With no-break spaces, so that a sentence keeps the number on one line. */

@@ -14,7 +14,7 @@ import { useColors } from "@/theme/useColors";
 import { countCharacters } from "@/utils/text";
 import { FieldFrame } from "./FieldFrame";
 
-interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextInputProps,
   "maxLength" | "value" | "onChangeText" | "onFocus" | "onBlur"
 > {
@@ -27,6 +27,8 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   characterLimit?: number;
   /** The form's last failure, for a public text. A refusal by the text filter shows here. */
   submitError?: unknown;
+  /** Returns the value to store after an edit. */
+  formatText?(text: string, previousText: string): string;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -37,6 +39,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   characterLimit,
   submitError,
+  formatText,
   style,
   ...input
 }: TextFieldProps<Values, Output>): ReactElement {
@@ -67,7 +70,7 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(formatText?.(text, value) ?? text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

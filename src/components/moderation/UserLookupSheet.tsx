@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet } from "@/components/form/FormSheet";
-import { TextField } from "@/components/form/TextField";
+import { PhoneField } from "@/components/form/PhoneField";
 import type { SheetControlProps } from "@/components/ui/BottomSheet";
 import { useUserLookupForm } from "@/features/moderation/useUserLookupForm";
 
@@ -18,13 +18,7 @@ export function UserLookupSheet({ isOpen, onClose }: SheetControlProps): ReactEl
       description={t("moderation.lookup.description")}
       submitLabel={t("moderation.lookup.submit")}
     >
-      <TextField
-        control={form.control}
-        name="phone"
-        label={t("moderation.lookup.phone")}
-        inputMode="tel"
-        autoComplete="off"
-      />
+      <PhoneField control={form.control} name="phone" label={t("moderation.lookup.phone")} />
     </FormSheet>
   );
 }

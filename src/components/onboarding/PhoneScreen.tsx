@@ -7,7 +7,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { hasFailureCode } from "@/api/failures";
-import { TextField } from "@/components/form/TextField";
+import { PhoneField } from "@/components/form/PhoneField";
 import { LanguageSheet } from "@/components/settings/LanguageSheet";
 import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -67,11 +67,10 @@ export function PhoneScreen({ navigation }: RootScreenProps<"Phone">): ReactElem
       {endReason === "deleted" && (
         <Banner tone="success" icon={CircleCheck} message={t("settings.deletion.done")} />
       )}
-      <TextField
+      <PhoneField
         control={control}
         name="phone"
         label={t("auth.phone.label")}
-        keyboardType="phone-pad"
         autoComplete="tel"
         autoFocus
         onSubmitEditing={submitForm}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { PhoneField } from "@/components/form/PhoneField";
 import { SelectField } from "@/components/form/SelectField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
@@ -96,13 +97,11 @@ function ContactFields({ form: { control } }: { form: ShopForm }): ReactElement 
   const { t } = useTranslation();
   return (
     <Section gap={14}>
-      <TextField
+      <PhoneField
         control={control}
         name="phone"
         label={t("shops.phone")}
         hint={t("shops.form.phoneHint")}
-        keyboardType="phone-pad"
-        autoComplete="off"
       />
       <WeeklyHoursField control={control} name="hours" label={t("shops.hours")} />
     </Section>
