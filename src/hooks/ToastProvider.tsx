@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -17,8 +18,16 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
+interface CurrentToast {
+  toast: Toast | null;
+  /** As laid out by `ToastHost`, and 0 without a toast. */
+  toastHeight: number;
+  setToastHeight(height: number): void;
+  dismissToast(): void;
+}
+
 // Two contexts, so that components that only show toasts do not render again when one appears.
-const CurrentToastContext = createContext<Toast | null>(null);
+const CurrentToastContext = createContext<CurrentToast | null>(null);
 const SetToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -27,6 +36,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [latest, setLatest] = useState({ toast: null as Toast | null, token });
   const setToast = useCallback((toast: Toast | null) => setLatest({ toast, token }), [token]);
   const toast = latest.token === token ? latest.toast : null;
+  const [height, setToastHeight] = useState(0);
+  const currentToast = useMemo(
+    () => ({
+      toast,
+      toastHeight: toast ? height : 0,
+      setToastHeight,
+      dismissToast: () => setToast(null),
+    }),
+    [height, setToast, toast],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +60,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <SetToastContext value={setToast}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      <CurrentToastContext value={currentToast}>{children}</CurrentToastContext>
     </SetToastContext>
   );
 }
@@ -50,7 +69,8 @@ export function useShowToast(): (toast: Toast) => void {
   return useContext(SetToastContext);
 }
 
-export function useCurrentToast(): { toast: Toast | null; dismissToast(): void } {
-  const setToast = useContext(SetToastContext);
-  return { toast: useContext(CurrentToastContext), dismissToast: () => setToast(null) };
+export function useCurrentToast(): CurrentToast {
+  const currentToast = useContext(CurrentToastContext);
+  if (!currentToast) throw new Error("useCurrentToast needs a ToastProvider above it");
+  return currentToast;
 }

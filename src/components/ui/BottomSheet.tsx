@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOpenSheets } from "@/hooks/openSheets";
+import { useCurrentToast } from "@/hooks/ToastProvider";
 import { GAP, GUTTER, SHEET_RADIUS } from "@/theme/metrics";
 import { ErrorScrollContext, useErrorScroll } from "./errorScroll";
 import { Heading, Text } from "./Text";
@@ -45,7 +46,9 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - HANDLE_AREA_HEIGHT - GAP;
+  const { toastHeight } = useCurrentToast();
+  const topMargin = insets.top + GAP + toastHeight;
+  const maxHeight = useWindowDimensions().height - topMargin - HANDLE_AREA_HEIGHT;
   const isNarrow = useIsNarrowScreen();
   const isMounted = useDelayedUnmount(isOpen);
   const { errorScroll, scrollProps } = useErrorScroll();

@@ -16,13 +16,13 @@ import { useSafeBottom } from "./useBottomInset";
 export const TOAST_Z_INDEX = 500_000;
 
 interface ToastHostProps {
-  /** Keeps the toast clear of an open sheet's buttons. */
+  /** Keeps the toast clear of an open sheet's buttons. A tall sheet shrinks to stay under it. */
   isAtTop: boolean;
 }
 
 /** Shows the current toast above the tab bar, a screen's footer or the keyboard. */
 export function ToastHost({ isAtTop }: ToastHostProps): ReactElement | null {
-  const { toast, dismissToast } = useCurrentToast();
+  const { toast, setToastHeight, dismissToast } = useCurrentToast();
   const top = useSafeAreaInsets().top + GAP;
   const bottom = useSafeBottom() + TAB_BAR_HEIGHT + GAP;
   useAnnouncement(toast?.message);
@@ -36,7 +36,12 @@ export function ToastHost({ isAtTop }: ToastHostProps): ReactElement | null {
         style={[styles.container, isAtTop ? { top } : { bottom }]}
         offset={{ opened: bottom - GAP }}
       >
-        <Animated.View key={message} entering={FadeInDown.duration(180)} role="status">
+        <Animated.View
+          key={message}
+          entering={FadeInDown.duration(180)}
+          role="status"
+          onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+        >
           <XStack
             minHeight={52}
             alignItems="center"
