@@ -46,7 +46,7 @@ it("renders only the changed card after a socket event that reorders the list", 
 
   api.routes["GET /orders"] = buildPage([changed, untouched]);
   await getSocket().receive("order:accepted", { order_id: "changed" });
-  await screen.findByText("Accepted just now");
+  await screen.findByText("Accepted");
   expect(new Set(formatRelativeTime.mock.calls.map(([, time]) => time))).toEqual(
     new Set([changed.updated_at]),
   );

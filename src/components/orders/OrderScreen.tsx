@@ -109,7 +109,7 @@ function OrderContent({ order, isPartial, children }: OrderContentProps): ReactE
     <Screen
       header={
         <ScreenHeader
-          title={t(`orders.stateNames.${order.state}`)}
+          title={t(`orders.states.${order.state}`)}
           subtitle={`${t(`trades.name.${order.trade}`)} · ${relativeTime}`}
           actions={<ContentMenuButton target={target} />}
         />

@@ -9,6 +9,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Order, OrderState } from "@/api/generated/endpoints";
 import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { Tone } from "@/theme/colors";
@@ -31,13 +32,15 @@ export function OrderStatusPill({ order }: OrderStatusPillProps): ReactElement {
   const time = useRelativeTime(order.updated_at);
   const isNarrow = useIsNarrowScreen();
   const { tone, icon } = STATE_STYLES[order.state];
-  const label = isNarrow
-    ? t(`orders.stateNames.${order.state}`)
-    : t(`orders.states.${order.state}`, { time });
 
   return (
-    <XStack>
-      <Pill label={label} tone={tone} icon={isNarrow ? undefined : icon} />
+    <XStack alignItems="center" columnGap={6} rowGap={2} flexWrap="wrap">
+      <Pill
+        label={t(`orders.states.${order.state}`)}
+        tone={tone}
+        icon={isNarrow ? undefined : icon}
+      />
+      {!isNarrow && <Text variant="caption">{time}</Text>}
     </XStack>
   );
 }

@@ -114,7 +114,7 @@ describe("the socket", () => {
       await getSocket().receive("connect");
       api.routes["GET /orders"] = buildPage([buildOrder({ state: "accepted" })]);
       await getSocket().receive(event);
-      expect(await screen.findByText("Accepted just now")).toBeOnTheScreen();
+      expect(await screen.findByText("Accepted")).toBeOnTheScreen();
     },
   );
 

@@ -26,7 +26,7 @@ export function Pill({
       backgroundColor={`$${background}`}
     >
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="pill" color={`$${foreground}`} flexShrink={1}>
+      <Text variant="pill" color={`$${foreground}`} flexShrink={1} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </XStack>
