@@ -1,4 +1,4 @@
-import { createUser, createWorker } from "./support/api";
+import { createOrder, createUser, createWorker } from "./support/api";
 import { expect, expectAccessible, getButton, openTab, test } from "./support/app";
 
 test("a worker's save keeps what another phone changed meanwhile", async ({ page }) => {
@@ -33,6 +33,18 @@ test("My work counts a client's view", async ({ page }) => {
 
   await expect(page.getByLabel("1 profile view")).toBeVisible();
   await expectAccessible(page);
+});
+
+test("My work shows the first order above the tab bar of the smallest phone", async ({ page }) => {
+  const worker = await createWorker();
+  await createOrder(await createUser(), worker);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTab(page, worker, "My work");
+  await getButton(page, "First review").waitFor();
+
+  const button = (await getButton(page, "Accept").boundingBox())!;
+  const tab = (await page.getByRole("tab", { name: "My work" }).boundingBox())!;
+  expect(button.y + button.height).toBeLessThan(tab.y);
 });
 
 test("My work keeps its scroll offset when Reviews is selected", async ({ page }) => {

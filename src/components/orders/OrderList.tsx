@@ -11,10 +11,17 @@ interface OrderListProps {
   role: ParticipantRole;
   group: OrderGroup;
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState: ReactElement;
 }
 
-export function OrderList({ role, group, header, emptyState }: OrderListProps): ReactElement {
+export function OrderList({
+  role,
+  group,
+  header,
+  footer,
+  emptyState,
+}: OrderListProps): ReactElement {
   const list = usePagedList(
     useListOrdersPagesInfiniteQuery({ participantRole: role, group }),
     getItemId,
@@ -32,6 +39,7 @@ export function OrderList({ role, group, header, emptyState }: OrderListProps): 
       list={list}
       renderItem={renderOrder}
       header={header}
+      footer={footer}
       isSection={role === "worker"}
       emptyState={emptyState}
       skeleton={

@@ -23,7 +23,7 @@ export const ListHeroContext = createContext<ListHero | null>(null);
 interface HeroListScreenProps {
   hero: ReactNode;
   /** Overlaps the hero's lower edge. */
-  card: ReactNode;
+  card?: ReactNode;
   onRefresh(): void;
   /** Renders a `PagedList`. */
   children: ReactNode;
@@ -41,6 +41,7 @@ export function HeroListScreen({
   const [isScrolled, setIsScrolled] = useState(false);
 
   const offsetRef = useRef(0);
+  const overlap = card ? CARD_OVERLAP : 0;
 
   const listHero: ListHero = {
     hero: (
@@ -48,10 +49,10 @@ export function HeroListScreen({
         <BrandSurface
           gap={GAP}
           marginHorizontal={-GUTTER}
-          marginBottom={-CARD_OVERLAP}
+          marginBottom={-overlap}
           paddingHorizontal={GUTTER}
           paddingTop={topInset + 8}
-          paddingBottom={CARD_OVERLAP + GAP}
+          paddingBottom={card ? overlap + GAP : GUTTER}
           borderBottomLeftRadius={HERO_RADIUS}
           borderBottomRightRadius={HERO_RADIUS}
         >

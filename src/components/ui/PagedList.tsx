@@ -23,6 +23,7 @@ interface PagedListProps<Item> {
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  footer?: ReactNode;
   /** The list is a section under a tall header, so its error state is compact. */
   isSection?: boolean;
   offlineHint?: string;
@@ -51,6 +52,7 @@ export function PagedList<Item>({
   skeleton,
   emptyState,
   header,
+  footer,
   isSection,
   offlineHint,
   hasPhotos,
@@ -129,6 +131,7 @@ export function PagedList<Item>({
               <ActivityIndicator aria-label={t("common.loading")} color={colors.accent} />
             )}
             <FailureBanner error={list.nextPageError} onRetry={list.retryNextPage} />
+            {footer}
           </>
         }
       />

@@ -15,6 +15,7 @@ import { HeroListScreen } from "@/components/ui/HeroListScreen";
 import { Divider } from "@/components/ui/ListGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
+import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useGroupSuffixes } from "@/features/orders/useGroupSuffixes";
 import { buildChecklist } from "@/features/work/checklist";
 import { useWorkDashboard } from "@/features/work/useWorkDashboard";
@@ -30,9 +31,13 @@ export function WorkScreen(): ReactElement {
   const { t } = useTranslation();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>("active");
   const dashboard = useWorkDashboard();
-  const { workerId, profile, rating, fullRating, statistics, overdueCount } = dashboard;
+  const { workerId, profile, rating, fullRating, statistics, activeCount, overdueCount } =
+    dashboard;
   const labelSuffixes = { ...useGroupSuffixes("worker"), reviews: "" };
   const isActive = profile?.status === "active";
+  // The first current order must be in view, so whatever would push it out follows the list.
+  const hasOrders = activeCount > 0;
+  const areFiguresLast = useIsShortScreen() && hasOrders;
 
   const figuresCard = (
     <Card gap={4} paddingBottom={isActive ? 2 : 14}>
@@ -47,6 +52,20 @@ export function WorkScreen(): ReactElement {
     </Card>
   );
 
+  const reminders = isActive && (
+    <>
+      <ProfileChecklist items={buildChecklist(profile, rating?.count ?? 0)} />
+      <NotificationPrompt />
+    </>
+  );
+
+  const footer = hasOrders && section === "active" && (
+    <YStack gap={GAP}>
+      {reminders}
+      {areFiguresLast && figuresCard}
+    </YStack>
+  );
+
   const header = (
     <>
       {dashboard.hasProfileFailed && (
@@ -55,9 +74,8 @@ export function WorkScreen(): ReactElement {
           action={{ label: t("common.retry"), onPress: dashboard.reloadProfile }}
         />
       )}
-      {isActive && <ProfileChecklist items={buildChecklist(profile, rating?.count ?? 0)} />}
-      {/* One reminder at a time, so that the first order stays in view. */}
-      {isActive && overdueCount === 0 && <NotificationPrompt />}
+      {areFiguresLast && <StandingNotice />}
+      {!hasOrders && reminders}
       <SegmentedControl
         label={t("work.title")}
         options={SECTIONS.map((value) => ({
@@ -88,10 +106,12 @@ export function WorkScreen(): ReactElement {
     <HeroListScreen
       hero={<WorkHero profile={profile} rating={rating} />}
       card={
-        <YStack gap={GAP}>
-          <StandingNotice />
-          {figuresCard}
-        </YStack>
+        !areFiguresLast && (
+          <YStack gap={GAP}>
+            <StandingNotice />
+            {figuresCard}
+          </YStack>
+        )
       }
       onRefresh={statistics.reloadData}
     >
@@ -102,6 +122,7 @@ export function WorkScreen(): ReactElement {
           role="worker"
           group={section}
           header={header}
+          footer={footer}
           emptyState={
             <EmptyState
               icon={Inbox}

@@ -17,6 +17,7 @@ interface WorkDashboard {
   rating: Pick<Rating, "average" | "count"> | undefined;
   fullRating: Rating | undefined;
   statistics: WorkerStatistics;
+  activeCount: number;
   overdueCount: number;
 }
 
@@ -36,6 +37,7 @@ export function useWorkDashboard(): WorkDashboard {
     rating: fullRating ?? (profile && { average: profile.rating_avg, count: profile.rating_count }),
     fullRating,
     statistics,
+    activeCount: summary?.worker_active_count ?? 0,
     overdueCount: summary?.worker_overdue_count ?? 0,
   };
 }
