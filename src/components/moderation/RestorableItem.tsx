@@ -1,6 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
+import { NameText } from "@/components/ui/NameText";
 import { Text } from "@/components/ui/Text";
 import { GAP } from "@/theme/metrics";
 
@@ -26,7 +27,7 @@ export function RestorableItem({
       {/* An action that does not fit beside the name wraps under it. */}
       <XStack flex={1} alignItems="center" columnGap={GAP} flexWrap="wrap">
         <YStack flexGrow={1} flexShrink={1} flexBasis={120}>
-          <Text variant="bodyStrong">{name}</Text>
+          <NameText variant="bodyStrong">{name}</NameText>
           <Text variant="caption">{caption}</Text>
         </YStack>
         <Button label={actionLabel} variant="link" size="small" onPress={onRestore} />

@@ -11,6 +11,7 @@ import type {
 import { Avatar } from "@/components/ui/Avatar";
 import { IconTile } from "@/components/ui/IconTile";
 import { Divider } from "@/components/ui/ListGroup";
+import { NameText } from "@/components/ui/NameText";
 import { Stars } from "@/components/ui/Stars";
 import { Text } from "@/components/ui/Text";
 import { formatUserName } from "@/features/account/formatUserName";
@@ -35,7 +36,7 @@ function WorkerContent({ worker }: { worker: WorkerPreview }): ReactElement {
           <Avatar name={worker.display_name} size={44} />
         )}
         <YStack flex={1}>
-          <Text variant="bodyStrong">{worker.display_name}</Text>
+          <NameText variant="bodyStrong">{worker.display_name}</NameText>
           <Text variant="caption">{formatTradeNames(t, worker.trades)}</Text>
         </YStack>
       </XStack>
@@ -59,7 +60,7 @@ function ShopContent({ shop }: { shop: ShopPreview }): ReactElement {
     <XStack alignItems="flex-start" gap={GAP}>
       <IconTile {...SHOP_TYPE_STYLES[shop.shop_type]} />
       <YStack flex={1}>
-        <Text variant="bodyStrong">{shop.name}</Text>
+        <NameText variant="bodyStrong">{shop.name}</NameText>
         <Text variant="caption">{shop.address ?? t(`shops.types.${shop.shop_type}`)}</Text>
         <Text variant="caption" color="$textPrimary">
           {shop.phone ? formatPhone(shop.phone) : t("moderation.preview.noPhone")}

@@ -8,9 +8,10 @@ import type { ModeratedUser, WorkerProfileStatus } from "@/api/generated/endpoin
 import { Avatar } from "@/components/ui/Avatar";
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
+import { NameText } from "@/components/ui/NameText";
 import { Pill } from "@/components/ui/Pill";
 import { Section } from "@/components/ui/Section";
-import { Heading, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
 import type { Tone } from "@/theme/colors";
 import { GAP } from "@/theme/metrics";
@@ -62,7 +63,9 @@ export function UserSummary({ user }: { user: ModeratedUser }): ReactElement {
       <XStack alignItems="center" gap={GAP} marginTop={4}>
         <Avatar name={user.display_name} photoUrl={user.photo_url} size={56} />
         <YStack flex={1} gap={4}>
-          <Heading>{user.display_name ?? t("moderation.user.noName")}</Heading>
+          <NameText role="heading" aria-level={2}>
+            {user.display_name ?? t("moderation.user.noName")}
+          </NameText>
           <XStack alignItems="center" gap={6} flexWrap="wrap">
             {listStatuses(user).map((status) => (
               <Pill

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useListKnownWorkersQuery, type Contact } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
+import { NameText } from "@/components/ui/NameText";
 import { Heading, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { CallButton } from "@/components/workers/CallButton";
@@ -67,9 +68,9 @@ function KnownWorkerCard({
       >
         <PartyAvatar party={worker} trade={trade} />
         <YStack flex={1}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <NameText variant="bodyStrong" numberOfLines={2}>
             {worker.display_name}
-          </Text>
+          </NameText>
           <Text variant="caption" numberOfLines={2}>
             {t(worker.is_taking_orders ? `trades.name.${trade}` : "orders.knownWorkers.paused")}
           </Text>

@@ -9,6 +9,7 @@ import { StyleSheet } from "react-native";
 import type { Order, ParticipantRole } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { NameText } from "@/components/ui/NameText";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -63,10 +64,10 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
           <PartyAvatar party={party} trade={order.trade} />
           <YStack flex={1} gap={4}>
             <XStack alignItems="center" gap={6}>
-              <Text variant="subtitle" flexShrink={1}>
-                {name}
-              </Text>
               {isChanged && <ChangeMarker />}
+              <YStack flex={1}>
+                <NameText>{name}</NameText>
+              </YStack>
             </XStack>
             {isWorker && order.state === "requested" ? (
               <Text variant="caption">

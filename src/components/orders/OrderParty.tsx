@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OrderDetails, ParticipantRole } from "@/api/generated/endpoints";
 import { Icon } from "@/components/ui/Icon";
+import { NameText } from "@/components/ui/NameText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { CallButton } from "@/components/workers/CallButton";
@@ -36,7 +37,7 @@ export function OrderParty({
     <XStack alignItems="center" gap={14} paddingTop={8} paddingBottom={6}>
       <PartyAvatar party={party} trade={order.trade} />
       <YStack flex={1} gap={2}>
-        <Text variant="subtitle">{name}</Text>
+        <NameText>{name}</NameText>
         {clientPhone && <Text variant="caption">{formatPhone(clientPhone)}</Text>}
         {worker && worker.rating_avg !== null && (
           <XStack alignItems="center" gap={4}>

@@ -10,6 +10,7 @@ import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { DoubleTapGuard, GuardedRow } from "@/components/ui/DoubleTapGuard";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { NameText } from "@/components/ui/NameText";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
@@ -96,7 +97,7 @@ function RecentCallCard({ call, order, isTakingOrders }: RecentCallState): React
         >
           <Avatar name={call.display_name} photoUrl={call.photo_url} size={44} />
           <YStack flex={1} gap={2}>
-            <Text variant="subtitle">{call.display_name}</Text>
+            <NameText>{call.display_name}</NameText>
             <Text variant="caption">
               {t("orders.recentCalls.calledAt", { time: formatDateTime(t, call.calledAt) })}
             </Text>

@@ -8,6 +8,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { NameText } from "@/components/ui/NameText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { CARD_RADIUS, GAP } from "@/theme/metrics";
@@ -25,7 +26,7 @@ export function AccountCard({ account, onPress }: AccountCardProps): ReactElemen
       <Card flexDirection="row" alignItems="center" gap={GAP}>
         <Avatar name={account.display_name} size={52} />
         <YStack flex={1}>
-          <Text variant="subtitle">{account.display_name}</Text>
+          <NameText>{account.display_name}</NameText>
           <Text variant="caption">{formatPhone(account.phone)}</Text>
         </YStack>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />

@@ -6,7 +6,8 @@ import { renderSVG } from "uqr";
 import type { WorkerDetails } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { BrandSurface } from "@/components/ui/BrandSurface";
-import { Heading, Text } from "@/components/ui/Text";
+import { NameText } from "@/components/ui/NameText";
+import { Text } from "@/components/ui/Text";
 import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useWorkerSharing } from "@/features/sharing/useSharing";
 import { formatTradeNames } from "@/features/trades/trades";
@@ -36,10 +37,10 @@ export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
           <Avatar name={worker.display_name} photoUrl={worker.photo_url} size={78} />
         </YStack>
       )}
-      <YStack gap={2}>
-        <Heading variant="title" color="$onBrand" textAlign="center">
+      <YStack alignSelf="stretch" gap={2}>
+        <NameText role="heading" aria-level={2} variant="title" color="$onBrand" textAlign="center">
           {worker.display_name}
-        </Heading>
+        </NameText>
         <Text color="$onBrand" textAlign="center">
           {formatTradeNames(t, worker.trades) + rating}
         </Text>

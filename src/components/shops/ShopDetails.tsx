@@ -13,9 +13,10 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { MapFrame } from "@/components/ui/MapFrame";
+import { NameText } from "@/components/ui/NameText";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { Heading, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useDialer } from "@/features/calls/useDialer";
 import { formatShopAddress } from "@/features/shops/formatShop";
@@ -91,9 +92,9 @@ function ShopIdentity({ shop }: { shop: Shop }): ReactElement {
     <XStack gap={14} paddingBottom={4}>
       <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={isNarrow ? 48 : 60} />
       <YStack flex={1} justifyContent="center" gap={4}>
-        <Heading level={1} variant={isNarrow ? "subtitle" : "title"}>
+        <NameText role="heading" aria-level={1} variant={isNarrow ? "subtitle" : "title"}>
           {shop.name}
-        </Heading>
+        </NameText>
         <Text color="$textSecondary">
           {t(`shops.types.${shop.type}`)}
           {shop.distance_km !== null && ` · ${formatDistance(t, shop.distance_km)}`}

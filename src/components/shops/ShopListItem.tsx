@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { Shop } from "@/api/generated/endpoints";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
+import { NameText } from "@/components/ui/NameText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
@@ -36,9 +37,9 @@ export function ShopListItem({ shop }: { shop: Shop }): ReactElement {
         <IconTile {...SHOP_TYPE_STYLES[shop.type]} size={isNarrow ? 36 : 48} />
         <YStack flex={1} gap={4}>
           <XStack alignItems="baseline" gap={8}>
-            <Text variant="subtitle" flex={1} numberOfLines={2}>
-              {shop.name}
-            </Text>
+            <YStack flex={1}>
+              <NameText numberOfLines={2}>{shop.name}</NameText>
+            </YStack>
             {!isNarrow && distance}
           </XStack>
           <Text variant="caption" numberOfLines={2}>

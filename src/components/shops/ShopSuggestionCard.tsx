@@ -12,6 +12,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Divider } from "@/components/ui/ListGroup";
+import { NameText } from "@/components/ui/NameText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { describeChanges, type ChangeRow } from "@/features/shops/describeChanges";
@@ -48,9 +49,7 @@ export function ShopSuggestionCard({ item }: { item: ShopSuggestionItem }): Reac
       >
         <IconTile {...SHOP_TYPE_STYLES[type]} size={44} />
         <YStack flex={1}>
-          <Text variant="subtitle" numberOfLines={2}>
-            {name}
-          </Text>
+          <NameText numberOfLines={2}>{name}</NameText>
           <Text variant="caption">{`${kind} · ${relativeTime}`}</Text>
         </YStack>
         {canOpen && <Icon icon={ChevronRight} size={18} color="textSecondary" />}

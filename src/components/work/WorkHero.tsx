@@ -9,8 +9,9 @@ import type { OwnWorkerProfile, Rating } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { NameText } from "@/components/ui/NameText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { Heading, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useAccount } from "@/features/account/useAccount";
 import { useTakingOrders } from "@/features/work/useTakingOrders";
@@ -37,15 +38,16 @@ export function WorkHero({ profile, rating }: WorkHeroProps): ReactElement {
           <Avatar name={name} photoUrl={profile?.photo_url} size={isNarrow ? 44 : 52} />
         </YStack>
         <YStack flex={1} marginLeft={4}>
-          <Heading
-            level={1}
+          <NameText
+            role="heading"
+            aria-level={1}
             variant={isNarrow ? "subtitle" : "title"}
             color="$onBrand"
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}
           >
             {name}
-          </Heading>
+          </NameText>
           {rating && <RatingLine {...rating} />}
         </YStack>
         {isActive && (

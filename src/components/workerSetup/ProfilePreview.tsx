@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { IconNote } from "@/components/ui/IconNote";
+import { NameText } from "@/components/ui/NameText";
 import { Heading, Text } from "@/components/ui/Text";
 import { useAccount } from "@/features/account/useAccount";
 import { formatWeeklyHours } from "@/features/hours/weeklyHours";
@@ -36,7 +37,7 @@ export function ProfilePreview({ control }: { control: WorkerFormControl }): Rea
         <XStack alignItems="center" gap={GAP} marginBottom={4}>
           <Avatar name={account.display_name} photoUrl={photoUrl} />
           <YStack flex={1} gap={2}>
-            <Text variant="subtitle">{account.display_name}</Text>
+            <NameText>{account.display_name}</NameText>
             <Text variant="caption">{formatTradeNames(t, trades)}</Text>
           </YStack>
         </XStack>

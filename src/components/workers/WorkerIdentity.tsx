@@ -2,8 +2,9 @@ import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { WorkerCard } from "@/api/generated/endpoints";
+import { NameText } from "@/components/ui/NameText";
 import { Pill } from "@/components/ui/Pill";
-import { Heading, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { formatTradeNames } from "@/features/trades/trades";
@@ -27,18 +28,16 @@ export function WorkerIdentity({ worker, isSelf, onCall }: WorkerIdentityProps):
 
   return (
     <YStack gap={4} marginTop={2}>
-      <XStack alignItems="center" columnGap={8} flexWrap="wrap">
-        <Heading
-          level={1}
-          variant={isNarrow ? "title" : "largeTitle"}
-          maxFontSizeMultiplier={1.2}
-          maxWidth="100%"
-        >
-          {worker.display_name}
-        </Heading>
-        {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
-      </XStack>
+      <NameText
+        role="heading"
+        aria-level={1}
+        variant={isNarrow ? "title" : "largeTitle"}
+        maxFontSizeMultiplier={1.2}
+      >
+        {worker.display_name}
+      </NameText>
       <XStack alignItems="center" columnGap={GAP} rowGap={4} flexWrap="wrap">
+        {isSelf && <Pill label={t("workers.you")} tone="neutral" />}
         <Text color="$textSecondary" maxWidth="100%">
           {formatTradeNames(t, worker.trades)}
         </Text>

@@ -8,6 +8,7 @@ import type { Trade, WorkerCard } from "@/api/generated/endpoints";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { NameText } from "@/components/ui/NameText";
 import { Photo } from "@/components/ui/Photo";
 import { Pill } from "@/components/ui/Pill";
 import { CardListSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
@@ -57,9 +58,7 @@ export function WorkerListItem({ worker, trade }: WorkerListItemProps): ReactEle
             />
             <YStack flex={1} gap={3}>
               <YStack gap={3} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>
-                <Text variant="subtitle" numberOfLines={2}>
-                  {worker.display_name}
-                </Text>
+                <NameText numberOfLines={2}>{worker.display_name}</NameText>
                 <Text variant="caption" numberOfLines={2}>
                   {formatTradeNames(t, worker.trades)}
                 </Text>

@@ -1,0 +1,31 @@
+import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import { buildAccount } from "@/test-utils/factories";
+import { pressControl, renderApp } from "@/test-utils/renderApp";
+import { emitLayout, listHostAncestors } from "@/test-utils/touches";
+
+/** Lays out the name in the account card of Settings, which has a 17 pt font. */
+async function layOutName(name: string, width: number) {
+  jest
+    .spyOn(Dimensions, "get")
+    .mockReturnValue({ width: 390, height: 844, scale: 2, fontScale: 1 });
+  await renderApp({ account: buildAccount({ display_name: name }) });
+  await pressControl("tab", "Settings");
+  const [, container] = listHostAncestors(await screen.findByText(name));
+  await emitLayout([container], { width, height: 22 });
+  return screen.getByText(name);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it("keeps the font size of a name whose words fit", async () => {
+  expect(await layOutName("Abdurahmon Karimov-Tursunov", 120)).toHaveStyle({ fontSize: 17 });
+});
+
+it("shrinks a name until its longest word fits", async () => {
+  expect(await layOutName("Ali Muhammadyusufxojayev", 180)).toHaveStyle({ fontSize: 15 });
+});
+
+it("truncates a name that would become illegible", async () => {
+  expect(await layOutName("Ali Muhammadyusufxojayev", 120)).toHaveProp("numberOfLines", 1);
+});
