@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import type { GetProps } from "tamagui";
+import type { GetProps } from "@tamagui/core";
 import { MAX_FONT_SCALE, Text, TEXT_VARIANTS } from "./Text";
 
 /** A letter's width in ems: a little above the average of the semibold fonts, in both scripts. */
