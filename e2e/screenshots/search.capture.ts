@@ -131,7 +131,10 @@ defineScene("long content", async ({ page, t, launch, press, capture }) => {
   await press(name);
   await getText(page, t("workers.priceNote")).waitFor();
   await capture("worker-profile-long");
+  await press(t("workers.saved.add"));
   await press(t("orders.prompt.title.callBack"));
+  await capture("call-back-sheet-toast");
+  await page.getByRole("status").waitFor({ state: "hidden" });
   await capture("call-back-sheet");
   await press(t("orders.prompt.trade"));
   await capture("call-back-trades");

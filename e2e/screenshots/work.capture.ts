@@ -1,4 +1,4 @@
-import { createUser, createWorker, PLACES, signIn } from "../support/api";
+import { createOrder, createUser, createWorker, PLACES, signIn } from "../support/api";
 import { getButton, getText } from "../support/app";
 import { completeSetupStep } from "../support/workerSetup";
 import { defineScene, failRequests, scrollBy, stallRequests } from "./defineScene";
@@ -79,6 +79,19 @@ defineScene("my work with figures", async ({ page, t, launch, press, capture }) 
   await capture("section-save-error");
   await press(t("common.back"));
   await capture("discard-sheet");
+});
+
+defineScene("my work with long names", async ({ page, t, launch, press, capture }) => {
+  const worker = await createWorker();
+  await worker.callApi("PATCH", "/account", { display_name: "Abdurahmon Muhammadyusufxoʻjayev" });
+  await createOrder(await createUser("Шаҳзода Абдумўминхўжаева"), worker);
+  await launch({ user: worker });
+  await page.getByRole("tab", { name: t("tabs.work") }).click();
+  await getText(page, t("work.viewAsClient")).waitFor();
+  await capture("work-long-names");
+  await capture("work-after-orders", getText(page, t("work.checklist.title")));
+  await press(t("sharing.card.title"));
+  await capture("my-card-long-name");
 });
 
 defineScene("my work without its data", async ({ page, t, launch, press, capture }) => {

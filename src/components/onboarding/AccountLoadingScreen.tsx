@@ -4,6 +4,7 @@ import { useGetAccountQuery } from "@/api/generated/endpoints";
 import { HeroScreen } from "@/components/ui/HeroScreen";
 import { LoadPlaceholder } from "@/components/ui/LoadPlaceholder";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { TRADES } from "@/features/trades/trades";
 import { getLoadState } from "@/hooks/getLoadState";
 import { CARD_RADIUS, TOUCH_TARGET } from "@/theme/metrics";
@@ -13,6 +14,7 @@ import { UpdateNotice } from "./UpdateNotice";
 /** Shown when there is a session but no cached account. The skeleton has the shape of Home. */
 export function AccountLoadingScreen(): ReactElement {
   const query = useGetAccountQuery();
+  const isNarrow = useIsNarrowScreen();
   return (
     <HeroScreen hero={<BrandBar />}>
       <UpdateNotice />
@@ -24,8 +26,8 @@ export function AccountLoadingScreen(): ReactElement {
               <SkeletonBlock
                 key={trade}
                 flexGrow={1}
-                flexBasis="30%"
-                height={112}
+                flexBasis={isNarrow ? "45%" : "30%"}
+                height={isNarrow ? 84 : 112}
                 borderRadius={CARD_RADIUS}
               />
             ))}

@@ -94,7 +94,7 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
         <Touchable style={styles.address} onPress={address.openInMaps}>
           <Icon icon={MapPin} size={16} color="accent" />
           <Text variant="captionStrong" flex={1} color="$accent">
-            {`${address.label} · ${t("orders.address.openInMaps")}`}
+            {`${address.label}\u00a0· ${t("orders.address.openInMaps")}`}
           </Text>
         </Touchable>
       )}

@@ -22,7 +22,7 @@ export function QrCard({ worker }: { worker: WorkerDetails }): ReactElement {
   const { url } = useWorkerSharing(worker);
   const hasPhoto = !useIsShortScreen();
   const rating =
-    worker.rating_avg === null ? "" : ` · ★\u00a0${formatDecimal(t, worker.rating_avg)}`;
+    worker.rating_avg === null ? "" : ` \u00a0★\u00a0${formatDecimal(t, worker.rating_avg)}`;
 
   return (
     <BrandSurface

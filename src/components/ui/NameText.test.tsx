@@ -5,10 +5,8 @@ import { pressControl, renderApp } from "@/test-utils/renderApp";
 import { emitLayout, listHostAncestors } from "@/test-utils/touches";
 
 /** Lays out the name in the account card of Settings, which has a 17 pt font. */
-async function layOutName(name: string, width: number) {
-  jest
-    .spyOn(Dimensions, "get")
-    .mockReturnValue({ width: 390, height: 844, scale: 2, fontScale: 1 });
+async function layOutName(name: string, width: number, fontScale = 1) {
+  jest.spyOn(Dimensions, "get").mockReturnValue({ width: 390, height: 844, scale: 2, fontScale });
   await renderApp({ account: buildAccount({ display_name: name }) });
   await pressControl("tab", "Settings");
   const [, container] = listHostAncestors(await screen.findByText(name));
@@ -24,6 +22,10 @@ it("keeps the font size of a name whose words fit", async () => {
 
 it("shrinks a name until its longest word fits", async () => {
   expect(await layOutName("Ali Muhammadyusufxojayev", 180)).toHaveStyle({ fontSize: 15 });
+});
+
+it("allows for the phone's text size", async () => {
+  expect(await layOutName("Ali Muhammadyusufxojayev", 210, 1.25)).toHaveStyle({ fontSize: 14 });
 });
 
 it("truncates a name that would become illegible", async () => {

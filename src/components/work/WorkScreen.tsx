@@ -15,6 +15,7 @@ import { HeroListScreen } from "@/components/ui/HeroListScreen";
 import { Divider } from "@/components/ui/ListGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrowScreen } from "@/components/ui/useIsNarrowScreen";
 import { useIsShortScreen } from "@/components/ui/useIsShortScreen";
 import { useGroupSuffixes } from "@/features/orders/useGroupSuffixes";
 import { buildChecklist } from "@/features/work/checklist";
@@ -34,10 +35,12 @@ export function WorkScreen(): ReactElement {
   const { workerId, profile, rating, fullRating, statistics, activeCount, overdueCount } =
     dashboard;
   const labelSuffixes = { ...useGroupSuffixes("worker"), reviews: "" };
+  const isShort = useIsShortScreen();
+  const isNarrow = useIsNarrowScreen();
   const isActive = profile?.status === "active";
   // The first current order must be in view, so whatever would push it out follows the list.
   const hasOrders = activeCount > 0;
-  const areFiguresLast = useIsShortScreen() && hasOrders;
+  const areFiguresLast = hasOrders && (isShort || isNarrow);
 
   const figuresCard = (
     <Card gap={4} paddingBottom={isActive ? 2 : 14}>

@@ -30,9 +30,9 @@ export function WorkerDescription({ worker }: { worker: WorkerDetails }): ReactE
     <YStack gap={4}>
       <Text>{isOriginalShown ? worker.original_description : description}</Text>
       {(isConverted || worker.translation_unavailable) && (
-        <XStack alignItems="center" gap={6} minHeight={24}>
+        <XStack alignItems="center" gap={6} minHeight={24} flexWrap="wrap">
           <Icon icon={Languages} size={16} color="textSecondary" />
-          <Text variant="caption" flex={1}>
+          <Text variant="caption" flexGrow={1} maxWidth="90%">
             {getNote()}
           </Text>
           {isConverted && (
