@@ -37,3 +37,8 @@ export function toFailure(error: unknown): ApiFailure {
 export function hasFailureCode(error: unknown, ...codes: FailureCode[]): boolean {
   return error != null && codes.includes(toFailure(error).code);
 }
+
+/** Whether the server may have applied a write although its request failed with `error`. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return hasFailureCode(error, "network", "timeout", "internal_error");
+}

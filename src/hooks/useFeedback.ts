@@ -1,14 +1,18 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describeFailure";
+import { isOutcomeUnknown } from "@/api/failures";
 import { useDevice } from "@/device/DeviceContext";
 import { useShowToast, type Toast } from "./ToastProvider";
 
 interface Feedback {
   /** A toast with a haptic. */
   showSuccess(message: string, action?: Toast["action"]): void;
-  /** A toast that explains the `error` of a request. */
-  showFailure(error: unknown): void;
+  /**
+   * A toast that explains the `error` of a write. If its outcome is unknown, the toast offers a retry.
+   * `onRetry` must send the same request, and can run after the caller has unmounted.
+   */
+  showFailure(error: unknown, onRetry?: () => void): void;
 }
 
 export function useFeedback(): Feedback {
@@ -22,7 +26,13 @@ export function useFeedback(): Feedback {
         device.playConfirmationHaptic();
         showToast({ message, action });
       },
-      showFailure: (error) => showToast({ message: describeFailure(t, error) }),
+      showFailure(error, onRetry) {
+        const retryAction = onRetry && { label: t("common.retry"), onPress: onRetry };
+        showToast({
+          message: describeFailure(t, error),
+          action: isOutcomeUnknown(error) ? retryAction : undefined,
+        });
+      },
     }),
     [device, showToast, t],
   );

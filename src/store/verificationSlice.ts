@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 import { z } from "zod";
-import { hasFailureCode, toFailure } from "@/api/failures";
+import { hasFailureCode, isOutcomeUnknown, toFailure } from "@/api/failures";
 import { ENUMS } from "@/api/generated/constraints";
 import { api } from "@/api/generated/endpoints";
 
@@ -51,8 +51,7 @@ export const verificationSlice = createSlice({
         state.mayBeDeleted = true;
       })
       .addMatcher(deleteAccount.matchRejected, (state, { payload: error }) => {
-        if (hasFailureCode(error, "network", "timeout", "internal_error"))
-          state.mayBeDeleted = true;
+        if (isOutcomeUnknown(error)) state.mayBeDeleted = true;
       })
       .addMatcher(getAccount.matchFulfilled, (state) => {
         state.mayBeDeleted = false;

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { readStoredSlice } from "@/test-utils/appLifecycle";
 import { buildPage, buildWorkerCard, buildWorkerDetails } from "@/test-utils/factories";
 import { buildHide, buildReport } from "@/test-utils/moderationFactories";
-import { pressButton, renderApp, typeText } from "@/test-utils/renderApp";
+import { advanceTime, pressButton, renderApp, typeText } from "@/test-utils/renderApp";
 import {
   deferReply,
   failWithNetworkError,
@@ -73,6 +73,14 @@ describe("hide", () => {
     expect(api.listRequests(DELETE_HIDE_ROUTE)).toHaveLength(0);
 
     resolveReply(buildHide());
+    expect(await screen.findByText("Bahodir Karimov is visible again")).toBeOnTheScreen();
+  });
+
+  it("sends Undo after a hide that timed out", async () => {
+    await openWorkerMenu({ "POST /hides": neverReply, [DELETE_HIDE_ROUTE]: null });
+    await pressButton(/^Hide/);
+    await pressButton("Undo");
+    await advanceTime(15_000);
     expect(await screen.findByText("Bahodir Karimov is visible again")).toBeOnTheScreen();
   });
 });

@@ -14,22 +14,24 @@ export function useBlockActions(): BlockActions {
   const dispatch = useAppDispatch();
   const { showSuccess, showFailure } = useFeedback();
 
-  async function blockUser({ id, display_name: name }: UserName): Promise<void> {
+  async function blockUser(user: UserName): Promise<void> {
+    const { id, display_name: name } = user;
     const { error } = await dispatch(
       api.endpoints.createBlock.initiate({ blockInput: { user_id: id } }, { track: false }),
     );
-    if (error) showFailure(error);
+    if (error) showFailure(error, () => blockUser(user));
     else showSuccess(t("moderation.block.done", { name }));
   }
 
-  async function unblockUser({ id, display_name: name }: UserName): Promise<void> {
+  async function unblockUser(user: UserName): Promise<void> {
+    const { id, display_name: name } = user;
     const restore = dispatch(removeCachedItems("listBlocksPages", (block) => block.user_id === id));
     const { error } = await dispatch(
       api.endpoints.deleteBlock.initiate({ userId: id }, { track: false }),
     );
     if (!error) return showSuccess(t("moderation.block.lifted", { name }));
     restore();
-    showFailure(error);
+    showFailure(error, () => unblockUser(user));
   }
 
   return { blockUser, unblockUser };

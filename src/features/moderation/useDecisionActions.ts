@@ -12,11 +12,11 @@ export function useUndoDecision(): (decisionId: string) => Promise<void> {
   const { showSuccess, showFailure } = useFeedback();
 
   return useCallback(
-    async (id) => {
+    async function undoDecision(id) {
       const { error } = await dispatch(
         api.endpoints.undoDecision.initiate({ id }, { track: false }),
       );
-      if (error) showFailure(error);
+      if (error) showFailure(error, () => undoDecision(id));
       else showSuccess(t("moderation.console.undone"));
     },
     [dispatch, showFailure, showSuccess, t],
@@ -65,10 +65,10 @@ export function useStartDecision(requestReason: (request: DecisionRequest) => vo
   const { showFailure } = useFeedback();
 
   return useCallback(
-    async (request) => {
+    async function startDecision(request) {
       if (isSanction(request.input.action)) return requestReason(request);
       const error = await sendDecision(request.input);
-      if (error) showFailure(error);
+      if (error) showFailure(error, () => startDecision(request));
     },
     [requestReason, sendDecision, showFailure],
   );

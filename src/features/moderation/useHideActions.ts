@@ -31,17 +31,20 @@ export function useHideActions(): HideActions {
   async function hideTarget(target: HideTarget): Promise<void> {
     const { display_name: name, ...hideInput } = target;
     const request = dispatch(createHide(hideInput));
+    let isUndone = false;
     showSuccess(t(`moderation.hide.done.${target.target_type}`, { name }), {
       label: t("moderation.undo"),
       async onPress() {
-        // Sent any earlier, the deletion could reach the server before the creation.
-        const error = await request;
-        if (!error) await unhideTarget(target);
+        isUndone = true;
+        // Sent any earlier, the deletion could reach the server before the creation. It is also
+        // sent after a failure, because only the response may have been lost.
+        await request;
+        await unhideTarget(target);
       },
     });
 
     const error = await request;
-    if (!error) return;
+    if (!error || isUndone) return;
     showToast({
       message: t("moderation.hide.failed", { name, reason: describeFailure(t, error) }),
       action: { label: t("common.retry"), onPress: () => hideTarget(target) },

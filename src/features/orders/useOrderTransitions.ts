@@ -46,7 +46,7 @@ export function useOrderTransitions(orderId: string): OrderTransitions {
     );
     setIsRunning(false);
     setIsConfirming(false);
-    if (error) showFailure(error);
+    if (error) showFailure(error, () => runTransition(transition));
     else showSuccess(t(`orders.transitions.${transition}.done`));
   }
 

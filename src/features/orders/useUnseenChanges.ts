@@ -8,7 +8,7 @@ import {
   type OrderState,
   type ParticipantRole,
 } from "@/api/generated/endpoints";
-import { useIsForeground } from "@/hooks/deviceStatus";
+import { useIsForeground, useIsOnline } from "@/hooks/deviceStatus";
 import { useAppSelector } from "@/store/hooks";
 import { isOrderOpen } from "./orderRules";
 
@@ -58,6 +58,7 @@ export function useSeenChanges(orders: readonly Order[]): readonly string[] {
   const [markNoticesSeen] = useMarkNoticesSeenMutation();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
   const [changedOrderIds, setChangedOrderIds] = useState<readonly string[]>([]);
   // A stored copy of an order may predate the change.
   const shownChanges = useUnseenChanges().filter(
@@ -73,9 +74,9 @@ export function useSeenChanges(orders: readonly Order[]): readonly string[] {
 
   const noticeIds = shownChanges.map((change) => change.noticeId).join();
   useEffect(() => {
-    if (isForeground && noticeIds !== "")
+    if (isForeground && isOnline && noticeIds !== "")
       void markNoticesSeen({ noticeIds: { notice_ids: noticeIds.split(",") } });
-  }, [isForeground, markNoticesSeen, noticeIds]);
+  }, [isForeground, isOnline, markNoticesSeen, noticeIds]);
 
   return changedOrderIds;
 }

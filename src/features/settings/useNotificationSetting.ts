@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useDevice } from "@/device/DeviceContext";
 import type { PermissionState } from "@/device/types";
 import { useAccount } from "@/features/account/useAccount";
@@ -21,10 +22,12 @@ export function useNotificationSetting(): NotificationSetting {
   const account = useAccount();
   const { state: permission, requestPermission } = usePermission(device.notifications);
   const { updateAccount, pendingUpdate, error } = useAccountUpdate();
+  const [lastChoice, setLastChoice] = useState<boolean>();
   const isEnabled = pendingUpdate?.notifications_enabled ?? account?.notifications_enabled ?? false;
   const enabledStatus = permission === "askable" || permission === "blocked" ? "notAllowed" : "on";
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
+    setLastChoice(shouldEnable);
     const isSaved = await updateAccount({ notifications_enabled: shouldEnable });
     if (isSaved && shouldEnable && permission === "askable") await requestPermission();
   }
@@ -38,7 +41,8 @@ export function useNotificationSetting(): NotificationSetting {
     isEnabled,
     status: isEnabled ? enabledStatus : "off",
     permission,
-    error,
+    // After a lost response, the refetched account shows that the choice was saved.
+    error: isEnabled === lastChoice ? undefined : error,
     setEnabled,
     requestAccess,
   };

@@ -44,7 +44,7 @@ export function useSuggestionDecision(): SuggestionDecision {
     const { data, error } = await sendDecision(id, action);
     setPendingDecision(null);
     if (data) confirmDecision(data);
-    else showFailure(error);
+    else showFailure(error, () => decideSuggestion(id, action));
   }
 
   return { decideSuggestion, confirmDecision, pendingDecision };

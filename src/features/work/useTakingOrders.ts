@@ -20,7 +20,7 @@ export function useTakingOrders(
       workerProfileUpdate: { is_taking_orders: isOn },
     });
     if (data) dispatch(api.util.updateQueryData("getOwnWorkerProfile", undefined, () => data));
-    else showFailure(error);
+    else showFailure(error, () => setTakingOrders(isOn));
   }
 
   const pendingUpdate = isLoading ? originalArgs?.workerProfileUpdate : undefined;

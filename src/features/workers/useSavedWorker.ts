@@ -38,15 +38,16 @@ export function useSavedWorker(worker: WorkerDetails): {
   const [unsaveWorker] = useUnsaveWorkerMutation();
   const [pendingChoice, setPendingChoice] = useState<boolean | null>(null);
 
-  const toggleSaved = useExclusiveAction(async () => {
-    const shouldSave = !worker.is_saved;
+  async function setSaved(shouldSave: boolean): Promise<void> {
     setPendingChoice(shouldSave);
     const { error } = await (shouldSave ? saveWorker : unsaveWorker)({ id: worker.id });
     setPendingChoice(null);
-    if (error) return showFailure(error);
+    if (error) return showFailure(error, () => setSaved(shouldSave));
     dispatch(cacheSavedState(worker.id, shouldSave));
     showSuccess(t(shouldSave ? "workers.saved.added" : "workers.saved.removed"));
-  });
+  }
+
+  const toggleSaved = useExclusiveAction(() => setSaved(!worker.is_saved));
 
   return { isSaved: pendingChoice ?? worker.is_saved, toggleSaved };
 }

@@ -22,7 +22,7 @@ export function useWorkPhotos(): WorkPhotos {
 
   async function deletePhoto(id: string): Promise<void> {
     const { error } = await deleteWorkPhoto({ id });
-    if (error) showFailure(error);
+    if (error) showFailure(error, () => deletePhoto(id));
     else showSuccess(t("profile.workPhotos.deleted"));
   }
 
