@@ -1,12 +1,14 @@
 import { isAnyOf, type Middleware } from "@reduxjs/toolkit";
-import { api, type NoticeKind, type Order } from "@/api/generated/endpoints";
+import { api, type NoticeKind, type Order, type OrderState } from "@/api/generated/endpoints";
 import { pagedApi } from "@/api/generated/pagedEndpoints";
 import type { AppDispatch } from "./createAppStore";
 import type { AppThunk, RootState } from "./rootReducer";
 
+const OPEN_STATES: OrderState[] = ["requested", "accepted"];
 const ENDING_KINDS: NoticeKind[] = ["order_cancelled", "order_declined", "order_completed"];
 
-const isEndingTransition = isAnyOf(
+const isOrderResponse = isAnyOf(
+  api.endpoints.getOrder.matchFulfilled,
   api.endpoints.cancelOrder.matchFulfilled,
   api.endpoints.declineOrder.matchFulfilled,
   api.endpoints.completeOrder.matchFulfilled,
@@ -34,10 +36,21 @@ function eraseCachedAddresses(hasEnded: (order: Order) => boolean): AppThunk<voi
   };
 }
 
+/** The orders in the response that `action` carries. */
+function listReceivedOrders(action: unknown): Order[] {
+  if (isOrderResponse(action)) return [action.payload];
+  if (pagedApi.endpoints.listOrdersPages.matchFulfilled(action))
+    return action.payload.pages.flatMap((page) => page.items);
+  return [];
+}
+
 /** Matches the orders that `action` shows to have ended. Null when it shows none. */
 function matchEndedOrders(action: unknown, state: RootState): ((order: Order) => boolean) | null {
   const { listNotices, createBlock, getOrderSummary } = api.endpoints;
-  if (isEndingTransition(action)) return ({ id }) => id === action.payload.id;
+  const endedOrders = listReceivedOrders(action).filter(
+    (order) => !OPEN_STATES.includes(order.state),
+  );
+  if (endedOrders.length > 0) return ({ id }) => endedOrders.some((order) => order.id === id);
   if (listNotices.matchFulfilled(action)) {
     const endings = action.payload.items.filter(({ kind }) => ENDING_KINDS.includes(kind));
     return ({ id }) => endings.some(({ order }) => order?.id === id);

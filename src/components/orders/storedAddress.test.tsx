@@ -30,6 +30,24 @@ describe("a client's stored copy of an address", () => {
     expect(await readStoredCache(device)).toContain("Qatortol");
   });
 
+  it("is erased when a list shows that the order has ended", async () => {
+    const { api, device } = await storeOrder();
+    api.routes["GET /orders"] = buildPage([buildOrder({ state: "cancelled" })]);
+
+    await device.leaveAndReturn();
+
+    expect(await readStoredCache(device)).not.toContain("Qatortol");
+  });
+
+  it("is erased from a list when the order's own screen shows that it has ended", async () => {
+    const { api, device } = await storeOrder();
+    api.routes["GET /orders/order-1"] = buildOrder({ state: "cancelled" });
+
+    await pressButton(/The tap leaks/);
+
+    expect(await readStoredCache(device)).not.toContain("Qatortol");
+  });
+
   it("is erased when the order is cancelled", async () => {
     const { api, device } = await storeOrder();
     api.routes["GET /orders"] = failWithNetworkError;
