@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { killAppBehindCamera } from "@/test-utils/appLifecycle";
+import { closeApp, killAppBehindCamera, readStoredSlice } from "@/test-utils/appLifecycle";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
 import { buildPage } from "@/test-utils/factories";
-import { buildCompletedOrder, buildReview } from "@/test-utils/orderFactories";
+import { buildCompletedOrder, buildOrder, buildReview } from "@/test-utils/orderFactories";
 import {
   advanceTime,
   pressButton,
@@ -84,6 +84,24 @@ it("deletes the draft once the review is published", async () => {
   await screen.findByText(/Your review is published/);
   await advanceTime(1000);
   expect(device.storedValues.get("state:reviewDrafts")).not.toContain("order-1");
+});
+
+describe("the draft after a restart", () => {
+  async function restartWithOrder(order: object) {
+    const { device } = await openComposer();
+    await closeApp();
+    await renderWithOrder({ "GET /orders/order-1": order }, device);
+    await screen.findByText("What needs fixing?");
+    return (await readStoredSlice(device, "reviewDrafts")).byOrderId;
+  }
+
+  it("stays while the order can be reviewed", async () => {
+    expect(await restartWithOrder(buildCompletedOrder())).toHaveProperty("order-1");
+  });
+
+  it("is deleted when the server already has the review", async () => {
+    expect(await restartWithOrder(buildOrder({ state: "reviewed" }))).toEqual({});
+  });
 });
 
 it("asks for stars when there are none", async () => {

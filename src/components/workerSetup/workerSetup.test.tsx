@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { closeApp, killAppBehindCamera } from "@/test-utils/appLifecycle";
+import { closeApp, killAppBehindCamera, readStoredSlice } from "@/test-utils/appLifecycle";
 import { createFakeDevice } from "@/test-utils/createFakeDevice";
-import { buildOwnWorkerProfile } from "@/test-utils/factories";
+import { buildAccount, buildOwnWorkerProfile } from "@/test-utils/factories";
 import {
   advanceTime,
   pressButton,
@@ -176,6 +176,52 @@ describe("publishing", () => {
     await publishProfile(api);
     await screen.findByText(/Check your internet/);
     expect(screen.getByLabelText("About your work")).toHaveDisplayValue(DESCRIPTION);
+  });
+});
+
+describe("after the response to publishing was lost", () => {
+  /** Resolves to the app, and to the routes of a server that has the profile. */
+  async function loseResponse() {
+    const app = await openSetup({ [SAVE_ROUTE]: failWithNetworkError });
+    await fillRequiredFields();
+    await typeText(/^Call-out price/, "80 000");
+    app.api.routes["GET /account"] = failWithNetworkError;
+    const profile = buildOwnWorkerProfile((await publishProfile(app.api)) as object);
+    const routes = {
+      "GET /account": buildAccount({ has_worker_profile: true }),
+      "GET /account/worker-profile": profile,
+      [SAVE_ROUTE]: profile,
+    };
+    return { ...app, routes };
+  }
+
+  it("the open form keeps its draft for a retry", async () => {
+    const { api, device, routes } = await loseResponse();
+    Object.assign(api.routes, routes);
+    await device.leaveAndReturn();
+    await pressButton("Publish my profile");
+    expect(await screen.findByText(/Your profile is live/)).toBeOnTheScreen();
+  });
+
+  it("a restart removes the draft", async () => {
+    const { device, routes } = await loseResponse();
+    await closeApp();
+
+    await renderApp({ device, routes });
+    await screen.findByRole("tab", { name: "My work" });
+    await advanceTime(1000);
+    expect(await readStoredSlice(device, "workerDraft")).toEqual({ values: {}, stepIndex: 0 });
+  });
+
+  it("a restart keeps only a later edit", async () => {
+    const { device, routes } = await loseResponse();
+    await typeText(/^Call-out price/, "90 000");
+    await closeApp();
+
+    await renderApp({ device, routes });
+    await screen.findByRole("tab", { name: "My work" });
+    await advanceTime(1000);
+    expect((await readStoredSlice(device, "workerDraft")).values).toEqual({ price: "90 000" });
   });
 });
 

@@ -6,6 +6,8 @@ import { createWeeklyHoursSchema, DEFAULT_HOURS } from "@/features/hours/hoursEd
 import { createTextSchema } from "@/hooks/createTextSchema";
 import { formatInteger } from "@/i18n/formatters";
 import type { WorkerField, WorkerFormValues } from "@/store/workerDraftSlice";
+import { isSameValue } from "@/utils/isSameValue";
+import { SECTION_FIELDS } from "./sections";
 
 export const PROFILE_LIMITS = CONSTRAINTS.WorkerProfileInput;
 
@@ -51,6 +53,22 @@ export function pickFields(
   return Object.fromEntries(
     fields.filter((field) => field in values).map((field) => [field, values[field]]),
   );
+}
+
+/** The fields of `edits` in the sections that a save would leave as they are in `profile`. */
+export function listSavedFields(
+  edits: Partial<WorkerFormValues>,
+  profile: OwnWorkerProfile,
+): WorkerField[] {
+  const savedValues = toFormValues(profile, profile.description_lang);
+  const savedInput = toProfileFields(savedValues);
+
+  return Object.values(SECTION_FIELDS).flatMap((fields) => {
+    const sectionEdits = pickFields(edits, fields);
+    const input = toProfileFields({ ...savedValues, ...sectionEdits });
+    const isSaved = !sectionEdits.photoFileUri && isSameValue(input, savedInput);
+    return isSaved ? (Object.keys(sectionEdits) as WorkerField[]) : [];
+  });
 }
 
 /** A whole amount, with or without separators between thousands. Empty text is null, and other text NaN. */
