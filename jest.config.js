@@ -8,7 +8,6 @@ const ESM_PACKAGES = [
   "lucide-react-native",
   "react-error-boundary",
   "react-redux",
-  "tamagui",
 ];
 const LAYOUT_TESTS = "**/*.layout.test.tsx";
 const [untransformedPackages, ...untransformedFiles] = expoPreset.transformIgnorePatterns;
