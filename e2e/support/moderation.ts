@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type {
+import type { ModerationQueuePage ,
   ModerationAction,
   ModerationDecisionInput,
   ReportReason,
@@ -42,4 +42,24 @@ export async function findCard(page: Page, text: string) {
   }).toPass({ intervals: [0] });
   await card.evaluate((element) => element.scrollIntoView());
   return card;
+}
+
+/** Filters the queue, which every test shares, to a target whose card has no text of its own. */
+export function isolateQueueItem(page: Page, targetId: string) {
+  return page.route(/\/moderation\/reports\?/, async (route) => {
+    const { callApi } = await getModerator();
+    const items: ModerationQueuePage["items"] = [];
+    for (let pageNumber: number | null = 1; pageNumber !== null;) {
+      const queue: ModerationQueuePage = await callApi(
+        "GET",
+        `/moderation/reports?page=${pageNumber}`,
+      );
+      items.push(...queue.items.filter((item) => item.target_id === targetId));
+      pageNumber = queue.next_page;
+    }
+    await route.fulfill({
+      headers: { "Access-Control-Allow-Origin": "*" },
+      json: { items, next_page: null, open_count: items.length },
+    });
+  });
 }

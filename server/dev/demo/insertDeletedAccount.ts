@@ -6,7 +6,6 @@ import { EMPTY_SNAPSHOT } from "../../src/features/reports/storedReport.ts";
 import { retainPhone } from "../../src/features/suspensions/retentionService.ts";
 
 const PHONE = "+998900000021";
-const TEXT = "Oldindan pul olib, ishga kelmadi.";
 
 /** A worker who deleted the account while a report about them was open. */
 export async function insertDeletedAccount(
@@ -28,7 +27,7 @@ export async function insertDeletedAccount(
   await insertReportEntry(
     transaction,
     reportId,
-    { ...EMPTY_SNAPSHOT, reason: "fake", text: TEXT, subject: "worker", review_count: null },
+    { ...EMPTY_SNAPSHOT, reason: "fake", text: null, subject: "worker", review_count: null },
     reportedAt,
   );
   await retainPhone(transaction, { userId: id, phone: PHONE, secret, now });

@@ -92,7 +92,9 @@ async function createUserOfEveryFeature() {
     await client.api.post(`/workers/${worker.id}/interactions`).send({ kind: "view" }).expect(204);
     await postReport(client, { ...toTarget("worker", worker), text: NAME }).expect(201);
   }
-  await createReport(server, { ...toTarget("review", receivedReview), text: NAME });
+  for (const review of [writtenReview, receivedReview]) {
+    await createReport(server, { ...toTarget("review", review), text: NAME });
+  }
   await postDecision(user, toTarget("worker", other), "dismiss").expect(201);
 
   const workPhoto = await createDispute(user);

@@ -77,7 +77,7 @@ export async function eraseAccount(
 
   // These read the profile, the reviews and the decisions, so they precede ERASURE_STEPS.
   const isSuspended = await retainSuspensions(transaction, userId);
-  const isReported = await eraseUserReports(transaction, account);
+  const isReported = await eraseUserReports(transaction, userId);
   if (isSuspended || isReported || (await isBlockedByAnyone(transaction, userId))) {
     await retainPhone(transaction, { userId, phone: account.phone, secret, now });
   }

@@ -27,3 +27,25 @@ it("keeps a suspension that was stored with its own phone hash", async () => {
     { kind: "account_suspended", reason: "spam", comment: null },
   ]);
 });
+
+it("erases the text of a report that was retained with it", async () => {
+  const databaseUrl = await createEmptyDatabase();
+  await applyMigrations(databaseUrl, "170");
+  const pool = createPool(databaseUrl);
+  onTestFinished(() => pool.end());
+  await pool.query(
+    `INSERT INTO reports (id, target_type, target_id, created_at)
+     VALUES ('retained', 'deleted_account', 'user', NOW()), ('current', 'worker', 'user', NOW())`,
+  );
+  await pool.query(
+    `INSERT INTO report_entries (report_id, reason, text, created_at)
+     SELECT id, 'fake', 'Baxa lied', NOW() FROM reports`,
+  );
+
+  await applyMigrations(databaseUrl);
+  const [rows] = await pool.query("SELECT report_id, text FROM report_entries ORDER BY report_id");
+  expect(rows).toEqual([
+    { report_id: "current", text: "Baxa lied" },
+    { report_id: "retained", text: null },
+  ]);
+});

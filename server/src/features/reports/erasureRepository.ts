@@ -6,9 +6,7 @@ const undecidedEntrySchema = entryRowSchema
   .pick({
     automatic_rule: true,
     reason: true,
-    text: true,
     review_count: true,
-    snapshot_name: true,
     created_at: true,
   })
   .extend({ reporter_id: z.string().nullable(), role: z.enum(["client", "worker"]) });
@@ -39,7 +37,8 @@ export function selectUndecidedEntries(
 
 /**
  * Deletes the reports by the user, on the user, on their orders and on reviews of their work.
- * A review that they wrote stays without its photo, and so do the snapshots of it.
+ * A review that they wrote stays without its photo, and so do the snapshots of it. The reports on
+ * that review lose their text, unless they are about the worker's reply.
  */
 export async function deleteUserReports(transaction: Database, userId: string): Promise<void> {
   for (const sql of [
@@ -47,6 +46,8 @@ export async function deleteUserReports(transaction: Database, userId: string): 
     "DELETE FROM reports WHERE target_id = :userId",
     "DELETE FROM reports WHERE worker_id = :userId",
     "DELETE FROM reports WHERE client_id = :userId AND target_type = 'order'",
+    `UPDATE reports STRAIGHT_JOIN report_entries ON report_entries.report_id = reports.id
+     SET report_entries.text = NULL WHERE client_id = :userId AND NOT subject <=> 'reply'`,
     "UPDATE reports SET client_id = NULL WHERE client_id = :userId",
     // Most entries have no photo. Without IS NOT NULL, MySQL scans and locks them all.
     `UPDATE report_entries FORCE INDEX (report_entries_by_photo)

@@ -5,15 +5,15 @@ import {
   selectUndecidedEntries,
   type UndecidedEntry,
 } from "./erasureRepository.ts";
-import { omitIdentity } from "./omitIdentity.ts";
 import { insertReport, insertReportEntry, type NewEntry } from "./repository.ts";
 import { EMPTY_SNAPSHOT } from "./storedReport.ts";
 
-function anonymizeEntry(entry: UndecidedEntry, names: string[]): NewEntry {
+/** Drops the text, because no filter finds every way in which it can identify the user. */
+function anonymizeEntry(entry: UndecidedEntry): NewEntry {
   return {
     ...EMPTY_SNAPSHOT,
     reason: entry.reason,
-    text: entry.text && omitIdentity(entry.text, names),
+    text: null,
     subject: entry.role,
     review_count: entry.review_count,
   };
@@ -24,28 +24,17 @@ function anonymizeEntry(entry: UndecidedEntry, names: string[]): NewEntry {
  * deleted account, one for each reporter, so that a deletion escapes no decision. Returns whether
  * there were any.
  */
-export async function eraseUserReports(
-  transaction: Database,
-  user: { id: string; display_name: string | null },
-): Promise<boolean> {
-  const allEntries = await selectUndecidedEntries(transaction, user.id);
-  await deleteUserReports(transaction, user.id);
+export async function eraseUserReports(transaction: Database, userId: string): Promise<boolean> {
+  const allEntries = await selectUndecidedEntries(transaction, userId);
+  await deleteUserReports(transaction, userId);
 
-  const names = [user.display_name, ...allEntries.map((entry) => entry.snapshot_name)].filter(
-    (name) => name !== null,
-  );
-  const target = { target_type: "deleted_account", target_id: user.id } as const;
+  const target = { target_type: "deleted_account", target_id: userId } as const;
   const groups = groupBy(allEntries, (entry) => entry.reporter_id ?? entry.automatic_rule);
   for (const entries of groups.values()) {
     let reportId: string | undefined;
     for (const entry of entries) {
       reportId ??= await insertReport(transaction, target, entry, entry.created_at);
-      await insertReportEntry(
-        transaction,
-        reportId,
-        anonymizeEntry(entry, names),
-        entry.created_at,
-      );
+      await insertReportEntry(transaction, reportId, anonymizeEntry(entry), entry.created_at);
     }
   }
   return allEntries.length > 0;
