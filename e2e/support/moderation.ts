@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { ModerationQueuePage ,
+import type {
+  ModerationQueuePage,
   ModerationAction,
   ModerationDecisionInput,
   ReportReason,

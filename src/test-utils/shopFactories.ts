@@ -24,6 +24,7 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     },
     open_status: { state: "open", valid_until: null },
     today: "monday",
+    today_holiday_hours: null,
     overnight_closes_at: null,
     distance_km: 0.8,
     ...overrides,

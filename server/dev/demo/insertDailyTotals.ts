@@ -1,6 +1,6 @@
 import type { Database } from "../../src/database/queries.ts";
 import { upsertRows } from "../../src/database/upsertRows.ts";
-import { getLocalDate, listDates } from "../../src/features/statistics/localDates.ts";
+import { getLocalDate, listDates } from "../../src/features/hours/localDates.ts";
 
 const VIEW_COUNTS = [6, 8, 5, 10, 9, 15, 11];
 const CALL_COUNTS = [1, 2, 0, 1, 2, 3, 2];

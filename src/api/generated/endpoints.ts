@@ -2025,6 +2025,7 @@ export type Shop = {
   hours: WeeklyHoursOutput | null;
   open_status: OpenStatus | null;
   today: Weekday;
+  today_holiday_hours: TimeRangeOutput[] | null;
   overnight_closes_at: string | null;
   distance_km: number | null;
 };

@@ -1,2 +1,2 @@
 // Generated from server/openapi.json by `npm run generate:api`.
-export const API_VERSION = "e3d0320c4cc68fa1";
+export const API_VERSION = "b5f3d859b0d3740a";

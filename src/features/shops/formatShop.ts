@@ -16,10 +16,10 @@ export function formatShopAddress(
 
 /** Today's hours, or the whole week's when the shop has no current `open_status`. */
 export function formatShopHours(t: TFunction, shop: Shop): string {
-  const { hours, open_status, today, overnight_closes_at } = shop;
+  const { hours, open_status, today, today_holiday_hours, overnight_closes_at } = shop;
   if (!hours) return t("shops.hoursNotListed");
   if (!open_status) return formatWeeklyHours(t, hours, ",\n");
   return overnight_closes_at
     ? t("shops.openUntil", { time: overnight_closes_at })
-    : formatDayHours(t, hours[today]);
+    : formatDayHours(t, today_holiday_hours ?? hours[today]);
 }

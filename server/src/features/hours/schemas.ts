@@ -19,7 +19,7 @@ const timeRangeSchema = z
   .meta({ id: "TimeRange" });
 export type TimeRange = z.infer<typeof timeRangeSchema>;
 
-const dayHoursSchema = z.array(timeRangeSchema).max(MAX_RANGES_PER_DAY);
+export const dayHoursSchema = z.array(timeRangeSchema).max(MAX_RANGES_PER_DAY);
 
 /** Local times of the city. An empty list is a day off. */
 export const weeklyHoursSchema = z
@@ -38,7 +38,7 @@ export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
 export const openStatusSchema = z
   .object({
     state: z.enum(["open", "closes_soon", "closed"]),
-    /** The next change of `state`, or null when it never changes. */
+    /** `state` holds until then. Null when it never changes. */
     valid_until: timestampSchema.nullable(),
   })
   .meta({ id: "OpenStatus" });

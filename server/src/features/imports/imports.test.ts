@@ -30,6 +30,16 @@ describe("importShops from CSV", () => {
     ]);
   });
 
+  it.each([
+    ["", []],
+    ["09:00-18:00", null],
+    ["-", null],
+  ])("leaves a holiday rule, after the hours %j, as %j", async (hours, expected) => {
+    await importRows(`${ROW}; PH off`);
+    await importRows(ROW.replace("09:00-18:00", hours));
+    expect(await listImportedShops()).toMatchObject([{ holiday_hours: expected }]);
+  });
+
   it("reads decimal commas and a type in words", async () => {
     await importText("name;type;lat;lng;note\nBeton;Building materials;41,28;69,21;ignored");
     expect(await listImportedShops()).toMatchObject([

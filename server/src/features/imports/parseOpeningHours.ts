@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
-import { weeklyHoursSchema, type TimeRange, type WeeklyHours } from "../hours/schemas.ts";
+import { z } from "zod";
+import { dayHoursSchema, weeklyHoursSchema, type TimeRange } from "../hours/schemas.ts";
 import {
   buildWeeklyHours,
   mergeIntervals,
@@ -10,7 +11,14 @@ import {
 import { normalizeHoursText } from "./normalizeHoursText.ts";
 
 const MAX_TEXT_LENGTH = 255;
-const DAY_KEYWORDS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
+const DAY_KEYWORDS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su", "PH"];
+const HOLIDAY_INDEX = DAY_KEYWORDS.indexOf("PH");
+
+const openingHoursSchema = z.object({
+  hours: weeklyHoursSchema,
+  holiday_hours: dayHoursSchema.nullable(),
+});
+type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 interface Rule {
   action: "open" | "close" | "break";
@@ -41,12 +49,11 @@ const RULE_PATTERNS: [action: Rule["action"], pattern: RegExp][] = (
   ] as const
 ).map(([action, source]) => [action, new RegExp(`^(?<separator>[;, ]?)${source}`)]);
 
-/** Public holidays are left out, because the badge knows only the week. */
 function parseDayIndexes(text: string): number[] {
   return text.split(/[, ]/).flatMap((range) => {
+    if (range === "PH") return [HOLIDAY_INDEX];
     const indexes = range.split("-").map((keyword) => DAY_KEYWORDS.indexOf(keyword));
-    const [first = -1, last = first] = [indexes[0], indexes.at(-1)];
-    if (indexes.includes(-1)) return [];
+    const [first = 0, last = first] = [indexes[0], indexes.at(-1)];
     return Array.from(
       { length: ((last - first + 7) % 7) + 1 },
       (_, offset) => (first + offset) % 7,
@@ -72,7 +79,7 @@ function parseRules(text: string): Rule[] | null {
     if (action === "open" && !days && rules.length > 0) return null;
     rules.push({
       action,
-      dayIndexes: parseDayIndexes(days ?? "Mo-Su"),
+      dayIndexes: parseDayIndexes(days ?? (action === "break" ? "Mo-Su,PH" : "Mo-Su")),
       intervals: times ? parseIntervals(times) : [],
       isAdditional: separator === ",",
     });
@@ -119,23 +126,36 @@ function toTimeRange([start, end]: Interval): TimeRange {
   };
 }
 
-function evaluateWeek(text: string): WeeklyHours | null {
-  const rules = parseRules(normalizeHoursText(text));
-  if (!rules?.some((rule) => rule.action === "open" && rule.dayIndexes.length > 0)) return null;
-  const hours = buildWeeklyHours((_, dayIndex) => {
-    const dayRules = rules.filter((rule) => rule.dayIndexes.includes(dayIndex));
-    return mergeIntervals(dayRules.reduce(applyRule, [])).map(toTimeRange);
-  });
-  return weeklyHoursSchema.safeParse(hours).data ?? null;
+function evaluateDay(rules: Rule[], dayIndex: number): TimeRange[] {
+  const dayRules = rules.filter((rule) => rule.dayIndexes.includes(dayIndex));
+  return mergeIntervals(dayRules.reduce(applyRule, [])).map(toTimeRange);
 }
 
-const hoursCache = new LRUCache<string, { hours: WeeklyHours | null }>({
+function evaluateText(text: string): OpeningHours | null {
+  const rules = parseRules(normalizeHoursText(text)) ?? [];
+  const opensOnWeekday = rules.some(
+    ({ action, dayIndexes }) =>
+      action === "open" && dayIndexes.some((dayIndex) => dayIndex !== HOLIDAY_INDEX),
+  );
+  if (!opensOnWeekday) return null;
+
+  const hasHolidayRule = rules.some(
+    ({ action, dayIndexes }) => action !== "break" && dayIndexes.includes(HOLIDAY_INDEX),
+  );
+  const result = openingHoursSchema.safeParse({
+    hours: buildWeeklyHours((_, dayIndex) => evaluateDay(rules, dayIndex)),
+    holiday_hours: hasHolidayRule ? evaluateDay(rules, HOLIDAY_INDEX) : null,
+  });
+  return result.data ?? null;
+}
+
+const hoursCache = new LRUCache<string, { result: OpeningHours | null }>({
   max: 10_000,
-  memoMethod: (text) => ({ hours: evaluateWeek(text) }),
+  memoMethod: (text) => ({ result: evaluateText(text) }),
 });
 
 /** Reads OpenStreetMap's opening_hours or a shop's sign. Null unless it describes one fixed week. */
-export function parseOpeningHours(text: string): WeeklyHours | null {
-  if (text === "24/7 off") return buildWeeklyHours(() => []);
-  return text.length > MAX_TEXT_LENGTH ? null : hoursCache.memo(text).hours;
+export function parseOpeningHours(text: string): OpeningHours | null {
+  if (text === "24/7 off") return { hours: buildWeeklyHours(() => []), holiday_hours: null };
+  return text.length > MAX_TEXT_LENGTH ? null : hoursCache.memo(text).result;
 }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { parseRanges } from "../../../dev/demo/schedules.ts";
 import { parsePhoneList } from "./parseCells.ts";
 import { parseOpeningHours } from "./parseOpeningHours.ts";
 
@@ -37,11 +38,27 @@ describe("parseOpeningHours", () => {
     ["Mo-Th 10:00-01:00; Fr-Sa 10:00-03:00", "thursday", "10:00-01:00"],
     ["Mo-Sa 18:00-02:00; Su off", "saturday", "18:00-02:00"],
   ] as const)("reads %s", (text, weekday, expected) => {
-    const ranges = parseOpeningHours(text)![weekday];
+    const ranges = parseOpeningHours(text)!.hours[weekday];
     expect(ranges.map((range) => `${range.opens_at}-${range.closes_at}`).join(" ")).toBe(expected);
   });
 
   it.each([
+    ["Mo-Fr 09:00-18:00; PH off", ""],
+    ["Mo-Sa 08:00-20:00; Su,PH off", ""],
+    ["Ежедневно 9:00-18:00, кроме праздников", ""],
+    ["Har kuni 9:00-18:00, bayram kunlari yopiq", ""],
+    ["Mo-Su 08:00-20:00; PH 10:00-14:00", "10:00-14:00"],
+    ["Пн-Сб 9-18, праздники 10-15, обед 13-14", "10:00-13:00 14:00-15:00"],
+  ])("reads the holiday hours of %s", (text, expected) => {
+    expect(parseOpeningHours(text)!.holiday_hours).toEqual(parseRanges(expected));
+  });
+
+  it.each(["24/7", "Пн-Сб 9:00-18:00, обед 13:00-14:00"])("finds no holiday rule in %s", (text) => {
+    expect(parseOpeningHours(text)!.holiday_hours).toBeNull();
+  });
+
+  it.each([
+    "PH 10:00-14:00",
     "9-6",
     "Mo-Fr",
     "09:00-18:75",

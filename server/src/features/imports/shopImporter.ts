@@ -66,7 +66,7 @@ function parseShopRow(
     address: parseDetail("address", (text) => text),
     near_street: parseNearStreet(cells),
     phone: parseDetail("phone", parsePhoneList),
-    hours: parseDetail("opening_hours", parseOpeningHours),
+    ...parseDetail("opening_hours", parseOpeningHours),
   });
 }
 
@@ -82,6 +82,7 @@ function mergeShop(
   const hasMoved = estimateDistanceMetres(stored, preferred) > MATCH_RADIUS_METRES;
   const fallback = hasMoved ? preferred : other;
   const isErased = (column: string): boolean => ERASE_MARKER.test(cells[column] ?? "");
+  const hoursSource = incoming.hours || isErased("opening_hours") ? incoming : stored;
   const shop = {
     ...preferred,
     alt_names: [...new Set([...stored.alt_names, ...incoming.alt_names])],
@@ -89,7 +90,8 @@ function mergeShop(
     near_street: preferred.near_street ?? fallback.near_street,
     address: isErased("address") ? null : (incoming.address ?? stored.address),
     phone: isErased("phone") ? null : (incoming.phone ?? stored.phone),
-    hours: isErased("opening_hours") ? null : (incoming.hours ?? stored.hours),
+    hours: hoursSource.hours,
+    holiday_hours: hoursSource.holiday_hours,
   };
 
   const street = shop.near_street ? undefined : findNearStreet(geography, shop);

@@ -8,8 +8,8 @@ import {
 } from "../../database/queries.ts";
 import { upsertRows } from "../../database/upsertRows.ts";
 import { computeHash } from "../../domain/hashing.ts";
-import { weeklyHoursSchema } from "../hours/schemas.ts";
-import { toWeekIntervals } from "../hours/weekIntervals.ts";
+import { weeklyHoursSchema, type WeeklyHours } from "../hours/schemas.ts";
+import { buildWeeklyHours, toWeekIntervals } from "../hours/weekIntervals.ts";
 import { computeCellKey } from "../../domain/cellKeys.ts";
 import { formatProbeSql } from "../../domain/probeSearch.ts";
 import type { Coordinates } from "../../domain/distance.ts";
@@ -27,6 +27,7 @@ export const storedShopSchema = shopRecordSchema.extend({
   alt_names: createJsonColumn(z.array(z.string())),
   near_street: createJsonColumn(streetNamesSchema.nullable()),
   hours: createJsonColumn(weeklyHoursSchema.nullable()),
+  holiday_hours: createJsonColumn(shopRecordSchema.shape.holiday_hours),
   edited_fields: createJsonColumn(z.array(editedFieldSchema)),
 });
 export type StoredShop = z.infer<typeof storedShopSchema>;
@@ -91,7 +92,7 @@ export function upsertShops(
   );
 }
 
-/** Recomputes `cell_key`, `hours_key` and the opening intervals. Returns the number of shops. */
+/** Recomputes `cell_key`, the hours keys and the opening intervals. Returns the number of shops. */
 export async function rebuildShopIndex(transaction: Database): Promise<number> {
   const shops = await selectRows(
     transaction,
@@ -107,12 +108,16 @@ async function writeShops(
   database: Database,
   shops: (ShopInput & { fetched_at: Date })[],
 ): Promise<void> {
-  const hoursByKey = new Map<string, NonNullable<ShopInput["hours"]>>();
+  const hoursByKey = new Map<string, WeeklyHours>();
+  function registerHours(hours: WeeklyHours): string {
+    const key = computeHash(JSON.stringify(hours)).slice(0, HOURS_KEY_LENGTH);
+    hoursByKey.set(key, hours);
+    return key;
+  }
+
   const rows = shops.map(({ id = randomUUID(), fetched_at, ...input }) => {
     const shop = shopRecordSchema.parse(input);
-    const hours = shop.hours && JSON.stringify(shop.hours);
-    const hoursKey = hours && computeHash(hours).slice(0, HOURS_KEY_LENGTH);
-    if (hoursKey && shop.hours) hoursByKey.set(hoursKey, shop.hours);
+    const { hours, holiday_hours } = shop;
     return {
       ...shop,
       id,
@@ -120,8 +125,11 @@ async function writeShops(
       edited_fields: JSON.stringify(shop.edited_fields),
       near_street: shop.near_street && JSON.stringify(shop.near_street),
       cell_key: computeCellKey(shop),
-      hours,
-      hours_key: hoursKey,
+      hours: hours && JSON.stringify(hours),
+      hours_key: hours && registerHours(hours),
+      holiday_hours: holiday_hours && JSON.stringify(holiday_hours),
+      holiday_hours_key:
+        hours && holiday_hours && registerHours(buildWeeklyHours(() => holiday_hours)),
       fetched_at,
     };
   });

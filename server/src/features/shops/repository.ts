@@ -15,17 +15,21 @@ export interface ShopSearch extends ShopListQuery {
   cityId: string;
   viewerId: string;
   minuteOfWeek: number;
+  isHoliday: boolean;
   language: Language;
 }
 
 const SHOP_JOINS_SQL = `JOIN cities ON cities.id = shops.city_id
   LEFT JOIN places ON places.id = shops.district_id`;
 
-// The hint evaluates the subquery once. Without it MySQL runs it for every candidate shop.
-const IS_OPEN_SQL = `hours_key IN (
-  SELECT /*+ SUBQUERY(MATERIALIZATION) */ hours_key FROM opening_intervals
-  WHERE start_minute <= :minuteOfWeek AND :minuteOfWeek < end_minute
-)`;
+/** Only a holiday reads `holiday_hours_key`, because the covering indexes lack it. */
+function formatIsOpenSql(isHoliday: boolean): string {
+  // The hint evaluates the subquery once. Without it MySQL runs it for every candidate shop.
+  return `${isHoliday ? "COALESCE(holiday_hours_key, hours_key)" : "hours_key"} IN (
+    SELECT /*+ SUBQUERY(MATERIALIZATION) */ hours_key FROM opening_intervals
+    WHERE start_minute <= :minuteOfWeek AND :minuteOfWeek < end_minute
+  )`;
+}
 
 function formatColumnsSql(language: Language): string {
   return `shops.*, cities.time_zone,
@@ -33,10 +37,10 @@ function formatColumnsSql(language: Language): string {
 }
 
 /** The visible shops of the city that pass the filters, read from a covering index. */
-function formatCandidatesSql({ type, open_now: isOpenNow }: ShopSearch): string {
+function formatCandidatesSql({ type, open_now: isOpenNow, isHoliday }: ShopSearch): string {
   return `shops FORCE INDEX (${type ? "shops_by_type_and_cell" : "shops_by_cell"})
     WHERE city_id = :cityId AND status = 'visible'
-      ${type ? "AND type = :type" : ""} ${isOpenNow ? `AND ${IS_OPEN_SQL}` : ""}`;
+      ${type ? "AND type = :type" : ""} ${isOpenNow ? `AND ${formatIsOpenSql(isHoliday)}` : ""}`;
 }
 
 /** Stops counting at `maxCount`. */

@@ -9,7 +9,12 @@ import {
   queryBooleanSchema,
 } from "../../domain/schemas.ts";
 import { shopTypeSchema } from "../../domain/shopType.ts";
-import { openStatusSchema, weekdaySchema, weeklyHoursSchema } from "../hours/schemas.ts";
+import {
+  dayHoursSchema,
+  openStatusSchema,
+  weekdaySchema,
+  weeklyHoursSchema,
+} from "../hours/schemas.ts";
 
 export const shopListQuerySchema = coordinatesQuerySchema.extend({
   type: shopTypeSchema.optional(),
@@ -35,6 +40,8 @@ export const shopSchema = z
     hours: weeklyHoursSchema.nullable(),
     open_status: openStatusSchema.nullable(),
     today: weekdaySchema,
+    /** Replaces the hours of `today` on a public holiday, if the shop has a rule for those. */
+    today_holiday_hours: dayHoursSchema.nullable(),
     /** The closing time, while the shop is open on hours that began yesterday. */
     overnight_closes_at: z.string().nullable(),
     distance_km: z.number().nullable(),
@@ -66,6 +73,8 @@ export const shopRecordSchema = z.object({
   near_street: streetNamesSchema.nullable().default(null),
   phone: z.e164().nullable().default(null),
   hours: weeklyHoursSchema.nullable().default(null),
+  /** Null when public holidays have the hours of their weekday. */
+  holiday_hours: dayHoursSchema.nullable().default(null),
   edited_fields: z.array(editedFieldSchema).default([]),
 });
 export type ShopRecord = z.output<typeof shopRecordSchema>;

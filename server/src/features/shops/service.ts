@@ -4,10 +4,10 @@ import { ApiError } from "../../domain/errors.ts";
 import type { Language } from "../../domain/language.ts";
 import { buildPage, isPageFull, type Page } from "../../domain/paging.ts";
 import { searchByProbes } from "../../domain/probeSearch.ts";
-import { getOpenStatus } from "../hours/openStatus.ts";
-import { getMinuteOfWeek, getWeekday } from "../hours/weekIntervals.ts";
+import { isPublicHoliday } from "../hours/publicHolidays.ts";
+import { getMinuteOfWeek } from "../hours/weekIntervals.ts";
 import { requireServingCity } from "../places/service.ts";
-import { findOvernightClosingTime } from "./overnightHours.ts";
+import { getCurrentHours } from "./currentHours.ts";
 import { countShops, selectNearestShops, selectVisibleShop, type ShopRow } from "./repository.ts";
 import type { Shop, ShopListQuery } from "./schemas.ts";
 
@@ -19,11 +19,9 @@ const MIN_PROBED_SHOP_COUNT = 500;
 function toShop(row: ShopRow, centre: Coordinates | null, language: Language, now: Date): Shop {
   return {
     ...row,
+    ...getCurrentHours(row, now),
     district: row.address ? null : row.district,
     near_street: row.address ? null : (row.near_street?.[language] ?? null),
-    open_status: row.hours && getOpenStatus(row.hours, now, row.time_zone),
-    today: getWeekday(now, row.time_zone),
-    overnight_closes_at: row.hours && findOvernightClosingTime(row.hours, now, row.time_zone),
     distance_km: centre && computeDistanceKm(centre, row),
   };
 }
@@ -37,7 +35,8 @@ export async function listShops(
   const city = await requireServingCity(context.pool, query);
   const now = context.clock.now();
   const minuteOfWeek = getMinuteOfWeek(now, city.time_zone);
-  const search = { ...query, cityId: city.id, viewerId, minuteOfWeek, language };
+  const isHoliday = isPublicHoliday(now, city.time_zone);
+  const search = { ...query, cityId: city.id, viewerId, minuteOfWeek, isHoliday, language };
 
   const shopCount = await countShops(context.pool, search, MIN_PROBED_SHOP_COUNT);
   if (shopCount === 0) return buildPage([], query.page);

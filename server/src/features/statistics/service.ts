@@ -7,7 +7,7 @@ import { lockAccount } from "../account/repository.ts";
 import { selectEnabledCities } from "../places/repository.ts";
 import { findTimeZone } from "../workers/availability.ts";
 import { selectWorkerProfile, type WorkerProfileRow } from "../workers/repository.ts";
-import { getEndOfDay, getLocalDate, listDates } from "./localDates.ts";
+import { getEndOfDay, getLocalDate, listDates } from "../hours/localDates.ts";
 import { countDailyOrders, insertInteraction, selectDailyTotals } from "./repository.ts";
 import type { InteractionKind, WorkerStatistics } from "./schemas.ts";
 

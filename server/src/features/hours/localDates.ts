@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from "../../domain/time.ts";
-import { getMinuteOfWeek, MINUTES_PER_DAY } from "../hours/weekIntervals.ts";
+import { getMinuteOfWeek, MINUTES_PER_DAY } from "./weekIntervals.ts";
 
 function getMinuteOfDay(instant: Date, timeZone: string): number {
   return getMinuteOfWeek(instant, timeZone) % MINUTES_PER_DAY;
