@@ -63,6 +63,20 @@ defineScene("shop states", async ({ page, t, launch, press, capture }) => {
   await capture("shop-gone");
 });
 
+defineScene("shop on a holiday", async ({ page, t, launch, press, capture }) => {
+  const shop = buildShop({
+    open_status: { state: "closed", valid_until: null },
+    today_holiday_hours: [],
+  });
+  await stubResponse(page, LIST_URL, { items: [shop], next_page: null });
+  await stubResponse(page, DETAILS_URL, shop);
+  await launch();
+  await page.getByRole("tab", { name: t("tabs.shops") }).click();
+  await capture("shops-holiday");
+  await press(shop.name);
+  await capture("shop-holiday", getText(page, t("shops.weekdays.tuesday")));
+});
+
 defineScene("address search", async ({ page, t, launch, press, capture }) => {
   await launch({ device: { location: "denies" } });
   await page.getByRole("tab", { name: t("tabs.shops") }).click();

@@ -78,7 +78,13 @@ export function ShopDetails({ shop, header }: { shop: Shop; header: ReactElement
           />
         )}
       </Section>
-      {hours && <ShopWeekHours hours={hours} today={shop.open_status && shop.today} />}
+      {hours && (
+        <ShopWeekHours
+          hours={hours}
+          today={shop.open_status && shop.today}
+          todayHolidayHours={shop.today_holiday_hours}
+        />
+      )}
       <ShopEditButton shop={shop} />
       <OpenStreetMapCredit />
     </Screen>

@@ -1,7 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Weekday, WeeklyHours } from "@/api/generated/endpoints";
+import type { TimeRange, Weekday, WeeklyHours } from "@/api/generated/endpoints";
 import { Section } from "@/components/ui/Section";
 import { Heading, Text } from "@/components/ui/Text";
 import { formatDayHours, WEEKDAYS } from "@/features/hours/weeklyHours";
@@ -11,9 +11,14 @@ interface ShopWeekHoursProps {
   hours: WeeklyHours;
   /** Null marks no day. */
   today: Weekday | null;
+  todayHolidayHours: TimeRange[] | null;
 }
 
-export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElement {
+export function ShopWeekHours({
+  hours,
+  today,
+  todayHolidayHours,
+}: ShopWeekHoursProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section gap={6}>
@@ -21,6 +26,7 @@ export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElemen
       <YStack marginHorizontal={-8}>
         {WEEKDAYS.map((weekday) => {
           const isToday = weekday === today;
+          const ranges = (isToday && todayHolidayHours) || hours[weekday];
           const textStyle = isToday ? ({ variant: "bodyStrong", color: "$accent" } as const) : {};
           return (
             <XStack
@@ -37,7 +43,7 @@ export function ShopWeekHours({ hours, today }: ShopWeekHoursProps): ReactElemen
                 {isToday && ` · ${t("shops.today")}`}
               </Text>
               <Text {...textStyle} textAlign="right">
-                {formatDayHours(t, hours[weekday]).replaceAll(", ", "\n")}
+                {formatDayHours(t, ranges).replaceAll(", ", "\n")}
               </Text>
             </XStack>
           );

@@ -72,6 +72,14 @@ describe("shop list", () => {
     );
   });
 
+  it("shows a public holiday's hours instead of the weekday's", async () => {
+    await openList({
+      open_status: { state: "closed", valid_until: null },
+      today_holiday_hours: [],
+    });
+    expect(screen.getByRole("button", { name: /Rang Olami/ })).toHaveTextContent(/ClosedDay off$/);
+  });
+
   it("does not claim that shops without hours are closed", async () => {
     await openShops(({ query }) => buildPage(query.open_now ? [] : [buildShop(UNLISTED_DETAILS)]));
     await pressControl("checkbox", "Open now");
@@ -186,6 +194,11 @@ describe("shop details", () => {
   it("shows the listed shop before the response arrives", async () => {
     await openDetails({}, neverReply);
     expect(screen.getByText("Monday · Today")).toBeOnTheScreen();
+  });
+
+  it("shows a public holiday's hours in today's row", async () => {
+    await openDetails({ today_holiday_hours: [{ opens_at: "11:00", closes_at: "13:00" }] });
+    expect(screen.getAllByText("09:00–19:00")).toHaveLength(4);
   });
 
   it("marks no day while offline", async () => {
