@@ -190,6 +190,28 @@ it("does not restore an account that was deleted after the backup", async () => 
   await expect.poll(() => listPhotoPaths(deployment)).toEqual([]);
 });
 
+it("does not restore a deleted account after the loss of the photo disk", async () => {
+  const deployment = await startDeployment(release.directory);
+  const { host, runAsOperator } = deployment;
+  const user = await deployment.signIn(getPhone(0));
+  await host.createDirectory("/var/other-machine");
+  await runAsOperator("echo DELETION_LOG_COPY=/var/other-machine >> /etc/yaqin-usta.env");
+  await runAsOperator(readDocumentedBlock("mysqldump"));
+  await deleteAccount(deployment, user);
+  await deployment.copyDeletionLog();
+
+  await deployment.stopServer();
+  await fs.rm(host.getPath(PHOTO_DIRECTORY), { recursive: true });
+  await restoreBackup(deployment);
+
+  await user.api.get("/account").expect(401);
+});
+
+it("refuses to copy the deletion log without DELETION_LOG_COPY", async () => {
+  const { copyDeletionLog } = await startDeployment(release.directory);
+  await expect(copyDeletionLog()).rejects.toThrow(/DELETION_LOG_COPY: parameter/);
+});
+
 it("runs the import commands of docs/data.md", async () => {
   const { runAsOperator } = await startDeployment(release.directory);
   const script = readDocumentedBlock("import:city", "data.md")
@@ -214,7 +236,7 @@ it("serves every metric of docs/monitoring.md", async () => {
   expect(new Set(servedNames)).toEqual(new Set(documentedNames));
 });
 
-it("ships a unit that systemd accepts without a warning", async () => {
-  const script = "systemd-analyze verify deploy/yaqin-usta.service 2>&1";
+it("ships units that systemd accepts without a warning", async () => {
+  const script = "systemd-analyze verify deploy/*.service deploy/*.timer 2>&1";
   expect(await runScript(script, release.directory)).toBe("");
 });

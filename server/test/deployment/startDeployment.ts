@@ -70,10 +70,14 @@ async function startNginx(host: Host, releaseDirectory: string) {
   return { certificate, url: `https://localhost:${host.getPort(443)}` };
 }
 
+async function readUnit(releaseDirectory: string, fileName: string) {
+  const unit = await readShippedFile(releaseDirectory, fileName);
+  return (name: string) => new RegExp(`^${name}=(.*)$`, "m").exec(unit)?.[1] ?? "";
+}
+
 /** Does what systemd does with the shipped unit, apart from its sandbox. */
 async function prepareService(host: Host, releaseDirectory: string) {
-  const unit = await readShippedFile(releaseDirectory, "yaqin-usta.service");
-  const readSetting = (name: string) => new RegExp(`^${name}=(.*)$`, "m").exec(unit)?.[1] ?? "";
+  const readSetting = await readUnit(releaseDirectory, "yaqin-usta.service");
   await host.createDirectory(`/var/lib/${readSetting("StateDirectory")}`);
   const variables = parseEnv(
     await fs.readFile(host.getPath(readSetting("EnvironmentFile")), "utf8"),
@@ -124,6 +128,12 @@ export async function startDeployment(releaseDirectory: string) {
     });
   }
 
+  /** Runs the command of the timer's unit, in which "$$" is systemd's escape for "$". */
+  async function copyDeletionLog() {
+    const readSetting = await readUnit(releaseDirectory, "yaqin-usta-deletion-log.service");
+    await runAsOperator(readSetting("ExecStart").replaceAll("$$", "$"));
+  }
+
   await runAsOperator(readDocumentedBlock("npm run migrate"));
   const { listCodes } = await startKannel(host, releaseDirectory);
   const { url, certificate } = await startNginx(host, releaseDirectory);
@@ -156,6 +166,7 @@ export async function startDeployment(releaseDirectory: string) {
     databaseUrl,
     api,
     runAsOperator,
+    copyDeletionLog,
     receiveCode,
     signIn,
   };

@@ -35,6 +35,15 @@ it("erases a logged account that the database still has, and no other", async ()
   expect(getIds(await searchPlumbers(other))).toEqual([other.id]);
 });
 
+it("rewrites from the database an entry that the photo store lost", async () => {
+  const user = await createUser(server);
+  await deleteAccount(server, user);
+  await server.photoStorage.deleteFile(getLogFileName(user.id));
+  await runReplay();
+  await logDeletionsJob.run(server.context, new AbortController().signal);
+  expect(await server.photoStorage.listFileNames()).toEqual([getLogFileName(user.id)]);
+});
+
 it("skips a logged account that is already deleted", async () => {
   await deleteAccount(server, await createUser(server));
   expect(await runReplay()).toBe(0);

@@ -9,6 +9,14 @@ export async function insertUnloggedDeletion(transaction: Database, userId: stri
   });
 }
 
+/** Makes the server log every deleted account again. */
+export async function markAllDeletionsUnlogged(database: Database): Promise<void> {
+  await executeStatement(
+    database,
+    "INSERT IGNORE INTO unlogged_deletions (user_id) SELECT id FROM users WHERE deleted_at IS NOT NULL",
+  );
+}
+
 export function selectUnloggedUserIds(database: Database): Promise<string[]> {
   return selectRows(database, idRowSchema, "SELECT user_id AS id FROM unlogged_deletions");
 }

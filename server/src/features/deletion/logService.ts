@@ -2,7 +2,11 @@ import type { Pool } from "mysql2/promise";
 import type { PhotoStorage } from "../../adapters/photoStorage.ts";
 import { runInTransaction } from "../../database/transaction.ts";
 import { eraseAccount, type ErasureOptions } from "./erasureService.ts";
-import { deleteUnloggedDeletion, selectUndeletedUserIds } from "./logRepository.ts";
+import {
+  deleteUnloggedDeletion,
+  markAllDeletionsUnlogged,
+  selectUndeletedUserIds,
+} from "./logRepository.ts";
 
 /**
  * The deletion log is an empty file in the photo store for each deleted account. It is outside the
@@ -25,7 +29,10 @@ export async function logDeletion(
   await deleteUnloggedDeletion(pool, userId);
 }
 
-/** Erases the logged accounts that a restore has brought back, and returns their number. */
+/**
+ * Erases the logged accounts that a restore of the database has brought back, and returns their
+ * number. The entries that a restore of the photo store has lost are left to `logDeletionsJob`.
+ */
 export async function replayDeletions(
   { pool, photoStorage }: LogStores,
   options: ErasureOptions,
@@ -37,5 +44,6 @@ export async function replayDeletions(
   for (const userId of userIds) {
     await runInTransaction(pool, (transaction) => eraseAccount(transaction, userId, options));
   }
+  await markAllDeletionsUnlogged(pool);
   return userIds.length;
 }
