@@ -1,7 +1,17 @@
 import type { Locator, Page } from "@playwright/test";
 import { createOrder, createReview, createUser, createWorker, PLACES } from "./support/api";
-import { expect, getButton, getText, launchApp, openLink, openTab, test } from "./support/app";
+import {
+  expect,
+  getButton,
+  getText,
+  launchApp,
+  openLink,
+  openSettingsRow,
+  openTab,
+  test,
+} from "./support/app";
 import { findCard, getModerator, openConsole } from "./support/moderation";
+import { completeSetupStep } from "./support/workerSetup";
 
 /** The server handles the next write to `url`, and the app gets a network error. */
 async function loseNextResponse(page: Page, url: RegExp) {
@@ -139,4 +149,29 @@ test("a retried suspension is confirmed, with Undo", async ({ page }) => {
 
   await expect(getText(page, "Profile suspended")).toBeVisible();
   await expect(getButton(page, "Undo")).toBeVisible();
+});
+
+test("the draft of a published profile is gone after a lost response and a restart", async ({
+  page,
+}) => {
+  const readDraft = () => page.evaluate(() => localStorage.getItem("state:workerDraft"));
+  await launchApp(page, { user: await createUser(), device: { position: PLACES.gazalkent } });
+  await openSettingsRow(page, /I offer services/);
+  await page.getByRole("checkbox", { name: "Welder" }).click();
+  await completeSetupStep(page, "Next: your area");
+  await getButton(page, "Find an address or use the map").click();
+  await getButton(page, "Use my location").click();
+  await getButton(page, "Use this area").click();
+  await completeSetupStep(page, "Next: about you");
+  await page.getByLabel("About your work").fill("Gates and railings, with my own tools. ");
+  await page.getByLabel("Call-out price from").fill("80 000");
+  await page.getByRole("radio", { name: "24/7" }).click();
+  await getButton(page, "Take a photo").click();
+  await expect.poll(readDraft).toContain("/photos/");
+  await loseNextResponse(page, /\/account\/worker-profile$/);
+  await completeSetupStep(page, "Publish my profile");
+  await getText(page, "Check your internet connection").waitFor();
+  await page.reload();
+
+  await expect.poll(readDraft).toContain('"values":{}');
 });
