@@ -40,5 +40,5 @@ export function hasFailureCode(error: unknown, ...codes: FailureCode[]): boolean
 
 /** Whether the server may have applied a write although its request failed with `error`. */
 export function isOutcomeUnknown(error: unknown): boolean {
-  return hasFailureCode(error, "network", "timeout", "internal_error");
+  return hasFailureCode(error, "network", "timeout", "internal_error", "database_unavailable");
 }

@@ -119,7 +119,7 @@ it("a write that the server refused offers no retry", async () => {
   await openConsole({ "POST /moderation/decisions": replyWithError(409, "decision_conflict") });
   await pressButton("Dismiss");
 
-  await screen.findByText(/^Another decision has/);
+  await screen.findByText(/^This has been decided/);
   expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
 });
 

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describeFailure";
@@ -15,6 +16,15 @@ interface Feedback {
   showFailure(error: unknown, onRetry?: () => void): void;
 }
 
+/** Undefined when the server refused the write, because it would refuse a repeat too. */
+export function buildRetryAction(
+  t: TFunction,
+  error: unknown,
+  onRetry: () => void,
+): Toast["action"] {
+  return isOutcomeUnknown(error) ? { label: t("common.retry"), onPress: onRetry } : undefined;
+}
+
 export function useFeedback(): Feedback {
   const { t } = useTranslation();
   const device = useDevice();
@@ -26,13 +36,11 @@ export function useFeedback(): Feedback {
         device.playConfirmationHaptic();
         showToast({ message, action });
       },
-      showFailure(error, onRetry) {
-        const retryAction = onRetry && { label: t("common.retry"), onPress: onRetry };
+      showFailure: (error, onRetry) =>
         showToast({
           message: describeFailure(t, error),
-          action: isOutcomeUnknown(error) ? retryAction : undefined,
-        });
-      },
+          action: onRetry && buildRetryAction(t, error, onRetry),
+        }),
     }),
     [device, showToast, t],
   );

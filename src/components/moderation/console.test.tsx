@@ -183,7 +183,7 @@ describe("a conflicting decision", () => {
   it("is explained", async () => {
     await openConsole(buildQueueItem(), routes);
     await pressButton("Dismiss");
-    expect(await screen.findByText("Another decision has already been made.")).toBeOnTheScreen();
+    expect(await screen.findByText(/^This has been decided/)).toBeOnTheScreen();
   });
 
   it("refetches the queue", async () => {

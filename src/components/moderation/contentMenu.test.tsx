@@ -55,6 +55,13 @@ describe("hide", () => {
     expect(await screen.findByText(/^Couldn’t hide Bahodir Karimov\. Check/)).toBeOnTheScreen();
   });
 
+  it("offers no retry for a worker who is gone", async () => {
+    await openWorkerMenu({ "POST /hides": replyWithError(404, "not_found") });
+    await pressButton(/^Hide/);
+    await screen.findByText(/^Couldn’t hide/);
+    expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  });
+
   it("restores the worker after a failure", async () => {
     await openWorkerMenu({ "POST /hides": failWithNetworkError });
     await pressButton(/^Hide/);

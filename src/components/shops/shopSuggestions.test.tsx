@@ -79,5 +79,5 @@ it("offers only Reject when the suggestion would change nothing", async () => {
 it("reports a decision that another moderator made first", async () => {
   await openSuggestions({}, { [formatRoute("apply")]: replyWithError(409, "decision_conflict") });
   await pressButton("Apply");
-  expect(await screen.findByText("Another decision has already been made.")).toBeOnTheScreen();
+  expect(await screen.findByText(/^This has been decided/)).toBeOnTheScreen();
 });

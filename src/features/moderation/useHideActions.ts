@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/api/describeFailure";
 import { useShowToast } from "@/hooks/ToastProvider";
-import { useFeedback } from "@/hooks/useFeedback";
+import { buildRetryAction, useFeedback } from "@/hooks/useFeedback";
 import { useAppDispatch } from "@/store/hooks";
 import { createHide, deleteHide } from "./hideThunks";
 import type { HideTarget } from "./targets";
@@ -24,7 +24,7 @@ export function useHideActions(): HideActions {
     if (!error) return showSuccess(t("moderation.hide.restored", { name }));
     showToast({
       message: t("moderation.hide.restoreFailed", { name, reason: describeFailure(t, error) }),
-      action: { label: t("common.retry"), onPress: () => unhideTarget(target) },
+      action: buildRetryAction(t, error, () => unhideTarget(target)),
     });
   }
 
@@ -47,7 +47,7 @@ export function useHideActions(): HideActions {
     if (!error || isUndone) return;
     showToast({
       message: t("moderation.hide.failed", { name, reason: describeFailure(t, error) }),
-      action: { label: t("common.retry"), onPress: () => hideTarget(target) },
+      action: buildRetryAction(t, error, () => hideTarget(target)),
     });
   }
 
