@@ -1,10 +1,11 @@
 import { computeDistanceKm } from "../../src/domain/distance.ts";
 import type { Trade } from "../../src/domain/trade.ts";
 import type { OrderState } from "../../src/features/orders/schemas.ts";
-import type { DemoPeople, DemoUser, DemoWorker } from "./createPeople.ts";
+import { getCyclicItem, getLastItem } from "../collections.ts";
+import { listWorkers, type DemoPeople, type DemoUser, type DemoWorker } from "./createPeople.ts";
 import { JOBS } from "./jobTexts.ts";
-import { getLanguage } from "./names.ts";
-import { getCyclicItem, Random } from "./random.ts";
+import { getLanguage } from "./localizedText.ts";
+import { Random } from "./random.ts";
 import { createComment, createReply } from "./reviewTexts.ts";
 
 interface OrderPlan {
@@ -20,7 +21,7 @@ interface OrderPlan {
   isWithdrawn?: boolean;
 }
 
-export interface DemoReview {
+interface DemoReview {
   id: string;
   photoId: string;
   stars: number;
@@ -48,9 +49,7 @@ export function createOrders(people: DemoPeople): DemoOrder[] {
   const random = new Random("orders");
   const plans = [
     ...planLoginOrders(people),
-    ...[people.worker, ...people.otherWorkers].flatMap((worker) =>
-      planHistory(random, worker, people),
-    ),
+    ...listWorkers(people).flatMap((worker) => planHistory(random, worker, people)),
     ...planPaddedRating(people),
   ];
   return plans.map((plan) => {
@@ -120,7 +119,7 @@ function planLoginOrders(people: DemoPeople): OrderPlan[] {
 function planPaddedRating({ otherClients, otherWorkers }: DemoPeople): OrderPlan[] {
   const worker = getCyclicItem(otherWorkers, otherWorkers.length - 2);
   return Array.from({ length: PADDED_REVIEW_COUNT }, (_, index) => ({
-    client: getCyclicItem(otherClients, otherClients.length - 1),
+    client: getLastItem(otherClients),
     worker,
     trade: getCyclicItem(worker.trades, 0),
     jobIndex: index,

@@ -1,11 +1,13 @@
-import { computeDistanceKm, type Coordinates } from "../../src/domain/distance.ts";
+import { computeDistanceKm, toRadians, type Coordinates } from "../../src/domain/distance.ts";
 import { tradeSchema, type Trade } from "../../src/domain/trade.ts";
 import type { WeeklyHours } from "../../src/features/hours/schemas.ts";
 import type { Place } from "../../src/features/places/schemas.ts";
+import { movePoint } from "../movePoint.ts";
 import { createDescription, DEMO_WORKER_SENTENCES } from "./descriptionSentences.ts";
+import type { Locale } from "./localizedText.ts";
 import { DEMO_LOGINS, PISKENT_PLUMBERS } from "./logins.ts";
-import { createClientName, createWorkerName, type Locale } from "./names.ts";
-import { movePoint, Random } from "./random.ts";
+import { createClientName, createWorkerName } from "./names.ts";
+import { Random } from "./random.ts";
 import { ALWAYS_OPEN, WORKER_SCHEDULES } from "./schedules.ts";
 
 export interface DemoUser {
@@ -83,6 +85,10 @@ export function createDemoPhone(number: number): string {
   return `+99890000${String(number).padStart(4, "0")}`;
 }
 
+export function listWorkers({ worker, otherWorkers }: DemoPeople): DemoWorker[] {
+  return [worker, ...otherWorkers];
+}
+
 function findPlace(places: Place[], placeId: string): Place {
   const place = places.find(({ id }) => id === placeId);
   if (!place) throw new Error(`The demo data needs the place "${placeId}"`);
@@ -101,7 +107,7 @@ export function createPeople(places: Place[]): DemoPeople {
       locale: "ru",
       trades: ["plumber", "welder"],
       description: DEMO_WORKER_SENTENCES.map(({ ru }) => ru).join(" "),
-      area: movePoint(findPlace(places, "chilonzor"), 0.4, 60),
+      area: movePoint(findPlace(places, "chilonzor"), 0.4, toRadians(60)),
       radiusKm: 25,
       isPhoneShown: true,
       hasPortrait: true,

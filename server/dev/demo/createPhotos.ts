@@ -2,11 +2,12 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { getStoredFilePath } from "../../src/adapters/diskPhotoStorage.ts";
 import { getPhotoFileName, getThumbnailFileName } from "../../src/features/photos/photoFiles.ts";
+import { getCyclicItem } from "../collections.ts";
 import type { Illustration } from "../illustrations/loadIllustrations.ts";
 import type { DemoOrder } from "./createOrders.ts";
 import type { DemoWorker } from "./createPeople.ts";
 import { JOBS } from "./jobTexts.ts";
-import { getCyclicItem, Random } from "./random.ts";
+import { Random } from "./random.ts";
 
 const WORK_PHOTO_COUNTS = [4, 0, 2, 1, 0, 3];
 /** Steps over the colour variants of a scene, so that a worker's photos show different jobs. */
@@ -48,10 +49,17 @@ export function createPhotos(
 
   for (const [index, worker] of workers.entries()) {
     const scenes = illustrations.filter(({ subject }) => subject === worker.trades[0]);
-    for (let count = 0; count < getCyclicItem(WORK_PHOTO_COUNTS, index); count += 1) {
+    for (
+      let photoIndex = 0;
+      photoIndex < getCyclicItem(WORK_PHOTO_COUNTS, index);
+      photoIndex += 1
+    ) {
       const id = random.createPhotoId();
       photos.workPhotos.push({ id, workerId: worker.id });
-      photos.illustrationsByPhotoId.set(id, getCyclicItem(scenes, index + count * SCENE_STRIDE));
+      photos.illustrationsByPhotoId.set(
+        id,
+        getCyclicItem(scenes, index + photoIndex * SCENE_STRIDE),
+      );
     }
   }
   return photos;

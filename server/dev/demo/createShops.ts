@@ -1,9 +1,10 @@
 import { computeDistanceKm } from "../../src/domain/distance.ts";
 import type { Place } from "../../src/features/places/schemas.ts";
 import { shopTypeSchema, type ShopType } from "../../src/domain/shopType.ts";
-import { type ShopInput, type ShopRecord } from "../../src/features/shops/schemas.ts";
+import type { ShopInput, ShopRecord } from "../../src/features/shops/schemas.ts";
+import { getCyclicItem } from "../collections.ts";
 import { createDemoPhone } from "./createPeople.ts";
-import { getCyclicItem, Random } from "./random.ts";
+import { Random } from "./random.ts";
 import { SHOP_SCHEDULES } from "./schedules.ts";
 
 export type DemoShop = ShopInput & { id: string };

@@ -1,16 +1,16 @@
 import type { Trade } from "../../src/domain/trade.ts";
-import type { Locale } from "./names.ts";
+import { defineText, type Locale, type LocalizedText } from "./localizedText.ts";
 import type { Random } from "./random.ts";
-import { defineSentence, SERVICE_SENTENCES, type Sentence } from "./serviceSentences.ts";
+import { SERVICE_SENTENCES } from "./serviceSentences.ts";
 
 const EXPERIENCE_SENTENCES = [5, 6, 7, 8, 10, 12, 15, 18, 20].flatMap((years) => [
-  defineSentence(
+  defineText(
     `Tajribam ${years} yil.`,
     `Опыт работы ${years} лет.`,
     `I have ${years} years of experience.`,
     `Тажрибам ${years} йил.`,
   ),
-  defineSentence(
+  defineText(
     `${years} yildan beri shu sohadaman.`,
     `В профессии уже ${years} лет.`,
     `I have been in the trade for ${years} years.`,
@@ -19,47 +19,47 @@ const EXPERIENCE_SENTENCES = [5, 6, 7, 8, 10, 12, 15, 18, 20].flatMap((years) =>
 ]);
 
 const CLOSING_SENTENCES = [
-  defineSentence(
+  defineText(
     "Narxni ish boshlashdan oldin kelishamiz.",
     "О цене договариваемся до начала работы.",
     "We agree the price before I start.",
     "Нархни иш бошлашдан олдин келишамиз.",
   ),
-  defineSentence(
+  defineText(
     "Ishimga kafolat beraman.",
     "На работу даю гарантию.",
     "I guarantee my work.",
     "Ишимга кафолат бераман.",
   ),
-  defineSentence(
+  defineText(
     "Barcha asboblar oʻzimda bor.",
     "Весь инструмент свой.",
     "I bring all my own tools.",
     "Барча асбоблар ўзимда бор.",
   ),
-  defineSentence(
+  defineText(
     "Ishdan keyin joyni tozalab ketaman.",
     "После работы убираю за собой.",
     "I clean up when the job is done.",
     "Ишдан кейин жойни тозалаб кетаман.",
   ),
-  defineSentence(
+  defineText(
     "Aytilgan vaqtda boraman.",
     "Приезжаю в назначенное время.",
     "I arrive at the agreed time.",
     "Айтилган вақтда бораман.",
   ),
-  defineSentence(
+  defineText(
     "Kerakli materialni bozordan oʻzim olib kelaman.",
     "Нужные материалы сам привезу с рынка.",
     "I can fetch the materials from the market.",
   ),
-  defineSentence(
+  defineText(
     "Kichik ishlarga ham boraman.",
     "Берусь и за небольшие заказы.",
     "No job is too small.",
   ),
-  defineSentence(
+  defineText(
     "Telefon orqali maslahat bepul.",
     "Консультация по телефону бесплатно.",
     "Advice over the phone is free.",
@@ -67,29 +67,29 @@ const CLOSING_SENTENCES = [
 ];
 
 export const DEMO_WORKER_SENTENCES = [
-  defineSentence(
+  defineText(
     "Santexnik va payvandchiman, tajribam 14 yil.",
     "Сантехник и сварщик, опыт 14 лет.",
     "Plumber and welder with 14 years of experience.",
   ),
-  defineSentence(
+  defineText(
     "Suv oqishini tuzataman, quvur, kran va radiatorlarni almashtiraman, suv isitgich oʻrnataman.",
     "Устраняю течи, меняю трубы, смесители и радиаторы, ставлю водонагреватели.",
     "I fix leaks, replace pipes, taps and radiators, and install water heaters.",
   ),
-  defineSentence(
+  defineText(
     "Chilonzor boʻylab yarim soatda yetib boraman.",
     "По Чиланзару приезжаю за полчаса.",
     "I reach anywhere in Chilonzor within half an hour.",
   ),
-  defineSentence(
+  defineText(
     "Ishimga bir yil kafolat beraman.",
     "Гарантия на работу один год.",
     "My work is guaranteed for a year.",
   ),
 ];
 
-export const ALL_SENTENCES: Sentence[] = [
+export const ALL_SENTENCES: LocalizedText[] = [
   ...Object.values(SERVICE_SENTENCES).flat(),
   ...EXPERIENCE_SENTENCES,
   ...CLOSING_SENTENCES,
@@ -97,7 +97,7 @@ export const ALL_SENTENCES: Sentence[] = [
 ];
 
 export function createDescription(random: Random, trades: Trade[], locale: Locale): string {
-  const pickSentences = (sentences: Sentence[], count: number): string[] =>
+  const pickSentences = (sentences: LocalizedText[], count: number): string[] =>
     random.shuffleItems(sentences.flatMap((sentence) => sentence[locale] ?? [])).slice(0, count);
 
   const services = trades.flatMap((trade, index) =>

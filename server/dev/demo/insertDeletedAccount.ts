@@ -4,8 +4,9 @@ import { anonymizeAccount, upsertAccount } from "../../src/features/account/repo
 import { insertReport, insertReportEntry } from "../../src/features/reports/repository.ts";
 import { EMPTY_SNAPSHOT } from "../../src/features/reports/storedReport.ts";
 import { retainPhone } from "../../src/features/suspensions/retentionService.ts";
+import { createDemoPhone } from "./createPeople.ts";
 
-const PHONE = "+998900000021";
+const PHONE = createDemoPhone(21);
 
 /** A worker who deleted the account while a report about them was open. */
 export async function insertDeletedAccount(

@@ -23,15 +23,15 @@ const ADDRESS = {
 };
 const NO_ADDRESS = { address: null, address_lat: null, address_lng: null, district_id: null };
 
+function getEventTime(order: DemoOrder, event: keyof typeof EVENT_DELAY_HOURS, now: Date): Date {
+  return addMilliseconds(now, (EVENT_DELAY_HOURS[event] - order.ageHours) * HOUR_MS);
+}
+
 export async function insertOrders(
   transaction: Database,
   orders: DemoOrder[],
   now: Date,
 ): Promise<void> {
-  const getEventTime = (order: DemoOrder, event: keyof typeof EVENT_DELAY_HOURS): Date =>
-    addMilliseconds(now, (EVENT_DELAY_HOURS[event] - order.ageHours) * HOUR_MS);
-  const reviews = orders.flatMap((order) => (order.review ? [{ ...order.review, order }] : []));
-
   await upsertRows(
     transaction,
     "orders",
@@ -47,17 +47,22 @@ export async function insertOrders(
         trade: order.trade,
         note: order.note,
         state: order.state,
-        created_at: getEventTime(order, "requested"),
-        updated_at: getEventTime(order, order.state),
-        accepted_at: isAccepted ? getEventTime(order, "accepted") : null,
-        completed_at: isCompleted ? getEventTime(order, "completed") : null,
+        created_at: getEventTime(order, "requested", now),
+        updated_at: getEventTime(order, order.state, now),
+        accepted_at: isAccepted ? getEventTime(order, "accepted", now) : null,
+        completed_at: isCompleted ? getEventTime(order, "completed", now) : null,
         cancelled_by: order.state === "cancelled" ? cancellingRole : null,
         cancellation_reason: order.isWithdrawn ? "withdrawn" : null,
         ...(isOpen ? ADDRESS : NO_ADDRESS),
       };
     }),
   );
-  // Announced and without an SMS time, so they show only as badges.
+  await insertNotices(transaction, orders, now);
+  await insertReviews(transaction, orders, now);
+}
+
+/** They are announced and have no SMS time, so they show only as badges. */
+async function insertNotices(transaction: Database, orders: DemoOrder[], now: Date): Promise<void> {
   await upsertRows(
     transaction,
     "notices",
@@ -68,10 +73,14 @@ export async function insertOrders(
         order_id: order.id,
         user_id: order.isWithdrawn ? order.client.id : order.worker.id,
         kind: `order_${order.state}`,
-        created_at: getEventTime(order, order.state),
+        created_at: getEventTime(order, order.state, now),
         announced_at: now,
       })),
   );
+}
+
+async function insertReviews(transaction: Database, orders: DemoOrder[], now: Date): Promise<void> {
+  const reviews = orders.flatMap((order) => (order.review ? [{ ...order.review, order }] : []));
   await upsertRows(
     transaction,
     "photos",
@@ -80,8 +89,8 @@ export async function insertOrders(
       owner_id: order.client.id,
       purpose: "review",
       state: "attached",
-      captured_at: getEventTime(order, "photographed"),
-      created_at: getEventTime(order, "photographed"),
+      captured_at: getEventTime(order, "photographed", now),
+      created_at: getEventTime(order, "photographed", now),
     })),
   );
   await upsertRows(
@@ -95,8 +104,8 @@ export async function insertOrders(
       stars,
       comment,
       photo_id: photoId,
-      photo_captured_at: getEventTime(order, "photographed"),
-      created_at: getEventTime(order, "reviewed"),
+      photo_captured_at: getEventTime(order, "photographed", now),
+      created_at: getEventTime(order, "reviewed", now),
     })),
   );
   await upsertRows(
@@ -107,7 +116,7 @@ export async function insertOrders(
       .map(({ id, reply, order }) => ({
         review_id: id,
         text: reply,
-        created_at: getEventTime(order, "replied"),
+        created_at: getEventTime(order, "replied", now),
       })),
   );
 }

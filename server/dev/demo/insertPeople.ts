@@ -1,9 +1,9 @@
 import type { Database } from "../../src/database/queries.ts";
 import { upsertRows } from "../../src/database/upsertRows.ts";
 import { addMilliseconds, DAY_MS } from "../../src/domain/time.ts";
-import type { DemoPeople } from "./createPeople.ts";
+import { listWorkers, type DemoPeople } from "./createPeople.ts";
 import type { DemoPhotos } from "./createPhotos.ts";
-import { getLanguage } from "./names.ts";
+import { getLanguage } from "./localizedText.ts";
 
 export async function insertPeople(
   transaction: Database,
@@ -12,7 +12,7 @@ export async function insertPeople(
   now: Date,
 ): Promise<void> {
   const createdAt = addMilliseconds(now, -365 * DAY_MS);
-  const workers = [people.worker, ...people.otherWorkers];
+  const workers = listWorkers(people);
 
   await upsertRows(
     transaction,

@@ -6,10 +6,10 @@ import { takeSnapshot } from "../../src/features/moderation/snapshots.ts";
 import { upsertAutomaticReport, type NewEntry } from "../../src/features/reports/repository.ts";
 import type { Target } from "../../src/features/reports/schemas.ts";
 import { fileReport } from "../../src/features/reports/service.ts";
+import { getCyclicItem, getLastItem } from "../collections.ts";
 import { PADDED_REVIEW_COUNT, type DemoOrder } from "./createOrders.ts";
 import type { DemoPeople } from "./createPeople.ts";
 import type { DemoShop } from "./createShops.ts";
-import { getCyclicItem } from "./random.ts";
 
 const REPORT_INTERVAL_MS = 3 * HOUR_MS;
 
@@ -70,8 +70,4 @@ export async function insertReports(
     reviewCount: PADDED_REVIEW_COUNT,
     now: addMilliseconds(now, -20 * HOUR_MS),
   });
-}
-
-function getLastItem<Item>(items: Item[]): Item {
-  return getCyclicItem(items, items.length - 1);
 }

@@ -1,17 +1,17 @@
 import { randomUUID } from "node:crypto";
 import type { Database } from "../../src/database/queries.ts";
 import { computeHash } from "../../src/domain/hashing.ts";
-import { DAY_MS, HOUR_MS } from "../../src/domain/time.ts";
+import { addMilliseconds, DAY_MS, HOUR_MS } from "../../src/domain/time.ts";
 import { buildWeeklyHours } from "../../src/features/hours/weekIntervals.ts";
 import { insertSuggestion } from "../../src/features/shopSuggestions/repository.ts";
+import { getLastItem } from "../collections.ts";
 import { createDemoPhone } from "./createPeople.ts";
 import type { DemoShop } from "./createShops.ts";
-import { getCyclicItem } from "./random.ts";
 
 const SIXTY_METRES_IN_DEGREES = 0.00054;
 
 function getLastShop(shops: DemoShop[], type: DemoShop["type"]): DemoShop {
-  return getCyclicItem(shops.filter((shop) => shop.type === type).reverse(), 0);
+  return getLastItem(shops.filter((shop) => shop.type === type));
 }
 
 /** A correction of one made-up shop, and a new shop that duplicates another. */
@@ -48,7 +48,7 @@ export async function insertShopSuggestions(
       author_id: authorId,
       request_hash: computeHash(JSON.stringify(suggestion)),
       is_direct_edit: false,
-      created_at: new Date(now.getTime() - ageMs),
+      created_at: addMilliseconds(now, -ageMs),
     });
   }
 }

@@ -1,19 +1,11 @@
-import type { Language } from "../../src/domain/language.ts";
 import type { Trade } from "../../src/domain/trade.ts";
-
-type Text = Record<Language, string>;
+import { parseText, type LocalizedText } from "./localizedText.ts";
 
 export interface DemoJob {
   /** The client's order note. */
-  note: Text;
+  note: LocalizedText;
   /** The first sentence of the review. */
-  result: Text;
-}
-
-/** `texts` holds the uz, ru and en texts, separated by "|". */
-export function parseText(texts: string): Text {
-  const [uz = "", ru = "", en = ""] = texts.split("|");
-  return { uz, ru, en };
+  result: LocalizedText;
 }
 
 function defineJob(note: string, result: string): DemoJob {

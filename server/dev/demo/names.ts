@@ -1,12 +1,5 @@
-import type { Language } from "../../src/domain/language.ts";
+import type { Locale } from "./localizedText.ts";
 import type { Random } from "./random.ts";
-
-/** A language and, for Uzbek, its script. */
-export type Locale = Language | "uzCyrillic";
-
-export function getLanguage(locale: Locale): Language {
-  return locale === "uzCyrillic" ? "uz" : locale;
-}
 
 function splitNames(male: string, female: string, family: string) {
   return { male: male.split(/\s+/), female: female.split(/\s+/), family: family.split(/\s+/) };

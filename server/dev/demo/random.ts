@@ -1,5 +1,7 @@
 import { createHash } from "node:crypto";
-import { EARTH_RADIUS_KM, toRadians, type Coordinates } from "../../src/domain/distance.ts";
+import type { Coordinates } from "../../src/domain/distance.ts";
+import { getCyclicItem } from "../collections.ts";
+import { movePoint } from "../movePoint.ts";
 
 /** A deterministic source of values: the same seed gives the same sequence. */
 export class Random {
@@ -46,27 +48,6 @@ export class Random {
   }
 
   getPointNear(origin: Coordinates, minimumKm: number, maximumKm: number): Coordinates {
-    return movePoint(origin, this.getNumber(minimumKm, maximumKm), this.getNumber(0, 360));
+    return movePoint(origin, this.getNumber(minimumKm, maximumKm), this.getNumber(0, 2 * Math.PI));
   }
-}
-
-/** An `index` past the end wraps around. */
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index % items.length];
-  if (item === undefined) throw new Error("items must not be empty");
-  return item;
-}
-
-/** A planar approximation, accurate to a few metres within a city. */
-export function movePoint(
-  origin: Coordinates,
-  distanceKm: number,
-  bearingDegrees: number,
-): Coordinates {
-  const degrees = distanceKm / toRadians(EARTH_RADIUS_KM);
-  const bearing = toRadians(bearingDegrees);
-  return {
-    lat: origin.lat + degrees * Math.cos(bearing),
-    lng: origin.lng + (degrees * Math.sin(bearing)) / Math.cos(toRadians(origin.lat)),
-  };
 }

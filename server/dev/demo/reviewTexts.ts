@@ -1,5 +1,6 @@
 import type { Language } from "../../src/domain/language.ts";
-import { parseText, type DemoJob } from "./jobTexts.ts";
+import type { DemoJob } from "./jobTexts.ts";
+import { parseText } from "./localizedText.ts";
 import type { Random } from "./random.ts";
 
 const EXCELLENT_OPINIONS = [

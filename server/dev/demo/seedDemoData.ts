@@ -6,9 +6,10 @@ import { selectEnabledPlaces } from "../../src/features/places/repository.ts";
 import { syncWorkerRating } from "../../src/features/reviews/ratingService.ts";
 import { insertSavedWorker } from "../../src/features/savedWorkers/repository.ts";
 import { lockAllShops, upsertShops } from "../../src/features/shops/recordRepository.ts";
+import { getCyclicItem } from "../collections.ts";
 import type { Illustration } from "../illustrations/loadIllustrations.ts";
 import { createOrders, findNeighbour } from "./createOrders.ts";
-import { createPeople } from "./createPeople.ts";
+import { createPeople, listWorkers } from "./createPeople.ts";
 import { createPhotos, writePhotoFiles } from "./createPhotos.ts";
 import { createShops } from "./createShops.ts";
 import { insertDailyTotals } from "./insertDailyTotals.ts";
@@ -17,7 +18,6 @@ import { insertOrders } from "./insertOrders.ts";
 import { insertPeople } from "./insertPeople.ts";
 import { insertReports } from "./insertReports.ts";
 import { insertShopSuggestions } from "./insertShopSuggestions.ts";
-import { getCyclicItem } from "./random.ts";
 
 const SAVED_TRADES = ["electrician", "appliance", "carpenter"] as const;
 
@@ -35,7 +35,7 @@ export async function seedDemoData(
   const now = clock.now();
   const places = await selectEnabledPlaces(pool);
   const people = createPeople(places);
-  const workers = [people.worker, ...people.otherWorkers];
+  const workers = listWorkers(people);
   const orders = createOrders(people);
   const photos = createPhotos(illustrations, workers, orders);
   const shops = createShops(places, await lockAllShops(pool));

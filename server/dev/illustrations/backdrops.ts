@@ -120,6 +120,10 @@ export function drawMasonry(
   );
 }
 
+export function drawKitchenRoom(palette: Palette): string {
+  return drawRoom(palette, drawMasonry(0, 180, 800, 150, 22, "#f3efe6"));
+}
+
 export function drawTiledRoom({ wall, dark }: Palette): string {
   return (
     drawWall(wall, drawMasonry(0, 0, 800, FLOOR_Y, 36, wall)) +

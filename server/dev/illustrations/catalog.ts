@@ -1,5 +1,5 @@
 import { tradeSchema, type Trade } from "../../src/domain/trade.ts";
-import { getCyclicItem } from "../demo/random.ts";
+import { getCyclicItem } from "../collections.ts";
 import { PALETTES, type Scene } from "./palettes.ts";
 import { drawPortrait } from "./portraits.ts";
 import { AIR_CONDITIONING_SCENES } from "./scenes/airConditioning.ts";
@@ -13,7 +13,7 @@ import { PLUMBER_SCENES } from "./scenes/plumber.ts";
 import { WELDER_SCENES } from "./scenes/welder.ts";
 import { createSvgDocument } from "./shapes.ts";
 
-export interface Drawing {
+interface Drawing {
   /** `<subject>-<scene index>-<variant index>` */
   name: string;
   svg: string;

@@ -1,3 +1,4 @@
+import { getCyclicItem } from "../collections.ts";
 import { BRASS, darkenColor, IRON, lightenColor, RED, WHITE, type Palette } from "./palettes.ts";
 import { drawBox, drawFurniture, drawPlane, FLOOR_Y, moveForward } from "./perspective.ts";
 import { drawStar, drawTeapot } from "./props.ts";
@@ -127,6 +128,10 @@ export function drawCabinet(
   );
 }
 
+export function drawNightstand(x: number, { accent, wood }: Palette): string {
+  return drawCabinet(x, 372, 95, WHITE, wood) + drawTableLamp(x + 42, 380, accent);
+}
+
 export function drawShelf(x: number, y: number, width: number, color: string): string {
   return drawRect(x + 6, y + 10, width, 26, "url(#shade)") + drawBox(x, y, width, 10, 24, color);
 }
@@ -141,7 +146,7 @@ export function drawBooks(
   return repeatShape(count, (book) => {
     const height = 42 + ((book * 7 + x) % 18);
     return (
-      drawCylinder(x + book * 14, y - height, 13, height, colors[(book * 3 + y) % 5] ?? accent, 2) +
+      drawCylinder(x + book * 14, y - height, 13, height, getCyclicItem(colors, book * 3 + y), 2) +
       drawRect(x + book * 14 + 2, y - height + 8, 9, 3, BRASS)
     );
   });

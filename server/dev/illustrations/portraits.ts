@@ -1,4 +1,4 @@
-import { getCyclicItem } from "../demo/random.ts";
+import { getCyclicItem } from "../collections.ts";
 import { drawWall } from "./backdrops.ts";
 import { BRASS, darkenColor, lightenColor, PALETTES, WHITE } from "./palettes.ts";
 import { drawStar } from "./props.ts";

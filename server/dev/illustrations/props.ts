@@ -1,5 +1,6 @@
 import {
   BRASS,
+  COBALT,
   darkenColor,
   IRON,
   LEAF,
@@ -24,16 +25,27 @@ import {
   drawStroke,
   joinShapes,
   placeShapes,
+  repeatRadially,
   repeatShape,
   transformShapes,
 } from "./shapes.ts";
 
 // Unless a function takes a width and a height, `x` and `y` are the middle of the object's base.
 
+const LEAVES = [
+  { angle: -52, size: 0.75 },
+  { angle: 50, size: 0.78 },
+  { angle: -30, size: 0.98 },
+  { angle: 30, size: 1 },
+  { angle: -12, size: 1.15 },
+  { angle: 12, size: 1.1 },
+  { angle: 0, size: 0.75 },
+];
+
 export function drawPlant(x: number, y: number, scale: number, potColor: string): string {
-  const drawLeaf = (index: number): string =>
+  const drawLeaf = ({ angle, size }: (typeof LEAVES)[number], index: number): string =>
     transformShapes(
-      `translate(0 -44) rotate(${[-52, 50, -30, 30, -12, 12, 0][index]}) scale(${[0.75, 0.78, 0.98, 1, 1.15, 1.1, 0.75][index]})`,
+      `translate(0 -44) rotate(${angle}) scale(${size})`,
       drawStroke("M0 0v-50", "#2c6b43", 3),
       drawPath("M0-36c-26-20-22-58 0-84 22 26 26 64 0 84Z", index % 3 ? LEAF : "#5fb26b"),
       drawPath("M0-36v-84c22 26 26 64 0 84Z", `${SHADOW}26`),
@@ -43,7 +55,7 @@ export function drawPlant(x: number, y: number, scale: number, potColor: string)
     y,
     scale,
     drawContactShadow(0, 0, 36),
-    repeatShape(7, drawLeaf),
+    ...LEAVES.map(drawLeaf),
     drawSolid("M-30-52h60l-7 48q-23 9-46 0Z", potColor),
     drawCylinder(-33, -57, 66, 11, potColor),
   );
@@ -148,12 +160,7 @@ export function drawSuzani(
       scale,
       drawPanel(-58, -58, 116, 116, wood),
       drawRect(-51, -51, 102, 102, "#fbf3e2"),
-      repeatShape(8, (petal) =>
-        transformShapes(
-          `rotate(${petal * 45})`,
-          drawEllipse(0, -31, 9, 14, petal % 2 ? accent : dark),
-        ),
-      ),
+      repeatRadially(8, (petal) => drawEllipse(0, -31, 9, 14, petal % 2 ? accent : dark)),
       drawStar(0, 0, 17, RED),
       drawCircle(0, 0, 6, "#fbf3e2"),
     ),
@@ -166,11 +173,11 @@ export function drawTeapot(x: number, y: number, scale: number): string {
     y,
     scale,
     drawContactShadow(0, 0, 34),
-    drawStroke("M22-36c26-6 22 26 2 24M-22-16q-14-4-18-22", "#234a9b", 6),
-    drawSolid("M-16 0c-22-14-16-46 16-46S38-14 16 0Z", "#234a9b"),
+    drawStroke("M22-36c26-6 22 26 2 24M-22-16q-14-4-18-22", COBALT, 6),
+    drawSolid("M-16 0c-22-14-16-46 16-46S38-14 16 0Z", COBALT),
     drawStar(0, -22, 12, WHITE),
     drawDisc(0, -48, 5, BRASS),
-    drawSolid("M48-16h30q-2 16-15 16T48-16Z", "#234a9b"),
+    drawSolid("M48-16h30q-2 16-15 16T48-16Z", COBALT),
   );
 }
 

@@ -38,6 +38,13 @@ export function repeatInGrid(
   );
 }
 
+/** Spaces `count` shapes evenly around the origin. */
+export function repeatRadially(count: number, drawShape: (index: number) => string): string {
+  return repeatShape(count, (index) =>
+    transformShapes(`rotate(${(index * 360) / count})`, drawShape(index)),
+  );
+}
+
 export function transformShapes(transform: string, ...shapes: string[]): string {
   return `<g transform="${transform}">${shapes.join("")}</g>`;
 }

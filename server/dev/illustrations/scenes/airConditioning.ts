@@ -1,5 +1,5 @@
 import { drawFacade, drawMasonry, drawRoom, drawWall } from "../backdrops.ts";
-import { drawBed, drawCabinet, drawRug, drawSofa, drawTableLamp } from "../furniture.ts";
+import { drawBed, drawNightstand, drawRug, drawSofa } from "../furniture.ts";
 import { BLUE, BRASS, BRICK, LEAF, mixColors, RED, STEEL, WHITE, type Scene } from "../palettes.ts";
 import { drawBox } from "../perspective.ts";
 import { drawBush, drawCurtain, drawGauge, drawPlant, drawWindow } from "../props.ts";
@@ -15,6 +15,7 @@ import {
   drawRect,
   drawStroke,
   placeShapes,
+  repeatRadially,
   repeatShape,
   transformShapes,
 } from "../shapes.ts";
@@ -22,9 +23,7 @@ import { drawToolbox } from "../tools.ts";
 
 /** `x` and `y` are the centre of the unit. */
 function drawIndoorUnit(x: number, y: number, scale: number): string {
-  const snowflake = repeatShape(6, (arm) =>
-    transformShapes(`rotate(${arm * 60})`, drawStroke("M0 0v-14m-4 2l4 4 4-4", "#ffffff", 2)),
-  );
+  const snowflake = repeatRadially(6, () => drawStroke("M0 0v-14m-4 2l4 4 4-4", "#ffffff", 2));
   return placeShapes(
     x,
     y,
@@ -114,8 +113,7 @@ const drawBedroomUnit: Scene = (palette) => [
     repeatShape(8, (slat) => drawPanel(640 + slat * 20, 0, 15, 450, palette.wood)),
   ),
   drawIndoorUnit(400, 145, 1),
-  drawCabinet(100, 372, 95, WHITE, palette.wood),
-  drawTableLamp(142, 380, palette.accent),
+  drawNightstand(100, palette),
   drawBed(240, palette),
 ];
 

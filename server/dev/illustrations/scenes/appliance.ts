@@ -1,6 +1,6 @@
-import { drawMasonry, drawRoom, drawSky, drawTiledRoom } from "../backdrops.ts";
+import { drawKitchenRoom, drawRoom, drawSky, drawTiledRoom } from "../backdrops.ts";
 import { drawBooks, drawCabinet, drawShelf } from "../furniture.ts";
-import { darkenColor, IRON, RED, STEEL, WHITE, type Scene } from "../palettes.ts";
+import { COBALT, darkenColor, IRON, RED, STEEL, WHITE, type Scene } from "../palettes.ts";
 import { drawFurniture, drawPlane } from "../perspective.ts";
 import { drawBottles, drawBush, drawPlant, drawTeapot } from "../props.ts";
 import {
@@ -68,7 +68,7 @@ const drawWashingMachine: Scene = (palette) => [
 ];
 
 const drawFridge: Scene = (palette) => [
-  drawRoom(palette, drawMasonry(0, 180, 800, 150, 22, "#f3efe6")),
+  drawKitchenRoom(palette),
   drawCabinet(540, 312, 290, palette.dark, palette.wood),
   drawTeapot(680, 319, 0.9),
   drawCabinet(-40, 312, 280, palette.dark, palette.wood),
@@ -140,10 +140,10 @@ const drawTelevision: Scene = (palette) => [
     228,
     placeShapes(198, 98, 0.56, drawSky()),
     drawSolid("M352 236c-14-40 22-58 48-82 26 24 62 42 48 82Z", "#1fb0b8"),
-    drawCylinder(352, 232, 96, 22, "#234a9b", 0),
+    drawCylinder(352, 232, 96, 22, COBALT, 0),
     drawPanel(310, 252, 180, 80, "#e0b57c"),
     repeatShape(3, (arch) =>
-      drawPath(`M${326 + arch * 54} 330v-38q0-16 20-26 20 10 20 26v38Z`, "#234a9b"),
+      drawPath(`M${326 + arch * 54} 330v-38q0-16 20-26 20 10 20 26v38Z`, COBALT),
     ),
     mirrorShapes(
       400,

@@ -1,6 +1,6 @@
-import { drawGarden, drawMasonry, drawRoom } from "../backdrops.ts";
+import { drawGarden, drawKitchenRoom, drawRoom } from "../backdrops.ts";
 import { drawBooks, drawCabinet, drawCabinetDoors, drawDoor, drawRug } from "../furniture.ts";
-import { BRASS, darkenColor, LEAF, RED, WHITE, type Scene } from "../palettes.ts";
+import { BLOSSOM, BRASS, darkenColor, LEAF, RED, WHITE, type Scene } from "../palettes.ts";
 import { drawBox, drawFurniture, drawPlane, moveForward } from "../perspective.ts";
 import { drawBush, drawLantern, drawPlant, drawStar, drawSuzani, drawTeapot } from "../props.ts";
 import {
@@ -21,7 +21,7 @@ import {
 import { drawToolbox } from "../tools.ts";
 
 const drawKitchen: Scene = (palette) => [
-  drawRoom(palette, drawMasonry(0, 180, 800, 150, 22, "#f3efe6")),
+  drawKitchenRoom(palette),
   drawRect(120, 186, 560, 120, "url(#beam)"),
   castShadow(
     drawBox(
@@ -141,7 +141,7 @@ const drawTapchan: Scene = ({ accent, dark, wood }) => [
     drawPanel(160, 136, 456, 15, wood),
     repeatShape(24, (tooth) => drawPath(`M${161 + tooth * 19} 150h18l-9 12Z`, wood)),
   ),
-  drawBush(50, 570, 1.1, LEAF, "#f27d8f"),
+  drawBush(50, 570, 1.1, LEAF, BLOSSOM),
 ];
 
 export const CARPENTER_SCENES = [drawKitchen, drawInteriorDoor, drawBookcase, drawTapchan];

@@ -1,6 +1,17 @@
+import { getCyclicItem } from "../../collections.ts";
 import { drawRoom, drawWall } from "../backdrops.ts";
 import { drawDiningSet, drawRug, drawSofa, drawTableLamp } from "../furniture.ts";
-import { BLUE, BRASS, darkenColor, IRON, RED, STEEL, WHITE, type Scene } from "../palettes.ts";
+import {
+  BLUE,
+  BRASS,
+  darkenColor,
+  IRON,
+  RED,
+  STEEL,
+  WHITE,
+  YELLOW,
+  type Scene,
+} from "../palettes.ts";
 import { drawBox } from "../perspective.ts";
 import { drawPlant } from "../props.ts";
 import {
@@ -49,13 +60,13 @@ const drawDistributionBoard: Scene = (palette) => [
     drawPanel(240, 85, 340, 335, "#e6eaec", 10),
     drawPath("M240 90L140 60v395l100-40Z", "#f4f6f6"),
   ),
-  drawPath("M190 190l34 62-68 4Z", "#f7c52d"),
+  drawPath("M190 190l34 62-68 4Z", YELLOW),
   drawPath("M193 208l-13 24h9l-3 17 14-24h-9Z", IRON),
   drawRect(256, 101, 308, 303, darkenColor(palette.dark, 0.4), 5),
   repeatInGrid(8, 2, (column, row) =>
     drawPipe(
       `M${291 + column * 34} ${165 + row * 125}v${-14 - (column % 4) * 8}q0-8-8-8H268`,
-      [RED, BLUE, "#f2c230", "#45b06a"][column % 4] ?? RED,
+      getCyclicItem([RED, BLUE, "#f2c230", "#45b06a"], column),
       5,
     ),
   ),
@@ -113,7 +124,7 @@ const drawSockets: Scene = (palette) => [
   castShadow(
     drawPipe("M300 500l150-18", STEEL, 7),
     drawPipe("M215 510l92-11", RED, 24),
-    drawPipe("M235 508l40-5", "#f7c52d", 25),
+    drawPipe("M235 508l40-5", YELLOW, 25),
   ),
   drawPlant(95, 495, 1.45, WHITE),
 ];

@@ -1,6 +1,7 @@
 import { drawGarden, drawMasonry, drawTiledFloor, drawWall } from "../backdrops.ts";
 import { drawDoor } from "../furniture.ts";
 import {
+  BLOSSOM,
   BRICK,
   darkenColor,
   IRON,
@@ -11,6 +12,7 @@ import {
   STEEL,
   varyColor,
   WHITE,
+  YELLOW,
   type Scene,
 } from "../palettes.ts";
 import { drawFurniture, moveForward } from "../perspective.ts";
@@ -47,7 +49,7 @@ function drawTrowel(x: number, y: number): string {
 
 function drawSpiritLevel(x: number, y: number): string {
   return (
-    drawPanel(x, y - 20, 180, 20, "#f7c52d") +
+    drawPanel(x, y - 20, 180, 20, YELLOW) +
     repeatShape(3, (vial) => drawRect(x + 18 + vial * 60, y - 15, 24, 10, "#4da85a", 5))
   );
 }
@@ -108,7 +110,7 @@ const drawPavedPath: Scene = (palette) => [
           336 + bush * 80,
           0.5 + bush * 0.28,
           LEAF,
-          bush % 2 ? WHITE : "#f27d8f",
+          bush % 2 ? WHITE : BLOSSOM,
         ),
     ),
     drawLantern(322, 210),
@@ -157,7 +159,7 @@ const drawRoof: Scene = (palette) => {
     drawPipe("M196 135h408M196 135L100 340M604 135l96 205", roofColor, 15),
     drawPipe("M96 350h608M150 352v176", WHITE, 12),
     drawLadder(600, 575),
-    drawBush(260, 565, 0.9, LEAF, "#f27d8f"),
+    drawBush(260, 565, 0.9, LEAF, BLOSSOM),
   ];
 };
 

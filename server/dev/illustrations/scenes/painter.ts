@@ -1,6 +1,6 @@
 import { drawGarden, drawMasonry, drawRoom } from "../backdrops.ts";
-import { drawBed, drawCabinet, drawDoor, drawRug, drawSofa, drawTableLamp } from "../furniture.ts";
-import { LEAF, lightenColor, mixColors, WHITE, type Scene } from "../palettes.ts";
+import { drawBed, drawDoor, drawNightstand, drawRug, drawSofa } from "../furniture.ts";
+import { BLOSSOM, LEAF, lightenColor, mixColors, WHITE, type Scene } from "../palettes.ts";
 import { drawFurniture, drawPlane, FLOOR_Y, moveForward } from "../perspective.ts";
 import { drawBush, drawStar, drawSuzani, drawWindow } from "../props.ts";
 import {
@@ -18,6 +18,7 @@ import {
   mirrorShapes,
   placeShapes,
   repeatInGrid,
+  repeatRadially,
   repeatShape,
   transformShapes,
 } from "../shapes.ts";
@@ -87,7 +88,7 @@ const drawHouseFront: Scene = (palette) => [
   ),
   drawMasonry(158, 432, 480, 34, 17, "#a89a8a"),
   placeShapes(160, 188, 0.6, drawDoor(325, 150, palette.dark)),
-  drawBush(190, 500, 0.8, LEAF, "#f27d8f"),
+  drawBush(190, 500, 0.8, LEAF, BLOSSOM),
   drawLadder(650, 510),
   drawPaintCan(560, 530, 0.85, palette.wall),
 ];
@@ -101,19 +102,15 @@ const drawWallpaper: Scene = (palette) => [
         30 + row * 76,
         1,
         drawStroke("M0-50L42-24v48L0 50-42 24v-48Z", `${palette.wall}60`, 2),
-        repeatShape(6, (petal) =>
-          transformShapes(
-            `rotate(${petal * 60})`,
-            drawEllipse(0, -14, 7, 11, row % 2 ? palette.accent : palette.wall),
-          ),
+        repeatRadially(6, () =>
+          drawEllipse(0, -14, 7, 11, row % 2 ? palette.accent : palette.wall),
         ),
         drawCircle(0, 0, 6, WHITE),
       ),
     ),
   ),
   drawBed(215, { ...palette, dark: "#efe6d6" }),
-  drawCabinet(80, 372, 95, WHITE, palette.wood),
-  drawTableLamp(122, 380, palette.accent),
+  drawNightstand(80, palette),
   drawContactShadow(690, 520, 60),
   repeatShape(2, (roll) =>
     transformShapes(

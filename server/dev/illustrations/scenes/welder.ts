@@ -1,6 +1,7 @@
 import { drawFacade, drawGarden, drawMasonry, drawRoom, drawTiledFloor } from "../backdrops.ts";
 import { drawDoor } from "../furniture.ts";
 import {
+  BLOSSOM,
   BRASS,
   BRICK,
   darkenColor,
@@ -88,7 +89,7 @@ const drawGate: Scene = (palette) => [
     drawRect(118, 170, 62, 294, "url(#round)"),
     drawPanel(110, 156, 78, 16, "#e9e0d0"),
     drawLantern(149, 152),
-    drawBush(55, 492, 0.95, LEAF, "#f27d8f"),
+    drawBush(55, 492, 0.95, LEAF, BLOSSOM),
   ),
 ];
 
@@ -145,7 +146,7 @@ const drawWindowGrille: Scene = (palette) => [
     ),
   ),
   drawLantern(135, 220),
-  drawBush(110, 490, 1.25, LEAF, "#f27d8f"),
+  drawBush(110, 490, 1.25, LEAF, BLOSSOM),
   drawBush(730, 490, 1.1, LEAF, WHITE),
   drawWeldingMachine(520, 545),
 ];
