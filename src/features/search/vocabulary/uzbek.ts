@@ -5,7 +5,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
     decisive: "santexnik suv+usta",
     specific: `jo'mrak jumrak hojatxona rakvina chig'anoq oqova issiq+suv suv+isitgich
       suv+hisoblagich suv+schotchik suv+bosim suv+filtr isitish+tizim issiq+pol qozon katyol
-      atapleniya vodoprovod suv+nasos suv+tort suv+kelma suv+chiqma suv+ketma suv+yo'q quduq
+      atapleniya suv+nasos suv+tort suv+kelma suv+chiqma suv+ketma suv+yo'q quduq
       gaz+quvur shift+suv uy+sovuq`,
     typical: "quvur turba tiqil tiqilib isitish hammom suv+bos",
     weak: `suv oqyapti oqayapti oqvotti oqib oqmoqda oqadi oqiz tomchi tomyapti tomayapti sizib
@@ -13,10 +13,10 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   },
   electrician: {
     decisive: "elektrchi montyor elektr+usta svet+usta",
-    specific: `chiroq chirog' qandil yoritgich yoritish razetka viklyuchatel o'chirgich
+    specific: `chiroq chirog' qandil yoritgich yoritish razetka o'chirgich
       qisqa+tutashuv kuchlanish quyosh+panel kuzatuv+kamera eshik+qo'ng'iro tok+ur elektr+tort
       elektr+o'tkaz lampichka lustra`,
-    typical: "elektr sim tok hisoblagich schotchik uchqun lipilla",
+    typical: "elektr sim hisoblagich schotchik uchqun lipilla",
     weak: "kuyib kuydi",
   },
   welder: {
@@ -34,7 +34,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   },
   carpenter: {
     decisive: "duradgor mebelchi yog'och+usta",
-    specific: `qulf zamok tokcha tortmasi tortmalar javon g'aladon parda+osish mebel+yig'
+    specific: `qulf tokcha tortmasi tortmalar javon g'aladon parda+osish mebel+yig'
       shkaf+yig' oshxona+mebel pol+qoq eshik+o'rnat sandiq xontaxta ostona tapchan kalit+yo'qol kalit+yo'qot`,
     typical: `eshik eshig deraza rom yog'och taxta karavot shkof g'ichir o'rindiq beshik akfa
       so'ri`,
@@ -43,7 +43,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   painter: {
     decisive: `bo'yoq bo'yog' bo'yoqchi bo'ya bo'yash bo'yat oqla oqlash oqlat ohakla laklash
       kraska suvoqchi`,
-    specific: "gulqog'oz oboy aboy suvoq suvog' suvash ohak shpaklovka devor+tekisla ganch",
+    specific: "gulqog'oz aboy suvoq suvog' suvash ohak shpaklovka devor+tekisla ganch",
     typical: "shift ship patalok mog'or pardoz",
     weak: "devor rang yoriq",
   },
@@ -58,7 +58,7 @@ export const UZBEK_VOCABULARY: Vocabulary = {
   general_laborer: {
     decisive: "yordamchi+ishchi quruvchi kafelchi betonchi devor+buz devor+ur uy+buz",
     specific: `g'isht poydevor tom chakka tarnov styashka gipsakarton paxsa qorishma rasm+osish
-      televizor+osish       sement buzish buzdirish molxona beton+quy loy+qor tom+yop bostirma`,
+      televizor+osish sement buzish buzdirish molxona beton+quy loy+qor tom+yop bostirma`,
     typical: "qurilish qurish yordamchi ishchi teshish uy+ta'mir uy+remont",
     weak: "devor terish",
   },
