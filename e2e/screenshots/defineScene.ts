@@ -94,7 +94,7 @@ async function waitForLayout(page: Page, anchor?: Locator) {
 
 /**
  * Approximates the phone's 130% text size, which a browser lacks. The smallest labels keep their
- * size, as they do on the phone.
+ * size, as they do on the phone. `NameText` reads `fontScale`, so a long name can break only here.
  */
 function buildLargeTextCss(page: Page) {
   return page.evaluate(() => {

@@ -16,6 +16,9 @@ defineScene("search", async ({ page, t, launch, press, capture }) => {
   await capture("results");
   await getText(page, "Bahodir Karimov").click();
   await getText(page, t("workers.priceNote")).waitFor();
+  await press(t("orders.prompt.title.callBack"));
+  await capture("call-back-sheet");
+  await press(t("common.cancel"));
   await press(t("workers.saved.add"));
   await press(t("common.back"));
   await page.context().setOffline(true);
@@ -133,9 +136,9 @@ defineScene("long content", async ({ page, t, launch, press, capture }) => {
   await capture("worker-profile-long");
   await press(t("workers.saved.add"));
   await press(t("orders.prompt.title.callBack"));
+  await failRequests(page, /\/orders$/);
+  await press(t("orders.prompt.callBackSubmit"));
   await capture("call-back-sheet-toast");
-  await page.getByRole("status").waitFor({ state: "hidden" });
-  await capture("call-back-sheet");
   await press(t("orders.prompt.trade"));
   await capture("call-back-trades");
 });

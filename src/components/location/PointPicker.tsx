@@ -78,7 +78,11 @@ export function PointPicker({
                 ? convertScript(picked.address.label)
                 : t(picked ? "location.map.move" : "location.map.mark")}
             </Text>
-            {note && <Text variant="caption">{note}</Text>}
+            {note && (
+              <Text variant="caption" marginBottom={4}>
+                {note}
+              </Text>
+            )}
             <Button
               label={confirmLabel ?? t("location.map.confirm")}
               isDisabled={!picked}

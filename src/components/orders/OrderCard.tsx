@@ -61,14 +61,12 @@ export function OrderCard({ order, role, isChanged }: OrderCardProps): ReactElem
         onPress={() => navigation.navigate("Order", { orderId: order.id })}
       >
         <XStack alignItems="center" gap={GAP} paddingRight={phone ? TOUCH_TARGET + 4 : 0}>
-          <PartyAvatar party={party} trade={order.trade} />
+          <YStack position="relative">
+            <PartyAvatar party={party} trade={order.trade} />
+            {isChanged && <ChangeMarker />}
+          </YStack>
           <YStack flex={1} gap={4}>
-            <XStack alignItems="center" gap={6}>
-              {isChanged && <ChangeMarker />}
-              <YStack flex={1}>
-                <NameText>{name}</NameText>
-              </YStack>
-            </XStack>
+            <NameText>{name}</NameText>
             {isWorker && order.state === "requested" ? (
               <Text variant="caption">
                 {[requestDetail, relativeTime].filter(Boolean).join(" · ")}
@@ -109,9 +107,14 @@ function ChangeMarker(): ReactElement {
     <YStack
       role="img"
       aria-label={t("orders.new")}
-      width={9}
-      height={9}
-      borderRadius={5}
+      position="absolute"
+      top={0}
+      left={0}
+      width={14}
+      height={14}
+      borderRadius={7}
+      borderWidth={2}
+      borderColor="$card"
       backgroundColor="$accent"
     />
   );

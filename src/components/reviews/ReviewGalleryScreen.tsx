@@ -19,6 +19,7 @@ import type { RootScreenProps } from "@/routes";
 import { GAP, GUTTER } from "@/theme/metrics";
 
 const COLUMN_COUNT = 3;
+const SKELETON_ROW_COUNT = 4;
 
 function splitIntoRows(reviews: ReviewWithPhoto[]): ReviewWithPhoto[][] {
   return Array.from({ length: Math.ceil(reviews.length / COLUMN_COUNT) }, (_, index) =>
@@ -39,7 +40,7 @@ export function ReviewGalleryScreen({
   const { workerId, photoCount } = route.params;
   const list = useCachedWorkerReviews(workerId);
   const { width } = useWindowDimensions();
-  const side = (width - 2 * GUTTER - (COLUMN_COUNT - 1) * GAP) / COLUMN_COUNT;
+  const side = Math.floor((width - 2 * GUTTER - (COLUMN_COUNT - 1) * GAP) / COLUMN_COUNT);
 
   const renderRow = useCallback(
     (row: ReviewWithPhoto[]) => (
@@ -70,8 +71,8 @@ export function ReviewGalleryScreen({
         renderItem={renderRow}
         skeleton={
           <Skeleton>
-            <XStack gap={GAP}>
-              {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+            <XStack gap={GAP} flexWrap="wrap">
+              {Array.from({ length: COLUMN_COUNT * SKELETON_ROW_COUNT }, (_, index) => (
                 <SkeletonBlock key={index} width={side} height={side} />
               ))}
             </XStack>

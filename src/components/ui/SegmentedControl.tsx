@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { PILL_RADIUS, RAISED_SHADOW, TOUCH_TARGET } from "@/theme/metrics";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsNarrowScreen } from "./useIsNarrowScreen";
 
 export interface Option<Value> {
   value: Value;
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <XStack
       role="radiogroup"
@@ -50,7 +52,7 @@ export function SegmentedControl<Value extends string | number>({
               style={isSelected && styles.selected}
             >
               <Text
-                variant="label"
+                variant={isNarrow ? "captionStrong" : "label"}
                 textAlign="center"
                 color={isSelected ? "$accent" : "$textSecondary"}
                 maxFontSizeMultiplier={1.3}

@@ -40,7 +40,7 @@ export function WorkScreen(): ReactElement {
   const isActive = profile?.status === "active";
   // The first current order must be in view, so whatever would push it out follows the list.
   const hasOrders = activeCount > 0;
-  const areFiguresLast = hasOrders && (isShort || isNarrow);
+  const areOrdersFirst = hasOrders && (isShort || isNarrow);
 
   const figuresCard = (
     <Card gap={4} paddingBottom={isActive ? 2 : 14}>
@@ -62,10 +62,20 @@ export function WorkScreen(): ReactElement {
     </>
   );
 
+  const overdueBanner = overdueCount > 0 && (
+    <Banner
+      tone="warning"
+      icon={Clock}
+      message={t("work.overdue", { count: overdueCount })}
+      detail={t("work.overdueHint")}
+    />
+  );
+
   const footer = hasOrders && section === "active" && (
     <YStack gap={GAP}>
+      {areOrdersFirst && overdueBanner}
       {reminders}
-      {areFiguresLast && figuresCard}
+      {areOrdersFirst && figuresCard}
     </YStack>
   );
 
@@ -77,7 +87,7 @@ export function WorkScreen(): ReactElement {
           action={{ label: t("common.retry"), onPress: dashboard.reloadProfile }}
         />
       )}
-      {areFiguresLast && <StandingNotice />}
+      {areOrdersFirst && <StandingNotice />}
       {!hasOrders && reminders}
       <SegmentedControl
         label={t("work.title")}
@@ -88,14 +98,7 @@ export function WorkScreen(): ReactElement {
         value={section}
         onChange={setSection}
       />
-      {section === "active" && overdueCount > 0 && (
-        <Banner
-          tone="warning"
-          icon={Clock}
-          message={t("work.overdue", { count: overdueCount })}
-          detail={t("work.overdueHint")}
-        />
-      )}
+      {section === "active" && !areOrdersFirst && overdueBanner}
       {section === "reviews" && fullRating && fullRating.count > 0 && (
         <>
           <RatingSummary rating={fullRating} />
@@ -109,7 +112,7 @@ export function WorkScreen(): ReactElement {
     <HeroListScreen
       hero={<WorkHero profile={profile} rating={rating} />}
       card={
-        !areFiguresLast && (
+        !areOrdersFirst && (
           <YStack gap={GAP}>
             <StandingNotice />
             {figuresCard}
