@@ -10,7 +10,12 @@ import { openProfile } from "@/test-utils/openProfile";
 import { buildNotice, buildOrder } from "@/test-utils/orderFactories";
 import { pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
 import { buildShopSuggestion } from "@/test-utils/shopFactories";
-import { failWithNetworkError, replyWithError, type StubRoutes } from "@/test-utils/stubApi";
+import {
+  deferReply,
+  failWithNetworkError,
+  replyWithError,
+  type StubRoutes,
+} from "@/test-utils/stubApi";
 import { openSettings } from "@/test-utils/userFlows";
 
 async function openOrder(routes: StubRoutes) {
@@ -126,8 +131,12 @@ it("a write that the server refused offers no retry", async () => {
 it("the notification setting shows no error once the account has the choice", async () => {
   const { api } = await openSettings({ routes: { "PATCH /account": failWithNetworkError } });
   await pressButton(/^Notifications/);
-  api.routes["GET /account"] = buildAccount({ notifications_enabled: false });
+  const { reply, resolveReply } = deferReply();
+  api.routes["GET /account"] = reply;
   await pressControl("switch", /Order updates/);
+  await screen.findByText(/Check your internet/);
+
+  resolveReply(buildAccount({ notifications_enabled: false }));
 
   await screen.findByRole("switch", { checked: false });
   expect(screen.queryByText(/Check your internet/)).toBeNull();
