@@ -32,7 +32,7 @@ defineScene("store pages", async ({ page, language, script, t, capture }) => {
 
 defineScene("page of a server error", async ({ page, language, script, capture }) => {
   // No request makes a working server fail, so its markup is served directly.
-  const body = renderErrorPage(500, toLocale({ language, script }));
+  const body = renderErrorPage("GET", 500, toLocale({ language, script }));
   await page.route(`${API_URL}/help`, (route) =>
     route.fulfill({ status: 500, contentType: "text/html", body }),
   );

@@ -26,7 +26,9 @@ export function handleError(
   if (status >= 500) request.log.error({ err: error }, "request failed");
   if (options.retryAfterSeconds) response.set("Retry-After", String(options.retryAfterSeconds));
   if (response.locals.pageLocale) {
-    response.status(status).send(renderErrorPage(status, response.locals.pageLocale));
+    response
+      .status(status)
+      .send(renderErrorPage(request.method, status, response.locals.pageLocale));
     return;
   }
   response.status(status).json({
