@@ -44,9 +44,20 @@ function listReceivedOrders(action: unknown): Order[] {
   return [];
 }
 
+/** All open orders of the user as a worker, or null if `action` does not show all of them. */
+function getOpenWorkerOrders(action: unknown): Order[] | null {
+  if (api.endpoints.getOrderSummary.matchFulfilled(action))
+    return action.payload.worker_active_count === 0 ? [] : null;
+  if (!pagedApi.endpoints.listOrdersPages.matchFulfilled(action)) return null;
+  const { participantRole, group } = action.meta.arg.originalArgs;
+  const [firstPage] = action.payload.pages;
+  const isComplete = firstPage?.next_page === null;
+  return participantRole === "worker" && group === "active" && isComplete ? firstPage.items : null;
+}
+
 /** Matches the orders that `action` shows to have ended. Null when it shows none. */
 function matchEndedOrders(action: unknown, state: RootState): ((order: Order) => boolean) | null {
-  const { listNotices, createBlock, getOrderSummary } = api.endpoints;
+  const { listNotices, createBlock } = api.endpoints;
   const endedOrders = listReceivedOrders(action).filter(
     (order) => !OPEN_STATES.includes(order.state),
   );
@@ -59,12 +70,12 @@ function matchEndedOrders(action: unknown, state: RootState): ((order: Order) =>
     const blockedId = action.meta.arg.originalArgs.blockInput.user_id;
     return (order) => [order.client_id, order.worker_id].includes(blockedId);
   }
-  // A suspension, or the user's other phone, ends orders without a notice about them.
-  if (getOrderSummary.matchFulfilled(action) && action.payload.worker_active_count === 0) {
-    const userId = selectAccountQuery(state).data?.id;
-    return (order) => order.worker_id === userId;
-  }
-  return null;
+  // A suspension, the user's other phone or a request whose response was lost ends orders without
+  // a notice about them.
+  const openOrders = getOpenWorkerOrders(action);
+  if (!openOrders) return null;
+  const userId = selectAccountQuery(state).data?.id;
+  return (order) => order.worker_id === userId && !openOrders.some(({ id }) => id === order.id);
 }
 
 /** A stored copy of an order is refetched only when it is opened, which may never happen. */

@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import type { FakeDevice } from "@/test-utils/createFakeDevice";
-import { buildAccount, buildPage } from "@/test-utils/factories";
+import {
+  buildAccount,
+  buildOwnWorkerProfile,
+  buildPage,
+  buildWorkerDetails,
+} from "@/test-utils/factories";
 import { getSocket } from "@/test-utils/fakeSocket";
 import { buildNotice, buildOrder, buildOrderSummary } from "@/test-utils/orderFactories";
 import { advanceTime, pressButton, pressControl, renderApp } from "@/test-utils/renderApp";
@@ -63,10 +68,11 @@ describe("a worker's stored copy of an address", () => {
   async function openAcceptedOrder() {
     const order = buildOrder({ state: "accepted", address: "Qatortol 14", worker_contact: null });
     const app = await renderApp({
-      account: buildAccount({ id: "worker-1" }),
+      account: buildAccount({ id: "worker-1", has_worker_profile: true }),
       routes: {
         "GET /orders/summary": buildOrderSummary({ worker_active_count: 1 }),
         "GET /orders/order-1": order,
+        "GET /account/worker-profile": buildOwnWorkerProfile({ user_id: "worker-1" }),
         "POST /blocks": {},
       },
     });
@@ -74,6 +80,19 @@ describe("a worker's stored copy of an address", () => {
     await app.device.pressNotification("order-1");
     await screen.findByText("Qatortol 14");
     app.api.routes["GET /orders/order-1"] = failWithNetworkError;
+    return app;
+  }
+
+  async function openCurrentOrders(firstPage: object) {
+    const app = await openAcceptedOrder();
+    Object.assign(app.api.routes, {
+      "GET /orders": firstPage,
+      "GET /account/rating": { average: null, count: 0, distribution: [] },
+      "GET /account/worker-statistics": { days: [] },
+      "GET /workers/worker-1": buildWorkerDetails(),
+    });
+    await pressButton("Back");
+    await pressControl("tab", /^My work/);
     return app;
   }
 
@@ -89,6 +108,17 @@ describe("a worker's stored copy of an address", () => {
     await pressButton(/^Block/);
     await pressButton("Block and end orders");
     expect(await readStoredCache(device)).not.toContain("Qatortol");
+  });
+
+  it("is erased when the order is missing from the worker's current orders", async () => {
+    const { device } = await openCurrentOrders(buildPage([buildOrder({ id: "order-2" })]));
+    expect(await readStoredCache(device)).not.toContain("Qatortol");
+  });
+
+  it("stays when the order can be on a later page of the current orders", async () => {
+    const firstPage = { items: [buildOrder({ id: "order-2" })], next_page: 2 };
+    const { device } = await openCurrentOrders(firstPage);
+    expect(await readStoredCache(device)).toContain("Qatortol");
   });
 
   it("is erased when a suspension ends the worker's orders", async () => {
