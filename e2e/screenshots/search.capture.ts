@@ -16,9 +16,6 @@ defineScene("search", async ({ page, t, launch, press, capture }) => {
   await capture("results");
   await getText(page, "Bahodir Karimov").click();
   await getText(page, t("workers.priceNote")).waitFor();
-  await press(t("orders.prompt.title.callBack"));
-  await capture("call-back-sheet");
-  await press(t("common.cancel"));
   await press(t("workers.saved.add"));
   await press(t("common.back"));
   await page.context().setOffline(true);
@@ -134,6 +131,9 @@ defineScene("long content", async ({ page, t, launch, press, capture }) => {
   await press(name);
   await getText(page, t("workers.priceNote")).waitFor();
   await capture("worker-profile-long");
+  await press(t("orders.prompt.title.callBack"));
+  await capture("call-back-sheet");
+  await press(t("common.cancel"));
   await press(t("workers.saved.add"));
   await press(t("orders.prompt.title.callBack"));
   await failRequests(page, /\/orders$/);

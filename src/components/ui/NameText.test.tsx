@@ -21,11 +21,15 @@ it("keeps the font size of a name whose words fit", async () => {
 });
 
 it("shrinks a name until its longest word fits", async () => {
-  expect(await layOutName("Ali Muhammadyusufxojayev", 180)).toHaveStyle({ fontSize: 15 });
+  expect(await layOutName("Ali Muhammadyusufxojayev", 200)).toHaveStyle({ fontSize: 15 });
+});
+
+it("shrinks a name of wide letters further", async () => {
+  expect(await layOutName("Ali MUHAMMADJONOVA", 180)).toHaveStyle({ fontSize: 14 });
 });
 
 it("allows for the phone's text size", async () => {
-  expect(await layOutName("Ali Muhammadyusufxojayev", 210, 1.25)).toHaveStyle({ fontSize: 14 });
+  expect(await layOutName("Ali Muhammadyusufxojayev", 230, 1.25)).toHaveStyle({ fontSize: 14 });
 });
 
 it("truncates a name that would become illegible", async () => {

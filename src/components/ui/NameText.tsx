@@ -1,15 +1,25 @@
+import type { GetProps } from "@tamagui/core";
 import { useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import type { GetProps } from "@tamagui/core";
 import { MAX_FONT_SCALE, Text, TEXT_VARIANTS } from "./Text";
 
-/** A letter's width in ems: a little above the average of the semibold fonts, in both scripts. */
+/** Letter widths in ems, rounded up from those of the bold fonts. */
 const LETTER_WIDTH = 0.6;
+const WIDE_LETTER_WIDTH = 0.9;
+const WIDE_LETTER = /[A-ZА-ЯЎҚҒҲmwжмфшщыю]/;
 const MIN_FONT_SIZE = 13;
 
 interface NameTextProps extends Omit<GetProps<typeof Text>, "variant" | "children"> {
   variant?: "largeTitle" | "title" | "subtitle" | "bodyStrong";
   children: string | null;
+}
+
+/** In ems. React Native cannot measure a text without rendering it. */
+function estimateWidth(word: string): number {
+  return [...word].reduce(
+    (sum, letter) => sum + (WIDE_LETTER.test(letter) ? WIDE_LETTER_WIDTH : LETTER_WIDTH),
+    0,
+  );
 }
 
 /**
@@ -28,12 +38,12 @@ export function NameText({
     props.maxFontSizeMultiplier ?? MAX_FONT_SCALE,
   );
   const words = (children ?? "").split(/[\s-]/);
-  const letterCount = Math.max(...words.map((word) => word.length));
-  const scale = Math.min(1, width / (letterCount * LETTER_WIDTH * fontSize * fontScale));
-  const fitProps =
-    fontSize * fontScale * scale < MIN_FONT_SIZE && scale < 1
-      ? { numberOfLines: 1 }
-      : { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+  const wordWidth = Math.max(...words.map(estimateWidth)) * fontScale;
+  const fittedSize = Math.min(fontSize, Math.floor(width / wordWidth));
+  const isLegible = fittedSize === fontSize || fittedSize * fontScale >= MIN_FONT_SIZE;
+  const fitProps = isLegible
+    ? { fontSize: fittedSize, lineHeight: (lineHeight * fittedSize) / fontSize }
+    : { numberOfLines: 1 };
 
   // A hidden screen reports a width of 0.
   return (
