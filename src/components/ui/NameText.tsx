@@ -8,6 +8,8 @@ const LETTER_WIDTH = 0.6;
 const WIDE_LETTER_WIDTH = 0.9;
 const WIDE_LETTER = /[A-ZА-ЯЎҚҒҲmwжмфшщыю]/;
 const MIN_FONT_SIZE = 13;
+/** Keeps a heading larger than the text under it. */
+const MIN_SHRINK_RATIO = 0.7;
 
 interface NameTextProps extends Omit<GetProps<typeof Text>, "variant" | "children"> {
   variant?: "largeTitle" | "title" | "subtitle" | "bodyStrong";
@@ -40,7 +42,8 @@ export function NameText({
   const words = (children ?? "").split(/[\s-]/);
   const wordWidth = Math.max(...words.map(estimateWidth)) * fontScale;
   const fittedSize = Math.min(fontSize, Math.floor(width / wordWidth));
-  const isLegible = fittedSize === fontSize || fittedSize * fontScale >= MIN_FONT_SIZE;
+  const minSize = Math.max(MIN_FONT_SIZE, fontSize * MIN_SHRINK_RATIO) / fontScale;
+  const isLegible = fittedSize === fontSize || fittedSize >= minSize;
   const fitProps = isLegible
     ? { fontSize: fittedSize, lineHeight: (lineHeight * fittedSize) / fontSize }
     : { numberOfLines: 1 };
