@@ -19,7 +19,12 @@ export default defineConfig({
     timezoneId: "Asia/Tashkent",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium rasterizes off-screen tiles in a best-effort job. If that job yields just after a
+      // tile that has meanwhile slid into view, the next frame never commits and the page deadlocks.
+      args: ["--disable-best-effort-tasks"],
+    },
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
