@@ -50,3 +50,13 @@ defineScene("ended session", async ({ page, t, launch, press, capture }) => {
   await press(t("auth.phone.submit"));
   await capture("phone-sms-failed");
 });
+
+defineScene("write without a response", async ({ page, t, launch, press, capture }) => {
+  await launch();
+  await press(t("trades.name.plumber"));
+  await getText(page, "Bahodir Karimov").click();
+  await page.route(`${API_URL}/saved-workers/*`, (route) => route.abort());
+  await press(t("workers.saved.add"));
+  await getText(page, t("common.retry")).waitFor();
+  await capture("profile-retry-toast");
+});
